@@ -1,0 +1,127 @@
+import { z } from 'zod';
+import { idField, whole } from '../input/fields';
+import { limits } from '../input/limits';
+import { citySchema } from '../records/city';
+import { dishSchema } from '../records/menu';
+import { promotionListingSchema, promotionTypes } from '../records/promotion';
+import { estimateSchema, offerSchema } from '../records/quote';
+import { count, instant } from '../records/shared';
+import {
+  cuisines,
+  refreshAt,
+  venueBriefSchema,
+  venueListingSchema,
+  venuePageSchema,
+  venueProfileSchema,
+} from '../records/venue';
+import { catalogueSorts } from '../rules/catalogue-filters';
+import { byId, listInQuery, listOf, numberInQuery, pageOf, type Endpoint } from './endpoint';
+
+export const amountField = whole(0, limits.amount);
+
+/** The fields of an offer are there when the feed was asked for an `amount`. */
+export const feedPromotionSchema = promotionListingSchema.extend({
+  venue: venueBriefSchema,
+  ...offerSchema.partial().shape,
+});
+export type FeedPromotion = z.infer<typeof feedPromotionSchema>;
+
+export const pointsDishSchema = dishSchema.extend({ pointsPrice: count });
+export type PointsDish = z.infer<typeof pointsDishSchema>;
+
+export const shelfDishSchema = pointsDishSchema.extend({ venue: venueBriefSchema });
+export type ShelfDish = z.infer<typeof shelfDishSchema>;
+
+export const comparedVenueSchema = z.object({
+  venue: venueProfileSchema.extend({ pointsDishes: z.array(pointsDishSchema) }),
+  /** Null unless an `amount` was given. */
+  estimate: estimateSchema.nullable(),
+});
+export type ComparedVenue = z.infer<typeof comparedVenueSchema>;
+
+export const catalogueEndpoints = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server can serve, and whether it is the demo',
+    access: 'public',
+    response: z.object({ demo: z.boolean() }),
+  },
+  cities: {
+    method: 'GET',
+    path: '/cities',
+    summary: 'Active cities',
+    access: 'public',
+    response: listOf(citySchema),
+  },
+  venues: {
+    method: 'GET',
+    path: '/venues',
+    summary: "A city's venues, filtered and sorted",
+    access: 'public',
+    query: z.object({
+      cityId: idField,
+      cuisine: listInQuery(z.array(z.enum(cuisines))).optional(),
+      minRating: numberInQuery(z.number().min(0).max(5)).optional(),
+      maxMinOrder: numberInQuery(amountField).optional(),
+      freeDelivery: z.stringbool().optional(),
+      openNow: z.stringbool().optional(),
+      hasPromotion: z.stringbool().optional(),
+      sort: z.enum(catalogueSorts).optional(),
+    }),
+    response: listOf(venueListingSchema).extend({ refreshAt }),
+  },
+  venue: {
+    method: 'GET',
+    path: '/venues/:id',
+    summary: 'A venue with its live promotions and its menu',
+    access: 'public',
+    params: byId,
+    response: venuePageSchema,
+  },
+  slots: {
+    method: 'GET',
+    path: '/venues/:id/slots',
+    summary: 'The times for which an order can be scheduled',
+    access: 'public',
+    params: byId,
+    response: listOf(instant),
+  },
+  promotions: {
+    method: 'GET',
+    path: '/promotions',
+    summary: 'Every live promotion in a city, and with an amount what each would save',
+    access: 'public',
+    query: z.object({
+      cityId: idField,
+      type: z.enum(promotionTypes).optional(),
+      amount: numberInQuery(amountField).optional(),
+    }),
+    response: listOf(feedPromotionSchema).extend({ refreshAt }),
+  },
+  compare: {
+    method: 'GET',
+    path: '/compare',
+    summary: 'Up to three venues, and with an amount what it would cost at each',
+    access: 'public',
+    query: z.object({
+      venueIds: listInQuery(z.array(idField).min(1).max(limits.comparedVenues)),
+      amount: numberInQuery(amountField).optional(),
+    }),
+    response: listOf(comparedVenueSchema).extend({ refreshAt }),
+  },
+  pointsShelf: {
+    method: 'GET',
+    path: '/points-dishes',
+    summary: "A city's available dishes that points can buy, fewest points first",
+    access: 'public',
+    query: z.object({
+      cityId: idField,
+      cursor: z
+        .string()
+        .regex(/^\d{1,6}-\d{1,15}$/)
+        .optional(),
+    }),
+    response: pageOf(shelfDishSchema),
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { idField } from '../input/fields';
+
+/** `operator` means an operator of any venue; the call itself checks which. */
+export type Access = 'public' | 'user' | 'operator' | 'admin';
+
+/** One HTTP call. The server mounts it, the app calls it, and OpenAPI describes it. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Below `/api`. */
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  headers?: z.ZodObject;
+  body?: z.ZodType;
+  response: z.ZodType;
+  /** 200 unless it says otherwise. */
+  status?: 201;
+}
+
+type Part = 'params' | 'query' | 'headers' | 'body';
+
+/** The parts of a request that the endpoint declares, once parsed. */
+export type EndpointInput<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]> };
+export type EndpointResult<E extends Endpoint> = z.output<E['response']>;
+
+export const byId = z.object({ id: idField });
+export const nothing = z.object({});
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(item) });
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const paged = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+});
+
+export function numberInQuery(field: z.ZodNumber): z.ZodType<number> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' && value ? Number(value) : value),
+    field,
+  );
+}
+
+/** Takes `a,b` as well as a repeated parameter. */
+export function listInQuery<List extends z.ZodArray>(list: List): z.ZodType<z.output<List>> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' ? value.split(',').filter(Boolean) : value),
+    list,
+  );
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+/** Every `code` that an error can carry, with its HTTP status. */
+export const errorStatuses = {
+  /** `details.problems` lists each refused field. */
+  invalid_input: 400,
+  not_a_picture: 400,
+  wrong_code: 401,
+  passkey_refused: 401,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  /** `details` is the new quote. */
+  quote_changed: 409,
+  idempotency_conflict: 409,
+  /** `details.status` is the order's status now. */
+  illegal_move: 409,
+  already_exists: 409,
+  already_reviewed: 409,
+  /** `details.limit` is in bytes, or `details.pixels` gives the limit of a picture. */
+  too_large: 413,
+  /** For a blocker, `details` is the blocker with every one of the cart's in `blockers`. */
+  venue_unavailable: 422,
+  own_venue: 422,
+  dish_unavailable: 422,
+  below_min_order: 422,
+  venue_closed: 422,
+  slot_unavailable: 422,
+  not_enough_points: 422,
+  city_unavailable: 422,
+  not_delivered: 422,
+  /** `details.retryInSeconds` says how long to wait. */
+  too_many_requests: 429,
+  internal: 500,
+  code_not_sent: 502,
+  unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof errorStatuses;
+
+export const errorCodes = Object.keys(errorStatuses) as ErrorCode[];
+
+export const errorBodySchema = z.object({
+  code: z.enum(errorCodes),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { idField, nameField, pictureField, roublesField, whole } from '../input/fields';
+import { limits } from '../input/limits';
+import { phoneField } from '../input/phone';
+import { hoursSchema } from '../rules/opening-hours';
+import { menuSectionSchema } from './menu';
+import { promotionListingSchema } from './promotion';
+import { count, id, instant, pictureUrl, roubles } from './shared';
+
+export const cuisines = [
+  'sushi',
+  'pizza',
+  'burgers',
+  'caucasian',
+  'grill',
+  'russian',
+  'asian',
+  'italian',
+  'shawarma',
+  'seafood',
+  'bakery',
+  'desserts',
+  'healthy',
+] as const;
+export type Cuisine = (typeof cuisines)[number];
+
+export const venueSchema = z.object({
+  id,
+  cityId: id,
+  name: z.string(),
+  logoUrl: pictureUrl,
+  phone: z.string(),
+  cuisines: z.array(z.enum(cuisines)),
+  minOrder: roubles,
+  deliveryFee: roubles,
+  deliveryMinutes: count,
+  hours: hoursSchema,
+  ratingAvg: z.number().nullable(),
+  reviewCount: count,
+  active: z.boolean(),
+});
+export type Venue = z.infer<typeof venueSchema>;
+
+/** Enough of a venue to name it, and its terms, beside one of its offers. */
+export const venueBriefSchema = venueSchema.pick({
+  id: true,
+  name: true,
+  logoUrl: true,
+  minOrder: true,
+  deliveryFee: true,
+  hours: true,
+});
+export type VenueBrief = z.infer<typeof venueBriefSchema>;
+
+export const venueListingSchema = venueSchema.extend({
+  /** True when it was sent. A cached screen asks `isOpenAt` instead. */
+  openNow: z.boolean(),
+  /** The live ones, lowest threshold first. */
+  promotions: z.array(promotionListingSchema),
+});
+export type VenueListing = z.infer<typeof venueListingSchema>;
+
+/** When a promotion next starts or ends, which outdates the answer that carries this. */
+export const refreshAt = instant.nullable();
+
+export const venueProfileSchema = venueListingSchema.extend({
+  /** False when the venue is inactive or its city is retired. */
+  takesOrders: z.boolean(),
+  /** How many reviews gave one star, two stars, and so on to five. */
+  starCounts: z.array(count).length(5),
+});
+export type VenueProfile = z.infer<typeof venueProfileSchema>;
+
+export const venuePageSchema = venueProfileSchema.extend({
+  categories: z.array(menuSectionSchema),
+  refreshAt,
+});
+export type VenuePage = z.infer<typeof venuePageSchema>;
+
+export const deliveryMinutesField = whole(1, limits.deliveryMinutes);
+
+export const venueDraftSchema = z.object({
+  cityId: idField,
+  name: nameField,
+  logoUrl: pictureField.nullish(),
+  phone: phoneField,
+  cuisines: z
+    .array(z.enum(cuisines))
+    .min(1)
+    .overwrite((ids) => [...new Set(ids)]),
+  minOrder: roublesField,
+  deliveryFee: roublesField,
+  deliveryMinutes: deliveryMinutesField,
+  hours: hoursSchema,
+  active: z.boolean().optional(),
+});
+export type VenueDraft = z.infer<typeof venueDraftSchema>;
+
+/** `name` is null until the linked phone signs in for the first time. */
+export const linkedOperatorSchema = z.object({
+  venueId: id,
+  userId: id,
+  phone: z.string(),
+  name: z.string().nullable(),
+});
+export type LinkedOperator = z.infer<typeof linkedOperatorSchema>;

@@ -1,0 +1,26 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** All three regions keep UTC+3 all year. */
+export const MOSCOW_OFFSET = 3 * HOUR;
+
+export function toIso(at: number): string {
+  return new Date(at).toISOString();
+}
+
+/** What a clock in Moscow shows at that moment. For reading and formatting only. */
+export function moscowClock(at: number | string): Dayjs {
+  return dayjs.utc(at).add(MOSCOW_OFFSET, 'ms');
+}
+
+/** The moment at which a clock in Moscow shows `2027-03-09` or `2027-03-09T18:30`. */
+export function fromMoscowClock(shown: string): number {
+  return dayjs.utc(shown).valueOf() - MOSCOW_OFFSET;
+}

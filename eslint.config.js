@@ -1,0 +1,127 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+/** Rows of folders, top first. A folder imports only from the rows below its own. */
+const serverLayers = [
+  ['cli'],
+  ['demo'],
+  ['app.ts', 'jobs'],
+  ['account', 'reviews'],
+  ['orders', 'catalogue', 'compare'],
+  ['quotes'],
+  ['venues', 'menus', 'promotions'],
+  ['cities', 'images', 'notifications'],
+  ['auth'],
+  ['points', 'pricing'],
+  ['database'],
+  ['platform'],
+];
+const mobileLayers = [['app'], ['presentation'], ['core'], ['helpers'], ['constants']];
+
+function layerZones(root, layers) {
+  return layers.flatMap((row, depth) =>
+    row.flatMap((folder) =>
+      layers
+        .slice(0, depth + 1)
+        .flat()
+        .filter((other) => other !== folder)
+        .map((other) => ({
+          target: `${root}/${folder}`,
+          from: `${root}/${other}`,
+          message: 'Imports only go down the layers.',
+        })),
+    ),
+  );
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/test-results/',
+    'mobile/{ios,android}/',
+    '**/expo-env.d.ts',
+  ]),
+  { files: ['mobile/**'], extends: [expo] },
+  {
+    files: ['**/*.{js,mjs}'],
+    ignores: ['mobile/**'],
+    extends: [js.configs.recommended],
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strict],
+    plugins: { import: importPlugin },
+    settings: {
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/resolver': { typescript: { project: `${import.meta.dirname}/mobile` } },
+    },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // TypeScript checks these, and far faster.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...layerZones('server/src', serverLayers),
+            ...layerZones('mobile', mobileLayers),
+            { target: 'contract', from: ['server', 'mobile'] },
+            { target: 'server', from: 'mobile' },
+            { target: 'mobile', from: 'server' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: tests,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    // A query that nobody awaits never runs.
+    rules: {
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        {
+          checkThenables: true,
+          allowForKnownSafeCalls: [],
+          allowForKnownSafePromises: [
+            { from: 'package', package: 'fastify', name: ['FastifyInstance', 'FastifyReply'] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['mobile/core/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': ['error', { name: 'react', message: 'core/ holds no React.' }],
+    },
+  },
+  { files: tests, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+);
