@@ -47,7 +47,8 @@ export default defineConfig(
     'mobile/{ios,android}/',
     '**/expo-env.d.ts',
   ]),
-  { files: ['mobile/**'], extends: [expo] },
+  { files: ['mobile/**/*.{js,ts,tsx}'], extends: [expo] },
+  { ignores: ['mobile/**'], plugins: { import: importPlugin } },
   {
     files: ['**/*.{js,mjs}'],
     ignores: ['mobile/**'],
@@ -56,7 +57,6 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],
-    plugins: { import: importPlugin },
     settings: {
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/resolver': { typescript: { project: `${import.meta.dirname}/mobile` } },
