@@ -1,0 +1,63 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { metrics, palette } from '@/constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { tw } from '../lib/tailwind';
+import { Divider } from './divider';
+
+function Gap(): ReactElement {
+  return <View style={tw`h-3`} />;
+}
+
+const separators = { gap: Gap, line: Divider, none: undefined };
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
+  separator?: keyof typeof separators;
+  onRefresh?: () => Promise<unknown>;
+  /** What `useInfiniteQuery` returns. The next page is fetched as the end comes near. */
+  paging?: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** The body of a `<Screen scroll={false}>`. It brings its own gutters. */
+export function List<Item>({
+  separator = 'gap',
+  onRefresh,
+  paging,
+  ListFooterComponent,
+  ...list
+}: ListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const pull = usePullToRefresh(onRefresh);
+  const bottomInset = useBottomInset();
+  return (
+    <FlashList
+      ItemSeparatorComponent={separators[separator]}
+      ListHeaderComponentStyle={tw`gap-3 pb-3`}
+      ListFooterComponentStyle={tw`gap-3 pt-3`}
+      ListFooterComponent={
+        paging?.isFetchingNextPage ? (
+          <ActivityIndicator color={palette.muted} aria-label={t('loading')} />
+        ) : (
+          ListFooterComponent
+        )
+      }
+      contentContainerStyle={{
+        paddingHorizontal: metrics.gutter,
+        paddingBottom: metrics.gutter + bottomInset,
+      }}
+      // FlashList would otherwise follow a row when the list is sorted, and hide new rows above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={1}
+      onEndReached={() => {
+        if (paging?.hasNextPage && !paging.isFetchingNextPage) paging.fetchNextPage();
+      }}
+      {...pull}
+      {...list}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { Toaster as ToastLayer } from 'sonner-native';
