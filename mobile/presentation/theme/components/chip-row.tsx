@@ -32,14 +32,14 @@ export function ChipRow<Value extends string | number | null>({
   children,
 }: ChipRowProps<Value>): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const offsets = useRef(new Map<Value | undefined, number>());
+  const row = useRef<View>(null);
+  const chosen = useRef<View>(null);
 
-  function reveal(offset: number | undefined, animated: boolean): void {
-    if (offset === undefined) return;
-    scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK), animated });
-  }
-
-  useEffect(() => reveal(offsets.current.get(value), true), [value]);
+  useEffect(() => {
+    const scrollTo = (x: number): void => scroller.current?.scrollTo({ x: Math.max(0, x - PEEK) });
+    if (row.current && chosen.current) chosen.current.measureLayout(row.current, scrollTo);
+    else scrollTo(0);
+  }, [value]);
 
   return (
     <ScrollView
@@ -50,20 +50,20 @@ export function ChipRow<Value extends string | number | null>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={tw`-mx-4 shrink-0 grow-0`}
-      contentContainerStyle={tw`gap-2 px-4`}
     >
-      {children}
-      {options.map(({ value: option, ...chip }) => (
-        <View
-          key={String(option)}
-          onLayout={({ nativeEvent: { layout } }) => {
-            offsets.current.set(option, layout.x);
-            if (option === value && !children) reveal(layout.x, false);
-          }}
-        >
-          <Chip {...chip} selected={option === value} onPress={() => onChange?.(option)} />
-        </View>
-      ))}
+      <View ref={row} collapsable={false} style={tw`flex-row gap-2 px-4`}>
+        {children}
+        {options.map(({ value: option, ...chip }, index) => (
+          <View
+            key={String(option)}
+            // The first option shows the start of the row, with the caller's own chips.
+            ref={option === value && index > 0 ? chosen : undefined}
+            collapsable={false}
+          >
+            <Chip {...chip} selected={option === value} onPress={() => onChange?.(option)} />
+          </View>
+        ))}
+      </View>
     </ScrollView>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { spaceKeyProps } from '../lib/space-key';
 import { tw } from '../lib/tailwind';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
@@ -16,6 +17,7 @@ export function Tap({ style, role = 'button', ...pressable }: TapProps): ReactEl
         pressed && tw`opacity-60`,
         pressable.disabled && !pressable['aria-busy'] && tw`opacity-40`,
       ]}
+      {...spaceKeyProps({ role })}
       {...pressable}
     />
   );
