@@ -1,0 +1,45 @@
+import type { Href } from 'expo-router';
+
+/** Every screen's address. An editor opened without its record's id creates a new record. */
+export const routes = {
+  signIn: '/sign-in',
+  city: '/city',
+
+  catalogue: '/',
+  promotions: '/promotions',
+  orders: '/orders',
+  account: '/account',
+  work: '/work',
+
+  venue: (id: string, params?: { promotion?: string }): Href => ({
+    pathname: '/venue/[id]',
+    params: { id, ...params },
+  }),
+  dish: (venueId: string, dishId: string): Href => ({
+    pathname: '/venue/[id]/dish/[dishId]',
+    params: { id: venueId, dishId },
+  }),
+  cart: '/cart',
+  checkout: '/checkout',
+  order: (id: string): Href => ({ pathname: '/order/[id]', params: { id } }),
+  review: (orderId: string): Href => ({ pathname: '/order/[id]/review', params: { id: orderId } }),
+  compare: '/compare',
+  promotionsCompare: '/promotions-compare',
+  points: '/points',
+
+  operatorMenu: '/operator/menu',
+  operatorDish: (params: { venueId: string; categoryId?: string; dishId?: string }): Href => ({
+    pathname: '/operator/dish',
+    params,
+  }),
+  operatorPromotions: '/operator/promotions',
+  operatorPromotion: (params: { venueId: string; promotionId?: string }): Href => ({
+    pathname: '/operator/promotion',
+    params,
+  }),
+
+  adminVenues: '/admin/venues',
+  adminVenue: (params: { venueId?: string } = {}): Href => ({ pathname: '/admin/venue', params }),
+  adminCities: '/admin/cities',
+  adminReviews: '/admin/reviews',
+} as const;

@@ -1,0 +1,70 @@
+import { onlineManager } from '@tanstack/react-query';
+import {
+  errorBodySchema,
+  errorStatuses,
+  SECOND,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResult,
+} from '@yuzhny-stol/contract';
+import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
+import { API_URL } from '@/constants/server';
+import { ApiError } from './api-error';
+import { recheckConnection } from './connection';
+import { setClockByReply } from './server-clock';
+
+export type CallInput<E extends Endpoint> = EndpointInput<E> & { signal?: AbortSignal };
+
+interface CallParts {
+  params?: Record<string, string>;
+  query?: object;
+  headers?: Record<string, string>;
+  body?: unknown;
+  signal?: AbortSignal;
+}
+
+export const http = axios.create({
+  baseURL: API_URL,
+  timeout: 15 * SECOND,
+  transitional: { clarifyTimeoutError: true },
+  paramsSerializer: { indexes: null },
+  validateStatus: null,
+});
+
+function failWithoutReply(error: unknown): never {
+  if (isCancel(error) || !isAxiosError(error)) throw error;
+  recheckConnection();
+  throw new ApiError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
+}
+
+/** One HTTP exchange, with no thought for the session. Services call `send`. */
+export async function request<E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E>,
+  accessToken?: string,
+): Promise<EndpointResult<E>> {
+  if (!onlineManager.isOnline()) throw new ApiError('offline');
+
+  const { params = {}, query, headers, body, signal } = input as CallParts;
+  const sentAt = Date.now();
+  const reply = await http
+    .request({
+      method: endpoint.method,
+      url: endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name] ?? '')),
+      params: query,
+      headers: { ...headers, Authorization: accessToken && `Bearer ${accessToken}` },
+      data: body,
+      signal,
+    })
+    .catch(failWithoutReply);
+  setClockByReply(String(reply.headers.date), sentAt);
+
+  if (reply.status < 300 && typeof reply.data === 'object') return reply.data;
+
+  const refusal = errorBodySchema.safeParse(reply.data).data;
+  if (!refusal || refusal.code === 'unavailable') recheckConnection();
+  // Anything but our own error came from a proxy or a Wi-Fi login page.
+  throw refusal
+    ? new ApiError(refusal.code, reply.status, refusal.details)
+    : new ApiError('unavailable', errorStatuses.unavailable);
+}

@@ -1,0 +1,10 @@
+import { endpoints, type ProfileChanges, type User } from '@yuzhny-stol/contract';
+import { send } from '@/core/api/send';
+
+export function fetchMe(signal: AbortSignal): Promise<User> {
+  return send(endpoints.me, { signal });
+}
+
+export function editMe(body: ProfileChanges): Promise<User> {
+  return send(endpoints.editMe, { body });
+}

@@ -1,0 +1,30 @@
+import { QueryClient } from '@tanstack/react-query';
+import { SECOND } from '@yuzhny-stol/contract';
+import { hasErrorCode } from '@/core/api/api-error';
+import { queryKeys } from './query-keys';
+import { persisted, saveQueries } from './saved-queries';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 15 * SECOND,
+      refetchOnReconnect: 'always',
+      // After a timeout the user has waited long enough, and is offered a retry instead.
+      retry: (failures, error) =>
+        failures < 2 && hasErrorCode(error, 'offline', 'internal', 'unavailable'),
+    },
+    // By default a mutation would be held while offline and sent later, unprompted.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+// Sign-in stores the user before any screen has asked for it.
+queryClient.setQueryDefaults(queryKeys.me, persisted);
+
+// Android reads at most 2 MB in one entry, and Safari keeps 2.5 million characters in all.
+export const savedQueries = saveQueries(queryClient, {
+  /** Raise it when a persisted answer changes shape. */
+  version: 1,
+  entryLimit: 900_000,
+  totalLimit: 2_000_000,
+});

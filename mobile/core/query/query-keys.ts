@@ -1,0 +1,53 @@
+import type { Cart } from '@yuzhny-stol/contract';
+
+/**
+ * The key of every read. Invalidating a key invalidates all that begin with it, so after an edit
+ * `queryKeys.venues.all` renews everything that shows a venue, its menu, offers or reviews.
+ */
+export const queryKeys = {
+  health: ['health'],
+  me: ['me'],
+  ledger: ['ledger'],
+
+  cities: {
+    all: ['cities'],
+    active: ['cities', 'active'],
+    administered: ['cities', 'administered'],
+  },
+
+  venues: {
+    all: ['venues'],
+    catalogue: (cityId: string) => ['venues', 'catalogue', cityId] as const,
+    page: (id: string) => ['venues', 'page', id] as const,
+    slots: (id: string) => ['venues', 'slots', id] as const,
+    reviews: (id: string) => ['venues', 'reviews', id] as const,
+    promotionFeed: (cityId: string, amount?: number) =>
+      ['venues', 'promotion-feed', cityId, { amount }] as const,
+    comparison: (ids: readonly string[], amount?: number) =>
+      ['venues', 'comparison', ids, { amount }] as const,
+    pointsShelf: (cityId: string) => ['venues', 'points-shelf', cityId] as const,
+    operated: ['venues', 'operated'],
+    editedPromotions: (id: string) => ['venues', 'edited-promotions', id] as const,
+    administered: (cityId?: string) => ['venues', 'administered', { cityId }] as const,
+    operators: (id: string) => ['venues', 'operators', id] as const,
+    moderatedReviews: (id?: string) => ['venues', 'moderated-reviews', { id }] as const,
+  },
+
+  quotes: {
+    all: ['quotes'],
+    of: (cart: Cart) => ['quotes', cart] as const,
+  },
+
+  orders: {
+    all: ['orders'],
+    /** Without a venue it also matches the history of each venue. */
+    history: (venueId?: string) => ['orders', 'history', venueId ? { venueId } : {}] as const,
+    one: (id: string) => ['orders', 'one', id] as const,
+    byKey: (key: string) => ['orders', 'by-key', key] as const,
+    pulses: ['orders', 'pulses'],
+    venues: ['orders', 'venues'],
+    addresses: (cityId: string) => ['orders', 'addresses', cityId] as const,
+  },
+
+  incomingOrders: ['incoming-orders'],
+} as const;
