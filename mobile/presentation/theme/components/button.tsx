@@ -70,11 +70,7 @@ export function Button({
       <AppText {...text} centred={!detail} style={detail ? tw`flex-1` : tw`shrink`}>
         {label}
       </AppText>
-      {detail ? (
-        <AppText {...text} tabular>
-          {detail}
-        </AppText>
-      ) : null}
+      {detail ? <AppText {...text}>{detail}</AppText> : null}
     </Tap>
   );
 }

@@ -31,7 +31,10 @@ export function Tick({
         onChange(!checked);
       }}
       style={[
-        tw.style('min-h-11 min-w-11 flex-row items-center gap-2', hideLabel && 'justify-center'),
+        tw.style(
+          'min-h-11 min-w-11 flex-row items-center gap-2 rounded-lg',
+          hideLabel && 'justify-center',
+        ),
         style,
       ]}
       {...tap}

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 
 const aboveModals = { position: 'fixed', inset: 0, zIndex: 10_000, pointerEvents: 'none' } as const;
+// A browser runs only Reanimated's ready-made animations.
+const fade = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 /** Sheets and dialogs lie outside the app's root, so toasts must too, to show over them. */
 export function ToastLayer(): ReactElement {
   return createPortal(
     <div style={aboveModals}>
-      <Toaster />
+      <Toaster animation={fade} />
     </div>,
     document.body,
   );
