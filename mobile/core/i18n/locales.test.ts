@@ -10,7 +10,8 @@ import { en } from '@/locales/en';
 import { ru } from '@/locales/ru';
 import { i18n } from './i18n';
 
-const pluralSuffix = /_(one|few|many|other)$/;
+// The rule `too_many` only looks like a plural.
+const pluralSuffix = /(?<!\.too)_(one|few|many|other)$/;
 
 function flatten(tree: object, prefix = ''): [string, string][] {
   return Object.entries(tree).flatMap(([key, value]) =>
