@@ -3,7 +3,6 @@ import { limits } from './limits';
 import { refuse } from './problems';
 
 // PostgreSQL cannot store NUL or half of a surrogate pair; the rest would only garble a screen.
-// eslint-disable-next-line no-control-regex
 const unprintable = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\u007F\uD800-\uDFFF]/u;
 
 export function countCodePoints(value: string): number {

@@ -1,0 +1,60 @@
+import { DAY, toIso, type User } from '@yuzhny-stol/contract';
+import { and, eq, exists, isNotNull, lte, not } from 'drizzle-orm';
+import { forgetCodes } from '../auth/codes';
+import { lockUser, readUser } from '../auth/users';
+import type { Context } from '../database/context';
+import { passkeyChallenges, passkeys, sessions } from '../database/tables/auth';
+import { isLive, orders } from '../database/tables/orders';
+import { users } from '../database/tables/users';
+import { venueOperators } from '../database/tables/venues';
+import { applyMove, withoutAddress } from '../orders/apply-move';
+
+/** An accepted order still has to be delivered, so it keeps its address until it ends. */
+export function deleteAccount(context: Context, userId: string): Promise<User> {
+  const now = context.clock();
+  return context.db.transaction(async (tx) => {
+    const { phone } = await lockUser(tx, userId);
+    const ofUser = eq(orders.userId, userId);
+    const unanswered = await tx
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(ofUser, eq(orders.status, 'submitted')));
+    for (const order of unanswered)
+      await applyMove(tx, order, { by: 'customer', to: 'cancelled' }, now);
+    await tx
+      .update(orders)
+      .set(withoutAddress)
+      .where(and(ofUser, not(isLive(orders.status))));
+
+    const lastSeen = await readUser({ ...context, db: tx }, userId);
+    // Refresh tokens and device tokens go with their sessions.
+    for (const table of [sessions, passkeys, passkeyChallenges, venueOperators]) {
+      await tx.delete(table).where(eq(table.userId, userId));
+    }
+    await forgetCodes(tx, context.settings, phone);
+    await tx
+      .update(users)
+      .set({ name: null, phone: null, cityId: null, deletedAt: toIso(now) })
+      .where(eq(users.id, userId));
+    return lastSeen;
+  });
+}
+
+/** A venue may never mark an order delivered. That must not keep a deleted customer's address. */
+export async function eraseLingeringAddresses({ db, clock }: Context): Promise<void> {
+  const deletedCustomer = db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, orders.userId), isNotNull(users.deletedAt)));
+  await db
+    .update(orders)
+    .set(withoutAddress)
+    .where(
+      and(
+        isLive(orders.status),
+        isNotNull(orders.address),
+        lte(orders.dueAt, toIso(clock() - DAY)),
+        exists(deletedCustomer),
+      ),
+    );
+}

@@ -1,0 +1,68 @@
+import { endpoints, limits } from '@yuzhny-stol/contract';
+import { sql } from 'drizzle-orm';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { accountRoutes } from './account/routes';
+import type { CodeSender } from './auth/codes';
+import { createRouter } from './auth/router';
+import { authRoutes } from './auth/routes';
+import { catalogueRoutes } from './catalogue/routes';
+import { cityRoutes } from './cities/routes';
+import { compareRoutes } from './compare/routes';
+import type { Context } from './database/context';
+import { menuRoutes } from './menus/routes';
+import { orderRoutes } from './orders/routes';
+import { answerError } from './platform/answer-error';
+import { installApiPlumbing } from './platform/api-plumbing';
+import { webApp } from './platform/web-app';
+import { promotionRoutes } from './promotions/routes';
+import { quoteRoutes } from './quotes/routes';
+import { reviewRoutes } from './reviews/routes';
+import { venueRoutes } from './venues/routes';
+
+export interface AppParts {
+  context: Context;
+  sendCode: CodeSender;
+  logger?: FastifyBaseLogger;
+  /** The folder of the app's web build. */
+  webBuild?: string;
+}
+
+const subjects = [
+  accountRoutes,
+  cityRoutes,
+  catalogueRoutes,
+  compareRoutes,
+  quoteRoutes,
+  orderRoutes,
+  reviewRoutes,
+  menuRoutes,
+  promotionRoutes,
+  venueRoutes,
+];
+
+async function api(scope: FastifyInstance, { context, sendCode }: AppParts): Promise<void> {
+  await installApiPlumbing(scope, context.settings);
+  const serve = createRouter(scope, context);
+  serve(endpoints.health, async () => {
+    await context.db.execute(sql`select`);
+    return { demo: context.settings.demo };
+  });
+  authRoutes(serve, context, sendCode);
+  for (const mount of subjects) mount(serve, context);
+  scope.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
+    scope.swagger(),
+  );
+}
+
+/** Builds the app without listening, so that tests can call it directly. */
+export function buildApp(parts: AppParts): FastifyInstance {
+  const app = Fastify({
+    loggerInstance: parts.logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.jsonBytes,
+    frameworkErrors: answerError,
+  });
+  app.register(api, { ...parts, prefix: '/api' });
+  if (parts.webBuild) app.register(webApp, { folder: parts.webBuild });
+  return app;
+}

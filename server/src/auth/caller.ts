@@ -1,0 +1,70 @@
+import type { Access, Role } from '@yuzhny-stol/contract';
+import { eq, sql } from 'drizzle-orm';
+import { createCache, type Loaded } from '../database/cache';
+import type { Context } from '../database/context';
+import type { Database } from '../database/engine';
+import { sessions } from '../database/tables/auth';
+import { users } from '../database/tables/users';
+import { oncePer } from '../platform/once-per';
+import { Refusal } from '../platform/refusal';
+import { readAccessToken, type SessionRef } from './access-tokens';
+import { notSignedIn, operatedVenueIds, roleOf } from './users';
+
+/** Who is acting, and which venues they operate. */
+export interface Actor {
+  userId: string;
+  operatedVenueIds: ReadonlySet<string>;
+}
+
+export interface Caller extends Actor {
+  sessionId: string;
+  role: Role;
+}
+
+const callerQuery = oncePer((db: Database) =>
+  db
+    .select({ phone: users.phone, venueIds: operatedVenueIds })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('caller'),
+);
+
+async function loadCaller({ db, settings }: Context, session: SessionRef): Promise<Loaded<Caller>> {
+  const [row] = await callerQuery(db).execute({ sessionId: session.sessionId });
+  if (!row) throw notSignedIn();
+  const role = roleOf(settings, row.phone, row.venueIds.length);
+  return {
+    value: { ...session, role, operatedVenueIds: new Set(row.venueIds) },
+    bytes: 800 + 100 * row.venueIds.length,
+  };
+}
+
+// Ending a session and changing a link both announce the user, so they take effect at once.
+const cachedCaller = createCache<Caller>(12);
+
+export async function admitCaller(
+  context: Context,
+  authorization: string | undefined,
+  access: Exclude<Access, 'public'>,
+): Promise<Caller> {
+  const token = /^bearer (\S+)$/i.exec(authorization ?? '')?.[1];
+  if (!token) throw notSignedIn();
+  const session = readAccessToken(context, token);
+  const caller = await cachedCaller(context, `user:${session.userId}`, session.sessionId, () =>
+    loadCaller(context, session),
+  );
+  if (access === 'admin' && caller.role !== 'admin') {
+    throw new Refusal('forbidden', 'Only the administrator may do this');
+  }
+  if (access === 'operator' && caller.operatedVenueIds.size === 0) {
+    throw new Refusal('forbidden', 'Only an operator may do this');
+  }
+  return caller;
+}
+
+export function requireOperatorOf(actor: Actor, venueId: string): void {
+  if (!actor.operatedVenueIds.has(venueId)) {
+    throw new Refusal('forbidden', 'Only an operator of this venue may do this');
+  }
+}

@@ -1,0 +1,15 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import { endpoints } from '@yuzhny-stol/contract';
+import type { Context } from '../database/context';
+import { requestCode, verifyCode, type CodeSender } from './codes';
+import type { Serve } from './router';
+import { endSession, refreshSession } from './sessions';
+
+export function authRoutes(serve: Serve, context: Context, sendCode: CodeSender): void {
+  serve(endpoints.requestCode, ({ body, ip }) =>
+    requestCode(context, sendCode, body, normalizeIP(ip)),
+  );
+  serve(endpoints.verifyCode, ({ body }) => verifyCode(context, body.phone, body.code));
+  serve(endpoints.refreshTokens, ({ body }) => refreshSession(context, body.refreshToken));
+  serve(endpoints.signOut, ({ caller }) => endSession(context.db, caller.sessionId));
+}

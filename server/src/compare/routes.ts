@@ -1,0 +1,8 @@
+import { endpoints } from '@yuzhny-stol/contract';
+import type { Serve } from '../auth/router';
+import type { Context } from '../database/context';
+import { compareVenues } from './compare-venues';
+
+export function compareRoutes(serve: Serve, context: Context): void {
+  serve(endpoints.compare, ({ query }) => compareVenues(context, query));
+}

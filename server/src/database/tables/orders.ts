@@ -1,0 +1,138 @@
+import {
+  liveStatuses,
+  orderChannels,
+  orderStatuses,
+  payMethods,
+  type Address,
+  type PromotionTerms,
+} from '@yuzhny-stol/contract';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { dishes } from './menus';
+import { promotions } from './promotions';
+import { users } from './users';
+import { venues } from './venues';
+
+export const orderStatus = pgEnum('order_status', orderStatuses);
+export const orderChannel = pgEnum('order_channel', orderChannels);
+export const payMethod = pgEnum('pay_method', payMethods);
+
+/** Spelled out, not bound as parameters, so that the planner can match the partial index. */
+export function isLive(status: SQLWrapper): SQL {
+  return sql`${status} in (${sql.raw(liveStatuses.map((live) => `'${live}'`).join(', '))})`;
+}
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid().primaryKey(),
+    number: bigint({ mode: 'number' }).generatedByDefaultAsIdentity({ startWith: 1001 }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id),
+    channel: orderChannel().notNull(),
+    status: orderStatus().notNull(),
+    address: jsonb().$type<Address>(),
+    scheduledAt: instant(),
+    payMethod: payMethod(),
+    subtotal: integer().notNull().default(0),
+    discount: integer().notNull().default(0),
+    deliveryFee: integer().notNull().default(0),
+    total: integer().notNull().default(0),
+    pointsSpent: integer().notNull().default(0),
+    pointsEarned: integer().notNull().default(0),
+    venueDeliveryFee: integer().notNull().default(0),
+    saving: integer().notNull().default(0),
+    promotionId: uuid().references(() => promotions.id),
+    promotion: jsonb().$type<PromotionTerms>(),
+    rejectReason: text(),
+    respondBy: instant(),
+    dueAt: instant(),
+    idempotencyKey: text(),
+    /** Covers the address, so it is erased with it. */
+    requestHash: text(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (order) => [
+    index().on(order.userId, order.number),
+    uniqueIndex('orders_one_per_key').on(order.userId, order.idempotencyKey),
+    index('orders_live').on(order.venueId).where(isLive(order.status)),
+    index('orders_awaiting_answer')
+      .on(order.respondBy)
+      .where(sql`${order.status} = 'submitted'`),
+    index('orders_withdrawn')
+      .on(order.venueId, order.updatedAt)
+      .where(sql`${order.status} in ('cancelled', 'rejected')`),
+    check(
+      'orders_no_markup',
+      sql`${order.total} = ${order.subtotal}::bigint - ${order.discount} + ${order.deliveryFee}
+        and ${order.deliveryFee} <= ${order.venueDeliveryFee}
+        and ${order.discount} <= ${order.subtotal}`,
+    ),
+    check(
+      'orders_no_negative_amount',
+      sql`least(${order.subtotal}, ${order.discount}, ${order.deliveryFee}, ${order.total},
+        ${order.pointsSpent}, ${order.pointsEarned}, ${order.saving}) >= 0`,
+    ),
+  ],
+);
+
+export const orderLines = pgTable(
+  'order_lines',
+  {
+    id: uuid().notNull(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    position: integer().notNull(),
+    dishId: uuid()
+      .notNull()
+      .references(() => dishes.id),
+    nameSnapshot: text().notNull(),
+    priceSnapshot: integer().notNull(),
+    pointsPriceSnapshot: integer(),
+    qty: integer().notNull(),
+    paidWithPoints: boolean().notNull(),
+    isGift: boolean().notNull(),
+    amount: integer().notNull(),
+    points: integer().notNull(),
+  },
+  (line) => [
+    primaryKey({ columns: [line.orderId, line.position] }),
+    check(
+      'order_lines_at_menu_price',
+      sql`${line.qty} > 0 and ${line.priceSnapshot} > 0 and ${line.points} >= 0 and ${line.amount} =
+        case when ${line.paidWithPoints} or ${line.isGift} then 0 else ${line.priceSnapshot} * ${line.qty} end`,
+    ),
+  ],
+);
+
+export const orderEvents = pgTable(
+  'order_events',
+  {
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    status: orderStatus().notNull(),
+    at: instant().notNull(),
+  },
+  (event) => [primaryKey({ columns: [event.orderId, event.status] })],
+);

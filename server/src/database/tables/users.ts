@@ -1,0 +1,22 @@
+import { sql } from 'drizzle-orm';
+import { bigint, check, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { cities } from './cities';
+
+/** The role is not stored: it follows from `ADMIN_PHONE` and the links to venues. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null once deleted. */
+    phone: text().unique(),
+    /** Null once deleted, and for an operator who was linked but has not signed in yet. */
+    name: text(),
+    cityId: uuid().references(() => cities.id),
+    /** Kept equal to the ledger's sum by a trigger on the ledger. */
+    pointsBalance: bigint({ mode: 'number' }).notNull().default(0),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  (user) => [check('users_balance_not_negative', sql`${user.pointsBalance} >= 0`)],
+);

@@ -1,0 +1,16 @@
+import { MINUTE, SECOND } from '@yuzhny-stol/contract';
+import { eraseLingeringAddresses } from '../account/delete-account';
+import type { Context } from '../database/context';
+import { rejectOverdueOrders } from '../orders/move-order';
+
+export interface Job {
+  name: string;
+  every: number;
+  run(context: Context): Promise<void>;
+}
+
+/** Each finds its work in the database, so a restart or a second process changes nothing. */
+export const jobs: Job[] = [
+  { name: 'reject overdue orders', every: 2 * SECOND, run: rejectOverdueOrders },
+  { name: 'erase lingering addresses', every: MINUTE, run: eraseLingeringAddresses },
+];

@@ -1,0 +1,53 @@
+import { toIso, type IncomingOrder, type Order, type OrderStatus } from '@yuzhny-stol/contract';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Actor } from '../auth/caller';
+import type { Context } from '../database/context';
+import { orders } from '../database/tables/orders';
+import { invalidInput, Refusal } from '../platform/refusal';
+import { applyMove, expiry, type Move } from './apply-move';
+import { readOrder } from './history';
+import { readIncomingOrder } from './incoming';
+
+async function moveOrRefuse(
+  { db, clock }: Context,
+  id: string,
+  mine: SQL,
+  move: Move,
+): Promise<void> {
+  // Refused after the commit, so that a rejection found due along the way stands.
+  const { made, status } = await db.transaction((tx) => applyMove(tx, { id, mine }, move, clock()));
+  if (!made)
+    throw new Refusal('illegal_move', `The order is ${status} and cannot become ${move.to}`, {
+      status,
+    });
+}
+
+export async function cancelOrder(context: Context, userId: string, id: string): Promise<Order> {
+  await moveOrRefuse(context, id, eq(orders.userId, userId), { by: 'customer', to: 'cancelled' });
+  return readOrder(context.db, userId, id);
+}
+
+export async function moveOrder(
+  context: Context,
+  operator: Actor,
+  id: string,
+  { status, reason }: { status: OrderStatus; reason?: string | null },
+): Promise<IncomingOrder> {
+  const move: Move = { by: 'operator', to: status };
+  if (status === 'rejected') {
+    if (!reason) throw invalidInput({ field: 'reason', rule: 'required' });
+    move.reason = reason;
+  }
+  await moveOrRefuse(context, id, inArray(orders.venueId, [...operator.operatedVenueIds]), move);
+  return readIncomingOrder(context.db, id);
+}
+
+/** Rejects every order whose deadline has passed. Any number of processes may run it at once. */
+export async function rejectOverdueOrders({ db, clock }: Context): Promise<void> {
+  const overdue = await db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(sql`${orders.status} = 'submitted' and ${orders.respondBy} <= ${toIso(clock())}`)
+    .orderBy(orders.respondBy);
+  for (const order of overdue) await db.transaction((tx) => applyMove(tx, order, expiry, clock()));
+}

@@ -1,0 +1,58 @@
+import { endpoints } from '@yuzhny-stol/contract';
+import type { Serve } from '../auth/router';
+import type { Context } from '../database/context';
+import {
+  findOrderByKey,
+  readHistory,
+  readOrder,
+  readOrderedVenues,
+  readPulses,
+  readRecentAddresses,
+} from './history';
+import { readIncomingOrders } from './incoming';
+import { logPhoneOrder } from './log-phone-order';
+import { cancelOrder, moveOrder } from './move-order';
+import { placeOrder } from './place-order';
+
+const uncached = { touchesNoCache: true };
+
+export function orderRoutes(serve: Serve, context: Context): void {
+  const { db } = context;
+  serve(
+    endpoints.placeOrder,
+    ({ caller, headers, body }) =>
+      placeOrder(context, caller.userId, headers['idempotency-key'], body),
+    uncached,
+  );
+  serve(
+    endpoints.logPhoneOrder,
+    ({ caller, body }) => logPhoneOrder(context, caller.userId, body.venueId),
+    uncached,
+  );
+  serve(
+    endpoints.cancelOrder,
+    ({ caller, params }) => cancelOrder(context, caller.userId, params.id),
+    uncached,
+  );
+  serve(
+    endpoints.moveOrder,
+    ({ caller, params, body }) => moveOrder(context, caller, params.id, body),
+    uncached,
+  );
+
+  serve(endpoints.order, ({ caller, params }) => readOrder(db, caller.userId, params.id));
+  serve(endpoints.orders, ({ caller, query }) => readHistory(db, caller.userId, query));
+  serve(endpoints.orderByKey, async ({ caller, query }) => ({
+    order: await findOrderByKey(db, caller.userId, query.key),
+  }));
+  serve(endpoints.orderPulses, async ({ caller }) => ({
+    items: await readPulses(context, caller.userId),
+  }));
+  serve(endpoints.orderedVenues, async ({ caller }) => ({
+    items: await readOrderedVenues(db, caller.userId),
+  }));
+  serve(endpoints.recentAddresses, async ({ caller, query }) => ({
+    items: await readRecentAddresses(db, caller.userId, query.cityId),
+  }));
+  serve(endpoints.incomingOrders, ({ caller }) => readIncomingOrders(context, caller));
+}

@@ -1,0 +1,56 @@
+import type { Order } from '@yuzhny-stol/contract';
+import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from '../database/engine';
+import { orderLines, orders } from '../database/tables/orders';
+import { users } from '../database/tables/users';
+import { oncePer } from '../platform/once-per';
+import { spendPointsOf } from '../points/ledger';
+import { alongside, statusRecords } from './status-records';
+
+export type NewOrder = Omit<Order, 'number'>;
+
+/** Inserts the rows of a JSON array whose keys are the table's field names. */
+function insertFromJson(table: PgTable, placeholder: string): SQL {
+  const columns = Object.entries<Column>(getTableColumns(table)).filter(
+    ([, column]) => !column.generatedIdentity,
+  );
+  const names = columns.map(([field]) => `"${toSnakeCase(field)}"`).join();
+  const shape = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join();
+  return sql`insert into ${table} (${sql.raw(names)})
+    select given.* from json_to_recordset(${sql.placeholder(placeholder)}::text::json) as given(${sql.raw(shape)})`;
+}
+
+// One statement, so one round trip and one commit, whatever the number of lines.
+const storeStatement = oncePer((db: Database) => {
+  const placed = db.$with('placed', { number: orders.number }).as(
+    sql`${insertFromJson(orders, 'order')}
+      where exists (select from ${users}
+        where ${users.id} = given."userId" and ${users.deletedAt} is null for no key update)
+      returning *`,
+  );
+  return db
+    .with(
+      placed,
+      alongside(db, 'lines', sql`${insertFromJson(orderLines, 'lines')}, ${placed}`),
+      alongside(db, 'spend', spendPointsOf(placed)),
+      ...statusRecords(db, placed),
+    )
+    .select({ number: sql`number`.mapWith(Number) })
+    .from(placed)
+    .prepare('store_order');
+});
+
+/** The order's number, or null when its customer has just been deleted. */
+export async function storeOrder(
+  db: Database,
+  { lines, ...order }: NewOrder,
+  request: { idempotencyKey: string; requestHash: string },
+): Promise<number | null> {
+  const [stored] = await storeStatement(db).execute({
+    order: JSON.stringify([{ ...order, ...request }]),
+    lines: JSON.stringify(lines.map((line, position) => ({ ...line, position }))),
+  });
+  return stored?.number ?? null;
+}

@@ -1,0 +1,68 @@
+import { toIso, type Cart } from '@yuzhny-stol/contract';
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../database/engine';
+import { jsonList, jsonObject, jsonOne } from '../database/json';
+import { dishes } from '../database/tables/menus';
+import { orders } from '../database/tables/orders';
+import { users } from '../database/tables/users';
+import { venueOperators, venues } from '../database/tables/venues';
+import { oncePer } from '../platform/once-per';
+import { onlyRow } from '../database/queries';
+import type { Buyer, PricedVenue } from '../quotes/quote-cart';
+import { byDishId, dishesOnMenu, storedVenueFields } from '../quotes/stored-venue';
+
+export interface SubmitFacts {
+  buyer: Buyer;
+  venue: PricedVenue | null;
+  /** The order that this key has already made. */
+  earlier: { id: string; requestHash: string | null } | null;
+}
+
+const { placeholder } = sql;
+
+const factsQuery = oncePer((db: Database) =>
+  db
+    .select({
+      facts: jsonObject({
+        balance: users.pointsBalance,
+        ownVenue: sql<boolean>`exists(select from ${venueOperators}
+          where ${venueOperators.userId} = ${users.id} and ${venueOperators.venueId} = ${placeholder('venueId')})`,
+        earlier: jsonOne(
+          { id: orders.id, requestHash: orders.requestHash },
+          sql`from ${orders}
+            where ${orders.userId} = ${users.id} and ${orders.idempotencyKey} = ${placeholder('key')}`,
+        ),
+        venue: jsonOne(
+          {
+            ...storedVenueFields,
+            dishes: jsonList(
+              {
+                id: dishes.id,
+                name: dishes.name,
+                price: dishes.price,
+                pointsPrice: dishes.pointsPrice,
+                available: dishes.available,
+              },
+              sql`from ${dishes} where ${dishes.id} = any(${placeholder('dishIds')}) and ${dishesOnMenu}`,
+            ),
+          },
+          sql`from ${venues} where ${venues.id} = ${placeholder('venueId')}`,
+        ),
+      }),
+    })
+    .from(users)
+    .where(eq(users.id, placeholder('userId')))
+    .prepare('submit_facts'),
+);
+
+/** All that a submit depends on, from one snapshot of the database and never from a cache. */
+export async function readSubmitFacts(
+  db: Database,
+  { userId, key, cart }: { userId: string; key: string; cart: Cart },
+  now: number,
+): Promise<SubmitFacts> {
+  const dishIds = cart.lines.map((line) => line.dishId);
+  const values = { userId, key, venueId: cart.venueId, dishIds, now: toIso(now) };
+  const { venue, earlier, ...buyer } = onlyRow(await factsQuery(db).execute(values)).facts;
+  return { buyer, earlier, venue: venue && { ...venue, dishes: byDishId(venue.dishes) } };
+}

@@ -1,0 +1,16 @@
+import { endpoints } from '@yuzhny-stol/contract';
+import type { Serve } from '../auth/router';
+import type { Context } from '../database/context';
+import { addPromotion, editPromotion, listVenuePromotions } from './promotions';
+
+export function promotionRoutes(serve: Serve, { db }: Context): void {
+  serve(endpoints.venuePromotions, async ({ caller, params }) => ({
+    items: await listVenuePromotions(db, caller, params.id),
+  }));
+  serve(endpoints.addPromotion, ({ caller, params, body }) =>
+    addPromotion(db, caller, params.id, body),
+  );
+  serve(endpoints.editPromotion, ({ caller, params, body }) =>
+    editPromotion(db, caller, params.id, body),
+  );
+}

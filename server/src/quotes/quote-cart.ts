@@ -1,0 +1,83 @@
+import type { Blocker, Cart, Estimate, Quote, Receipt } from '@yuzhny-stol/contract';
+import type { Actor } from '../auth/caller';
+import type { Context } from '../database/context';
+import { readBalance } from '../points/read-points';
+import { bestDeal, totalsOf } from '../pricing/best-deal';
+import { findHint } from '../pricing/hint';
+import { offerOf } from '../pricing/offers';
+import { priceCart, type PricedDish } from '../pricing/price-cart';
+import { hashReceipt } from '../pricing/receipt-hash';
+import { findBlockers } from './blockers';
+import { readVenueWithMenu, type StoredVenue } from './stored-venue';
+import { shelfLife, termsAt } from './venue-at';
+
+export interface PricedVenue extends StoredVenue {
+  /** At least the dishes of the cart. */
+  dishes: ReadonlyMap<string, PricedDish>;
+}
+
+export interface Buyer {
+  balance: number;
+  ownVenue: boolean;
+}
+
+export interface Verdict {
+  receipt: Receipt;
+  blockers: Blocker[];
+  quoteHash: string;
+}
+
+/** What a quote and a submit both decide: the price, and whether the order may be placed. */
+export function judgeCart(venue: PricedVenue, buyer: Buyer, cart: Cart, now: number): Verdict {
+  const { receipt, dishBlockers } = priceCart(
+    termsAt(venue, now),
+    venue.dishes,
+    cart.lines,
+    cart.declineGift,
+  );
+  const attempt = {
+    subtotal: receipt.subtotal,
+    scheduledAt: cart.scheduledAt,
+    ownVenue: buyer.ownVenue,
+    dishBlockers,
+    pointsMissing: receipt.pointsSpent - buyer.balance,
+  };
+  return { receipt, blockers: findBlockers(venue, attempt, now), quoteHash: hashReceipt(receipt) };
+}
+
+export function buildQuote(venue: PricedVenue, buyer: Buyer, cart: Cart, now: number): Quote {
+  const { receipt, blockers, quoteHash } = judgeCart(venue, buyer, cart, now);
+  const terms = termsAt(venue, now);
+  return {
+    ...receipt,
+    minOrder: terms.minOrder,
+    totalWithoutGift: bestDeal(terms, receipt.subtotal, true).total,
+    offers: terms.promotions.map((offer) =>
+      offerOf(terms, offer, receipt.subtotal, cart.declineGift),
+    ),
+    hint: findHint(terms, venue.dishes.values(), receipt, cart.declineGift),
+    blockers,
+    quoteHash,
+    refreshAt: shelfLife([venue], now).refreshAt,
+  };
+}
+
+export async function quoteCart(context: Context, actor: Actor, cart: Cart): Promise<Quote> {
+  const venue = await readVenueWithMenu(context, cart.venueId);
+  const spendsPoints = cart.lines.some((line) => line.paidWithPoints);
+  const buyer = {
+    balance: spendsPoints ? await readBalance(context.db, actor.userId) : 0,
+    ownVenue: actor.operatedVenueIds.has(cart.venueId),
+  };
+  return buildQuote(venue, buyer, cart, context.clock());
+}
+
+/** The quote's money for any cart with this subtotal, ordered for as soon as possible. */
+export function estimateAmount(venue: StoredVenue, subtotal: number, now: number): Estimate {
+  const terms = termsAt(venue, now);
+  return {
+    ...totalsOf(terms, bestDeal(terms, subtotal), 0),
+    totalWithoutGift: bestDeal(terms, subtotal, true).total,
+    blockers: findBlockers(venue, { subtotal }, now),
+  };
+}

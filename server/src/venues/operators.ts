@@ -1,0 +1,51 @@
+import { toIso, type LinkedOperator } from '@yuzhny-stol/contract';
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { reserveUser } from '../auth/users';
+import type { Context } from '../database/context';
+import type { Database } from '../database/engine';
+import { users } from '../database/tables/users';
+import { venueOperators } from '../database/tables/venues';
+import { found } from '../platform/refusal';
+import { requireVenue } from './venues';
+
+export async function listOperators(db: Database, venueId: string): Promise<LinkedOperator[]> {
+  await requireVenue(db, venueId);
+  return db
+    .select({
+      venueId: venueOperators.venueId,
+      userId: users.id,
+      phone: sql<string>`${users.phone}`,
+      name: users.name,
+    })
+    .from(venueOperators)
+    .innerJoin(users, eq(users.id, venueOperators.userId))
+    .where(eq(venueOperators.venueId, venueId))
+    .orderBy(users.phone);
+}
+
+export function linkOperator(
+  { db, clock }: Context,
+  venueId: string,
+  phone: string,
+): Promise<LinkedOperator> {
+  return db.transaction(async (tx) => {
+    await requireVenue(tx, venueId);
+    const { id: userId, name } = await reserveUser(tx, phone, toIso(clock()));
+    await tx.insert(venueOperators).values({ venueId, userId }).onConflictDoNothing();
+    return { venueId, userId, phone, name };
+  });
+}
+
+export function unlinkOperator(db: Database, venueId: string, userId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const ofUser = eq(venueOperators.userId, userId);
+    const [link] = await tx
+      .delete(venueOperators)
+      .where(and(ofUser, eq(venueOperators.venueId, venueId)))
+      .returning();
+    found(link, 'operator of this venue');
+    // A number that never signed in, a mistyped one perhaps, is not ours to keep.
+    const unlinked = notExists(tx.select().from(venueOperators).where(ofUser));
+    await tx.delete(users).where(and(eq(users.id, userId), isNull(users.name), unlinked));
+  });
+}

@@ -1,0 +1,96 @@
+import { endpoints, fromMoscowClock, type User } from '@yuzhny-stol/contract';
+import type { FastifyInstance } from 'fastify';
+import { pino } from 'pino';
+import { afterAll, beforeAll } from 'vitest';
+import { buildApp } from '../src/app';
+import { signAccessToken } from '../src/auth/access-tokens';
+import { startSession } from '../src/auth/sessions';
+import { registerUser } from '../src/auth/users';
+import type { Context } from '../src/database/context';
+import type { Engine } from '../src/database/engine';
+import type { Settings } from '../src/platform/settings';
+import { TestClient } from './test-client';
+import { openTestEngine } from './test-engine';
+
+export const ADMIN_PHONE = '+79990000000';
+
+/** Signed in for good: the access token is renewed whenever the test moves the clock. */
+export type Person = TestClient & { user: User };
+
+export class TestServer {
+  app!: FastifyInstance;
+  context!: Context;
+  admin!: Person;
+  readonly stranger = new TestClient(() => this.app);
+  /** The last code sent to each phone. */
+  readonly codes = new Map<string, string>();
+
+  private engine!: Engine;
+  private time = fromMoscowClock('2027-03-03T12:00');
+  private phonesUsed = 0;
+  private readonly renewals: (() => void)[] = [];
+
+  /** Starts on a Wednesday at noon, Moscow time, and moves only when a test sets it. */
+  get now(): number {
+    return this.time;
+  }
+
+  set now(at: number) {
+    this.time = at;
+    this.renewals.forEach((renew) => renew());
+  }
+
+  async start(engine: Engine, overrides: Partial<Settings> = {}): Promise<void> {
+    this.engine = engine;
+    const settings = {
+      demo: false,
+      secret: 'a secret for tests, long enough to be real',
+      adminPhone: ADMIN_PHONE,
+      rateLimit: 1e9,
+      ...overrides,
+    };
+    this.context = { db: engine.db, changes: engine.changes, clock: () => this.time, settings };
+    this.app = buildApp({
+      context: this.context,
+      sendCode: async (phone, code) => void this.codes.set(phone, code),
+      logger: pino({ level: 'error' }),
+    });
+    await this.app.ready();
+    this.admin = await this.person({ phone: ADMIN_PHONE });
+  }
+
+  async stop(): Promise<void> {
+    await this.app.close();
+    await this.engine.close();
+  }
+
+  newPhone(): string {
+    this.phonesUsed += 1;
+    return `+7900${String(1_000_000 + this.phonesUsed)}`;
+  }
+
+  /** Registers a phone, or opens another session for it, without the code's limits. */
+  async person({ phone = this.newPhone(), name = 'Анна' } = {}): Promise<Person> {
+    const at = new Date(this.time).toISOString();
+    const userId = await this.context.db.transaction((tx) => registerUser(tx, { phone, name }, at));
+    const { accessToken, user } = await startSession(this.context, userId);
+    const client = Object.assign(new TestClient(() => this.app, accessToken), { user });
+    const { sid } = JSON.parse(Buffer.from(accessToken.split('.')[1]!, 'base64url').toString());
+    this.renewals.push(
+      () => (client.accessToken = signAccessToken(this.context, { userId, sessionId: sid })),
+    );
+    return client;
+  }
+
+  async balanceOf(person: Person): Promise<number> {
+    return (await person.call(endpoints.me)).pointsBalance;
+  }
+}
+
+/** One real server and database for the tests of a file. A database is slow to make. */
+export function useTestServer(settings?: Partial<Settings>): TestServer {
+  const server = new TestServer();
+  beforeAll(async () => server.start(await openTestEngine(), settings));
+  afterAll(() => server.stop());
+  return server;
+}
