@@ -4,6 +4,7 @@ export * from './api/catalogue';
 export * from './api/endpoint';
 export * from './api/endpoints';
 export * from './api/errors';
+export * from './api/images';
 export * from './input/fields';
 export * from './input/limits';
 export * from './input/phone';

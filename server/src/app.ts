@@ -9,6 +9,7 @@ import { catalogueRoutes } from './catalogue/routes';
 import { cityRoutes } from './cities/routes';
 import { compareRoutes } from './compare/routes';
 import type { Context } from './database/context';
+import { imageRoutes } from './images/routes';
 import { menuRoutes } from './menus/routes';
 import { orderRoutes } from './orders/routes';
 import { answerError } from './platform/answer-error';
@@ -49,6 +50,7 @@ async function api(scope: FastifyInstance, { context, sendCode }: AppParts): Pro
   });
   authRoutes(serve, context, sendCode);
   for (const mount of subjects) mount(serve, context);
+  await scope.register(imageRoutes, { context });
   scope.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
     scope.swagger(),
   );

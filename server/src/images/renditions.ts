@@ -1,0 +1,48 @@
+import { limits, type PictureSize } from '@yuzhny-stol/contract';
+import sharp, { type Sharp, type WebpOptions } from 'sharp';
+import { Refusal } from '../platform/refusal';
+
+export type Renditions = Record<PictureSize, Buffer>;
+
+// Lists crop a picture to a square, so the small one is measured by its shorter side.
+const SMALL_SHORT_SIDE = 240;
+const LARGE_LONG_SIDE = 900;
+
+/** Checked first, so that an upload never reaches sharp's other decoders, such as SVG's. */
+const jpegPngOrWebp = /^(\xFF\xD8\xFF|\x89PNG|RIFF.{4}WEBP)/s;
+
+/** Upright WebP in both sizes. Sharp writes no metadata unless asked to. */
+export async function render(picture: Sharp, encoding?: WebpOptions): Promise<Renditions> {
+  const { data, info } = await picture
+    .autoOrient()
+    .resize(LARGE_LONG_SIDE, LARGE_LONG_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const pixels = (): Sharp => sharp(data, { raw: { width, height, channels } }).webp(encoding);
+  const [small, large] = await Promise.all([
+    pixels()
+      .resize(SMALL_SHORT_SIDE, SMALL_SHORT_SIDE, { fit: 'outside', withoutEnlargement: true })
+      .toBuffer(),
+    pixels().toBuffer(),
+  ]);
+  return { small, large };
+}
+
+function refuseAsNoPicture(): never {
+  throw new Refusal('not_a_picture', 'The file must be an undamaged JPEG, PNG or WebP picture');
+}
+
+export async function renderUpload(file: Buffer): Promise<Renditions> {
+  if (!jpegPngOrWebp.test(file.toString('latin1', 0, 12))) refuseAsNoPicture();
+  // The pixels are counted below, from the header, to give that refusal its own words.
+  // Mere warnings pass: many phone cameras write JPEG files that raise one.
+  const picture = sharp(file, { limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await picture.metadata().catch(refuseAsNoPicture);
+  if (width * height > limits.photoPixels) {
+    throw new Refusal('too_large', `The picture must have at most ${limits.photoPixels} pixels`, {
+      pixels: limits.photoPixels,
+    });
+  }
+  return render(picture).catch(refuseAsNoPicture);
+}
