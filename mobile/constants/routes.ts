@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 /** Every screen's address. An editor opened without its record's id creates a new record. */
 export const routes = {
   signIn: '/sign-in',
+  signInCode: '/sign-in-code',
   city: '/city',
 
   catalogue: '/',

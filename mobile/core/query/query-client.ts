@@ -28,3 +28,8 @@ export const savedQueries = saveQueries(queryClient, {
   entryLimit: 900_000,
   totalLimit: 2_000_000,
 });
+
+/** A tab stays mounted while it is hidden, so coming back to it would otherwise renew nothing. */
+export function renewStaleQueries(): void {
+  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+}

@@ -12,33 +12,20 @@ interface PagedQueryOptions<Item> extends Partial<typeof persisted> {
   enabled?: boolean;
 }
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]> & {
-  /** For a list's `onEndReached`. */
-  loadMore: () => void;
-};
-
 function joinPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-/** A list that the server sends by `nextCursor`. Its `data` is every item loaded so far. */
+/** A list sent by `nextCursor`. `data` is every item so far; give the rest to a `List` as `paging`. */
 export function usePagedQuery<Item>({
   fetchPage,
   ...options
-}: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const query = useInfiniteQuery({
+}: PagedQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
+  return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Page<Item>) => page.nextCursor,
     select: joinPages<Item>,
   });
-
-  async function loadNextPage(): Promise<void> {
-    // Asking during a refetch would either cancel it or be ignored, and the list asks only once.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  return { ...query, loadMore: () => void (query.hasNextPage && loadNextPage()) };
 }

@@ -1,0 +1,64 @@
+import { endpoints } from '@yuzhny-stol/contract';
+import { newCustomer } from '../support/arrange';
+import { expect, test } from '../support/fixtures';
+
+test('a new customer finds a city, and later changes it', async ({ signedInPage }) => {
+  const customer = await newCustomer();
+  const page = await signedInPage(customer);
+  await expect(page.getByRole('radio', { name: 'Ростов-на-Дону' })).toBeChecked();
+
+  await page.getByLabel('Найти город').fill('москва');
+  await expect(page.getByText('Мы работаем только в Ростовской области')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+
+  await page.getByLabel('Найти город').fill('БУДЕН');
+  await expect(page.getByRole('heading', { name: 'Ставропольский край' })).toBeVisible();
+  await page.getByRole('radio', { name: 'Будённовск' }).click();
+  await page.getByRole('button', { name: 'Выбрать: Будённовск' }).click();
+  await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
+
+  await page.goto('/city');
+  await expect(page.getByRole('button', { name: 'Выбрать: Будённовск' })).toBeVisible();
+  await page.getByRole('radio', { name: 'Таганрог' }).click();
+  await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
+  await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
+
+  const { cityId } = await customer.call(endpoints.me);
+  const { items } = await customer.call(endpoints.cities);
+  expect(items.find((city) => city.id === cityId)?.name).toBe('Таганрог');
+});
+
+test('with the server down the list shows after a restart, and recovers by itself', async ({
+  signedInPage,
+  cutConnection,
+}) => {
+  const page = await signedInPage(await newCustomer());
+  await expect(page.getByRole('radio', { name: 'Таганрог' })).toBeVisible();
+
+  const reconnect = await cutConnection(page);
+  await page.reload();
+  await expect(page.getByText('Офлайн')).toBeVisible();
+  await page.getByRole('radio', { name: 'Таганрог' }).click();
+  await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
+  await expect(page.getByRole('alert')).toContainText('Нет соединения');
+
+  await reconnect();
+  await expect(page.getByText('Офлайн')).toBeHidden();
+  await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
+  await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
+});
+
+test('airplane mode brings the banner, and leaving it takes the banner away', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/ERR_INTERNET_DISCONNECTED/);
+  const page = await signedInPage(await newCustomer());
+  await expect(page.getByRole('radio', { name: 'Таганрог' })).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Офлайн')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('Офлайн')).toBeHidden();
+});

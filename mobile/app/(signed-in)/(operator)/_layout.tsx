@@ -1,0 +1,1 @@
+export { FlowStack as default } from '@/presentation/navigation/components/flow-stack';

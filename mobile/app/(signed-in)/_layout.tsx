@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { meQuery } from '@/presentation/auth/hooks/useMe';
+import { stackOptions } from '@/presentation/navigation/components/flow-stack';
+import { Watchers } from '@/presentation/navigation/components/watchers';
+import { QueryState } from '@/presentation/shared/components/query-state';
+import { Screen } from '@/presentation/theme/layout/screen';
+
+export default function SignedInLayout(): ReactElement {
+  const query = useQuery(meQuery);
+  const me = query.data;
+  if (!me) {
+    return (
+      <Screen>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={me.cityId !== null}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(ordering)" />
+          <Stack.Protected guard={me.operatedVenueIds.length > 0}>
+            <Stack.Screen name="(operator)" />
+          </Stack.Protected>
+          <Stack.Protected guard={me.role === 'admin'}>
+            <Stack.Screen name="(admin)" />
+          </Stack.Protected>
+        </Stack.Protected>
+        <Stack.Screen name="city" />
+      </Stack>
+      <Watchers />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { City } from '@yuzhny-stol/contract';
+import { getLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
+import { preselectCity } from '@/core/cities/city-choice';
+import { useEditMe } from '@/presentation/auth/hooks/useEditMe';
+import { useMe } from '@/presentation/auth/hooks/useMe';
+import { showError } from '@/presentation/shared/lib/errors';
+import { usePreferences } from '@/presentation/shared/store/usePreferences';
+import { goBack } from '@/presentation/theme/layout/screen-header';
+
+interface CityChoice {
+  city: City | undefined;
+  pick: (city: City) => void;
+  save: () => void;
+  saving: boolean;
+}
+
+export function useCityChoice(cities: readonly City[] = []): CityChoice {
+  const { cityId } = useMe();
+  const lastCityId = usePreferences((preferences) => preferences.lastCityId);
+  const [pickedId, setPickedId] = useState<string | null>(null);
+  const editMe = useEditMe();
+  const city = preselectCity(cities, [pickedId, cityId, lastCityId], getLocales()[0].regionCode);
+
+  // The catalogue can be opened only after a render in which its guard has seen the city.
+  const saved = editMe.isSuccess && editMe.data.cityId === cityId;
+  useEffect(() => {
+    if (!saved) return;
+    usePreferences.setState({ lastCityId: cityId });
+    goBack();
+  }, [saved, cityId]);
+
+  return {
+    city,
+    pick: ({ id }) => setPickedId(id),
+    save: () => editMe.mutate({ cityId: city?.id }, { onError: showError }),
+    saving: editMe.isPending || saved,
+  };
+}

@@ -1,0 +1,4 @@
+/** Work that goes on whichever screen is open, for a signed-in user. Call each watching hook here. */
+export function Watchers(): null {
+  return null;
+}
