@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { limits } from '@yuzhny-stol/contract';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -10,7 +12,7 @@ const server = useTestServer();
 const blank = (width: number, height: number, background = 'red') =>
   sharp({ create: { width, height, channels: 3, background } });
 
-function post(sender: TestClient, payload?: FormData | string, headers = {}) {
+function post(sender: TestClient, payload?: FormData | Readable | string, headers = {}) {
   const authorization = sender.accessToken ? `Bearer ${sender.accessToken}` : '';
   return server.app.inject({
     method: 'POST',
@@ -113,6 +115,19 @@ describe('an upload is refused', () => {
     const response = await upload(Buffer.alloc(11 * 1024 * 1024));
     expect(response.statusCode).toBe(413);
     expect(response.json().details).toEqual({ limit: limits.photoBytes });
+  });
+
+  test('past the limit of bytes, when the excess arrives later', async () => {
+    async function* slowForm() {
+      yield '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
+      yield Buffer.alloc(limits.photoBytes);
+      await setImmediate();
+      yield 'excess\r\n--x--\r\n';
+    }
+    const response = await post(server.admin, Readable.from(slowForm()), {
+      'content-type': 'multipart/form-data; boundary=x',
+    });
+    expect(response.statusCode).toBe(413);
   });
 
   test('past the limit of pixels, which it names', async () => {
