@@ -11,14 +11,14 @@ test('a new customer finds a city, and later changes it', async ({ signedInPage 
   await expect(page.getByText('Мы работаем только в Ростовской области')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
 
-  await page.getByLabel('Найти город').fill('БУДЕН');
+  await page.getByLabel('Найти город').fill('БУДЁН');
   await expect(page.getByRole('heading', { name: 'Ставропольский край' })).toBeVisible();
-  await page.getByRole('radio', { name: 'Будённовск' }).click();
-  await page.getByRole('button', { name: 'Выбрать: Будённовск' }).click();
+  await page.getByRole('radio', { name: 'Буденновск' }).click();
+  await page.getByRole('button', { name: 'Выбрать: Буденновск' }).click();
   await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
 
   await page.goto('/city');
-  await expect(page.getByRole('button', { name: 'Выбрать: Будённовск' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Выбрать: Буденновск' })).toBeVisible();
   await page.getByRole('radio', { name: 'Таганрог' }).click();
   await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
   await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
@@ -37,13 +37,13 @@ test('with the server down the list shows after a restart, and recovers by itsel
 
   const reconnect = await cutConnection(page);
   await page.reload();
-  await expect(page.getByText('Офлайн')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Офлайн')).toBeVisible();
   await page.getByRole('radio', { name: 'Таганрог' }).click();
   await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
   await expect(page.getByRole('alert')).toContainText('Нет соединения');
 
   await reconnect();
-  await expect(page.getByText('Офлайн')).toBeHidden();
+  await expect(page.getByRole('status').getByText('Офлайн')).toBeHidden();
   await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
   await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
 });
@@ -57,8 +57,8 @@ test('airplane mode brings the banner, and leaving it takes the banner away', as
   await expect(page.getByRole('radio', { name: 'Таганрог' })).toBeVisible();
 
   await page.context().setOffline(true);
-  await expect(page.getByText('Офлайн')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Офлайн')).toBeVisible();
 
   await page.context().setOffline(false);
-  await expect(page.getByText('Офлайн')).toBeHidden();
+  await expect(page.getByRole('status').getByText('Офлайн')).toBeHidden();
 });

@@ -7,6 +7,9 @@ import { Watchers } from '@/presentation/navigation/components/watchers';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { Screen } from '@/presentation/theme/layout/screen';
 
+/** Back from a screen that a link opened leads to the tabs, not out of the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
 export default function SignedInLayout(): ReactElement {
   const query = useQuery(meQuery);
   const me = query.data;
