@@ -1,0 +1,41 @@
+import { limits, type CartLine, type Dish } from '@yuzhny-stol/contract';
+
+/** A line of the cart, with the dish as the customer saw it. The server never gets those figures. */
+export type CartItem = CartLine & Pick<Dish, 'name' | 'price' | 'pointsPrice'>;
+export type CartDish = Pick<Dish, 'id' | 'name' | 'price' | 'pointsPrice'>;
+export type LineKey = Pick<CartLine, 'dishId' | 'paidWithPoints'>;
+
+export function toCartItem(dish: CartDish, qty = 1, paidWithPoints = false): CartItem {
+  const { id: dishId, name, price, pointsPrice } = dish;
+  return { dishId, name, price, pointsPrice, qty, paidWithPoints };
+}
+
+export function toCartLine({ dishId, qty, paidWithPoints }: CartLine): CartLine {
+  return { dishId, qty, paidWithPoints };
+}
+
+export function isSameLine(a: LineKey, b: LineKey): boolean {
+  return a.dishId === b.dishId && a.paidWithPoints === b.paidWithPoints;
+}
+
+export function quantityOf(items: readonly CartItem[], line: LineKey): number {
+  return items.find((item) => isSameLine(item, line))?.qty ?? 0;
+}
+
+/** A quantity of 0 removes the line. */
+export function withQuantity(items: readonly CartItem[], line: LineKey, qty: number): CartItem[] {
+  return items.flatMap((item) =>
+    !isSameLine(item, line) ? item : qty > 0 ? { ...item, qty } : [],
+  );
+}
+
+/** The items with one more, or the name of the limit that it would pass. */
+export function withItem(
+  items: readonly CartItem[],
+  added: CartItem,
+): CartItem[] | 'quantity' | 'cartLines' {
+  const held = quantityOf(items, added);
+  if (held + added.qty > limits.quantity) return 'quantity';
+  if (held > 0) return withQuantity(items, added, held + added.qty);
+  return items.length < limits.cartLines ? [...items, added] : 'cartLines';
+}
