@@ -1,9 +1,10 @@
 import { endpoints, fromMoscowClock, type User } from '@yuzhny-stol/contract';
+import type { SQL } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 import { afterAll, beforeAll } from 'vitest';
 import { buildApp } from '../src/app';
-import { signAccessToken } from '../src/auth/access-tokens';
+import { readAccessToken, signAccessToken } from '../src/auth/access-tokens';
 import { startSession } from '../src/auth/sessions';
 import { registerUser } from '../src/auth/users';
 import type { Context } from '../src/database/context';
@@ -13,8 +14,9 @@ import { TestClient } from './test-client';
 import { openTestEngine } from './test-engine';
 
 export const ADMIN_PHONE = '+79990000000';
+export const OPENING_SCENE = fromMoscowClock('2027-03-03T12:00');
 
-/** Signed in for good: the access token is renewed whenever the test moves the clock. */
+/** Signed in for good: the access token is always fresh, wherever the test moves the clock. */
 export type Person = TestClient & { user: User };
 
 export class TestServer {
@@ -25,20 +27,11 @@ export class TestServer {
   /** The last code sent to each phone. */
   readonly codes = new Map<string, string>();
 
-  private engine!: Engine;
-  private time = fromMoscowClock('2027-03-03T12:00');
-  private phonesUsed = 0;
-  private readonly renewals: (() => void)[] = [];
-
   /** Starts on a Wednesday at noon, Moscow time, and moves only when a test sets it. */
-  get now(): number {
-    return this.time;
-  }
+  now = OPENING_SCENE;
 
-  set now(at: number) {
-    this.time = at;
-    this.renewals.forEach((renew) => renew());
-  }
+  private engine!: Engine;
+  private phonesUsed = 0;
 
   async start(engine: Engine, overrides: Partial<Settings> = {}): Promise<void> {
     this.engine = engine;
@@ -49,7 +42,7 @@ export class TestServer {
       rateLimit: 1e9,
       ...overrides,
     };
-    this.context = { db: engine.db, changes: engine.changes, clock: () => this.time, settings };
+    this.context = { db: engine.db, changes: engine.changes, clock: () => this.now, settings };
     this.app = buildApp({
       context: this.context,
       sendCode: async (phone, code) => void this.codes.set(phone, code),
@@ -71,15 +64,19 @@ export class TestServer {
 
   /** Registers a phone, or opens another session for it, without the code's limits. */
   async person({ phone = this.newPhone(), name = 'Анна' } = {}): Promise<Person> {
-    const at = new Date(this.time).toISOString();
+    const at = new Date(this.now).toISOString();
     const userId = await this.context.db.transaction((tx) => registerUser(tx, { phone, name }, at));
     const { accessToken, user } = await startSession(this.context, userId);
-    const client = Object.assign(new TestClient(() => this.app, accessToken), { user });
-    const { sid } = JSON.parse(Buffer.from(accessToken.split('.')[1]!, 'base64url').toString());
-    this.renewals.push(
-      () => (client.accessToken = signAccessToken(this.context, { userId, sessionId: sid })),
-    );
-    return client;
+    const session = readAccessToken(this.context, accessToken);
+    const client = Object.assign(new TestClient(() => this.app), { user });
+    return Object.defineProperty(client, 'accessToken', {
+      get: () => signAccessToken(this.context, session),
+    });
+  }
+
+  /** The rows of a raw statement, for looking behind the API. */
+  async rows<Row = Record<string, unknown>>(statement: SQL): Promise<Row[]> {
+    return ((await this.context.db.execute(statement)) as { rows: Row[] }).rows;
   }
 
   async balanceOf(person: Person): Promise<number> {

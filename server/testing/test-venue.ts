@@ -13,6 +13,7 @@ import {
   type OrderStatus,
   type PromotionDraft,
   type PromotionListing,
+  type Quote,
   type Venue,
   type VenueDraft,
 } from '@yuzhny-stol/contract';
@@ -79,6 +80,18 @@ export class TestVenue {
     return this.operator.call(endpoints.addDish, { params: { id: this.id }, body });
   }
 
+  edit(body: Partial<VenueDraft>): Promise<Venue> {
+    return this.server.admin.call(endpoints.editVenue, { params: { id: this.id }, body });
+  }
+
+  editDish({ id }: Dish, body: Partial<DishDraft>): Promise<Dish> {
+    return this.operator.call(endpoints.editDish, { params: { id }, body });
+  }
+
+  editPromotion({ id }: { id: string }, body: Partial<PromotionDraft>): Promise<PromotionListing> {
+    return this.operator.call(endpoints.editPromotion, { params: { id }, body });
+  }
+
   /** By default live from yesterday for a week. */
   promotion(
     fields: Partial<PromotionDraft> & Pick<PromotionDraft, 'type'>,
@@ -93,6 +106,10 @@ export class TestVenue {
     return this.operator.call(endpoints.addPromotion, { params: { id: this.id }, body });
   }
 
+  quote(customer: Person, lines: TestLine[], options: CartOptions = {}): Promise<Quote> {
+    return customer.call(endpoints.quote, { body: { venueId: this.id, lines, ...options } });
+  }
+
   /** Quotes the cart, and returns the submit that would order it, under a new key. */
   async submission(
     customer: Person,
@@ -100,7 +117,7 @@ export class TestVenue {
     options: CartOptions = {},
   ): Promise<CallInput> {
     const cart = { venueId: this.id, lines, ...options };
-    const { quoteHash } = await customer.call(endpoints.quote, { body: cart });
+    const { quoteHash } = await this.quote(customer, lines, options);
     return {
       headers: { 'idempotency-key': randomUUID() },
       body: { ...cart, quoteHash, payMethod: 'cash', address: { street: 'Красная', house: '1' } },

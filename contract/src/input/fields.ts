@@ -4,6 +4,8 @@ import { refuse } from './problems';
 
 // PostgreSQL cannot store NUL or half of a surrogate pair; the rest would only garble a screen.
 const unprintable = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\u007F\uD800-\uDFFF]/u;
+// Spaces, and marks and fillers that take no room: a name made of these would show as nothing.
+const blank = /^[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164]*$/;
 
 export function countCodePoints(value: string): number {
   return Array.from(value).length;
@@ -16,7 +18,7 @@ export function text(min: number, max: number): z.ZodString {
     .trim()
     .superRefine((value, context) => {
       const length = countCodePoints(value);
-      if (length === 0 && min > 0) refuse(context, 'required');
+      if (min > 0 && blank.test(value)) refuse(context, 'required');
       else if (length < min) refuse(context, 'too_short', { limit: min });
       else if (length > max) refuse(context, 'too_long', { limit: max });
       else if (unprintable.test(value)) refuse(context, 'control_characters');
@@ -38,8 +40,9 @@ export const roublesField = whole(0, limits.price);
 /** An ISO 8601 time with any offset, rewritten in UTC so that two of them compare as strings. */
 export const instantField = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(/^2\d{3}-/, { abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  // Judged after the rewrite, which can carry a time into another year.
+  .regex(/^[1-9]\d{3}-/, { abort: true });
 
 /** A picture uploaded to this server. Other hosts would learn who looks at a menu. */
 export const pictureField = z.string().regex(/^\/api\/images\/[0-9a-f]{32}$/);

@@ -3,11 +3,13 @@ import { refuse, type FieldRule } from './problems';
 
 export type NumberUnit = 'roubles' | 'other';
 
+// A pasted number may carry invisible direction marks.
+const spacing = /[\s\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const unitSuffix = /(?:₽|%|руб[а-я]*|р|rub|гр?|g|мин[а-я]*|min|балл[а-я]*|б|points?)\.?$/i;
 
 /** Reads `1 250`, `1250,00` and `1250 ₽` alike, or names the rule that the text breaks. */
 export function readTypedNumber(typed: string, unit: NumberUnit = 'roubles'): number | FieldRule {
-  const bare = typed.replace(/\s/g, '').replace(unitSuffix, '').replace(/^₽/, '');
+  const bare = typed.replace(spacing, '').replace(unitSuffix, '').replace(/^₽/, '');
   if (bare === '') return typed.trim() === '' ? 'required' : 'not_a_number';
   // Three digits after the mark could be thousands or a fraction, so "1.000" is refused.
   const [, integer, fraction = ''] = /^(-?\d+)(?:[.,](\d{0,2}))?$/.exec(bare) ?? [];

@@ -1,0 +1,86 @@
+import { expect, test } from 'vitest';
+import type { z } from 'zod';
+import { codeField } from '../api/auth';
+import { promotionDraftSchema } from '../records/promotion';
+import { reviewDraftSchema } from '../records/review';
+import { commentField, instantField, nameField } from './fields';
+import { toFieldProblem } from './problems';
+
+function problemWith(schema: z.ZodType, value: unknown) {
+  const issue = schema.safeParse(value, { reportInput: true }).error?.issues[0];
+  return issue && toFieldProblem(issue);
+}
+
+const reviewText = reviewDraftSchema.shape.text;
+
+test.each([
+  ['a name', nameField, 120],
+  ['a comment', commentField, 500],
+  ['a review', reviewText, 1000],
+])('%s is limited in code points, so an emoji counts once', (_what, field, limit) => {
+  expect(problemWith(field, '🍕'.repeat(limit))).toBeUndefined();
+  expect(problemWith(field, 'я'.repeat(limit + 1))).toMatchObject({ rule: 'too_long', limit });
+});
+
+test('a review is measured after trimming', () => {
+  const tooShort = { rule: 'too_short', limit: 10 };
+  expect(problemWith(reviewText, '  123456789 \n')).toMatchObject(tooShort);
+  expect(problemWith(reviewText, '🍕'.repeat(5))).toMatchObject(tooShort);
+  expect(reviewText.parse('  1234567890 \n')).toBe('1234567890');
+});
+
+test.each(['', '   ', '\u200B', '\u200E \u2060', '\u3164'])('%j is no name', (typed) => {
+  expect(problemWith(nameField, typed)).toMatchObject({ rule: 'required' });
+});
+
+test.each(['a\u0000b', 'a\uD83Db', 'a\u001Bb'])('%j is refused as unprintable', (typed) => {
+  expect(problemWith(nameField, typed)).toMatchObject({ rule: 'control_characters' });
+});
+
+test('markup, line breaks and joined emoji are kept as typed', () => {
+  const typed = '<b>Вкусно</b> & "быстро"\n👨‍👩‍👧';
+  expect(commentField.parse(typed)).toBe(typed);
+});
+
+test('a pasted code loses its spaces and dashes', () => {
+  expect(codeField.parse(' 123-456 ')).toBe('123456');
+  expect(codeField.parse('123 456')).toBe('123456');
+});
+
+test('a time with any offset is rewritten in UTC', () => {
+  expect(instantField.parse('2027-03-09T00:00:00+03:00')).toBe('2027-03-08T21:00:00.000Z');
+});
+
+test.each(['1970-01-01T00:00:00Z', '2000-01-01T00:00:00+03:00', '9999-12-31T23:59:59Z'])(
+  '%s is taken, and taken again once stored',
+  (given) =>
+    expect(Date.parse(instantField.parse(instantField.parse(given)))).toBe(Date.parse(given)),
+);
+
+test.each([
+  '2027-03-09',
+  '2027-03-09T00:00:00',
+  '2027-02-30T00:00:00Z',
+  '0000-01-01T00:00:00Z',
+  '9999-12-31T23:59:59-05:00',
+])('%s is not a time that can be stored', (given) => {
+  expect(problemWith(instantField, given)).toMatchObject({ rule: 'invalid' });
+});
+
+test.each([
+  [{ value: 0 }, { field: 'value', rule: 'too_small', limit: 1 }],
+  [{ value: 101 }, { field: 'value', rule: 'too_big', limit: 100 }],
+  [{ value: 12.5 }, { field: 'value', rule: 'not_whole' }],
+  [{ value: null }, { field: 'value', rule: 'required' }],
+  [{ type: 'gift_dish' }, { field: 'giftDishId', rule: 'required' }],
+  [{ endsAt: '2027-03-01T03:00:00+03:00' }, { field: 'endsAt', rule: 'ends_before_start' }],
+])('a promotion with %j is refused by field', (change, problem) => {
+  const draft = {
+    title: 'Весна',
+    type: 'percent',
+    value: 10,
+    startsAt: '2027-03-01T00:00:00Z',
+    endsAt: '2027-03-09T00:00:00Z',
+  };
+  expect(problemWith(promotionDraftSchema, { ...draft, ...change })).toMatchObject(problem);
+});
