@@ -61,3 +61,12 @@ export function useNow(stepMs: number): number {
   const { subscribe, read } = tickerFor(stepMs);
   return useSyncExternalStore(subscribe, read);
 }
+
+/** Something that follows from the server's time. The component redraws only when it changes. */
+export function useFromNow<Value extends string | number | boolean | null>(
+  stepMs: number,
+  derive: (now: number) => Value,
+): Value {
+  const { subscribe, read } = tickerFor(stepMs);
+  return useSyncExternalStore(subscribe, () => derive(read()));
+}

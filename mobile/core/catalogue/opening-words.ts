@@ -1,0 +1,32 @@
+import { DAY, moscowClock, openingState, weekdayAt, type Hours } from '@yuzhny-stol/contract';
+import type { TFunction } from 'i18next';
+import { createFormat } from '@/core/i18n/format';
+
+const dayNumber = (at: number): number => Math.floor(+moscowClock(at) / DAY);
+
+/** "Open now until 23:00", "Opens tomorrow at 10:00". */
+export function wordOpening(t: TFunction, hours: Hours, now: number): string {
+  const state = openingState(hours, now);
+  const format = createFormat(t);
+  if (state.open) {
+    // A closing time more than a day away would be read as today's.
+    return state.closesAt === null || state.closesAt - now > DAY
+      ? t('openNow')
+      : t('opening.until', { ns: 'catalogue', time: format.time(state.closesAt) });
+  }
+  if (state.opensAt === null) return t('closed');
+  const time = format.time(state.opensAt);
+  return dayNumber(state.opensAt) === dayNumber(now)
+    ? t('opening.at', { ns: 'catalogue', time })
+    : t('opening.onDay', { ns: 'catalogue', time, day: format.day(state.opensAt, now) });
+}
+
+/** "Today 10:00–23:00". */
+export function wordTodaysHours(t: TFunction, hours: Hours, now: number): string {
+  const times = hours[weekdayAt(now)];
+  if (!times) return t('today.off', { ns: 'catalogue' });
+  const [opens, closes] = times;
+  return opens === closes || (opens === '00:00' && closes === '24:00')
+    ? t('today.allDay', { ns: 'catalogue' })
+    : t('today.hours', { ns: 'catalogue', opens, closes });
+}
