@@ -1,0 +1,28 @@
+import { limits } from '@yuzhny-stol/contract';
+import { i18n } from '@/core/i18n/i18n';
+import { haptics } from '@/helpers/haptics';
+import { showToast } from '@/presentation/theme/components/toast';
+import { useComparison, type TickedVenue } from '../store/useComparison';
+
+/** Adds a column, or puts it in the place of the one being replaced. */
+export function tickVenue({ id, name, logoUrl }: TickedVenue, replacedId?: string): void {
+  const ticked = [...useComparison.getState().ticked];
+  const replaced = ticked.findIndex((venue) => venue.id === replacedId);
+  ticked[replaced < 0 ? ticked.length : replaced] = { id, name, logoUrl };
+  if (ticked.length <= limits.comparedVenues) {
+    useComparison.setState({ ticked });
+    return;
+  }
+  haptics.refusal();
+  showToast(i18n.t('compare:limit', { limit: limits.comparedVenues }), {
+    detail: i18n.t('compare:limitHint'),
+  });
+}
+
+export function untickVenue(id: string): void {
+  useComparison.setState(({ ticked }) => ({ ticked: ticked.filter((venue) => venue.id !== id) }));
+}
+
+export function clearComparison(): void {
+  useComparison.setState(({ cityId }) => ({ ...useComparison.getInitialState(), cityId }));
+}
