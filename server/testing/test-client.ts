@@ -8,11 +8,14 @@ import {
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 import { expect } from 'vitest';
 
+export type Route = Pick<Endpoint, 'method' | 'path'>;
+
 export interface CallInput {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   headers?: Record<string, string>;
-  body?: object;
+  /** A string or a buffer is sent as it is. */
+  body?: object | string;
   ip?: string;
 }
 
@@ -24,7 +27,7 @@ export class TestClient {
   ) {}
 
   send(
-    endpoint: Endpoint,
+    endpoint: Route,
     { params = {}, query = {}, headers, body, ip }: CallInput = {},
   ): Promise<LightMyRequestResponse> {
     const given = Object.entries(query).filter(([, value]) => value !== undefined);
@@ -51,7 +54,7 @@ export class TestClient {
   }
 
   /** Expects a refusal, and returns it. */
-  async refusal(endpoint: Endpoint, input?: CallInput): Promise<ErrorBody & { status: number }> {
+  async refusal(endpoint: Route, input?: CallInput): Promise<ErrorBody & { status: number }> {
     const response = await this.send(endpoint, input);
     expect(response.statusCode, response.body).toBeGreaterThanOrEqual(400);
     const error = errorBodySchema.parse(response.json());

@@ -27,6 +27,9 @@ export class TestServer {
   /** The last code sent to each phone. */
   readonly codes = new Map<string, string>();
 
+  /** Every route that Fastify has registered, as `GET /api/venues/:id`. */
+  readonly routes: string[] = [];
+
   /** Starts on a Wednesday at noon, Moscow time, and moves only when a test sets it. */
   now = OPENING_SCENE;
 
@@ -47,6 +50,9 @@ export class TestServer {
       context: this.context,
       sendCode: async (phone, code) => void this.codes.set(phone, code),
       logger: pino({ level: 'error' }),
+    });
+    this.app.addHook('onRoute', ({ method, url }) => {
+      this.routes.push(...[method].flat().map((verb) => `${verb} ${url}`));
     });
     await this.app.ready();
     this.admin = await this.person({ phone: ADMIN_PHONE });

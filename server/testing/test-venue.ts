@@ -10,6 +10,7 @@ import {
   type Hours,
   type IncomingOrder,
   type Order,
+  type OrderRequest,
   type OrderStatus,
   type PromotionDraft,
   type PromotionListing,
@@ -17,7 +18,6 @@ import {
   type Venue,
   type VenueDraft,
 } from '@yuzhny-stol/contract';
-import type { CallInput } from './test-client';
 import type { Person, TestServer } from './test-server';
 
 export function daily(opens: string, closes: string): Hours {
@@ -28,6 +28,10 @@ export interface TestLine {
   dishId: string;
   qty: number;
   paidWithPoints?: boolean;
+}
+export interface Submission {
+  headers: { 'idempotency-key': string };
+  body: Omit<OrderRequest, 'lines'> & { lines: TestLine[] };
 }
 type CartOptions = Pick<Cart, 'scheduledAt' | 'declineGift'>;
 
@@ -115,7 +119,7 @@ export class TestVenue {
     customer: Person,
     lines: TestLine[],
     options: CartOptions = {},
-  ): Promise<CallInput> {
+  ): Promise<Submission> {
     const cart = { venueId: this.id, lines, ...options };
     const { quoteHash } = await this.quote(customer, lines, options);
     return {

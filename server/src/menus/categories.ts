@@ -93,12 +93,14 @@ export function reorderCategories(
 ): Promise<MenuCategory[]> {
   requireOperatorOf(actor, venueId);
   return db.transaction(async (tx) => {
+    // Locked by id: two reorderings that each locked in the order they saw could deadlock.
     const current = await tx
-      .select({ id: menuCategories.id })
+      .select({ id: menuCategories.id, sort: menuCategories.sort })
       .from(menuCategories)
       .where(onMenuOf(venueId))
-      .orderBy(menuCategories.sort, menuCategories.id)
+      .orderBy(menuCategories.id)
       .for('no key update');
+    current.sort((a, b) => a.sort - b.sort);
     const ids = new Set([...categoryIds, ...current.map(({ id }) => id)]);
     if (ids.size > current.length)
       throw invalidInput({ field: 'categoryIds', rule: 'other_venue' });

@@ -1,17 +1,30 @@
 import type { Device } from '@yuzhny-stol/contract';
+import { eq } from 'drizzle-orm';
 import type { SessionRef } from '../auth/access-tokens';
+import { lockUser, notSignedIn } from '../auth/users';
 import type { Database } from '../database/engine';
+import { sessions } from '../database/tables/auth';
 import { deviceTokens } from '../database/tables/notifications';
 
 /** A token belongs to whoever signed in on the device last. */
-export async function registerDevice(
+export function registerDevice(
   db: Database,
   { userId, sessionId }: SessionRef,
   { token, platform }: Device,
 ): Promise<void> {
-  const owner = { userId, sessionId, platform };
-  await db
-    .insert(deviceTokens)
-    .values({ token, ...owner })
-    .onConflictDoUpdate({ target: deviceTokens.token, set: owner });
+  return db.transaction(async (tx) => {
+    // A sign-out or a deletion may be under way. The locks are taken in a deletion's order.
+    await lockUser(tx, userId);
+    const [session] = await tx
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for('key share');
+    if (!session) throw notSignedIn();
+    const owner = { userId, sessionId, platform };
+    await tx
+      .insert(deviceTokens)
+      .values({ token, ...owner })
+      .onConflictDoUpdate({ target: deviceTokens.token, set: owner });
+  });
 }

@@ -45,7 +45,7 @@ describe('a submit that is repeated', () => {
   test('from a restarted app returns the first order, even after closing time', async () => {
     const { venue, dish, customer, cart } = await scene();
     const submit = await venue.submission(customer, cart);
-    const query = { key: submit.headers!['idempotency-key'] };
+    const query = { key: submit.headers['idempotency-key'] };
     expect(await customer.call(endpoints.orderByKey, { query })).toEqual({ order: null });
     const order = await customer.call(endpoints.placeOrder, submit);
     await venue.editDish(dish, { available: false });
@@ -75,7 +75,7 @@ describe('a submit that is repeated', () => {
     const submit = await venue.submission(customer, cart);
     await customer.call(endpoints.placeOrder, submit);
     const other = await server.person();
-    const query = { key: submit.headers!['idempotency-key'] };
+    const query = { key: submit.headers['idempotency-key'] };
     expect(await other.call(endpoints.orderByKey, { query })).toEqual({ order: null });
     expect((await other.call(endpoints.placeOrder, submit)).userId).toBe(other.user.id);
   });
