@@ -1,0 +1,30 @@
+import type { PromotionListing } from '@yuzhny-stol/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isGiftSoldOut, sortOffers } from '@/core/promotions/offer-order';
+import { Tag } from '@/presentation/theme/components/tag';
+import { useOfferText } from '../hooks/useOfferText';
+import { offerIcons } from './offer-picture';
+
+interface OfferTagProps {
+  promotions: readonly PromotionListing[];
+}
+
+/** The offer that is easiest to reach, and how many more the venue has. */
+export function OfferTag({ promotions }: OfferTagProps): ReactElement | null {
+  const { t } = useTranslation('promotions');
+  const text = useOfferText();
+  const [easiest, ...others] = sortOffers(promotions, 'threshold');
+  if (!easiest) return null;
+
+  const soldOut = isGiftSoldOut(easiest);
+  // Without the gift's name, which would not fit on a line.
+  const offer = soldOut ? t('standing.gift_sold_out') : text.summary({ ...easiest, gift: null });
+  return (
+    <Tag
+      tone={soldOut ? 'muted' : 'success'}
+      icon={offerIcons[easiest.type]}
+      label={others.length > 0 ? `${offer} · ${t('andMore', { count: others.length })}` : offer}
+    />
+  );
+}

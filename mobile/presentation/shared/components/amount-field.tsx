@@ -1,0 +1,83 @@
+import { amountField, optionalTypedNumber, toFieldProblem } from '@yuzhny-stol/contract';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { wordFieldProblem } from '@/core/i18n/form-resolver';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { ChipRow } from '@/presentation/theme/components/chip-row';
+import { Field } from '@/presentation/theme/components/field';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { tw } from '@/presentation/theme/lib/tailwind';
+
+interface AmountFieldProps {
+  label: string;
+  value: number | null;
+  /** Called once typing pauses. Null for an empty field, or for text that is not an amount. */
+  onChange: (amount: number | null) => void;
+}
+
+const PRESETS = [500, 1000, 1500, 2000, 3000];
+const TYPING_PAUSE_MS = 300;
+const typedAmount = optionalTypedNumber(amountField);
+
+function readAmount(text: string): { amount: number | null; error?: string } {
+  const { data, error } = typedAmount.safeParse(text);
+  const issue = error?.issues[0];
+  return { amount: data ?? null, error: issue && wordFieldProblem(toFieldProblem(issue)) };
+}
+
+/** An order's worth of food in roubles: typed, or picked from round figures. */
+export function AmountField({ label, value, onChange }: AmountFieldProps): ReactElement {
+  const format = useFormat();
+  const [typed, setTyped] = useState<{ text: string; over: number | null }>();
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(pause.current), []);
+
+  // Typed text gives way when another screen sets the amount.
+  const isCurrent = typed && (value === typed.over || value === readAmount(typed.text).amount);
+  const text = isCurrent ? typed.text : value === null ? '' : format.number(value);
+  const { amount, error } = readAmount(text);
+
+  function type(next: string): void {
+    setTyped({ text: next, over: value });
+    clearTimeout(pause.current);
+    pause.current = setTimeout(() => onChange(readAmount(next).amount), TYPING_PAUSE_MS);
+  }
+
+  function pick(preset: number | null): void {
+    clearTimeout(pause.current);
+    setTyped(undefined);
+    onChange(preset);
+  }
+
+  return (
+    <View style={tw`gap-1.5`}>
+      <AppText variant="detail" weight="medium" aria-hidden>
+        {label}
+      </AppText>
+      <View style={tw`flex-row items-center`}>
+        <Field
+          label={label}
+          hideLabel
+          value={text}
+          onChangeText={type}
+          error={error}
+          trailing="₽"
+          inputMode="numeric"
+          enterKeyHint="done"
+          selectTextOnFocus
+          style={error ? tw`flex-1` : tw`w-30`}
+        />
+        {!error && (
+          <View style={tw`flex-1 pl-4`}>
+            <ChipRow
+              label={`${label}, ₽`}
+              options={PRESETS.map((preset) => ({ value: preset, label: format.number(preset) }))}
+              value={amount}
+              onChange={pick}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
