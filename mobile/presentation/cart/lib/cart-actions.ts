@@ -46,3 +46,7 @@ export function setCartQuantity(line: LineKey, qty: number): void {
   const items = withQuantity(useCart.getState().items, line, qty);
   useCart.setState(items.length > 0 ? { items } : emptyCart);
 }
+
+export function setGiftDeclined(declineGift: boolean): void {
+  useCart.setState({ declineGift });
+}
