@@ -8,7 +8,7 @@ import type { Engine } from '../database/engine';
 import { jobs } from '../jobs/jobs';
 import { runJobs } from '../jobs/run-jobs';
 import { webBuildFolder } from '../platform/paths';
-import type { Environment } from '../platform/settings';
+import type { Environment } from '../platform/environment';
 
 /** Listens until the process is told to stop. Returns the port. */
 export async function serve(
