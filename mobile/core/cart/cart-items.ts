@@ -39,3 +39,39 @@ export function withItem(
   if (held > 0) return withQuantity(items, added, held + added.qty);
   return items.length < limits.cartLines ? [...items, added] : 'cartLines';
 }
+
+export function lineId({ dishId, paidWithPoints }: LineKey): string {
+  return `${dishId}/${paidWithPoints ? 'points' : 'money'}`;
+}
+
+/** Equal for the same dishes, quantities and ways of paying, in whatever order. */
+export function linesSignature(lines: readonly CartLine[]): string {
+  return lines
+    .map((line) => `${lineId(line)}×${line.qty}`)
+    .sort()
+    .join();
+}
+
+/** Moves `qty` of a line to the other way of paying. A line moved whole keeps its place. */
+export function withPaymentSwitched(
+  items: readonly CartItem[],
+  line: CartItem,
+  qty: number,
+): ReturnType<typeof withItem> {
+  const moved = { ...line, qty, paidWithPoints: !line.paidWithPoints };
+  const left = quantityOf(items, line) - qty;
+  if (left < 0) return [...items];
+  if (left === 0 && quantityOf(items, moved) === 0) {
+    return items.map((item) => (isSameLine(item, line) ? moved : item));
+  }
+  return withItem(withQuantity(items, line, left), moved);
+}
+
+/** What the cart's points lines would leave of the balance; below 0 when they overdraw it. */
+export function pointsLeft(items: readonly CartItem[], balance: number): number {
+  return items.reduce(
+    (left, { paidWithPoints, pointsPrice, qty }) =>
+      left - (paidWithPoints ? (pointsPrice ?? 0) * qty : 0),
+    balance,
+  );
+}

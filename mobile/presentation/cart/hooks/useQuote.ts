@@ -1,25 +1,33 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Cart, Quote } from '@yuzhny-stol/contract';
+import { SECOND, type Cart, type Quote } from '@yuzhny-stol/contract';
 import { toCartLine } from '@/core/cart/cart-items';
 import { fetchQuote } from '@/core/cart/services/quote.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { untilRefreshAt } from '@/core/query/refresh-at';
-import { useCart } from '../store/useCart';
+import { useCart, type CartState } from '../store/useCart';
+
+const REPRICE_EVERY = 30 * SECOND;
 
 /** While a changed cart is being priced, `data` is its venue's last quote and `isPlaceholderData` is set. */
 export function useQuote(cart: Cart | null): UseQueryResult<Quote> {
   return useQuery({
     queryKey: cart ? queryKeys.quotes.of(cart) : queryKeys.quotes.all,
     queryFn: cart ? ({ signal }) => fetchQuote(cart, signal) : skipToken,
-    refetchInterval: untilRefreshAt,
+    staleTime: 0,
+    // Undoing an edit would otherwise bring back that cart's old quote, at prices since changed.
+    gcTime: 0,
+    refetchInterval: (query) => Math.min(untilRefreshAt(query) || Infinity, REPRICE_EVERY),
     placeholderData: (last, query) =>
       cart && (query?.queryKey[1] as Cart | undefined)?.venueId === cart.venueId ? last : undefined,
   });
 }
 
-export function useCartQuote(scheduledAt?: string): UseQueryResult<Quote> {
-  const { venue, items, declineGift } = useCart();
-  return useQuote(
-    venue && { venueId: venue.id, lines: items.map(toCartLine), declineGift, scheduledAt },
-  );
+/** All that the server is told of the cart. */
+export function toCart({ venue, items, declineGift, scheduledAt }: CartState): Cart | null {
+  return venue && { venueId: venue.id, lines: items.map(toCartLine), declineGift, scheduledAt };
+}
+
+/** The pill, Cart and Checkout share this one quote, so their totals cannot differ. */
+export function useCartQuote(): UseQueryResult<Quote> {
+  return useQuote(toCart(useCart()));
 }

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { routes } from '@/constants/routes';
+import { floatingShadow } from '@/constants/theme';
+import { missingToMinimum } from '@/core/cart/minimum';
+import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { Icon } from '@/presentation/theme/components/icon';
+import { Tap } from '@/presentation/theme/components/tap';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { usePricedCart } from '../hooks/usePricedCart';
+import { useCart } from '../store/useCart';
+
+/** The whole total, delivery and promotion included. Nothing while the cart is empty. */
+export function CartPill(): ReactElement | null {
+  const { t } = useTranslation(['cart', 'common', 'errors']);
+  const format = useFormat();
+  const online = useOnline();
+  const { venue, items } = useCart();
+  const { current, shown, changes } = usePricedCart();
+  if (!venue) return null;
+
+  const count = items.reduce((sum, item) => sum + item.qty, 0);
+  const missing = missingToMinimum(shown);
+  const remarks = [
+    !online && t('errors:offline'),
+    changes.length > 0 && t('pill.changed'),
+    missing > 0 && t('pill.missing', { missing: format.roubles(missing) }),
+  ];
+
+  return (
+    <Tap
+      onPress={() => router.navigate(routes.cart)}
+      style={[
+        tw`min-h-15 flex-row items-center gap-3 rounded-full bg-primary px-5 py-2`,
+        { boxShadow: floatingShadow },
+      ]}
+    >
+      <Icon name="bag-handle-outline" size={22} tone="inverse" />
+      <View style={tw`flex-1`}>
+        <AppText weight="medium" tone="inverse" numberOfLines={1}>
+          {t('title')} · {t('common:dishes', { count })}
+        </AppText>
+        <AppText variant="small" tone="inverse" numberOfLines={1}>
+          {remarks.find(Boolean) || venue.name}
+        </AppText>
+      </View>
+      <AppText
+        weight="semibold"
+        tone="inverse"
+        aria-busy={!current}
+        style={!current && tw`opacity-50`}
+      >
+        {shown ? format.roubles(shown.total) : '…'}
+      </AppText>
+    </Tap>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Quote } from '@yuzhny-stol/contract';
+import { useEffect } from 'react';
+import { afterSeeing, cartChanges, lastSeenQuote } from '@/core/cart/cart-changes';
+import type { Change } from '@/core/receipt/changes';
+import { useCart } from '../store/useCart';
+import { useCartQuote } from './useQuote';
+
+export interface PricedCart {
+  /** The server's answer for the cart as it is now. Only this may be confirmed. */
+  current: Quote | undefined;
+  /** `current`, or else earlier figures to show dimmed until it comes. */
+  shown: Quote | undefined;
+  changes: Change[];
+  /** The total before the changes, unless the customer has edited the cart since. */
+  totalWas: number | undefined;
+  /** Why there is no `current`, when asking has failed. */
+  error: Error | null;
+  reprice: () => Promise<unknown>;
+  /** Records that the customer has been shown `changes`. */
+  acknowledge: () => void;
+}
+
+export function usePricedCart(): PricedCart {
+  const cart = useCart();
+  const { data, isPlaceholderData, error, isFetching, refetch } = useCartQuote();
+  const current = isPlaceholderData ? undefined : data;
+  const lastSeen = lastSeenQuote(cart);
+  const shown = data ?? lastSeen;
+  const changes = current ? cartChanges(cart, current) : [];
+
+  function acknowledge(): void {
+    // A cart edited since this render is no longer the one that `current` priced.
+    if (current && useCart.getState() === cart) useCart.setState(afterSeeing(cart, current));
+  }
+
+  // A quote that brings no news becomes the one against which the next is held.
+  const needsNoTelling = changes.length === 0 && lastSeen?.quoteHash !== current?.quoteHash;
+  useEffect(() => {
+    if (needsNoTelling) acknowledge();
+  });
+
+  return {
+    current,
+    shown,
+    changes,
+    totalWas: lastSeen?.total,
+    error: current || isFetching ? null : error,
+    reprice: () => refetch(),
+    acknowledge,
+  };
+}
