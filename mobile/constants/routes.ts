@@ -16,9 +16,9 @@ export const routes = {
     pathname: '/venue/[id]',
     params: { id, ...params },
   }),
-  dish: (venueId: string, dishId: string): Href => ({
+  dish: (venueId: string, dishId: string, { forPoints = false } = {}): Href => ({
     pathname: '/venue/[id]/dish/[dishId]',
-    params: { id: venueId, dishId },
+    params: { id: venueId, dishId, ...(forPoints && { pay: 'points' }) },
   }),
   cart: '/cart',
   checkout: '/checkout',

@@ -21,12 +21,12 @@ export function wordOpening(t: TFunction, hours: Hours, now: number): string {
     : t('opening.onDay', { ns: 'catalogue', time, day: format.day(state.opensAt, now) });
 }
 
-/** "Today 10:00–23:00". */
+/** "10:00–23:00", "24 hours". */
 export function wordTodaysHours(t: TFunction, hours: Hours, now: number): string {
   const times = hours[weekdayAt(now)];
-  if (!times) return t('today.off', { ns: 'catalogue' });
+  if (!times) return t('hours.dayOff', { ns: 'catalogue' });
   const [opens, closes] = times;
   return opens === closes || (opens === '00:00' && closes === '24:00')
-    ? t('today.allDay', { ns: 'catalogue' })
-    : t('today.hours', { ns: 'catalogue', opens, closes });
+    ? t('hours.allDay', { ns: 'catalogue' })
+    : `${opens}–${closes}`;
 }

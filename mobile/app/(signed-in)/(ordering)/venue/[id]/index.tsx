@@ -1,6 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen } from '@/presentation/theme/layout/screen';
+import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { Skeleton } from '@/presentation/theme/components/skeleton';
+import { VenueAbsent } from '@/presentation/venue/components/venue-absent';
+import { VenueScreen } from '@/presentation/venue/components/venue-screen';
 
 export default function VenueRoute(): ReactElement {
-  return <Screen title="Заведение" back />;
+  const { id, promotion } = useLocalSearchParams<{ id: string; promotion?: string }>();
+  const page = useVenuePage(id);
+  if (!page.data)
+    return <VenueAbsent query={page} skeleton={<Skeleton height={120} count={5} />} />;
+  return (
+    <VenueScreen
+      key={id}
+      venue={page.data}
+      chosenPromotionId={promotion}
+      onRefresh={page.refetch}
+    />
+  );
 }

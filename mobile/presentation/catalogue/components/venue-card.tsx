@@ -1,0 +1,46 @@
+import type { PromotionListing, VenueListing } from '@yuzhny-stol/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { routes } from '@/constants/routes';
+import { CompareTick } from '@/presentation/compare/components/compare-tick';
+import { OfferTag } from '@/presentation/promotions/components/offer-tag';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { Card } from '@/presentation/theme/components/card';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { OpeningTag } from './opening-tag';
+import { VenueIdentity } from './venue-identity';
+import { VenueTerms } from './venue-terms';
+
+interface VenueCardProps {
+  venue: VenueListing;
+  /** The free delivery filter is on, so the card says from what amount it is free. */
+  wantsFreeDelivery: boolean;
+}
+
+export function VenueCard({ venue, wantsFreeDelivery }: VenueCardProps): ReactElement {
+  const wanted = ({ type }: PromotionListing): boolean =>
+    wantsFreeDelivery && type === 'free_delivery';
+  return (
+    <View testID="venue-card">
+      <Card onPress={() => router.push(routes.venue(venue.id))}>
+        <VenueIdentity venue={venue}>
+          <AppText variant="subheading" aria-level={2} numberOfLines={2}>
+            {venue.name}
+          </AppText>
+        </VenueIdentity>
+        <VenueTerms venue={venue} />
+        <View style={tw`gap-2`}>
+          <OfferTag promotions={venue.promotions.filter(wanted)} />
+          <OfferTag promotions={venue.promotions.filter((offer) => !wanted(offer))} />
+          <View style={tw`max-w-3/5`}>
+            <OpeningTag hours={venue.hours} />
+          </View>
+        </View>
+      </Card>
+      <View style={tw`absolute bottom-2 right-4 max-w-1/3`}>
+        <CompareTick venue={venue} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { VenuePage } from '@yuzhny-stol/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { OpeningTag } from '@/presentation/catalogue/components/opening-tag';
+import { VenueIdentity } from '@/presentation/catalogue/components/venue-identity';
+import { VenueTerms } from '@/presentation/catalogue/components/venue-terms';
+import { useOpeningText } from '@/presentation/catalogue/hooks/useOpeningText';
+import { CompareTick } from '@/presentation/compare/components/compare-tick';
+import { VenueOffers } from '@/presentation/promotions/components/venue-offers';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { VenueNotice } from './venue-notice';
+
+interface VenueIntroProps {
+  venue: VenuePage;
+  chosenPromotionId?: string;
+}
+
+export function VenueIntro({ venue, chosenPromotionId }: VenueIntroProps): ReactElement {
+  const { span } = useOpeningText(venue.hours);
+  return (
+    <>
+      <VenueIdentity venue={venue}>
+        <AppText variant="heading" aria-level={1}>
+          {venue.name}
+        </AppText>
+      </VenueIdentity>
+      <VenueTerms venue={venue} todaysHours={span} />
+      {venue.takesOrders && (
+        <View style={tw`-my-2 flex-row items-center justify-between gap-3`}>
+          <View style={tw`shrink`}>
+            <OpeningTag hours={venue.hours} />
+          </View>
+          <CompareTick venue={venue} />
+        </View>
+      )}
+      <VenueNotice venue={venue} />
+      <VenueOffers venue={venue} chosenId={chosenPromotionId} />
+    </>
+  );
+}

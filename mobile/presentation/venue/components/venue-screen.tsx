@@ -1,0 +1,64 @@
+import type { VenuePage } from '@yuzhny-stol/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CartPill } from '@/presentation/cart/components/cart-pill';
+import { VenueReviews } from '@/presentation/reviews/components/venue-reviews';
+import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
+import { Screen } from '@/presentation/theme/layout/screen';
+import { MenuSearch } from './menu-search';
+import { VenueBar } from './venue-bar';
+import { VenueIntro } from './venue-intro';
+import { VenueMenu } from './venue-menu';
+
+interface VenueScreenProps {
+  venue: VenuePage;
+  chosenPromotionId?: string;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function VenueScreen({
+  venue,
+  chosenPromotionId,
+  onRefresh,
+}: VenueScreenProps): ReactElement {
+  const { t } = useTranslation('venue');
+  const [tab, setTab] = useState<'menu' | 'reviews'>('menu');
+  const [search, setSearch] = useState('');
+  const searching = search.trim() !== '';
+
+  const header = (
+    <>
+      <VenueIntro venue={venue} chosenPromotionId={chosenPromotionId} />
+      <SegmentedTabs
+        label={t('tabs.label')}
+        options={[
+          { value: 'menu', label: t('tabs.menu') },
+          { value: 'reviews', label: t('tabs.reviews'), count: venue.reviewCount || undefined },
+        ]}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+
+  function searchFor(text: string): void {
+    setSearch(text);
+    setTab('menu');
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      toolbar={<VenueBar venue={venue} search={search} onSearch={searchFor} />}
+      floating={<CartPill />}
+    >
+      {searching ? (
+        <MenuSearch venue={venue} search={search} onClear={() => setSearch('')} />
+      ) : tab === 'menu' ? (
+        <VenueMenu venue={venue} header={header} onRefresh={onRefresh} />
+      ) : (
+        <VenueReviews venue={venue} header={header} />
+      )}
+    </Screen>
+  );
+}

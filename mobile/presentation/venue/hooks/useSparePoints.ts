@@ -1,0 +1,11 @@
+import { sparePoints } from '@/core/venue/spare-points';
+import { useMe } from '@/presentation/auth/hooks/useMe';
+import { useCart } from '@/presentation/cart/store/useCart';
+
+/** What is left to spend here. Another venue's cart holds nothing back, since adding clears it. */
+export function useSparePoints(venueId: string): number {
+  const { pointsBalance } = useMe();
+  return useCart(({ venue, items }) =>
+    venue?.id === venueId ? sparePoints(pointsBalance, items) : pointsBalance,
+  );
+}
