@@ -29,6 +29,7 @@ export const routes = {
   points: '/points',
 
   operatorMenu: '/operator/menu',
+  operatorCategories: '/operator/categories',
   operatorDish: (params: { venueId: string; categoryId?: string; dishId?: string }): Href => ({
     pathname: '/operator/dish',
     params,

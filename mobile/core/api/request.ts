@@ -13,14 +13,19 @@ import { ApiError } from './api-error';
 import { recheckConnection } from './connection';
 import { setClockByReply } from './server-clock';
 
-export type CallInput<E extends Endpoint> = EndpointInput<E> & { signal?: AbortSignal };
+interface CallOptions {
+  signal?: AbortSignal;
+  /** In milliseconds, for a call that needs longer than most. */
+  timeout?: number;
+}
 
-interface CallParts {
+export type CallInput<E extends Endpoint> = EndpointInput<E> & CallOptions;
+
+interface CallParts extends CallOptions {
   params?: Record<string, string>;
   query?: object;
   headers?: Record<string, string>;
   body?: unknown;
-  signal?: AbortSignal;
 }
 
 export const http = axios.create({
@@ -45,7 +50,7 @@ export async function request<E extends Endpoint>(
 ): Promise<EndpointResult<E>> {
   if (!onlineManager.isOnline()) throw new ApiError('offline');
 
-  const { params = {}, query, headers, body, signal } = input as CallParts;
+  const { params = {}, query, headers, body, signal, timeout } = input as CallParts;
   const sentAt = Date.now();
   const reply = await http
     .request({
@@ -55,6 +60,7 @@ export async function request<E extends Endpoint>(
       headers: { ...headers, Authorization: accessToken && `Bearer ${accessToken}` },
       data: body,
       signal,
+      timeout,
     })
     .catch(failWithoutReply);
   setClockByReply(String(reply.headers.date), sentAt);

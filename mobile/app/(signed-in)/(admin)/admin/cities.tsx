@@ -1,6 +1,45 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdministeredCities } from '@/presentation/admin/components/administered-cities';
+import { NewCitySheet } from '@/presentation/admin/components/new-city-sheet';
+import { useAllCities } from '@/presentation/admin/hooks/useAdministered';
+import { QueryState } from '@/presentation/shared/components/query-state';
+import { WriteButton } from '@/presentation/staff/components/write-button';
+import { useSheetFor } from '@/presentation/staff/hooks/useSheetFor';
+import { SearchField } from '@/presentation/theme/components/search-field';
+import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { Screen } from '@/presentation/theme/layout/screen';
 
-export default function CityListRoute(): ReactElement {
-  return <Screen title="Города" back />;
+export default function CitiesRoute(): ReactElement {
+  const { t } = useTranslation(['admin', 'cities']);
+  const cities = useAllCities();
+  const [search, setSearch] = useState('');
+  const sheet = useSheetFor();
+
+  return (
+    <Screen
+      title={t('cities.title')}
+      back
+      scroll={false}
+      toolbar={<SearchField label={t('cities:search')} value={search} onChangeText={setSearch} />}
+      footer={<WriteButton label={t('cities.add')} icon="add" onPress={() => sheet.show()} />}
+    >
+      <QueryState query={cities} padded skeleton={<Skeleton height={44} count={8} />}>
+        {(all) => (
+          <AdministeredCities
+            key={search}
+            cities={all}
+            search={search}
+            onRefresh={cities.refetch}
+          />
+        )}
+      </QueryState>
+      {/* A new city goes to the end of its region, out of sight unless it is searched for. */}
+      <NewCitySheet
+        key={sheet.opening}
+        {...sheet.controls}
+        onAdded={({ name }) => setSearch(name)}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ModeratedReviews } from '@/presentation/admin/components/moderated-reviews';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function ModerationRoute(): ReactElement {
-  return <Screen title="Отзывы" back />;
+  const { t } = useTranslation('admin');
+  return (
+    <Screen title={t('reviews.title')} back scroll={false}>
+      <ModeratedReviews />
+    </Screen>
+  );
 }

@@ -1,6 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { DishEditor } from '@/presentation/menu-editor/components/dish-editor';
+import { QueryState } from '@/presentation/shared/components/query-state';
+import { useFirstSeen } from '@/presentation/staff/hooks/useFirstSeen';
+import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
+import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function DishEditorRoute(): ReactElement {
-  return <Screen title="Блюдо" back />;
+  const { t } = useTranslation('menuEditor');
+  const params = useLocalSearchParams<{ venueId?: string; categoryId?: string; dishId?: string }>();
+  const operated = useOperatedVenue();
+  const page = useVenuePage(params.venueId ?? operated.venueId);
+  const dish = useFirstSeen(
+    page.data?.categories.flatMap(({ dishes }) => dishes).find(({ id }) => id === params.dishId),
+  );
+
+  if (page.data && (dish || !params.dishId)) {
+    return <DishEditor venue={page.data} dish={dish} categoryId={params.categoryId} />;
+  }
+  return (
+    <Screen title={t('dish.title')} back>
+      <QueryState query={page}>
+        {() => <EmptyState icon="restaurant-outline" title={t('dish.gone')} />}
+      </QueryState>
+    </Screen>
+  );
 }

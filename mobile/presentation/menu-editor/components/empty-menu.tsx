@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/presentation/theme/components/empty-state';
+
+export function EmptyMenu(): ReactElement {
+  const { t } = useTranslation('menuEditor');
+  return (
+    <EmptyState icon="restaurant-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+  );
+}

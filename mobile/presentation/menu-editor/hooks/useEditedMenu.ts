@@ -1,0 +1,58 @@
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import type { MenuSection, VenuePage } from '@yuzhny-stol/contract';
+import { useTranslation } from 'react-i18next';
+import { applyQuickEdit, type QuickEdit } from '@/core/menu-editor/quick-edit';
+import { sendQuickEdit } from '@/core/menu-editor/services/menu-editor.service';
+import { queryKeys } from '@/core/query/query-keys';
+import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { errorMessage } from '@/presentation/shared/lib/errors';
+import { renewStaffEdits } from '@/presentation/staff/hooks/useStaffWrite';
+import { showToast } from '@/presentation/theme/components/toast';
+
+const mutationKey = ['quick-edit'];
+
+interface EditedMenu {
+  data: MenuSection[] | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** The server's menu with the unanswered quick edits laid over it, so a failed one just drops out. */
+export function useEditedMenu(venueId: string): EditedMenu {
+  const { data: venue, error, isFetching, refetch } = useVenuePage(venueId);
+  const pending = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: (mutation) => mutation.state.variables as QuickEdit,
+  });
+  const data = venue && pending.reduce(applyQuickEdit, venue.categories);
+  return { data, error, isFetching, refetch };
+}
+
+export function useQuickEdit(): (edit: QuickEdit) => void {
+  const { t } = useTranslation('menuEditor');
+  const client = useQueryClient();
+  return useMutation({
+    mutationKey,
+    // One at a time, or two quick taps could reach the server in the wrong order.
+    scope: { id: 'quick-edit' },
+    mutationFn: sendQuickEdit,
+    onSuccess: async (_, edit) => {
+      const queryKey = queryKeys.venues.page(edit.venueId);
+      // A read that began before the change would undo it on screen.
+      await client.cancelQueries({ queryKey });
+      client.setQueryData<VenuePage>(
+        queryKey,
+        (venue) => venue && { ...venue, categories: applyQuickEdit(venue.categories, edit) },
+      );
+    },
+    onError: (error, edit) =>
+      showToast('dish' in edit ? t('notSwitched', { name: edit.dish.name }) : t('notMoved'), {
+        tone: 'danger',
+        detail: errorMessage(error),
+      }),
+    onSettled: () => {
+      if (client.isMutating({ mutationKey }) === 1) void renewStaffEdits();
+    },
+  }).mutate;
+}
