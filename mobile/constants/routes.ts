@@ -12,7 +12,7 @@ export const routes = {
   account: '/account',
   work: '/work',
 
-  venue: (id: string, params?: { promotion?: string }): Href => ({
+  venue: (id: string, params?: { promotion?: string; tab?: 'reviews' }): Href => ({
     pathname: '/venue/[id]',
     params: { id, ...params },
   }),

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { renewStaleQueries } from '@/core/query/query-client';
 import { useMe } from '@/presentation/auth/hooks/useMe';
+import { useWorkTabBadge } from '@/presentation/incoming/hooks/useWorkTabBadge';
 import { tabBarOptions, tabOptions } from '@/presentation/navigation/components/tab-options';
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation('common', { keyPrefix: 'tabs' });
   const { bottom } = useSafeAreaInsets();
   const me = useMe();
+  const workBadge = useWorkTabBadge();
   return (
     <Tabs screenOptions={tabBarOptions(bottom)} screenListeners={{ focus: renewStaleQueries }}>
       <Tabs.Screen name="index" options={tabOptions(t('catalogue'), 'restaurant')} />
@@ -17,7 +19,10 @@ export default function TabsLayout(): ReactElement {
       <Tabs.Screen name="orders" options={tabOptions(t('orders'), 'receipt')} />
       <Tabs.Screen name="account" options={tabOptions(t('account'), 'person')} />
       <Tabs.Protected guard={me.role === 'admin' || me.operatedVenueIds.length > 0}>
-        <Tabs.Screen name="work" options={tabOptions(t('work'), 'briefcase')} />
+        <Tabs.Screen
+          name="work"
+          options={{ ...tabOptions(t('work'), 'briefcase'), ...workBadge }}
+        />
       </Tabs.Protected>
     </Tabs>
   );

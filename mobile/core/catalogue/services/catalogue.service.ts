@@ -7,6 +7,6 @@ export function fetchCatalogue(cityId: string, signal: AbortSignal): Promise<Cat
   return send(endpoints.venues, { query: { cityId }, signal });
 }
 
-export function fetchVenuePage(id: string, signal: AbortSignal): Promise<VenuePage> {
+export function fetchVenuePage(id: string, signal?: AbortSignal): Promise<VenuePage> {
   return send(endpoints.venue, { params: { id }, signal });
 }

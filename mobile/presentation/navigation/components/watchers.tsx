@@ -1,7 +1,12 @@
+import type { ReactNode } from 'react';
 import { useTicksFollowCity } from '@/presentation/compare/hooks/useTicksFollowCity';
+import { IncomingWatcher } from '@/presentation/incoming/components/incoming-watcher';
+import { useIsOperator } from '@/presentation/incoming/hooks/useIncoming';
+import { useOrderPushes } from '@/presentation/push/hooks/useOrderPushes';
 
 /** Work that goes on whichever screen is open, for a signed-in user. Call each watching hook here. */
-export function Watchers(): null {
+export function Watchers(): ReactNode {
   useTicksFollowCity();
-  return null;
+  useOrderPushes();
+  return useIsOperator() && <IncomingWatcher />;
 }

@@ -13,16 +13,18 @@ import { VenueMenu } from './venue-menu';
 interface VenueScreenProps {
   venue: VenuePage;
   chosenPromotionId?: string;
+  opensOnReviews?: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
 export function VenueScreen({
   venue,
   chosenPromotionId,
+  opensOnReviews,
   onRefresh,
 }: VenueScreenProps): ReactElement {
   const { t } = useTranslation('venue');
-  const [tab, setTab] = useState<'menu' | 'reviews'>('menu');
+  const [tab, setTab] = useState<'menu' | 'reviews'>(opensOnReviews ? 'reviews' : 'menu');
   const [search, setSearch] = useState('');
   const searching = search.trim() !== '';
 

@@ -1,6 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasActions, OrderActions } from '@/presentation/orders/components/order-actions';
+import { OrderSummary } from '@/presentation/orders/components/order-summary';
+import { useOrderDetail } from '@/presentation/orders/hooks/useOrderDetail';
+import { QueryState } from '@/presentation/shared/components/query-state';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function OrderRoute(): ReactElement {
-  return <Screen title="Заказ" back />;
+  const { t } = useTranslation('orders');
+  const query = useOrderDetail(useLocalSearchParams<{ id: string }>().id);
+  const order = query.data;
+  return (
+    <Screen
+      back
+      title={order ? t('number', { number: order.number }) : t('order')}
+      onRefresh={query.refetch}
+      footer={order && hasActions(order) && <OrderActions order={order} />}
+    >
+      <QueryState query={query}>{(loaded) => <OrderSummary order={loaded} />}</QueryState>
+    </Screen>
+  );
 }

@@ -6,7 +6,11 @@ import { VenueAbsent } from '@/presentation/venue/components/venue-absent';
 import { VenueScreen } from '@/presentation/venue/components/venue-screen';
 
 export default function VenueRoute(): ReactElement {
-  const { id, promotion } = useLocalSearchParams<{ id: string; promotion?: string }>();
+  const { id, promotion, tab } = useLocalSearchParams<{
+    id: string;
+    promotion?: string;
+    tab?: string;
+  }>();
   const page = useVenuePage(id);
   if (!page.data)
     return <VenueAbsent query={page} skeleton={<Skeleton height={120} count={5} />} />;
@@ -15,6 +19,7 @@ export default function VenueRoute(): ReactElement {
       key={id}
       venue={page.data}
       chosenPromotionId={promotion}
+      opensOnReviews={tab === 'reviews'}
       onRefresh={page.refetch}
     />
   );

@@ -1,0 +1,12 @@
+import type { OrderPulse } from '@yuzhny-stol/contract';
+
+/** One of the user's orders has moved to `status`. */
+export type PushMessage = OrderPulse;
+
+/** All that the app knows of push. A vendor's version would implement this and nothing more. */
+export interface PushChannel {
+  /** Tells the server where this device is reached. */
+  register(token: string): Promise<void>;
+  /** Calls the handler once for each message. Returns how to stop. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+}

@@ -1,0 +1,58 @@
+import type { Order } from '@yuzhny-stol/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { routes } from '@/constants/routes';
+import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { Card } from '@/presentation/theme/components/card';
+import { Tag } from '@/presentation/theme/components/tag';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { StatusTag } from './status-tag';
+
+function listDishes({ lines }: Order): string {
+  return lines
+    .map(({ nameSnapshot, qty }) => (qty > 1 ? `${nameSnapshot}\u00a0×\u00a0${qty}` : nameSnapshot))
+    .join(', ');
+}
+
+export function HistoryEntry({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation('orders');
+  const format = useFormat();
+  const byPhone = order.channel === 'phone';
+  return (
+    <Card role="article" onPress={() => router.push(routes.order(order.id))}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <ServerPicture path={order.venue.logoUrl} size={48} />
+        <View style={tw`flex-1`}>
+          <AppText weight="medium" numberOfLines={2}>
+            {order.venue.name}
+          </AppText>
+          <AppText variant="detail" tone="muted">
+            {t('history.when', { number: order.number, when: format.dayAndTime(order.createdAt) })}
+          </AppText>
+        </View>
+      </View>
+      {!byPhone && (
+        <AppText variant="detail" numberOfLines={2}>
+          {listDishes(order)}
+        </AppText>
+      )}
+      <View style={tw`flex-row flex-wrap items-center gap-2`}>
+        <StatusTag status={order.status} />
+        {order.status === 'delivered' && order.pointsEarned > 0 && (
+          <Tag tone="accent" label={`+${format.points(order.pointsEarned)}`} />
+        )}
+        {byPhone ? (
+          <Tag label={t('history.noPoints')} />
+        ) : (
+          <AppText weight="semibold" tabular style={tw`ml-auto`}>
+            {format.roubles(order.total)}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}

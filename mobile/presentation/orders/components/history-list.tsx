@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { routes } from '@/constants/routes';
+import { queryClient } from '@/core/query/query-client';
+import { queryKeys } from '@/core/query/query-keys';
+import { QueryState } from '@/presentation/shared/components/query-state';
+import { EmptyState } from '@/presentation/theme/components/empty-state';
+import { List } from '@/presentation/theme/components/list';
+import { usePastOrders } from '../hooks/usePastOrders';
+import { HistoryEntry } from './history-entry';
+
+export function HistoryList({ venueId }: { venueId?: string }): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const { query, orders } = usePastOrders(venueId);
+
+  if (!orders?.length) {
+    return (
+      <QueryState query={query} padded>
+        {() => (
+          <EmptyState
+            icon="receipt-outline"
+            title={t('history.empty')}
+            message={t('history.emptyHint')}
+            action={{
+              label: t('common:toCatalogue'),
+              onPress: () => router.navigate(routes.catalogue),
+            }}
+          />
+        )}
+      </QueryState>
+    );
+  }
+  return (
+    <List
+      data={orders}
+      paging={query}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: queryKeys.orders.all })}
+      keyExtractor={({ id }) => id}
+      getItemType={({ channel }) => channel}
+      renderItem={({ item }) => <HistoryEntry order={item} />}
+    />
+  );
+}

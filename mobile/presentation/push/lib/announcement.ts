@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { routes } from '@/constants/routes';
+import type { Tint } from '@/constants/theme';
+import { i18n } from '@/core/i18n/i18n';
+import type { PushMessage } from '@/core/push/push-channel';
+import { wordOutcome } from '@/presentation/orders/lib/outcome-text';
+import { statusLooks } from '@/presentation/orders/lib/status-looks';
+import { showToast } from '@/presentation/theme/components/toast';
+
+export interface Announcement {
+  orderId: string;
+  title: string;
+  body: string;
+  tone: Tint;
+}
+
+/** How the device tells its user about an order. */
+export interface Notifier {
+  announce(announcement: Announcement): Promise<void>;
+  /** Asks for the permission to notify, once in the life of an installation. */
+  askOnce(): Promise<void>;
+  /** Calls back for a tap on a notification, the one that launched the app included. */
+  onTap(open: (orderId: string) => void): () => void;
+}
+
+export function toAnnouncement(message: PushMessage): Announcement {
+  const t = i18n.getFixedT<['orders', 'common']>(null, ['orders', 'common']);
+  return {
+    orderId: message.id,
+    title: t(`push.title.${message.status}`, { number: message.number }),
+    body: [message.venueName, ...wordOutcome(message, t)].join('\n'),
+    tone: statusLooks[message.status].tone,
+  };
+}
+
+export function openOrder(id: string): void {
+  router.navigate(routes.order(id));
+}
+
+export function announceInApp({ orderId, title, body, tone }: Announcement): void {
+  const action = { label: i18n.t('orders:push.open'), onPress: () => openOrder(orderId) };
+  showToast(title, { tone, detail: body, action });
+}
