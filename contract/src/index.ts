@@ -5,6 +5,7 @@ export * from './api/endpoint';
 export * from './api/endpoints';
 export * from './api/errors';
 export * from './api/images';
+export * from './api/passkeys';
 export * from './input/fields';
 export * from './input/limits';
 export * from './input/phone';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, endpoints, toIso, type ErrorCode } from '@yuzhny-stol/contract';
 import { startSession } from '../src/auth/sessions';
 import { parts, type Cast, type Part } from './cast';
+import { TestAuthenticator } from './test-authenticator';
 import type { CallInput, Route } from './test-client';
 import { line } from './test-venue';
 
@@ -92,6 +93,26 @@ const rows: Record<string, Row> = {
     }),
   ],
   'POST /auth/sign-out': [signedIn],
+  'GET /auth/passkey': [anyone],
+  'POST /auth/passkey/options': [anyone],
+  'POST /auth/passkey/verify': [
+    anyone,
+    async ({ server, customer }) => {
+      const device = new TestAuthenticator();
+      const body = device.create(await customer.call(endpoints.beginAddingPasskey));
+      await customer.call(endpoints.addPasskey, { body });
+      return { body: device.get(await server.stranger.call(endpoints.beginPasskeySignIn)) };
+    },
+  ],
+  'POST /me/passkeys/options': [signedIn],
+  // The challenge is the customer's, so the others are let in and then refused.
+  'POST /me/passkeys': [
+    signedIn,
+    async ({ customer }) => ({
+      body: new TestAuthenticator().create(await customer.call(endpoints.beginAddingPasskey)),
+    }),
+    'passkey_refused',
+  ],
 
   'GET /me': [signedIn],
   'PATCH /me': [signedIn, ({ venue }) => ({ body: { name: 'Вера', cityId: venue.record.cityId } })],

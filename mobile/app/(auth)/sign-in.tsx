@@ -5,6 +5,7 @@ import { PhoneForm } from '@/presentation/auth/components/phone-form';
 import { Welcome } from '@/presentation/auth/components/welcome';
 import { useIsDemo } from '@/presentation/auth/hooks/useIsDemo';
 import { useSession } from '@/presentation/auth/hooks/useSession';
+import { PasskeySignIn } from '@/presentation/passkeys/components/passkey-sign-in';
 import { Notice } from '@/presentation/theme/components/notice';
 import { Screen } from '@/presentation/theme/layout/screen';
 
@@ -17,6 +18,7 @@ export default function SignInRoute(): ReactElement {
       <Welcome />
       {expired && <Notice tone="warning" message={t('unauthorized')} />}
       <PhoneForm />
+      <PasskeySignIn />
       {isDemo && <DemoUsers />}
     </Screen>
   );

@@ -6,6 +6,7 @@ import type { Cart } from '@yuzhny-stol/contract';
  */
 export const queryKeys = {
   health: ['health'],
+  authenticator: ['authenticator'],
   me: ['me'],
   ledger: ['ledger'],
 

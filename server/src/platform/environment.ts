@@ -42,6 +42,11 @@ const environmentSchema = z.object({
     .transform((address) => new URL(address).origin)
     .optional()
     .describe('an http:// or https:// address'),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .regex(/^([0-9a-f]{2}:?){32}$/i)
+    .optional()
+    .describe('a SHA-256 fingerprint as keytool prints it, like 14:6D:E9:…'),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
@@ -77,6 +82,7 @@ export function settingsFrom(environment: Environment, secret: string): Settings
     adminPhone: environment.ADMIN_PHONE ?? null,
     rateLimit: environment.RATE_LIMIT,
     publicUrl: environment.PUBLIC_URL,
+    androidCertificate: environment.ANDROID_CERT_SHA256,
     trustedProxies: environment.TRUST_PROXY,
   };
 }

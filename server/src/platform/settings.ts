@@ -7,6 +7,8 @@ export interface Settings {
   rateLimit: number;
   /** The origin at which users reach the service, such as `https://stol.example`. */
   publicUrl?: string;
+  /** The SHA-256 fingerprint of the Android app's signing certificate, for its passkeys. */
+  androidCertificate?: string;
   /** The addresses and ranges of the proxies whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
 }

@@ -5,6 +5,10 @@ export function fetchMe(signal: AbortSignal): Promise<User> {
   return send(endpoints.me, { signal });
 }
 
+export function deleteMe(): Promise<User> {
+  return send(endpoints.deleteMe);
+}
+
 export function editMe(body: ProfileChanges): Promise<User> {
   return send(endpoints.editMe, { body });
 }
