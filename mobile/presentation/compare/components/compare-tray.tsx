@@ -9,7 +9,7 @@ import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { clearComparison } from '../lib/tick-actions';
+import { clearTicks } from '../lib/tick-actions';
 import { useComparison } from '../store/useComparison';
 
 /** For a screen's `floating`. Nothing until a venue is ticked. */
@@ -54,7 +54,7 @@ export function CompareTray(): ReactElement | null {
           {t('tray.oneMore')}
         </AppText>
       )}
-      <RoundButton icon="close" label={t('tray.clear')} onPress={clearComparison} />
+      <RoundButton icon="close" label={t('tray.clear')} onPress={clearTicks} />
     </View>
   );
 }

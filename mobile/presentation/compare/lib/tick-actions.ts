@@ -10,7 +10,7 @@ export function tickVenue({ id, name, logoUrl }: TickedVenue, replacedId?: strin
   const replaced = ticked.findIndex((venue) => venue.id === replacedId);
   ticked[replaced < 0 ? ticked.length : replaced] = { id, name, logoUrl };
   if (ticked.length <= limits.comparedVenues) {
-    useComparison.setState({ ticked });
+    useComparison.setState({ ticked, departed: [] });
     return;
   }
   haptics.refusal();
@@ -23,6 +23,14 @@ export function untickVenue(id: string): void {
   useComparison.setState(({ ticked }) => ({ ticked: ticked.filter((venue) => venue.id !== id) }));
 }
 
-export function clearComparison(): void {
-  useComparison.setState(({ cityId }) => ({ ...useComparison.getInitialState(), cityId }));
+/** Unticks a venue that has stopped taking orders, and keeps its name for the notice. */
+export function retireVenue({ id, name }: TickedVenue): void {
+  const { ticked, departed } = useComparison.getState();
+  if (!ticked.some((venue) => venue.id === id)) return;
+  untickVenue(id);
+  useComparison.setState({ departed: [...departed, name] });
+}
+
+export function clearTicks(): void {
+  useComparison.setState({ ticked: [], departed: [] });
 }

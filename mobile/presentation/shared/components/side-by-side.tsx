@@ -50,7 +50,7 @@ function Cell({ row, column, stacked, text, content, ...cell }: CellProps): Reac
       accessible={!cell.hasControls}
       aria-label={cell.best ? `${spoken}, ${t('bestValue')}` : spoken}
       style={tw.style(
-        'gap-1 rounded-2xl px-1.5 py-2',
+        'gap-1 rounded-xl px-1.5 py-2',
         !stacked && 'flex-1',
         cell.best && 'bg-tint-success',
       )}
@@ -66,7 +66,7 @@ function Cell({ row, column, stacked, text, content, ...cell }: CellProps): Reac
         </AppText>
       )}
       {cell.best && (
-        <View style={tw`absolute -top-2 right-1 rounded-full bg-success p-1`}>
+        <View style={tw`absolute -top-1.5 right-1 rounded-full bg-success p-1`}>
           <Icon name="trophy" size={10} tone="inverse" />
         </View>
       )}
@@ -87,7 +87,7 @@ export function SideBySideRow({ label, cells, heading }: SideBySideRowProps): Re
   const columns = use(ColumnNames);
   const stacked = useStackedColumns(columns.length);
   return (
-    <View role="row" style={tw`gap-1 border-b border-divider pb-1.5 pt-2.5`}>
+    <View role="row" style={tw`gap-1.5 border-b border-divider pb-1.5 pt-2.5`}>
       <View role="rowheader" style={tw`px-1.5`}>
         {heading ?? <AppText variant="small">{label}</AppText>}
       </View>

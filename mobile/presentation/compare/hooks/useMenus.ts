@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { VenuePage } from '@yuzhny-stol/contract';
+import type { VenueColumn } from '@/core/compare/venue-columns';
+import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+
+export interface Menus extends Pick<UseQueryResult, 'error' | 'isFetching'> {
+  /** Undefined until every venue's menu is here. */
+  data: VenuePage[] | undefined;
+  refetch: () => void;
+}
+
+export function useMenus(venues: readonly VenueColumn[]): Menus {
+  // Hooks cannot be called in a loop, so each of the three columns has a call of its own.
+  const queries = [
+    useVenuePage(venues[0]?.id),
+    useVenuePage(venues[1]?.id),
+    useVenuePage(venues[2]?.id),
+  ].slice(0, venues.length);
+  const pages = queries.flatMap(({ data }) => data ?? []);
+  return {
+    data: pages.length === venues.length ? pages : undefined,
+    error: queries.find(({ error }) => error)?.error ?? null,
+    isFetching: queries.some(({ isFetching }) => isFetching),
+    refetch: () => queries.forEach((query) => query.refetch()),
+  };
+}
