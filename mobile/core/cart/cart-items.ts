@@ -66,12 +66,3 @@ export function withPaymentSwitched(
   }
   return withItem(withQuantity(items, line, left), moved);
 }
-
-/** What the cart's points lines would leave of the balance; below 0 when they overdraw it. */
-export function pointsLeft(items: readonly CartItem[], balance: number): number {
-  return items.reduce(
-    (left, { paidWithPoints, pointsPrice, qty }) =>
-      left - (paidWithPoints ? (pointsPrice ?? 0) * qty : 0),
-    balance,
-  );
-}

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/presentation/theme/layout/screen';
+import { useTranslation } from 'react-i18next';
+import { EmptyCart } from '@/presentation/cart/components/empty-cart';
+import { FilledCart } from '@/presentation/cart/components/filled-cart';
+import { useCart } from '@/presentation/cart/store/useCart';
+import { LostReplyNotice } from '@/presentation/checkout/components/lost-reply-notice';
 
 export default function CartRoute(): ReactElement {
-  return <Screen title="Корзина" back />;
+  const { t } = useTranslation('cart');
+  const venue = useCart((cart) => cart.venue);
+  if (!venue) return <EmptyCart title={t('title')} />;
+  return <FilledCart venue={venue} notice={<LostReplyNotice />} />;
 }

@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { Quote } from '@yuzhny-stol/contract';
 import { useEffect } from 'react';
 import { afterSeeing, cartChanges, lastSeenQuote } from '@/core/cart/cart-changes';
+import { queryKeys } from '@/core/query/query-keys';
 import type { Change } from '@/core/receipt/changes';
 import { useCart } from '../store/useCart';
 import { useCartQuote } from './useQuote';
@@ -21,6 +23,7 @@ export interface PricedCart {
 }
 
 export function usePricedCart(): PricedCart {
+  const client = useQueryClient();
   const cart = useCart();
   const { data, isPlaceholderData, error, isFetching, refetch } = useCartQuote();
   const current = isPlaceholderData ? undefined : data;
@@ -30,7 +33,10 @@ export function usePricedCart(): PricedCart {
 
   function acknowledge(): void {
     // A cart edited since this render is no longer the one that `current` priced.
-    if (current && useCart.getState() === cart) useCart.setState(afterSeeing(cart, current));
+    if (!current || useCart.getState() !== cart) return;
+    useCart.setState(afterSeeing(cart, current));
+    // The menu and the catalogue would otherwise go on showing the old figures.
+    if (changes.length > 0) void client.invalidateQueries({ queryKey: queryKeys.venues.all });
   }
 
   // A quote that brings no news becomes the one against which the next is held.

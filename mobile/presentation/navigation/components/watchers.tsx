@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useOrderArrival } from '@/presentation/checkout/hooks/useOrderArrival';
 import { useTicksFollowCity } from '@/presentation/compare/hooks/useTicksFollowCity';
 import { IncomingWatcher } from '@/presentation/incoming/components/incoming-watcher';
 import { useIsOperator } from '@/presentation/incoming/hooks/useIncoming';
@@ -9,4 +10,6 @@ export function Watchers(): ReactNode {
   useTicksFollowCity();
   useOrderPushes();
   return useIsOperator() && <IncomingWatcher />;
+  useOrderArrival();
+  return null;
 }

@@ -29,6 +29,8 @@ interface PillButtonProps extends Omit<TapProps, 'children'> {
   label: string;
   /** A figure at the far end, such as the total on a checkout button. */
   detail?: string;
+  /** Dims the figure while a new one is being computed. */
+  detailPending?: boolean;
   variant?: ButtonVariant;
   size?: keyof typeof sizes;
   icon?: IconName;
@@ -39,6 +41,7 @@ interface PillButtonProps extends Omit<TapProps, 'children'> {
 export function Button({
   label,
   detail,
+  detailPending,
   variant = 'primary',
   size = 'medium',
   icon,
@@ -70,7 +73,11 @@ export function Button({
       <AppText {...text} centred={!detail} style={detail ? tw`flex-1` : tw`shrink`}>
         {label}
       </AppText>
-      {detail ? <AppText {...text}>{detail}</AppText> : null}
+      {detail ? (
+        <AppText {...text} style={detailPending && tw`opacity-50`}>
+          {detail}
+        </AppText>
+      ) : null}
     </Tap>
   );
 }

@@ -1,0 +1,98 @@
+import type { Dish, ReceiptLine } from '@yuzhny-stol/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { lineId, type CartItem } from '@/core/cart/cart-items';
+import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { Card } from '@/presentation/theme/components/card';
+import { RoundButton } from '@/presentation/theme/components/round-button';
+import { Stepper } from '@/presentation/theme/components/stepper';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { removeFromCart, setCartQuantity } from '../lib/cart-actions';
+import { PaymentSwitch } from './payment-switch';
+import { SwipeToRemove } from './swipe-to-remove';
+
+interface CartLineCardProps {
+  item: CartItem;
+  /** From the menu, while that has the dish. */
+  dish: Dish | undefined;
+  /** From the quote, while that prices the line. */
+  line: ReceiptLine | undefined;
+  updating: boolean;
+  /** Why the line cannot be ordered. */
+  notice?: ReactNode;
+}
+
+export function CartLineCard({
+  item,
+  dish,
+  line,
+  updating,
+  notice,
+}: CartLineCardProps): ReactElement {
+  const { t } = useTranslation('cart');
+  const format = useFormat();
+  const online = useOnline();
+  const name = line?.nameSnapshot ?? item.name;
+  const spokenName = item.paidWithPoints ? t('line.forPoints', { name }) : name;
+  const remove = (): void => removeFromCart(item);
+
+  const each = item.paidWithPoints
+    ? format.points(line?.pointsPriceSnapshot ?? item.pointsPrice ?? 0)
+    : format.roubles(line?.priceSnapshot ?? item.price);
+  const facts = [each, dish?.weightG && format.weight(dish.weightG)].filter(Boolean).join(' · ');
+
+  return (
+    // The key stops a list from reusing a swiped row for the next line.
+    <SwipeToRemove key={lineId(item)} enabled={online} onRemove={remove}>
+      <Card
+        role="group"
+        aria-label={spokenName}
+        corner={
+          <RoundButton
+            icon="close"
+            variant="text"
+            label={t('line.remove', { name: spokenName })}
+            disabled={!online}
+            onPress={remove}
+          />
+        }
+      >
+        <View style={tw`flex-row gap-3`}>
+          <ServerPicture path={dish?.photoUrl} size={72} />
+          <View style={tw`flex-1 gap-2`}>
+            <View style={tw`pr-8`}>
+              <AppText weight="medium">{name}</AppText>
+              <AppText variant="detail" tone="muted">
+                {facts}
+              </AppText>
+            </View>
+            <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
+              <Stepper
+                name={spokenName}
+                value={item.qty}
+                disabled={!online}
+                onChange={(qty) => (qty > 0 ? setCartQuantity(item, qty) : remove())}
+              />
+              {line && (
+                <AppText
+                  weight="semibold"
+                  tone={line.paidWithPoints ? 'accent' : 'default'}
+                  style={updating && tw`opacity-50`}
+                >
+                  {line.paidWithPoints ? format.points(line.points) : format.roubles(line.amount)}
+                </AppText>
+              )}
+            </View>
+          </View>
+        </View>
+        {notice || (
+          <PaymentSwitch item={item} pointsPrice={(dish ?? item).pointsPrice} disabled={!online} />
+        )}
+      </Card>
+    </SwipeToRemove>
+  );
+}

@@ -1,0 +1,115 @@
+import type { Blocker } from '@yuzhny-stol/contract';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { routes } from '@/constants/routes';
+import { lineId } from '@/core/cart/cart-items';
+import { findDishBlocker, findReceiptLine } from '@/core/receipt/changes';
+import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { CartOffers } from '@/presentation/promotions/components/cart-offers';
+import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { Button } from '@/presentation/theme/components/button';
+import { List } from '@/presentation/theme/components/list';
+import { RoundButton } from '@/presentation/theme/components/round-button';
+import { Screen } from '@/presentation/theme/layout/screen';
+import { usePricedCart } from '../hooks/usePricedCart';
+import { askToClearCart } from '../lib/cart-actions';
+import { useCart, type CartVenue } from '../store/useCart';
+import { BlockerNotice } from './blocker-notice';
+import { CartChanges } from './cart-changes';
+import { CartLineCard } from './cart-line-card';
+import { CartReceipt } from './cart-receipt';
+import { CartStatus } from './cart-status';
+import { SlotSheet } from './slot-sheet';
+import { TotalButton } from './total-button';
+
+/** A dish's blocker is on its card; the minimum has its bar, and the button that adds dishes. */
+const shownElsewhere: Blocker['code'][] = ['dish_unavailable', 'below_min_order'];
+
+interface FilledCartProps {
+  venue: CartVenue;
+  /** Shown above all else. */
+  notice: ReactNode;
+}
+
+export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
+  const { t } = useTranslation('cart');
+  const online = useOnline();
+  const items = useCart((cart) => cart.items);
+  const [pickingSlot, setPickingSlot] = useState(false);
+  const priced = usePricedCart();
+  const { shown, current } = priced;
+  const menu = useVenuePage(venue.id).data?.categories ?? [];
+  const dishes = new Map(menu.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
+
+  const explain = (blocker: Blocker): ReactElement => (
+    <BlockerNotice key={blocker.code} blocker={blocker} onPickSlot={() => setPickingSlot(true)} />
+  );
+
+  function goToCheckout(): void {
+    priced.acknowledge();
+    router.navigate(routes.checkout);
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={venue.name}
+      back
+      scroll={false}
+      action={
+        <RoundButton
+          icon="trash-outline"
+          label={t('clear')}
+          disabled={!online}
+          onPress={() => void askToClearCart()}
+        />
+      }
+      footer={
+        <>
+          <CartStatus priced={priced} />
+          <TotalButton label={t('toCheckout')} priced={priced} onPress={goToCheckout} />
+        </>
+      }
+    >
+      <List
+        data={items}
+        keyExtractor={lineId}
+        onRefresh={priced.reprice}
+        ListHeaderComponent={
+          <>
+            {notice}
+            <CartChanges priced={priced} />
+          </>
+        }
+        renderItem={({ item }) => {
+          const blocker = findDishBlocker(shown?.blockers, item);
+          return (
+            <CartLineCard
+              item={item}
+              dish={dishes.get(item.dishId)}
+              line={shown && findReceiptLine(shown, item)}
+              updating={!current}
+              notice={blocker && explain(blocker)}
+            />
+          );
+        }}
+        // Below the lines, so that a notice that comes or goes moves no button under the thumb.
+        ListFooterComponent={
+          <>
+            <Button
+              label={t('addMore')}
+              icon="add"
+              variant="secondary"
+              onPress={() => router.dismissTo(routes.venue(venue.id))}
+            />
+            {shown?.blockers.filter(({ code }) => !shownElsewhere.includes(code)).map(explain)}
+            {shown && <CartOffers quote={shown} />}
+            <CartReceipt priced={priced} />
+          </>
+        }
+      />
+      <SlotSheet venueId={venue.id} open={pickingSlot} onClose={() => setPickingSlot(false)} />
+    </Screen>
+  );
+}

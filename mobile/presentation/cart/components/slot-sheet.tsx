@@ -1,0 +1,92 @@
+import { useQuery } from '@tanstack/react-query';
+import { MINUTE } from '@yuzhny-stol/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { fetchSlots } from '@/core/cart/services/slots.service';
+import { groupSlotsByDay } from '@/core/cart/slot-days';
+import { queryKeys } from '@/core/query/query-keys';
+import { QueryState } from '@/presentation/shared/components/query-state';
+import { useNow } from '@/presentation/shared/hooks/useNow';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { Chip } from '@/presentation/theme/components/chip';
+import { EmptyState } from '@/presentation/theme/components/empty-state';
+import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
+import { Sheet } from '@/presentation/theme/components/sheet';
+import { Skeleton } from '@/presentation/theme/components/skeleton';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { setDeliveryTime } from '../lib/cart-actions';
+import { useCart } from '../store/useCart';
+
+function SlotGrid({ slots, onPicked }: { slots: string[]; onPicked: () => void }): ReactElement {
+  const { t } = useTranslation('cart');
+  const format = useFormat();
+  const now = useNow(MINUTE);
+  const scheduledAt = useCart((cart) => cart.scheduledAt);
+  const [openedDate, setOpenedDate] = useState<string>();
+
+  const days = groupSlotsByDay(slots);
+  const day =
+    days.find(({ date }) => date === openedDate) ??
+    days.find((other) => other.slots.some((slot) => slot === scheduledAt)) ??
+    days[0];
+  if (!day) {
+    return <EmptyState icon="time-outline" title={t('slots.none')} message={t('slots.noneHint')} />;
+  }
+
+  return (
+    <>
+      <SegmentedTabs
+        label={t('slots.day')}
+        options={days.map(({ date, slots: [first] }) => ({
+          value: date,
+          label: format.day(first, now),
+        }))}
+        value={day.date}
+        onChange={setOpenedDate}
+      />
+      <View role="group" aria-label={t('slots.time')} style={tw`-mx-1 flex-row flex-wrap`}>
+        {day.slots.map((slot) => (
+          <View key={slot} style={tw`min-w-1/4 px-1`}>
+            <Chip
+              label={format.time(slot)}
+              selected={slot === scheduledAt}
+              onPress={() => {
+                setDeliveryTime(slot);
+                onPicked();
+              }}
+            />
+          </View>
+        ))}
+      </View>
+      <AppText variant="small" centred>
+        {t('slots.zone')}
+      </AppText>
+    </>
+  );
+}
+
+interface SlotSheetProps {
+  venueId: string;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function SlotSheet({ venueId, open, onClose }: SlotSheetProps): ReactElement {
+  const { t } = useTranslation('cart');
+  const query = useQuery({
+    queryKey: queryKeys.venues.slots(venueId),
+    queryFn: ({ signal }) => fetchSlots(venueId, signal),
+    enabled: open,
+    staleTime: 0,
+    refetchInterval: MINUTE,
+  });
+  return (
+    <Sheet open={open} onClose={onClose} title={t('slots.title')}>
+      <QueryState query={query} skeleton={<Skeleton height={44} count={5} />}>
+        {(slots) => <SlotGrid slots={slots} onPicked={onClose} />}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '@/presentation/theme/components/icon';
+import { tw } from '@/presentation/theme/lib/tailwind';
+
+interface SwipeToRemoveProps {
+  enabled: boolean;
+  onRemove: () => void;
+  children: ReactNode;
+}
+
+/** Far enough that a slanted scroll removes nothing. */
+const THRESHOLD = 96;
+
+function Bin(): ReactElement {
+  return (
+    <View style={tw`flex-1 items-end justify-center rounded-3xl bg-tint-danger pr-8`}>
+      <Icon name="trash-outline" size={24} tone="danger" />
+    </View>
+  );
+}
+
+export function SwipeToRemove({ enabled, onRemove, children }: SwipeToRemoveProps): ReactElement {
+  return (
+    <Swipeable
+      enabled={enabled}
+      rightThreshold={THRESHOLD}
+      overshootRight={false}
+      renderRightActions={() => <Bin />}
+      onSwipeableWillOpen={onRemove}
+    >
+      {children}
+    </Swipeable>
+  );
+}

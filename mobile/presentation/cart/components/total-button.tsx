@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Button } from '@/presentation/theme/components/button';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import type { PricedCart } from '../hooks/usePricedCart';
+
+type TotalButtonProps = ComponentProps<typeof Button> & { priced: PricedCart };
+
+/** A screen's main button, with the total on it unless that is still being computed. */
+export function TotalButton({ priced, ...button }: TotalButtonProps): ReactElement {
+  const { roubles } = useFormat();
+  const { current, shown } = priced;
+  return (
+    <Button
+      size="large"
+      detail={shown && roubles(shown.total)}
+      detailPending={!current}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { wordAddress } from '@/core/checkout/address-line';
+import { Notice } from '@/presentation/theme/components/notice';
+import { useOrderSearch } from '../hooks/useOrderSearch';
+
+/** Says what is known of an order that was sent and got no reply. */
+export function LostReplyNotice(): ReactElement | null {
+  const { t } = useTranslation('checkout');
+  const { order, request, finding } = useOrderSearch();
+  if (order || !request) return null;
+
+  const state = finding === 'unknown' ? 'unknown' : 'notYet';
+  return (
+    <Notice
+      tone="warning"
+      icon="time-outline"
+      title={t(`lost.${state}.title`)}
+      message={t(`lost.${state}.message`, { address: wordAddress(request.address) })}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { payMethods, type PayMethod } from '@yuzhny-stol/contract';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/presentation/theme/components/card';
+import type { IconName } from '@/presentation/theme/components/icon';
+import { OptionRow } from '@/presentation/theme/components/option-row';
+import type { DeliveryForm } from '../hooks/useDeliveryForm';
+
+const icons: Record<PayMethod, IconName> = {
+  cash: 'cash-outline',
+  card_on_delivery: 'card-outline',
+};
+
+export function PayMethodChoice({ form }: Pick<DeliveryForm, 'form'>): ReactElement {
+  const { t } = useTranslation('checkout');
+  const { field } = useController({ control: form.control, name: 'payMethod' });
+  return (
+    <Card rows role="radiogroup" aria-label={t('payment.title')}>
+      {payMethods.map((method) => (
+        <OptionRow
+          key={method}
+          icon={icons[method]}
+          label={t(`payment.${method}`)}
+          selected={field.value === method}
+          onPress={() => field.onChange(method)}
+        />
+      ))}
+    </Card>
+  );
+}

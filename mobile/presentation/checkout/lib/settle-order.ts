@@ -1,0 +1,26 @@
+import type { Order } from '@yuzhny-stol/contract';
+import { holdsCart, missesEdits } from '@/core/checkout/placed-order';
+import { queryClient } from '@/core/query/query-client';
+import { queryKeys } from '@/core/query/query-keys';
+import { toCart } from '@/presentation/cart/hooks/useQuote';
+import { clearCart } from '@/presentation/cart/lib/cart-actions';
+import { useCart } from '@/presentation/cart/store/useCart';
+import { useCheckoutDraft } from '../store/useCheckoutDraft';
+import { noSubmission, useSubmission } from '../store/useSubmission';
+
+/** Brings the device up to date with an order that exists. Edits that the order missed are kept. */
+export function settleOrder(order: Order): { edited: boolean } {
+  const cart = toCart(useCart.getState());
+  const edited = cart !== null && missesEdits(order, cart, useCheckoutDraft.getState());
+
+  // The cart goes before the key: a restart between the two must not leave a cart to order again.
+  if (cart && holdsCart(order, cart)) clearCart();
+  if (!edited) useCheckoutDraft.setState({ address: null });
+  useSubmission.setState(noSubmission);
+
+  queryClient.setQueryData(queryKeys.orders.one(order.id), order);
+  for (const queryKey of [queryKeys.me, queryKeys.ledger, queryKeys.orders.all]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+  return { edited };
+}

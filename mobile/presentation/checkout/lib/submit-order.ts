@@ -1,0 +1,40 @@
+import type { OrderRequest } from '@yuzhny-stol/contract';
+import { getRandomBytes } from 'expo-crypto';
+import { ApiError } from '@/core/api/api-error';
+import { placeOrder } from '@/core/checkout/services/checkout.service';
+import { deviceMemory } from '@/core/device/device-memory';
+import { queryClient } from '@/core/query/query-client';
+import { queryKeys } from '@/core/query/query-keys';
+import { useSubmission } from '../store/useSubmission';
+
+export const submitting = { mutationKey: ['submit-order'] } as const;
+
+/** Not `randomUUID`, which a browser withholds from a page served over plain HTTP. */
+function newKey(): string {
+  return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** No reply, a failure on the way back, or an earlier request that got there first. */
+export function mayHavePlacedOrder(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.status === null || error.status >= 500 || error.code === 'idempotency_conflict')
+  );
+}
+
+/** The order is handed to `useOrderArrival`, which treats a reply and a later find alike. */
+export async function submitOrder(request: OrderRequest): Promise<void> {
+  const before = useSubmission.getState();
+  const key = before.key ?? newKey();
+  useSubmission.setState({ key, unanswered: { request, sentAt: Date.now() } });
+  try {
+    await deviceMemory.saved();
+    queryClient.setQueryData(queryKeys.orders.byKey(key), await placeOrder(key, request));
+  } catch (error) {
+    // A refusal settles this request only: an earlier one may still be on its way.
+    if (!mayHavePlacedOrder(error) && useSubmission.getState().key === key) {
+      useSubmission.setState({ unanswered: before.unanswered });
+    }
+    throw error;
+  }
+}
