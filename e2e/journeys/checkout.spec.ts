@@ -1,0 +1,189 @@
+import type { Page, Request } from '@playwright/test';
+import {
+  endpoints,
+  HOUR,
+  moscowClock,
+  weekdays,
+  type OrderRequest,
+  type VenueDraft,
+} from '@yuzhny-stol/contract';
+import { newCity, newCustomer, newOrder, newVenue } from '../support/arrange';
+import { expect, test } from '../support/fixtures';
+import {
+  confirmButton,
+  fillAddress,
+  fillCart,
+  openCheckout,
+  openedOrderId,
+} from '../support/ordering';
+
+async function arrange(draft: Partial<VenueDraft> = {}) {
+  const city = await newCity();
+  const venue = await newVenue(city, { ...draft, dishes: { soup: { name: 'Уха', price: 600 } } });
+  const customer = await newCustomer(city);
+  return {
+    venue,
+    customer,
+    orders: async () => (await customer.call(endpoints.orders, { query: {} })).items,
+    /** Brings a request that the browser gave up on to the server after all. */
+    deliverLate: (request: Request) =>
+      customer.call(endpoints.placeOrder, {
+        headers: { 'idempotency-key': request.headers()['idempotency-key']! },
+        body: request.postDataJSON() as OrderRequest,
+      }),
+    async reachCheckout(page: Page) {
+      await fillCart(page, venue, [{ dish: venue.dishes.soup }]);
+      await openCheckout(page);
+    },
+  };
+}
+
+const isSubmit = (request: Request) =>
+  request.method() === 'POST' && request.url().endsWith('/api/orders');
+
+/** Taps Confirm, and returns the request, which the server never saw. */
+async function confirmIntoTheVoid(page: Page): Promise<Request> {
+  await page.route('**/api/orders', (route) => route.abort('connectionreset'), { times: 1 });
+  const sent = page.waitForRequest(isSubmit);
+  await confirmButton(page).click();
+  await expect(page.getByRole('status').filter({ hasText: 'Заказ пока не дошёл' })).toBeVisible();
+  return sent;
+}
+
+test('two taps on Confirm make one order, and Back leads to neither Cart nor Checkout', async ({
+  signedInPage,
+}) => {
+  const { customer, orders, reachCheckout } = await arrange();
+  const page = await signedInPage(customer);
+  await reachCheckout(page);
+  await fillAddress(page);
+  await expect(confirmButton(page)).toBeEnabled();
+  const submits: Request[] = [];
+  page.on('request', (request) => isSubmit(request) && submits.push(request));
+
+  await confirmButton(page).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  const id = await openedOrderId(page);
+  expect(await orders()).toMatchObject([{ id }]);
+  expect(submits).toHaveLength(1);
+
+  await page.getByRole('button', { name: 'Назад' }).click();
+  await expect(page).toHaveURL('/');
+  await page.goto('/cart');
+  await expect(page.getByRole('heading', { name: 'Корзина пуста' })).toBeVisible();
+});
+
+test('after a lost reply and a restart the app finds its order', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/ERR_CONNECTION_RESET/);
+  const { customer, orders, reachCheckout, deliverLate } = await arrange();
+  const page = await signedInPage(customer);
+  await reachCheckout(page);
+  await fillAddress(page);
+  const request = await confirmIntoTheVoid(page);
+
+  await page.goto('about:blank');
+  const { id } = await deliverLate(request);
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Открыть заказ' }).click();
+  expect(await openedOrderId(page)).toBe(id);
+  expect(await orders()).toHaveLength(1);
+  await page.goto('/cart');
+  await expect(page.getByRole('heading', { name: 'Корзина пуста' })).toBeVisible();
+});
+
+test('a request that arrives late beats the edited one, and the customer is told', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/ERR_CONNECTION_RESET|409/);
+  const { customer, orders, reachCheckout, deliverLate } = await arrange();
+  const page = await signedInPage(customer);
+  await reachCheckout(page);
+  await fillAddress(page, 'Садовая');
+  const first = await confirmIntoTheVoid(page);
+
+  await fillAddress(page, 'Речная');
+  await page.route('**/api/orders', (route) => deliverLate(first).then(() => route.continue()), {
+    times: 1,
+  });
+  await confirmButton(page).click();
+  await expect(page.getByRole('dialog')).toContainText('дошёл раньше ваших правок');
+  await page.getByRole('button', { name: 'Открыть заказ' }).click();
+  const id = await openedOrderId(page);
+  expect(await orders()).toMatchObject([{ id, address: { street: 'Садовая' } }]);
+});
+
+test('an order that never left is sent again only by the customer', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/ERR_CONNECTION_RESET/);
+  const { customer, orders, reachCheckout } = await arrange();
+  const page = await signedInPage(customer);
+  await reachCheckout(page);
+  await fillAddress(page);
+  await confirmIntoTheVoid(page);
+
+  await page.reload();
+  await expect(page.getByRole('status').filter({ hasText: 'Заказ пока не дошёл' })).toBeVisible();
+  await expect(confirmButton(page)).toBeEnabled();
+  expect(await orders()).toEqual([]);
+
+  await confirmButton(page).click();
+  const id = await openedOrderId(page);
+  expect(await orders()).toMatchObject([{ id }]);
+});
+
+test('the latest address is prefilled, a missing field is named, and typing outlives a restart', async ({
+  signedInPage,
+}) => {
+  const { venue, customer, orders, reachCheckout } = await arrange();
+  await newOrder(customer, venue, [{ dishId: venue.dishes.soup.id }]);
+  const page = await signedInPage(customer);
+  const field = (name: string) => page.getByRole('textbox', { name });
+  await reachCheckout(page);
+  await expect(field('Улица')).toHaveValue('Садовая');
+
+  await page.getByRole('button', { name: 'Новый' }).click();
+  await field('Улица').fill('  Речная ');
+  await field('Комментарий').fill('Домофон не работает');
+  await page.getByRole('radio', { name: 'Картой курьеру' }).click();
+  await confirmButton(page).click();
+  await expect(field('Дом')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByRole('alert')).toBeInViewport();
+
+  await page.reload();
+  await field('Дом').fill('7/2');
+  await confirmButton(page).click();
+  await openedOrderId(page);
+  expect((await orders())[0]).toMatchObject({
+    address: { street: 'Речная', house: '7/2', comment: 'Домофон не работает' },
+    payMethod: 'card_on_delivery',
+  });
+});
+
+test('a closed venue takes an order for a slot, in Moscow time', async ({ signedInPage }) => {
+  const inHours = (count: number) => moscowClock(Date.now() + count * HOUR).format('HH:00');
+  const [opens, firstSlot, closes] = [inHours(3), inHours(4), inHours(8)];
+  const { customer, orders, reachCheckout } = await arrange({
+    deliveryMinutes: 60,
+    hours: Object.fromEntries(weekdays.map((day) => [day, [opens, closes]])),
+  });
+  const page = await signedInPage(customer);
+  await reachCheckout(page);
+  await fillAddress(page);
+  await expect(page.getByRole('status')).toContainText('Заведение сейчас закрыто');
+  await expect(confirmButton(page)).toBeDisabled();
+
+  await page.getByRole('button', { name: 'Выбрать время' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: firstSlot }).click();
+  await expect(page.getByRole('radio', { name: /^Ко времени/ })).toContainText(firstSlot);
+  await confirmButton(page).click();
+  await openedOrderId(page);
+  expect(moscowClock((await orders())[0]!.scheduledAt!).format('HH:mm')).toBe(firstSlot);
+});
