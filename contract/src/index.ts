@@ -6,6 +6,7 @@ export * from './api/endpoints';
 export * from './api/errors';
 export * from './api/images';
 export * from './api/passkeys';
+export * from './api/promotions';
 export * from './input/fields';
 export * from './input/limits';
 export * from './input/phone';

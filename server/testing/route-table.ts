@@ -208,6 +208,13 @@ const rows: Record<string, Row> = {
     operator,
     async (cast) => at(cast.venue, await promotionFields(cast)),
   ],
+  'POST /operator/venues/:id/promotions/preview': [
+    operator,
+    async (cast) => ({
+      ...at(cast.venue, await promotionFields(cast)),
+      query: { replaces: randomUUID() },
+    }),
+  ],
   'PATCH /operator/promotions/:id': [
     operator,
     async (cast) =>

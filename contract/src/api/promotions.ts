@@ -1,9 +1,29 @@
+import { z } from 'zod';
+import { idField } from '../input/fields';
 import {
   promotionDraftSchema,
   promotionFieldsSchema,
   promotionListingSchema,
 } from '../records/promotion';
+import { offerSchema } from '../records/quote';
+import { roubles } from '../records/shared';
 import { byId, listOf, type Endpoint } from './endpoint';
+
+/** Why a promotion would never be applied, as the venue's menu, fee and other offers stand. */
+export const promotionWarningSchema = z.discriminatedUnion('code', [
+  z.object({ code: z.enum(['already_over', 'gift_sold_out', 'delivery_is_free']) }),
+  z.object({ code: z.literal('always_beaten'), rivalTitles: z.array(z.string()) }),
+]);
+export type PromotionWarning = z.infer<typeof promotionWarningSchema>;
+
+export const promotionPreviewSchema = z.object({
+  promotion: promotionListingSchema,
+  /** A subtotal that reaches the promotion, and what it alone would give there. */
+  amount: roubles,
+  offer: offerSchema,
+  warning: promotionWarningSchema.nullable(),
+});
+export type PromotionPreview = z.infer<typeof promotionPreviewSchema>;
 
 export const promotionEndpoints = {
   venuePromotions: {
@@ -23,6 +43,16 @@ export const promotionEndpoints = {
     body: promotionDraftSchema,
     response: promotionListingSchema,
     status: 201,
+  },
+  previewPromotion: {
+    method: 'POST',
+    path: '/operator/venues/:id/promotions/preview',
+    summary: 'How a draft would be listed, and whether it could ever win; stores nothing',
+    access: 'operator',
+    params: byId,
+    query: z.object({ replaces: idField.optional() }),
+    body: promotionDraftSchema,
+    response: promotionPreviewSchema,
   },
   editPromotion: {
     method: 'PATCH',

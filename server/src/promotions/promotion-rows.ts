@@ -7,20 +7,19 @@ import { venues } from '../database/tables/venues';
 
 const threshold = sql<number>`greatest(${promotions.minOrder}, ${venues.minOrder})`;
 
+export const giftFields = {
+  id: dishes.id,
+  name: dishes.name,
+  price: dishes.price,
+  photoUrl: dishes.photoUrl,
+  available: sql<boolean>`${dishes.available} and ${dishes.archivedAt} is null`,
+};
+
 /** For a query that has the promotion's venue at hand. */
 export const listingFields = {
   ...getTableColumns(promotions),
   threshold,
-  gift: jsonOne(
-    {
-      id: dishes.id,
-      name: dishes.name,
-      price: dishes.price,
-      photoUrl: dishes.photoUrl,
-      available: sql<boolean>`${dishes.available} and ${dishes.archivedAt} is null`,
-    },
-    sql`from ${dishes} where ${dishes.id} = ${promotions.giftDishId}`,
-  ),
+  gift: jsonOne(giftFields, sql`from ${dishes} where ${dishes.id} = ${promotions.giftDishId}`),
 };
 
 /** The live and upcoming promotions of the outer query's venue, lowest threshold first. */

@@ -24,7 +24,7 @@ function listings(db: Database, which: SQL): Promise<PromotionListing[]> {
 }
 
 /** Drops what belongs to another type, as a form leaves it behind when the type is switched. */
-function ownFieldsOnly(draft: PromotionDraft): PromotionDraft {
+export function ownFieldsOnly(draft: PromotionDraft): PromotionDraft {
   return {
     ...draft,
     value: draft.type === 'percent' ? draft.value : null,

@@ -1,0 +1,71 @@
+import {
+  promotionPhase,
+  type EndpointInput,
+  type endpoints,
+  type Gift,
+  type PromotionListing,
+  type PromotionPreview,
+} from '@yuzhny-stol/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Actor } from '../auth/caller';
+import type { Context } from '../database/context';
+import type { Database } from '../database/engine';
+import { onlyRow } from '../database/queries';
+import { dishes } from '../database/tables/menus';
+import { venues } from '../database/tables/venues';
+import { invalidInput } from '../platform/refusal';
+import { whyNeverWins } from '../pricing/never-wins';
+import { offerOf } from '../pricing/offers';
+import { giftFields } from './promotion-rows';
+import { listVenuePromotions, ownFieldsOnly } from './promotions';
+
+/** The greatest id there is, so that an exact copy of another promotion loses the tie to it. */
+const UNSAVED_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const TYPICAL_ORDER = 1000;
+
+/** A dish that has left the menu is still found, and counts as sold out. */
+async function readGift(db: Database, venueId: string, dishId: string): Promise<Gift> {
+  const [gift] = await db
+    .select(giftFields)
+    .from(dishes)
+    .where(and(eq(dishes.id, dishId), eq(dishes.venueId, venueId)));
+  if (!gift) throw invalidInput({ field: 'giftDishId', rule: 'other_venue' });
+  return gift;
+}
+
+export async function previewPromotion(
+  { db, clock }: Context,
+  actor: Actor,
+  { params, query, body }: EndpointInput<typeof endpoints.previewPromotion>,
+): Promise<PromotionPreview> {
+  const now = clock();
+  const rivals = (await listVenuePromotions(db, actor, params.id)).filter(
+    (other) => other.id !== query.replaces && promotionPhase(other, now) !== 'ended',
+  );
+  const venue = onlyRow(
+    await db
+      .select({ minOrder: venues.minOrder, deliveryFee: venues.deliveryFee })
+      .from(venues)
+      .where(eq(venues.id, params.id)),
+  );
+
+  const { value = null, giftDishId = null, minOrder = 0, ...draft } = ownFieldsOnly(body);
+  const promotion: PromotionListing = {
+    ...draft,
+    id: query.replaces ?? UNSAVED_ID,
+    venueId: params.id,
+    value,
+    giftDishId,
+    minOrder,
+    active: draft.active ?? true,
+    threshold: Math.max(minOrder, venue.minOrder),
+    gift: giftDishId ? await readGift(db, params.id, giftDishId) : null,
+  };
+  const amount = Math.max(promotion.threshold, TYPICAL_ORDER);
+  return {
+    promotion,
+    amount,
+    offer: offerOf({ ...venue, promotions: [promotion] }, promotion, amount),
+    warning: whyNeverWins(venue, promotion, rivals, now),
+  };
+}
