@@ -11,6 +11,7 @@ export const limits = {
   reviewMin: 10,
   reviewMax: 1000,
   comparedVenues: 3,
+  comparedOffers: 3,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
   jsonBytes: 100 * 1024,

@@ -22,13 +22,15 @@ export const queryKeys = {
     page: (id: string) => ['venues', 'page', id] as const,
     slots: (id: string) => ['venues', 'slots', id] as const,
     reviews: (id: string) => ['venues', 'reviews', id] as const,
-    promotionFeed: (cityId: string, amount?: number) =>
-      ['venues', 'promotion-feed', cityId, { amount }] as const,
+    promotionFeed: (cityId: string) => ['venues', 'promotion-feed', cityId] as const,
+    pricedFeed: (cityId: string, amount: number | null) =>
+      ['venues', 'priced-feed', cityId, { amount }] as const,
     comparison: (ids: readonly string[], amount?: number) =>
       ['venues', 'comparison', ids, { amount }] as const,
     pointsShelf: (cityId: string) => ['venues', 'points-shelf', cityId] as const,
     operated: ['venues', 'operated'],
     editedPromotions: (id: string) => ['venues', 'edited-promotions', id] as const,
+    promotionPreview: (request: object | null) => ['venues', 'promotion-preview', request] as const,
     administered: (cityId?: string) => ['venues', 'administered', { cityId }] as const,
     operators: (id: string) => ['venues', 'operators', id] as const,
     moderatedReviews: (id?: string) => ['venues', 'moderated-reviews', { id }] as const,

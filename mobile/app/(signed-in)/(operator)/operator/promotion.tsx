@@ -1,6 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { PromotionEditor } from '@/presentation/promotion-editor/components/promotion-editor';
+import { useEditedPromotions } from '@/presentation/promotion-editor/hooks/useEditedPromotions';
+import { QueryState } from '@/presentation/shared/components/query-state';
+import { useFirstSeen } from '@/presentation/staff/hooks/useFirstSeen';
+import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
+import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function PromotionEditorRoute(): ReactElement {
-  return <Screen title="Акция" back />;
+  const { t } = useTranslation('promotionEditor');
+  const params = useLocalSearchParams<{ venueId?: string; promotionId?: string }>();
+  const operated = useOperatedVenue();
+  const venueId = params.venueId ?? operated.venueId;
+  const page = useVenuePage(venueId);
+  const promotions = useEditedPromotions(venueId);
+  const stored = useFirstSeen(promotions.data?.find(({ id }) => id === params.promotionId));
+
+  if (page.data && (stored || !params.promotionId)) {
+    return <PromotionEditor venue={page.data} stored={stored} />;
+  }
+  return (
+    <Screen title={t('form.edit')} back>
+      <QueryState<unknown> query={page.data ? promotions : page}>
+        {() => <EmptyState icon="pricetags-outline" title={t('form.gone')} />}
+      </QueryState>
+    </Screen>
+  );
 }

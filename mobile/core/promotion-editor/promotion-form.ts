@@ -1,0 +1,84 @@
+import {
+  DAY,
+  nameField,
+  optionalTypedNumber,
+  percentField,
+  promotionDraftSchema,
+  refuse,
+  roublesField,
+  text,
+  toIso,
+  typedNumber,
+  type Promotion,
+  type PromotionDraft,
+  type PromotionType,
+} from '@yuzhny-stol/contract';
+import { z } from 'zod';
+import { dayOfEdge, dayPattern, instantOfEdge, type LifeEdge } from './promotion-days';
+
+/** The form as typed. It keeps the fields of every type, so switching the type loses nothing. */
+export interface TypedPromotion {
+  type: PromotionType;
+  title: string;
+  value: string;
+  giftDishId: string;
+  minOrder: string;
+  /** The first day. */
+  startsAt: string;
+  /** The last day. */
+  endsAt: string;
+}
+
+const USUAL_DAYS = 14;
+
+export function blankPromotion(now: number): TypedPromotion {
+  return {
+    type: 'percent',
+    title: '',
+    value: '',
+    giftDishId: '',
+    minOrder: '',
+    startsAt: dayOfEdge('startsAt', toIso(now)),
+    endsAt: dayOfEdge('startsAt', toIso(now + (USUAL_DAYS - 1) * DAY)),
+  };
+}
+
+export function typedPromotion(stored: Promotion): TypedPromotion {
+  return {
+    type: stored.type,
+    title: stored.title,
+    value: String(stored.value ?? ''),
+    giftDishId: stored.giftDishId ?? '',
+    minOrder: stored.minOrder > 0 ? String(stored.minOrder) : '',
+    startsAt: dayOfEdge('startsAt', stored.startsAt),
+    endsAt: dayOfEdge('endsAt', stored.endsAt),
+  };
+}
+
+export function promotionFormSchema(
+  stored?: Pick<Promotion, LifeEdge>,
+): z.ZodType<PromotionDraft, TypedPromotion> {
+  const edgeField = (edge: LifeEdge): z.ZodType<string, string> =>
+    z.string().transform((day, context) => {
+      if (dayPattern.test(day)) return instantOfEdge(edge, day, stored?.[edge]);
+      return refuse(context, day === '' ? 'required' : 'invalid');
+    });
+  const unused = z.string().transform(() => null);
+  const anyType = z.object({
+    title: nameField,
+    value: unused,
+    giftDishId: unused,
+    minOrder: optionalTypedNumber(roublesField).transform((amount) => amount ?? 0),
+    startsAt: edgeField('startsAt'),
+    endsAt: edgeField('endsAt'),
+  });
+
+  return z
+    .discriminatedUnion('type', [
+      anyType.extend({ type: z.literal('percent'), value: typedNumber(percentField, 'other') }),
+      anyType.extend({ type: z.literal('free_delivery') }),
+      anyType.extend({ type: z.literal('gift_dish'), giftDishId: text(1, Infinity) }),
+    ])
+    .transform((draft): PromotionDraft => draft)
+    .pipe(promotionDraftSchema);
+}

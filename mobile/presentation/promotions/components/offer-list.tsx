@@ -1,0 +1,72 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { FeedPromotion, PromotionType } from '@yuzhny-stol/contract';
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { routes } from '@/constants/routes';
+import { rivalFinder } from '@/core/promotions/feed-offers';
+import { sortOffers, type OfferSort } from '@/core/promotions/offer-order';
+import { EmptyState } from '@/presentation/theme/components/empty-state';
+import { List } from '@/presentation/theme/components/list';
+import type { PromotionFeed } from '../hooks/usePromotionFeed';
+import { openOffer } from '../lib/offer-actions';
+import { OfferAmount } from './offer-amount';
+import { OfferCard } from './offer-card';
+import { OfferTick } from './offer-tick';
+
+interface OfferListProps {
+  feed: PromotionFeed;
+  offers: readonly FeedPromotion[];
+  type: PromotionType | null;
+  sort: OfferSort;
+  onShowAll: () => void;
+}
+
+export function OfferList({ feed, offers, type, sort, onShowAll }: OfferListProps): ReactElement {
+  const { t } = useTranslation(['promotions', 'common']);
+  const list = useRef<FlashListRef<FeedPromotion>>(null);
+  const rivalOf = rivalFinder(offers);
+  const shown = sortOffers(type ? offers.filter((offer) => offer.type === type) : offers, sort);
+  const updating = feed.worth === 'updating';
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [type, sort]);
+
+  return (
+    <List
+      ref={list}
+      data={shown}
+      keyExtractor={({ id }) => id}
+      getItemType={(offer) => offer.type}
+      renderItem={({ item }) => (
+        <OfferCard
+          promotion={item}
+          rivalTitle={rivalOf(item)?.title}
+          updating={updating}
+          onPress={() => openOffer(item)}
+          corner={<OfferTick promotion={item} />}
+        />
+      )}
+      onRefresh={feed.refetch}
+      ListHeaderComponent={offers.length > 0 ? <OfferAmount feed={feed} /> : null}
+      ListEmptyComponent={
+        offers.length > 0 ? (
+          <EmptyState
+            icon="pricetags-outline"
+            title={t('feed.noneOfType')}
+            action={{ label: t('feed.showAll'), onPress: onShowAll }}
+          />
+        ) : (
+          <EmptyState
+            icon="pricetags-outline"
+            title={t('feed.empty')}
+            message={t('feed.emptyHint')}
+            action={{
+              label: t('common:toCatalogue'),
+              onPress: () => router.navigate(routes.catalogue),
+            }}
+          />
+        )
+      }
+    />
+  );
+}

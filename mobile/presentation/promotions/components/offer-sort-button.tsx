@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { offerSorts, type OfferSort } from '@/core/promotions/offer-order';
+import { ChoiceSheet } from '@/presentation/staff/components/choice-sheet';
+import { Button } from '@/presentation/theme/components/button';
+import { tw } from '@/presentation/theme/lib/tailwind';
+
+interface OfferSortButtonProps {
+  sort: OfferSort;
+  /** False while there are no savings to sort by. */
+  hasSavings: boolean;
+  onChange: (sort: OfferSort) => void;
+}
+
+export function OfferSortButton({
+  sort,
+  hasSavings,
+  onChange,
+}: OfferSortButtonProps): ReactElement {
+  const { t } = useTranslation('promotions');
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={t(`feed.sort.${sort}`)}
+        aria-label={t('feed.sortBy', { sort: t(`feed.sort.${sort}`) })}
+        icon="swap-vertical"
+        variant="secondary"
+        size="small"
+        onPress={() => setOpen(true)}
+        style={tw`max-w-48`}
+      />
+      <ChoiceSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('feed.sortTitle')}
+        choices={offerSorts
+          .filter((id) => hasSavings || id !== 'saving')
+          .map((id) => ({ id, name: t(`feed.sort.${id}`) }))}
+        selectedId={sort}
+        onPick={(id) => onChange(id as OfferSort)}
+      />
+    </>
+  );
+}
