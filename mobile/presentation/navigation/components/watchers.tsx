@@ -9,7 +9,6 @@ import { useOrderPushes } from '@/presentation/push/hooks/useOrderPushes';
 export function Watchers(): ReactNode {
   useTicksFollowCity();
   useOrderPushes();
-  return useIsOperator() && <IncomingWatcher />;
   useOrderArrival();
-  return null;
+  return useIsOperator() && <IncomingWatcher />;
 }
