@@ -5,13 +5,15 @@ import { View } from 'react-native';
 import { isUnanswered } from '@/core/incoming/triage';
 import { DeliveryFacts } from '@/presentation/orders/components/delivery-facts';
 import { StatusTag } from '@/presentation/orders/components/status-tag';
-import { ReceiptView } from '@/presentation/receipt/components/receipt-view';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
+import { Divider } from '@/presentation/theme/components/divider';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { AnswerCountdown } from './answer-countdown';
 import { CustomerContact } from './customer-contact';
+import { FoldedReceipt } from './folded-receipt';
+import { KitchenLines } from './kitchen-lines';
 import { MoveButtons } from './move-buttons';
 
 interface IncomingCardProps {
@@ -27,14 +29,13 @@ function SumToCollect({ order: { total, payMethod } }: { order: IncomingOrder })
       <AppText weight="medium" style={tw`shrink`}>
         {t(total > 0 && payMethod ? `collect.${payMethod}` : 'nothingToCollect')}
       </AppText>
-      <AppText variant="heading" role="none" weight="semibold" tabular>
+      <AppText variant="heading" role="none" weight="semibold">
         {format.roubles(total)}
       </AppText>
     </View>
   );
 }
 
-/** What is needed at a glance, the buttons included, comes before a receipt of any length. */
 export function IncomingCard({ order, onReject }: IncomingCardProps): ReactElement {
   const { t } = useTranslation('orders');
   const title = t('number', { number: order.number });
@@ -53,13 +54,15 @@ export function IncomingCard({ order, onReject }: IncomingCardProps): ReactEleme
         </AppText>
       </View>
       {unanswered && <AnswerCountdown order={order} />}
+      <KitchenLines lines={order.lines} />
+      <Divider />
       <SumToCollect order={order} />
       <MoveButtons order={order} onReject={onReject} />
       <View>
         <DeliveryFacts order={order} />
         <CustomerContact customer={order.customer} />
+        <FoldedReceipt key={order.id} order={order} />
       </View>
-      <ReceiptView key={order.id} receipt={order} stage="operator" />
     </Card>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { nextStep } from '@/core/orders/timeline';
-import { statusLooks } from '@/presentation/orders/lib/status-looks';
 import { useOnline } from '@/presentation/shared/hooks/useOnline';
 import { Button } from '@/presentation/theme/components/button';
 import { tw } from '@/presentation/theme/lib/tailwind';
@@ -34,12 +33,13 @@ export function MoveButtons({ order, onReject }: MoveButtonsProps): ReactElement
       )}
       {next && (
         <Button
-          label={next === 'accepted' ? t('accept') : t(`common:status.${next}`)}
-          icon={canReject ? undefined : statusLooks[next].icon}
+          label={
+            next === 'accepted' ? t('accept') : t('markAs', { status: t(`common:status.${next}`) })
+          }
           size="large"
           disabled={!online}
           loading={moving}
-          style={tw`grow`}
+          style={tw`shrink grow`}
           onPress={() => move({ status: next })}
         />
       )}

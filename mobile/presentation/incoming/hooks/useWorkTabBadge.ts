@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { fontFaces, palette } from '@/constants/theme';
+import { fontFaces, palette, typeScale } from '@/constants/theme';
 import { incomingQuery } from '@/core/incoming/incoming-cache';
 import { isUnanswered } from '@/core/incoming/triage';
 import { useIsOperator } from './useIncoming';
@@ -18,7 +18,11 @@ export function useWorkTabBadge(): BottomTabNavigationOptions {
   if (!enabled || !total) return {};
   return {
     tabBarBadge: total,
-    tabBarBadgeStyle: { backgroundColor: palette.danger, fontFamily: fontFaces.medium },
+    tabBarBadgeStyle: {
+      backgroundColor: palette.danger,
+      fontFamily: fontFaces.medium,
+      fontSize: typeScale.small.fontSize,
+    },
     tabBarAccessibilityLabel: t('tabWithNew', { tab: t('common:tabs.work'), total }),
   };
 }

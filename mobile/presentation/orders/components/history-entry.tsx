@@ -48,7 +48,7 @@ export function HistoryEntry({ order }: { order: Order }): ReactElement {
         {byPhone ? (
           <Tag label={t('history.noPoints')} />
         ) : (
-          <AppText weight="semibold" tabular style={tw`ml-auto`}>
+          <AppText weight="semibold" style={tw`ml-auto`}>
             {format.roubles(order.total)}
           </AppText>
         )}

@@ -56,7 +56,7 @@ export function StatusTimeline({ order }: { order: Order }): ReactElement {
             >
               {name}
             </AppText>
-            <AppText variant="detail" tone="muted" tabular>
+            <AppText variant="detail" tone="muted">
               {time}
             </AppText>
           </View>

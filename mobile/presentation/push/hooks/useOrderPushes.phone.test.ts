@@ -1,0 +1,163 @@
+import { act, renderHook } from '@testing-library/react-native';
+import {
+  endpoints,
+  MINUTE,
+  NO_RESPONSE_REASON,
+  SECOND,
+  type OrderPulse,
+} from '@yuzhny-stol/contract';
+import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { routes } from '@/constants/routes';
+import { beginSession, forgetSession, restoreSession } from '@/core/auth/session';
+import { queryClient } from '@/core/query/query-client';
+import { queryKeys } from '@/core/query/query-keys';
+import { showToast } from '@/presentation/theme/components/toast';
+import { fakeServer } from '@/testing/fake-server';
+import { pulseOf } from '@/testing/orders';
+import { signedInAs } from '@/testing/signed-in';
+import { useNotificationPrompt } from './useNotificationPrompt';
+import { useOrderPushes } from './useOrderPushes';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 'high' },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'installation' }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
+jest.mock('@/presentation/theme/components/toast', () => ({ showToast: jest.fn() }));
+
+const system = jest.mocked(Notifications);
+const raised = () => system.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+let pulses: OrderPulse[];
+let calls: ReturnType<typeof fakeServer>;
+
+function allowNotifications(granted: boolean) {
+  system.getPermissionsAsync.mockResolvedValue({ granted } as never);
+}
+
+async function launch(...first: OrderPulse[]) {
+  pulses = first;
+  const app = renderHook(useOrderPushes);
+  await pass(0);
+  return app;
+}
+
+async function moveTo(pulse: OrderPulse) {
+  pulses = [pulse];
+  await pass(5 * SECOND);
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await forgetSession();
+  await beginSession(signedInAs('anna'));
+  calls = fakeServer(() => ({ data: { items: pulses } }));
+  allowNotifications(true);
+  jest.useFakeTimers();
+});
+afterEach(() => jest.useRealTimers());
+
+test('a move raises one notification, and renews the balance', async () => {
+  await launch(pulseOf('on_way'));
+  expect(raised()).toEqual([]);
+
+  await moveTo(pulseOf('delivered'));
+  await pass(5 * MINUTE);
+
+  expect(raised()).toEqual([
+    {
+      identifier: 'order',
+      content: {
+        title: 'Заказ № 1042 доставлен',
+        body: expect.stringMatching(/^Тихий дворик\nНачислили 54\sбалла\.$/),
+        sound: true,
+      },
+      trigger: Platform.OS === 'android' ? { channelId: 'orders' } : null,
+    },
+  ]);
+  expect(queryClient.getQueryState(queryKeys.me)?.isInvalidated).toBe(true);
+  expect(showToast).not.toHaveBeenCalled();
+});
+
+test('a restart repeats nothing, and tells of a move made while the app was closed', async () => {
+  let app = await launch(pulseOf('submitted'));
+  await moveTo(pulseOf('accepted'));
+
+  for (const status of ['accepted', 'on_way'] as const) {
+    app.unmount();
+    queryClient.clear();
+    await restoreSession();
+    app = await launch(pulseOf(status));
+  }
+
+  const titles = raised().map(({ content }) => content.title);
+  expect(titles).toEqual(['Заказ № 1042 принят', 'Заказ № 1042 в пути']);
+});
+
+test('a late reply is not news, and neither is the status that follows it again', async () => {
+  await launch(pulseOf('cooking'));
+  await moveTo(pulseOf('accepted'));
+  await moveTo(pulseOf('cooking'));
+  expect(raised()).toEqual([]);
+});
+
+test('with the permission denied, the move is shown inside the app', async () => {
+  allowNotifications(false);
+  await launch(pulseOf('submitted'));
+  await moveTo(pulseOf('rejected', { rejectReason: NO_RESPONSE_REASON, pointsSpent: 600 }));
+
+  expect(raised()).toEqual([]);
+  expect(showToast).toHaveBeenCalledWith(
+    'Заказ № 1042 отклонён',
+    expect.objectContaining({
+      detail: expect.stringMatching(/Причина: заведение не ответило\nВернули 600\sбаллов/),
+    }),
+  );
+});
+
+test('a tap opens the order, also when it is what launched the app', async () => {
+  const tapOn = (identifier: string) => ({ notification: { request: { identifier } } }) as never;
+  system.getLastNotificationResponse.mockReturnValueOnce(tapOn('first'));
+  await launch();
+  system.addNotificationResponseReceivedListener.mock.lastCall![0](tapOn('second'));
+
+  expect(jest.mocked(router.navigate).mock.calls).toEqual([
+    [routes.order('first')],
+    [routes.order('second')],
+  ]);
+});
+
+test('the device registers, and with no live order it then leaves the server in peace', async () => {
+  await launch(pulseOf('delivered'));
+  await pass(MINUTE);
+
+  expect(calls.map(({ url }) => url)).toEqual([
+    endpoints.registerDevice.path,
+    endpoints.orderPulses.path,
+  ]);
+  expect(JSON.parse(calls[0]!.data)).toEqual({
+    token: 'local:installation',
+    platform: Platform.OS,
+  });
+});
+
+test('the permission is asked for at the first live order, and never again', async () => {
+  const { rerender } = renderHook(useNotificationPrompt, { initialProps: false });
+  await pass(0);
+  expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
+
+  for (const live of [true, false, true]) rerender(live);
+  await pass(0);
+  expect(system.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
