@@ -1,6 +1,6 @@
-import { endpoints, limits } from '@yuzhny-stol/contract';
+import { endpoints, limits, MINUTE } from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { accountRoutes } from './account/routes';
 import type { CodeSender } from './auth/codes';
 import { createRouter } from './auth/router';
@@ -14,6 +14,7 @@ import { menuRoutes } from './menus/routes';
 import { orderRoutes } from './orders/routes';
 import { answerError } from './platform/answer-error';
 import { installApiPlumbing } from './platform/api-plumbing';
+import { RequestLog } from './platform/logging';
 import { webApp } from './platform/web-app';
 import { promotionRoutes } from './promotions/routes';
 import { quoteRoutes } from './quotes/routes';
@@ -58,13 +59,19 @@ async function api(scope: FastifyInstance, { context, sendCode }: AppParts): Pro
 
 /** Builds the app without listening, so that tests can call it directly. */
 export function buildApp(parts: AppParts): FastifyInstance {
+  const { trustedProxies, publicUrl } = parts.context.settings;
   const app = Fastify({
     loggerInstance: parts.logger,
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RequestLog(),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: trustedProxies,
+    requestTimeout: 2 * MINUTE,
+    // A request that is already on its way at shutdown is served like the rest.
+    return503OnClosing: false,
     bodyLimit: limits.jsonBytes,
     frameworkErrors: answerError,
   });
   app.register(api, { ...parts, prefix: '/api' });
-  if (parts.webBuild) app.register(webApp, { folder: parts.webBuild });
+  if (parts.webBuild) app.register(webApp, { folder: parts.webBuild, publicUrl });
   return app;
 }

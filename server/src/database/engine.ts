@@ -12,3 +12,6 @@ export interface Engine {
 }
 
 export const drizzleOptions = { casing: 'snake_case' } as const;
+
+/** A database as it was found, for work that may take long: migrating, backing up, restoring. */
+export type BareDatabase = Omit<Engine, 'changes'>;

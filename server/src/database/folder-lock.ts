@@ -4,6 +4,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { CommandError } from '../platform/command-error';
 import { OWNER_ONLY } from '../platform/durable-files';
 
+export class FolderInUse extends CommandError {}
+
 /** A process that was just killed may take a moment to go. */
 const TRIES = 20;
 const PAUSE_MS = 100;
@@ -21,7 +23,7 @@ export async function lockFolder(folder: string): Promise<() => void> {
     await pause(PAUSE_MS);
   }
   closeSync(descriptor);
-  throw new CommandError(
+  throw new FolderInUse(
     `DATA_DIR ${folder} is in use by another process. Stop that one, or choose another DATA_DIR. ` +
       'Several processes need a PostgreSQL server: set DATABASE_URL.',
   );

@@ -2,6 +2,8 @@ import { MINUTE, SECOND } from '@yuzhny-stol/contract';
 import { eraseLingeringAddresses } from '../account/delete-account';
 import type { Context } from '../database/context';
 import { rejectOverdueOrders } from '../orders/move-order';
+import { clearOldRecords } from './clear-old-records';
+import { tendEmbeddedDatabase } from './tend-embedded-database';
 
 export interface Job {
   name: string;
@@ -13,4 +15,10 @@ export interface Job {
 export const jobs: Job[] = [
   { name: 'reject overdue orders', every: 2 * SECOND, run: rejectOverdueOrders },
   { name: 'erase lingering addresses', every: MINUTE, run: eraseLingeringAddresses },
+  { name: 'clear old records', every: 10 * MINUTE, run: clearOldRecords },
+];
+
+export const embeddedJobs: Job[] = [
+  ...jobs,
+  { name: 'vacuum and checkpoint', every: MINUTE, run: tendEmbeddedDatabase },
 ];

@@ -13,9 +13,7 @@ export function runJobs(
   const { signal } = stopping;
   const loops = jobs.map(async ({ name, every, run }) => {
     while (!signal.aborted) {
-      await run(context).catch((error: Error) =>
-        log.error({ err: error.cause ?? error, job: name }, 'job failed'),
-      );
+      await run(context).catch((err: unknown) => log.error({ err, job: name }, 'job failed'));
       await pause(every, undefined, { signal }).catch(() => undefined);
     }
   });

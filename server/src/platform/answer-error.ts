@@ -1,10 +1,12 @@
 import { limits, type ErrorBody } from '@yuzhny-stol/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from './refusal';
+import { routeOf } from './logging';
+import { Refusal, refusalWithin } from './refusal';
 
 function toRefusal(error: FastifyError | Refusal): Refusal {
-  if (error instanceof Refusal) return error;
-  const status = error.statusCode ?? 500;
+  const refusal = refusalWithin(error);
+  if (refusal) return refusal;
+  const status = (error as FastifyError).statusCode ?? 500;
   if (status === 413) {
     return new Refusal('too_large', `The body must be at most ${limits.jsonBytes} bytes`, {
       limit: limits.jsonBytes,
@@ -20,6 +22,6 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const { status, code, message, details } = toRefusal(error);
-  if (status >= 500) request.log.error({ err: error.cause ?? error }, 'request failed');
+  if (status >= 500) request.log.error({ err: error }, `${routeOf(request)} failed`);
   reply.code(status).send({ code, message, details } satisfies ErrorBody);
 }

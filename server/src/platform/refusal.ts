@@ -36,3 +36,9 @@ export function found<Value>(value: Value | null | undefined, what: string): Val
   if (value === undefined || value === null) throw new Refusal('not_found', `No such ${what}`);
   return value;
 }
+
+/** Drizzle wraps whatever its driver throws, an outage included. */
+export function refusalWithin(error: unknown): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  return error instanceof Error ? refusalWithin(error.cause) : undefined;
+}

@@ -1,0 +1,62 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import Fastify from 'fastify';
+import { expect, test } from 'vitest';
+import { useScratchFolder } from '../../testing/scratch-folder';
+import { webApp } from './web-app';
+
+const scratch = useScratchFolder();
+const folder = join(scratch, 'dist');
+const bundle = `/_expo/entry-${'0a'.repeat(16)}.js`;
+const script = 'console.log(1);'.repeat(500);
+mkdirSync(join(folder, '_expo'), { recursive: true });
+writeFileSync(join(folder, 'index.html'), '<p>app</p>');
+writeFileSync(join(folder, 'favicon.ico'), 'icon');
+writeFileSync(join(folder, bundle), script);
+writeFileSync(join(scratch, 'private.txt'), 'private');
+
+const app = Fastify().register(webApp, { folder });
+
+test.each(['/', '/index.html', '/venue/7?from=a.b'])(
+  '%s gets the app, never cached',
+  async (url) => {
+    const { statusCode, body, headers } = await app.inject(url);
+    expect([statusCode, body, headers['cache-control']]).toEqual([200, '<p>app</p>', 'no-store']);
+    expect(headers['content-security-policy']).toContain("script-src 'self';");
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+    expect(headers['x-content-type-options']).toBe('nosniff');
+    expect(headers['strict-transport-security']).toBeUndefined();
+  },
+);
+
+test('a hashed asset is compressed and cached for good, and a plain one is not', async () => {
+  const response = await app.inject({ url: bundle, headers: { 'accept-encoding': 'gzip' } });
+  expect(String(gunzipSync(response.rawPayload))).toBe(script);
+  expect(response.headers['cache-control']).toMatch(/max-age=31536000, immutable/);
+  expect((await app.inject('/favicon.ico')).headers['cache-control']).toMatch(/max-age=0/);
+});
+
+test.each([
+  '/_expo/gone.js',
+  '/assets/gone',
+  '/_expo/',
+  '/robots.txt',
+  '/assets/..%2f..%2fprivate.txt',
+  '/assets/a%00.js',
+])('%s is refused', async (url) => {
+  expect([400, 403, 404]).toContain((await app.inject(url)).statusCode);
+});
+
+test('an https service tells browsers to keep to https', async () => {
+  const secure = Fastify().register(webApp, { folder, publicUrl: 'https://stol.example' });
+  expect((await secure.inject('/')).headers['strict-transport-security']).toMatch(/max-age/);
+});
+
+test('without a build, the page says how to make one', async () => {
+  const response = await Fastify()
+    .register(webApp, { folder: join(scratch, 'none') })
+    .inject('/');
+  expect(response.statusCode).toBe(503);
+  expect(response.body).toContain('npm run build:web');
+});
