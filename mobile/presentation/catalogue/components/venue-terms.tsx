@@ -11,17 +11,17 @@ interface VenueTermsProps {
   todaysHours?: string;
 }
 
-function Term({
-  label,
-  value,
-  good,
-}: {
+interface TermProps {
   label: string;
   value: string;
   good?: boolean;
-}): ReactElement {
+  /** A third of the row, so that the figures line up from card to card. */
+  even?: boolean;
+}
+
+function Term({ label, value, good, even }: TermProps): ReactElement {
   return (
-    <View accessible style={tw`grow`}>
+    <View accessible style={tw.style('grow', even && 'min-w-[30%]')}>
       <AppText variant="small">{label}</AppText>
       <AppText variant="detail" weight="semibold" tone={good ? 'success' : 'default'}>
         {value}
@@ -35,14 +35,17 @@ export function VenueTerms({ venue, todaysHours }: VenueTermsProps): ReactElemen
   const { t } = useTranslation(['catalogue', 'common']);
   const format = useFormat();
   const { deliveryMinutes, minOrder, deliveryFee } = venue;
+  const even = !todaysHours;
   return (
     <View style={tw`flex-row flex-wrap gap-2 rounded-2xl bg-surface px-3 py-2`}>
-      <Term label={t('terms.time')} value={format.minutes(deliveryMinutes)} />
+      <Term even={even} label={t('terms.time')} value={format.minutes(deliveryMinutes)} />
       <Term
+        even={even}
         label={t('terms.minOrder')}
         value={minOrder === 0 ? t('terms.noMinimum') : format.roubles(minOrder)}
       />
       <Term
+        even={even}
         label={t('terms.fee')}
         value={deliveryFee === 0 ? t('common:free') : format.roubles(deliveryFee)}
         good={deliveryFee === 0}

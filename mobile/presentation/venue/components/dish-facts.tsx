@@ -16,11 +16,11 @@ export function DishFacts({ dish }: { dish: Dish }): ReactElement {
   const forPoints = useCartQuantity(dish.id, true);
   return (
     <>
-      <View>
+      <View style={tw`w-full max-w-100 self-center`}>
         <ServerPicture
           path={dish.photoUrl}
           large
-          style={[tw`w-full`, { aspectRatio: dish.photoUrl ? 4 / 3 : 3 }]}
+          style={tw.style(dish.photoUrl ? 'h-66' : 'h-28')}
         />
         <View style={tw`absolute left-3 top-3 gap-1.5`}>
           {paid > 0 && (

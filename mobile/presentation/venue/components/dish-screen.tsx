@@ -25,7 +25,8 @@ interface DishScreenProps {
 export function DishScreen({ venue, dish, startForPoints }: DishScreenProps): ReactElement {
   const { t } = useTranslation(['venue', 'common']);
   const access = useCartAccess(venue);
-  const { item, mostQty, sparePoints, setQty, setForPoints } = useDishChoice(dish, startForPoints);
+  const choice = useDishChoice(dish, startForPoints);
+  const { item, mostQty, setQty } = choice;
   // The screen takes a moment to leave, and a second tap would add the dish again.
   const [added, setAdded] = useState(false);
   const disabled = added || !dish.available || access !== 'allowed';
@@ -67,15 +68,7 @@ export function DishScreen({ venue, dish, startForPoints }: DishScreenProps): Re
         <Notice tone="warning" title={t('soldOut')} message={t('dish.soldOutHint')} />
       )}
       <DishFacts dish={dish} />
-      {dish.pointsPrice !== null && (
-        <DishPayment
-          price={dish.price}
-          pointsPrice={dish.pointsPrice}
-          sparePoints={sparePoints}
-          forPoints={item.paidWithPoints}
-          onChange={setForPoints}
-        />
-      )}
+      {dish.pointsPrice !== null && <DishPayment pointsPrice={dish.pointsPrice} choice={choice} />}
     </Screen>
   );
 }

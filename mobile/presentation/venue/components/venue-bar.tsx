@@ -19,7 +19,7 @@ export function VenueBar({ venue, search, onSearch }: VenueBarProps): ReactEleme
   const { t } = useTranslation(['venue', 'common']);
   const call = useCallVenue();
   return (
-    <View style={tw`flex-row items-center gap-2 pt-2.5`}>
+    <View style={tw`flex-row items-center gap-2 pb-1 pt-2.5`}>
       <RoundButton icon="arrow-back" label={t('common:back')} onPress={goBack} />
       <SearchField label={t('search')} value={search} onChangeText={onSearch} style={tw`flex-1`} />
       <RoundButton icon="call-outline" label={t('call')} onPress={() => call(venue)} />

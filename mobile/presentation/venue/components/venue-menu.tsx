@@ -19,17 +19,16 @@ export function VenueMenu({ venue, header, onRefresh }: VenueMenuProps): ReactEl
   const { t } = useTranslation('venue');
   const { rows, stops } = wholeMenu(venue.categories, t('forPoints'));
   const [barHeight, setBarHeight] = useState(0);
-  const { list, pinned, currentId, jumpTo, onScroll } = useMenuScroll(stops, barHeight);
+  const { pinned, currentId, jumpTo, listProps } = useMenuScroll(stops, barHeight);
   const chips = <CategoryChips stops={stops} currentId={currentId} onJump={jumpTo} />;
 
   // Not FlashList's sticky header, which draws a second copy that a screen reader also finds.
   return (
     <View style={tw`flex-1`}>
       <MenuList
-        ref={list}
+        {...listProps}
         venue={venue}
         data={rows}
-        onScroll={onScroll}
         onRefresh={onRefresh}
         ListHeaderComponentStyle={tw`gap-2`}
         ListHeaderComponent={

@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { toCartItem, type CartItem } from '@/core/cart/cart-items';
 import { useSparePoints } from './useSparePoints';
 
-interface DishChoice {
+export interface DishChoice {
   /** What Add would put in the cart. */
   item: CartItem;
   mostQty: number;
   sparePoints: number;
+  /** How many the spare points would buy. */
+  affordable: number;
   setQty: (qty: number) => void;
   setForPoints: (forPoints: boolean) => void;
 }
@@ -21,5 +23,5 @@ export function useDishChoice(dish: Dish, startForPoints: boolean): DishChoice {
   const forPoints = wantsPoints && affordable > 0;
   const mostQty = forPoints ? Math.min(affordable, limits.quantity) : limits.quantity;
   const item = toCartItem(dish, Math.min(qty, mostQty), forPoints);
-  return { item, mostQty, sparePoints, setQty, setForPoints };
+  return { item, mostQty, sparePoints, affordable, setQty, setForPoints };
 }

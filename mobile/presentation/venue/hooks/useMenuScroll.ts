@@ -4,59 +4,71 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { MenuRow, MenuStop } from '@/core/venue/menu-rows';
 
 interface MenuScroll {
-  list: RefObject<FlashListRef<MenuRow> | null>;
   /** True once the chips' own place has scrolled away. */
   pinned: boolean;
   currentId: string | undefined;
   jumpTo: (id: string) => void;
-  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  listProps: {
+    ref: RefObject<FlashListRef<MenuRow> | null>;
+    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+    onCommitLayoutEffect: () => void;
+  };
 }
 
-const MOST_AIMS = 5;
 /** A heading this close under the chips already counts as reached. */
 const REACH = 24;
 
-/** Ties the category chips, `barHeight` tall, to the list in both directions. */
+/**
+ * Ties the category chips, `barHeight` tall, to the list in both directions.
+ *
+ * FlashList guesses the height of rows that it has not drawn, so its own `scrollToIndex` misses on
+ * a long jump. Here a jump aims again whenever rows are measured, until the user scrolls away.
+ */
 export function useMenuScroll(stops: readonly MenuStop[], barHeight: number): MenuScroll {
   const list = useRef<FlashListRef<MenuRow>>(null);
+  const jump = useRef<{ id: string; aims: Set<number> }>(null);
   const [pinned, setPinned] = useState(false);
   const [currentId, setCurrentId] = useState<string>();
-  const jump = useRef<MenuStop>(undefined);
 
   function offsetOf({ index }: MenuStop): number {
     const rows = list.current;
     return rows ? rows.getFirstItemOffset() + (rows.getLayout(index)?.y ?? 0) - barHeight : 0;
   }
 
-  // FlashList guesses the height of rows that it has not drawn, so a long jump lands near its mark.
-  // Landing measures the rows there, and the next aim is true.
-  async function aimAt(stop: MenuStop): Promise<void> {
-    jump.current = stop;
-    for (let aims = 0; aims < MOST_AIMS && jump.current === stop; aims += 1) {
-      const aimed = offsetOf(stop);
-      await list.current?.scrollToIndex({ index: stop.index, viewOffset: -barHeight });
-      if (Math.abs(offsetOf(stop) - aimed) < 1) break;
-    }
-    if (jump.current === stop) jump.current = undefined;
+  function aim(): void {
+    const stop = stops.find(({ id }) => id === jump.current?.id);
+    if (!stop) return;
+    const offset = offsetOf(stop);
+    jump.current?.aims.add(offset);
+    list.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  function jumpTo(id: string): void {
+    // The scroll events of an earlier jump may still be on their way.
+    jump.current = { id, aims: jump.current?.aims ?? new Set() };
+    setCurrentId(id);
+    aim();
+  }
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { y } = nativeEvent.contentOffset;
+    const [first] = stops;
+    setPinned(first !== undefined && y >= offsetOf(first) - 1);
+
+    // The last sections may be too short ever to reach the top.
+    const end = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    const aims = [...(jump.current?.aims ?? [])];
+    if (aims.some((offset) => Math.abs(Math.min(offset, end) - y) <= 1)) return;
+
+    jump.current = null;
+    const atEnd = y > 0 && y >= end - 1;
+    setCurrentId(stops.findLast((stop) => atEnd || offsetOf(stop) <= y + REACH)?.id);
   }
 
   return {
-    list,
     pinned,
     currentId: currentId ?? stops[0]?.id,
-    jumpTo(id) {
-      const stop = stops.find((candidate) => candidate.id === id);
-      setCurrentId(id);
-      if (stop) void aimAt(stop);
-    },
-    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const { y } = contentOffset;
-      const [first] = stops;
-      setPinned(first !== undefined && y >= offsetOf(first) - 1);
-      if (jump.current) return;
-      // The last sections may be too short ever to reach the top.
-      const atEnd = y > 0 && y + layoutMeasurement.height >= contentSize.height - 1;
-      setCurrentId(stops.findLast((stop) => atEnd || offsetOf(stop) <= y + REACH)?.id);
-    },
+    jumpTo,
+    listProps: { ref: list, onScroll, onCommitLayoutEffect: aim },
   };
 }

@@ -1,0 +1,157 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints } from '@yuzhny-stol/contract';
+import { administrator, newCity, newCustomer, newVenue } from '../support/arrange';
+import { expect, test } from '../support/fixtures';
+
+const dishes = {
+  borscht: { name: 'Борщ', description: 'Со свёклой и сметаной', price: 350, category: 'Супы' },
+  fishSoup: { name: 'Уха', price: 400, category: 'Супы', available: false },
+  pie: { name: 'Пирог', price: 250, weightG: 180, pointsPrice: 400, category: 'Выпечка' },
+};
+
+test('category chips jump exactly on a menu of 500 dishes, and follow the scroll', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const longMenu = Array.from({ length: 500 }, (_, index) => {
+    const section = Math.floor(index / 25) + 1;
+    // Wide letters wrap where others would not, so that the rows differ in height.
+    const name = `${section % 3 === 0 ? 'ЩЩЩЩЩ ШШШШШ ЖЖЖЖ' : 'Блюдо'} ${index}`;
+    return [
+      index,
+      { name, description: 'Вкусно. '.repeat(20), price: 100, category: `Раздел ${section}` },
+    ];
+  });
+  const venue = await newVenue(city, { dishes: Object.fromEntries(longMenu) });
+  const page = await signedInPage(await newCustomer(city), `/venue/${venue.id}`);
+  const chips = page.getByRole('group', { name: 'Категории меню' });
+  const chosen = chips.getByRole('button', { pressed: true });
+
+  for (const section of [19, 2, 12, 20, 1, 16]) {
+    const name = `Раздел ${section}`;
+    await chips.getByRole('button', { name, exact: true }).click();
+    const heading = page.getByRole('heading', { name, exact: true });
+    const gapUnderChips = async () => {
+      const [bar, title] = [await chips.boundingBox(), await heading.boundingBox()];
+      return bar && title && Math.round(title.y - bar.y - bar.height);
+    };
+    await expect.poll(gapUnderChips).toBe(4);
+    await expect(chosen).toHaveText(name);
+  }
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -300);
+  await expect(chosen).toHaveText('Раздел 15');
+  await expect(chosen).toBeInViewport();
+  await page.mouse.wheel(0, 100_000);
+  await expect(chosen).toHaveText('Раздел 20');
+});
+
+test('search finds a dish whatever the case or the е, and a sold-out one cannot be added', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const venue = await newVenue(city, { dishes });
+  const page = await signedInPage(await newCustomer(city), `/venue/${venue.id}`);
+  const search = page.getByLabel('Поиск в меню');
+  const cards = page.getByTestId('dish-card');
+
+  await search.fill('СВЕКЛ');
+  await expect(cards).toHaveText([/Борщ/]);
+
+  await search.fill('уха');
+  await expect(cards).toHaveText([/Уха.*Закончилось/]);
+  await expect(page.getByRole('button', { name: /^Добавить/ })).toHaveCount(0);
+
+  await search.fill('суши');
+  await page.getByRole('button', { name: 'Показать всё меню' }).click();
+  await expect(search).toHaveValue('');
+  await expect(page.getByRole('button', { name: 'Добавить: Борщ' })).toBeVisible();
+});
+
+test('the cart outlives a restart, and another venue asks before clearing it', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const first = await newVenue(city, { name: 'Первое', deliveryFee: 100, dishes });
+  await newVenue(city, { name: 'Второе', dishes: { tea: { name: 'Чай', price: 90 } } });
+  const page = await signedInPage(await newCustomer(city), `/venue/${first.id}`);
+  const pill = page.getByRole('button', { name: /Корзина/ });
+
+  await page.getByRole('button', { name: 'Добавить: Борщ' }).click();
+  await page.getByRole('button', { name: 'Больше: Борщ' }).click();
+  await expect(pill).toContainText(/2\sблюда.*800\s₽/);
+
+  await page.goto('/');
+  await expect(pill).toContainText(/2\sблюда.*800\s₽/);
+
+  await page.getByRole('heading', { name: 'Второе' }).click();
+  await page.getByRole('button', { name: 'Добавить: Чай' }).click();
+  await expect(page.getByText('В корзине блюда из «Первое»')).toBeVisible();
+  await page.getByRole('button', { name: 'Отмена' }).click();
+  await expect(pill).toContainText(/2\sблюда.*800\s₽/);
+
+  await page.getByRole('button', { name: 'Добавить: Чай' }).click();
+  await page.getByRole('button', { name: 'Очистить и добавить' }).click();
+  await expect(pill).toContainText(/1\sблюдо.*90\s₽/);
+
+  await page.getByRole('button', { name: 'Меньше: Чай' }).click();
+  await expect(pill).toBeHidden();
+});
+
+test('a dish is added for points as far as the balance allows, and for roubles after that', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const venue = await newVenue(city, { dishes });
+  const page = await signedInPage(await newCustomer(city), `/venue/${venue.id}`);
+  const openPie = () => page.getByRole('button', { name: /^Пирог.*250\s₽/ }).click();
+  const more = page.getByRole('button', { name: 'Больше: Пирог', exact: true });
+
+  await openPie();
+  await page.getByRole('radio', { name: 'За баллы' }).click();
+  await expect(page.getByText('хватит на 2 шт.')).toBeVisible();
+  await more.click();
+  await expect(more).toBeDisabled();
+  await page.getByRole('button', { name: 'Взять за баллы' }).click();
+
+  await openPie();
+  await expect(page.getByText('В корзине за баллы: 2 шт.')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'За баллы' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Добавить', exact: true }).click();
+  await expect(page.getByRole('button', { name: /Корзина/ })).toContainText(/3\sблюда.*250\s₽/);
+});
+
+test('a venue says why it cannot be ordered from', async ({
+  signedInPage,
+  cutConnection,
+  browserErrors,
+}) => {
+  const city = await newCity();
+  const venue = await newVenue(city, { dishes });
+  const path = `/venue/${venue.id}`;
+  const page = await signedInPage(await newCustomer(city), path);
+  const add = page.getByRole('button', { name: 'Добавить: Борщ' });
+  await expect(add).toBeEnabled();
+
+  const reconnect = await cutConnection(page);
+  await expect(page.getByRole('status').getByText('Нет соединения')).toBeVisible();
+  await expect(add).toBeDisabled();
+
+  const own = await signedInPage(venue.operator, path);
+  await expect(own.getByText('Это ваше заведение')).toBeVisible();
+  await expect(own.getByRole('button', { name: /^Добавить/ })).toHaveCount(0);
+
+  await (
+    await administrator()
+  ).call(endpoints.editVenue, { params: { id: venue.id }, body: { active: false } });
+  await reconnect();
+  await expect(page.getByText('Заведение не принимает заказы')).toBeVisible();
+  await expect(add).toBeHidden();
+
+  browserErrors.allow(/404/);
+  await page.goto(`/venue/${randomUUID()}`);
+  await expect(page.getByText('Такого заведения нет')).toBeVisible();
+  await page.getByRole('button', { name: 'В каталог' }).click();
+  await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
+});

@@ -1,0 +1,19 @@
+import { countFilters, cuisinesServed, toggleCuisine } from './filter-choices';
+
+test('a filter that is off is not counted, but "no minimum" is', () => {
+  expect(countFilters({ cuisine: [], openNow: false, minRating: undefined })).toBe(0);
+  expect(countFilters({ cuisine: ['sushi', 'pizza'], maxMinOrder: 0, openNow: true })).toBe(3);
+});
+
+test('a cuisine comes and goes, and leaves the other filters alone', () => {
+  const both = toggleCuisine({ cuisine: ['sushi'], openNow: true }, 'pizza');
+  expect(toggleCuisine(both, 'sushi')).toEqual({ cuisine: ['pizza'], openNow: true });
+});
+
+test('each cuisine of the city is offered once, in a fixed order', () => {
+  const served = cuisinesServed([
+    { cuisines: ['grill', 'pizza'] },
+    { cuisines: ['pizza', 'sushi'] },
+  ]);
+  expect(served).toEqual(['sushi', 'pizza', 'grill']);
+});

@@ -1,0 +1,29 @@
+import { fromMoscowClock, weekdays, type Hours } from '@yuzhny-stol/contract';
+import { i18n } from '@/core/i18n/i18n';
+import { wordOpening, wordTodaysHours } from './opening-words';
+
+const t = i18n.getFixedT('en');
+const daily = (opens: string, closes: string): Hours =>
+  Object.fromEntries(weekdays.map((day) => [day, [opens, closes]]));
+const fridayNight: Hours = { 5: ['18:00', '02:00'] };
+
+// 5 March 2027 is a Friday.
+test.each([
+  [daily('10:00', '23:00'), '2027-03-05T09:59', 'Opens at 10:00'],
+  [daily('10:00', '23:00'), '2027-03-05T10:00', 'Open now until 23:00'],
+  [daily('10:00', '23:00'), '2027-03-05T23:00', 'Opens tomorrow at 10:00'],
+  [daily('00:00', '00:00'), '2027-03-05T12:00', 'Open now'],
+  [fridayNight, '2027-03-06T01:30', 'Open now until 02:00'],
+  [fridayNight, '2027-03-06T02:00', 'Opens 12\u00a0March at 18:00'],
+  [{}, '2027-03-05T12:00', 'Closed'],
+])('%j at %s reads "%s"', (hours, clock, words) => {
+  expect(wordOpening(t, hours, fromMoscowClock(clock))).toBe(words);
+});
+
+test.each([
+  [fridayNight, '2027-03-05T12:00', '18:00–02:00'],
+  [fridayNight, '2027-03-06T12:00', 'day off'],
+  [daily('00:00', '24:00'), '2027-03-05T12:00', '24 hours'],
+])('the hours of %j on %s are "%s"', (hours, clock, words) => {
+  expect(wordTodaysHours(t, hours, fromMoscowClock(clock))).toBe(words);
+});
