@@ -36,7 +36,7 @@ async function drill({ name, settings, processes, rounds, strike }: Scene): Prom
   const strikes = async (): Promise<void> => {
     for (let round = 0; round < rounds; round += 1) {
       // A strike counts only once orders are flowing again.
-      for (const before = placed(); placed() === before;) await pause(20);
+      for (const before = placed(); placed() < before + 2 * CUSTOMERS;) await pause(20);
       await pause(randomInt(100, 700));
       await strike(service, round);
     }

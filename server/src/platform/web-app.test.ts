@@ -18,7 +18,7 @@ writeFileSync(join(scratch, 'private.txt'), 'private');
 
 const app = Fastify().register(webApp, { folder });
 
-test.each(['/', '/index.html', '/venue/7?from=a.b'])(
+test.each(['/', '/index.html', '/cart', '/venue/7?from=a.b'])(
   '%s gets the app, never cached',
   async (url) => {
     const { statusCode, body, headers } = await app.inject(url);

@@ -8,6 +8,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 /** Expo puts a hash of the content into the name of each bundle, font and picture. */
 const hashedName = /[.-][0-9a-f]{32}(@[\d.]+x)?\.\w+$/;
 
+const fileRoutes = ['/_expo/*', '/assets/*', '/:name.:extension'];
 const namesFile = /^\/(_expo|assets)\/|\.\w+$/;
 
 const NOT_BUILT = `<!doctype html><html lang="en"><meta charset="utf-8"><title>Южный стол</title>
@@ -48,14 +49,7 @@ export async function webApp(
     const path = decodeURIComponent(pathOf(url));
     return reply.sendFile(path, hashedName.test(path) ? { maxAge: '1y', immutable: true } : {});
   };
-  for (const route of ['/_expo/*', '/assets/*', '/favicon.ico']) app.get(route, sendFile);
-
-  // Not a wildcard route, which would also catch unknown calls under /api.
-  app.setNotFoundHandler(async ({ method, url }, reply) => {
-    const path = pathOf(url);
-    if (!['GET', 'HEAD'].includes(method) || (namesFile.test(path) && path !== '/index.html')) {
-      return reply.code(404).type('text/plain').send('Not found');
-    }
+  const sendApp = async (_request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> => {
     // With no validator: npm gives every packed file one date, so an upgrade would look unchanged.
     const page = await readFile(join(folder, 'index.html')).catch(() => undefined);
     return reply
@@ -63,5 +57,14 @@ export async function webApp(
       .header('cache-control', 'no-store')
       .type('text/html; charset=utf-8')
       .send(page ?? NOT_BUILT);
-  });
+  };
+
+  // Not one wildcard route, which would also catch unknown calls under /api.
+  for (const route of fileRoutes) app.get(route, sendFile);
+  app.get('/index.html', sendApp);
+  app.setNotFoundHandler((request, reply) =>
+    ['GET', 'HEAD'].includes(request.method) && !namesFile.test(pathOf(request.url))
+      ? sendApp(request, reply)
+      : reply.code(404).type('text/plain').send('Not found'),
+  );
 }

@@ -84,7 +84,11 @@ const edited = (edit) => (whole) => gzipSync(edit(String(gunzipSync(whole))));
 
 test.each([
   ['cut short', (whole) => whole.subarray(0, -4), 'not a whole backup'],
-  ['without its last record', edited((text) => text.replace(/.*\n$/, '')), 'not a whole backup'],
+  [
+    'without its last record',
+    edited((text) => text.replace(/{"sequences".*\n$/, '')),
+    'not a whole backup',
+  ],
   [
     'without a batch',
     edited((text) => text.replace(/{"table":"outbox"[^\n]*\n/, '')),
