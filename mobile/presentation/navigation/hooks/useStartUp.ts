@@ -4,12 +4,14 @@ import { watchConnection } from '@/core/api/connection';
 import { restoreSession } from '@/core/auth/session';
 import { setLanguage } from '@/core/i18n/i18n';
 import { watchAppFocus } from '@/core/query/app-focus';
+import { watchBrowserExits } from '@/helpers/adapters/browser-exits';
 import { usePreferences } from '@/presentation/shared/store/usePreferences';
 import { useAppFonts } from '@/presentation/theme/hooks/useAppFonts';
 
 void SplashScreen.preventAutoHideAsync();
 watchConnection();
 watchAppFocus();
+watchBrowserExits();
 usePreferences.subscribe(({ language }) => setLanguage(language));
 // Storage that cannot be read leaves the user signed out, which they can mend.
 const restoring = restoreSession().catch(console.error);

@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { i18n } from '@/core/i18n/i18n';
-import { askBeforeUnload } from '@/helpers/adapters/page-unload';
+import { guardBrowserExits } from '@/helpers/adapters/browser-exits';
 import { confirm } from '@/presentation/theme/components/confirm-dialog';
 import { goBack } from '@/presentation/theme/layout/screen-header';
 
@@ -18,17 +18,28 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /**
- * Asks before a screen with unsaved input is left: by its back button, Android's, or a swipe.
+ * Asks before a screen with unsaved input is left: by its back button, Android's or the browser's.
  * Returns the way out that does not ask, for after a save. It goes back unless told otherwise.
  */
 export function useLeaveGuard(unsaved: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
+  async function mayLeave(): Promise<boolean> {
+    if (!released.current) released.current = await confirmDiscard();
+    return released.current;
+  }
+
   usePreventRemove(unsaved, async ({ data }) => {
-    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
-  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
+
+  const guardsBrowser = useIsFocused() && unsaved;
+  const onBrowserExit = useEffectEvent(mayLeave);
+  useEffect(
+    () => (guardsBrowser ? guardBrowserExits(() => onBrowserExit()) : undefined),
+    [guardsBrowser],
+  );
 
   return (navigate = goBack) => {
     released.current = true;

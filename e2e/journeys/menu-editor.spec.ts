@@ -1,0 +1,148 @@
+import { endpoints, limits } from '@yuzhny-stol/contract';
+import { callAsStranger } from '../support/api';
+import { administrator, newCity, newVenue, type ArrangedVenue } from '../support/arrange';
+import { expect, test } from '../support/fixtures';
+import { button, choosePicture, fillIn, somePicture, textbox } from '../support/staff-steps';
+
+async function canteen() {
+  return newVenue(await newCity(), {
+    dishes: {
+      borsch: { name: 'Борщ', price: 300, category: 'Супы' },
+      fishSoup: { name: 'Уха', price: 350, category: 'Супы' },
+      juice: { name: 'Морс', price: 90, category: 'Напитки' },
+    },
+  });
+}
+
+async function menuOf({ id }: ArrangedVenue) {
+  return (await callAsStranger(endpoints.venue, { params: { id } })).categories;
+}
+
+test('a dish takes numbers as typed, names kopecks, and sends only what changed', async ({
+  signedInPage,
+}) => {
+  const venue = await canteen();
+  const page = await signedInPage(venue.operator, '/operator/menu');
+  await button(page, /^Борщ/).click();
+  await fillIn(page, { Цена: '199,50', Вес: '350 г' });
+  await button(page, 'Сохранить').click();
+  await expect(page.getByText('Укажите сумму в целых рублях, без копеек')).toBeVisible();
+
+  await fillIn(page, { Цена: '1 250,00 ₽' });
+  const edit = page.waitForRequest((request) => request.method() === 'PATCH');
+  await button(page, 'Сохранить').click();
+  expect((await edit).postDataJSON()).toEqual({ price: 1250, weightG: 350 });
+  await expect(button(page, /^Борщ/)).toContainText('1 250 ₽ · 350 г');
+
+  await button(page, /^Уха/).click();
+  await button(page, 'Удалить блюдо').click();
+  await button(page, 'Удалить').click();
+  await expect(button(page, /^Борщ/)).toBeVisible();
+  await expect(button(page, /^Уха/)).toBeHidden();
+});
+
+test('a refused picture and the Back buttons lose nothing that was typed', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/400.*api\/images/);
+  const page = await signedInPage((await canteen()).operator, '/operator/menu');
+  await button(page, 'Добавить блюдо').click();
+  await fillIn(page, { Название: 'Солянка' });
+
+  const jpeg = { name: 'photo.jpg', mimeType: 'image/jpeg' };
+  for (const [file, refusal] of [
+    [{ name: 'menu.txt', mimeType: 'text/plain', buffer: Buffer.from('меню') }, 'не изображение'],
+    [{ ...jpeg, buffer: Buffer.alloc(limits.photoBytes + 1) }, 'слишком большой'],
+    [{ ...jpeg, buffer: Buffer.from('only named like a picture') }, 'не изображение'],
+  ] as const) {
+    await choosePicture(page, file);
+    await expect(page.getByRole('alert')).toContainText(refusal);
+  }
+  await choosePicture(page, somePicture);
+  await expect(page.getByRole('img', { name: 'Фото' })).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await button(page, 'Назад').click();
+  await button(page, 'Остаться').click();
+  await page.goBack();
+  await button(page, 'Остаться').click();
+  await expect(page).toHaveURL(/operator\/dish/);
+  await expect(textbox(page, 'Название')).toHaveValue('Солянка');
+
+  await page.goBack();
+  await button(page, 'Не сохранять').click();
+  await expect(button(page, 'Разделы')).toBeVisible();
+});
+
+test('availability changes before the server answers, and goes back if it fails', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/ERR_FAILED/);
+  const venue = await canteen();
+  const page = await signedInPage(venue.operator, '/operator/menu');
+  const borsch = page.getByRole('switch', { name: 'В наличии: Борщ' });
+
+  await borsch.click();
+  await expect.poll(async () => (await menuOf(venue))[0]!.dishes[0]!.available).toBe(false);
+
+  const held = new Promise<() => Promise<void>>((resolve) => {
+    void page.route('**/operator/dishes/*', (route) => resolve(() => route.abort()));
+  });
+  await borsch.click();
+  await expect(borsch).toBeChecked();
+  const fail = await held;
+  await fail();
+  await expect(page.getByRole('alert')).toContainText('«Борщ»: наличие не изменилось');
+  await expect(borsch).not.toBeChecked();
+});
+
+test('categories are added, reordered, renamed and removed', async ({ signedInPage }) => {
+  const venue = await canteen();
+  const page = await signedInPage(venue.operator, '/operator/menu');
+  const order = async () => (await menuOf(venue)).map(({ name }) => name);
+  await button(page, 'Разделы').click();
+  await button(page, 'Добавить раздел').click();
+  await fillIn(page, { 'Название раздела': 'Салаты' });
+  await button(page, 'Добавить').click();
+
+  await button(page, 'Выше: Салаты').click();
+  await button(page, 'Выше: Салаты').click();
+  await expect(button(page, 'Выше: Салаты')).toBeDisabled();
+  await expect.poll(order).toEqual(['Салаты', 'Супы', 'Напитки']);
+
+  await button(page, /^Напитки/).click();
+  await fillIn(page, { 'Название раздела': 'Морсы' });
+  await button(page, 'Сохранить').click();
+  await button(page, /^Супы/).click();
+  await button(page, 'Удалить раздел').click();
+  await expect(page.getByText('Вместе с ним из меню пропадут 2 блюда.')).toBeVisible();
+  await button(page, 'Удалить').click();
+  await expect.poll(order).toEqual(['Салаты', 'Морсы']);
+});
+
+test('an operator of two venues switches between their menus', async ({ signedInPage }) => {
+  const first = await canteen();
+  const second = await newVenue(await newCity(), {
+    name: 'Пышечная',
+    dishes: { doughnut: { name: 'Пышка', price: 40 } },
+  });
+  await (
+    await administrator()
+  ).call(endpoints.linkOperator, {
+    params: { id: second.id },
+    body: { phone: first.operator.phone },
+  });
+  const page = await signedInPage(first.operator, '/operator/menu');
+
+  for (const [venue, dish] of [
+    [first.name, /^Борщ/],
+    [second.name, /^Пышка/],
+  ] as const) {
+    await button(page, /^Сменить заведение/).click();
+    await page.getByRole('radio', { name: venue }).click();
+    await expect(button(page, dish)).toBeVisible();
+  }
+  await expect(button(page, /^Борщ/)).toBeHidden();
+});
