@@ -29,7 +29,7 @@ export const errorStatuses = {
   not_enough_points: 422,
   city_unavailable: 422,
   not_delivered: 422,
-  /** `details.retryInSeconds` says how long to wait. */
+  /** `details.retryInSeconds` says how long to wait; `codeLength` means that a code was just sent. */
   too_many_requests: 429,
   internal: 500,
   code_not_sent: 502,

@@ -5,6 +5,7 @@ import { signInCodes, signInFailures } from '../database/tables/auth';
 import { tooManyRequests } from '../platform/refusal';
 import type { Settings } from '../platform/settings';
 
+export const CODE_LENGTH = 6;
 export const RESEND_WAIT = MINUTE;
 /** The longest span over which anything is counted. Older rows can go. */
 export const LIMIT_WINDOW = HOUR;
@@ -20,10 +21,11 @@ interface Limit {
   rows: SQL | undefined;
   most: number;
   window: number;
+  details?: object;
 }
 
 async function enforce(tx: Database, now: number, limit: Limit): Promise<void> {
-  const { what, table, rows, most, window } = limit;
+  const { what, table, rows, most, window, details } = limit;
   const [oldestThatCounts] = await tx
     .select({ at: table.createdAt })
     .from(table)
@@ -31,7 +33,8 @@ async function enforce(tx: Database, now: number, limit: Limit): Promise<void> {
     .orderBy(desc(table.createdAt))
     .offset(most - 1)
     .limit(1);
-  if (oldestThatCounts) throw tooManyRequests(what, Date.parse(oldestThatCounts.at) + window - now);
+  if (oldestThatCounts)
+    throw tooManyRequests(what, Date.parse(oldestThatCounts.at) + window - now, details);
 }
 
 /** Makes requests for one phone, or from one address, take turns across all processes. */
@@ -65,6 +68,8 @@ export async function enforceSendLimits(
     rows: and(toPhone, eq(signInCodes.sent, true)),
     most: 1,
     window: RESEND_WAIT,
+    // Tells a client whose first reply was lost that a code is on its way.
+    details: { codeLength: CODE_LENGTH },
   });
 }
 

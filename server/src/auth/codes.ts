@@ -15,13 +15,18 @@ import { signInCodes, signInFailures } from '../database/tables/auth';
 import { keyedDigest } from '../platform/digest';
 import { Refusal } from '../platform/refusal';
 import type { Settings } from '../platform/settings';
-import { enforceGuessLimit, enforceSendLimits, RESEND_WAIT, takeTurn } from './code-limits';
+import {
+  CODE_LENGTH,
+  enforceGuessLimit,
+  enforceSendLimits,
+  RESEND_WAIT,
+  takeTurn,
+} from './code-limits';
 import { startSession } from './sessions';
 import { registerUser } from './users';
 
 export type CodeSender = (phone: string, code: string) => Promise<void>;
 
-const CODE_LENGTH = 6;
 const CODE_LIFE = 5 * MINUTE;
 const TRIES_PER_CODE = 5;
 /** For a demo sign-in that skipped the step where the name is given. */

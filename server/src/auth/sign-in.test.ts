@@ -100,7 +100,7 @@ describe('a code', () => {
     const refusal = await stranger.refusal(endpoints.requestCode, {
       body: { phone, name: 'Вера' },
     });
-    expect(refusal.details).toEqual({ retryInSeconds: 15 });
+    expect(refusal.details).toEqual({ retryInSeconds: 15, codeLength: 6 });
     server.now += 15_000;
     expect(await askStatus()).toBe(200);
   });

@@ -25,10 +25,11 @@ export function invalidInput(...problems: FieldProblem[]): Refusal {
   return new Refusal('invalid_input', problems.map(wordProblem).join('; '), { problems });
 }
 
-export function tooManyRequests(what: string, waitMs: number): Refusal {
+export function tooManyRequests(what: string, waitMs: number, details?: object): Refusal {
   const retryInSeconds = Math.max(1, Math.ceil(waitMs / 1000));
   return new Refusal('too_many_requests', `Too many ${what}; retry in ${retryInSeconds} s`, {
     retryInSeconds,
+    ...details,
   });
 }
 
