@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { SideBySideHeader } from '@/presentation/shared/components/side-by-side-header';
+import { useStackedColumns } from '@/presentation/shared/hooks/useStackedColumns';
 import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
 
 const modes = ['terms', 'amount', 'dinner'] as const;
@@ -24,11 +25,12 @@ export function CompareToolbar({
   onEditColumn,
 }: CompareToolbarProps): ReactElement {
   const { t } = useTranslation('compare');
+  const names = useStackedColumns(modes.length) ? 'shortModes' : 'modes';
   return (
     <>
       <SegmentedTabs
         label={t('modes.label')}
-        options={modes.map((value) => ({ value, label: t(`modes.${value}`) }))}
+        options={modes.map((value) => ({ value, label: t(`${names}.${value}`) }))}
         value={mode}
         onChange={onMode}
       />

@@ -62,7 +62,7 @@ export function CourseSearch({ venues }: { venues: readonly VenuePage[] }): Reac
                 text: spoken(picked),
                 hasControls: true,
                 content: (
-                  <View role="radiogroup" aria-label={venue} style={tw`-mx-1.5 -mt-1 gap-1`}>
+                  <View role="radiogroup" aria-label={venue} style={tw`-mx-1.5 gap-1`}>
                     {matches.slice(0, MATCHES_SHOWN).map((dish) => (
                       <DishTile
                         key={dish.id}

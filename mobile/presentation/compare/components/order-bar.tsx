@@ -31,6 +31,8 @@ export function OrderBar({ venues }: { venues: readonly VenuePage[] }): ReactEle
         const [reason] = bill ? reasonsOf(bill) : [];
         const figure = reason ?? (price ? format.roubles(price.total) : '—');
         const variant = winners.includes(column) ? 'primary' : 'secondary';
+        // Else the winner's button could show a higher total than its neighbour's, unexplained.
+        const lower = winners.includes(column) && price && price.totalWithoutGift < price.total;
         const ownVenue = price?.blockers.some(({ code }) => code === 'own_venue');
         return (
           <Tap
@@ -38,7 +40,7 @@ export function OrderBar({ venues }: { venues: readonly VenuePage[] }): ReactEle
             aria-label={`${t('dinner.orderHere')}: ${venue.name}, ${figure}`}
             disabled={pricing.updating || !price || ownVenue}
             onPress={() => orderDinner(venue, baskets[column]?.items ?? [])}
-            style={tw`min-h-14 flex-1 justify-center rounded-3xl px-1 py-1.5 ${buttonGrounds[variant]}`}
+            style={tw`min-h-14 flex-1 justify-center rounded-2xl px-1 py-1.5 ${buttonGrounds[variant]}`}
           >
             <AppText {...label} variant="small" tone={buttonInk(variant)}>
               {t('dinner.orderHere')}
@@ -51,6 +53,11 @@ export function OrderBar({ venues }: { venues: readonly VenuePage[] }): ReactEle
             >
               {figure}
             </AppText>
+            {lower && (
+              <AppText {...label} variant="small" tone={buttonInk(variant)}>
+                {t('withoutGift', { total: format.roubles(price.totalWithoutGift) })}
+              </AppText>
+            )}
           </Tap>
         );
       })}

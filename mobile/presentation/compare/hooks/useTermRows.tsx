@@ -1,5 +1,7 @@
 import { isOpenAt, SECOND } from '@yuzhny-stol/contract';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { routes } from '@/constants/routes';
 import { wordOpening, wordTodaysHours } from '@/core/catalogue/opening-words';
 import { bestValues } from '@/core/compare/best-values';
 import type { VenueColumn } from '@/core/compare/venue-columns';
@@ -15,7 +17,7 @@ export interface TermRow {
   cells: SideBySideCell[];
 }
 
-const POINTS_DISHES_SHOWN = 3;
+const POINTS_DISHES_SHOWN = 5;
 
 /** The rows of the table: what each venue's cell says, and which value is the best. */
 export function useTermRows(venues: readonly VenueColumn[]): TermRow[] {
@@ -29,7 +31,14 @@ export function useTermRows(venues: readonly VenueColumn[]): TermRow[] {
     cellOf: (venue: VenueColumn) => SideBySideCell,
     best?: boolean[],
   ): TermRow {
-    return { label, cells: venues.map((venue, at) => ({ ...cellOf(venue), best: best?.[at] })) };
+    return {
+      label,
+      cells: venues.map((venue, at) => ({
+        ...cellOf(venue),
+        best: best?.[at],
+        onPress: () => router.push(routes.venue(venue.id)),
+      })),
+    };
   }
   const best = (
     better: 'lower' | 'higher',

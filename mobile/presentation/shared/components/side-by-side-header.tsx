@@ -30,8 +30,9 @@ export function SideBySideHeader({
   const stacked = useStackedColumns(columns.length);
   return (
     <View style={tw`-mb-2 flex-row gap-1 border-b border-line`}>
-      {columns.map(({ id, name, caption, logoUrl, onPress, action }) => (
+      {columns.map(({ id, name, caption, logoUrl, onPress, action }, index) => (
         <View key={id} style={tw`flex-1`}>
+          {index > 0 && <View style={tw`absolute -left-0.5 bottom-2 top-1 w-px bg-line`} />}
           <Tap role="link" onPress={onPress} style={tw`grow gap-1 rounded-2xl px-1.5 pb-2 pt-0.5`}>
             <ServerPicture path={logoUrl} size={40} />
             <AppText
@@ -48,7 +49,7 @@ export function SideBySideHeader({
               </AppText>
             ) : null}
           </Tap>
-          {action && <RoundButton {...action} variant="text" style={tw`absolute left-12 top-0`} />}
+          {action && <RoundButton {...action} variant="text" style={tw`absolute right-0 top-0`} />}
         </View>
       ))}
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Ink } from '@/constants/theme';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
+import { Tap } from '@/presentation/theme/components/tap';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useStackedColumns } from '../hooks/useStackedColumns';
 
@@ -33,6 +34,8 @@ export interface SideBySideCell {
   best?: boolean;
   /** The content has buttons, which a screen reader must be able to reach one by one. */
   hasControls?: boolean;
+  /** A shortcut for the thumb. Keyboards have the column's head for the same. */
+  onPress?: () => void;
 }
 
 interface CellProps extends SideBySideCell {
@@ -41,12 +44,14 @@ interface CellProps extends SideBySideCell {
   stacked: boolean;
 }
 
-function Cell({ row, column, stacked, text, content, ...cell }: CellProps): ReactElement {
+function Cell({ row, column, stacked, text, content, onPress, ...cell }: CellProps): ReactElement {
   const { t } = useTranslation();
   const spoken = `${row}, ${column}: ${text}`;
+  const Frame = onPress ? Tap : View;
   return (
-    <View
+    <Frame
       role="cell"
+      {...(onPress && { onPress, tabIndex: -1 })}
       accessible={!cell.hasControls}
       aria-label={cell.best ? `${spoken}, ${t('bestValue')}` : spoken}
       style={tw.style(
@@ -70,7 +75,7 @@ function Cell({ row, column, stacked, text, content, ...cell }: CellProps): Reac
           <Icon name="trophy" size={10} tone="inverse" />
         </View>
       )}
-    </View>
+    </Frame>
   );
 }
 
@@ -89,7 +94,11 @@ export function SideBySideRow({ label, cells, heading }: SideBySideRowProps): Re
   return (
     <View role="row" style={tw`gap-1.5 border-b border-divider pb-1.5 pt-2.5`}>
       <View role="rowheader" style={tw`px-1.5`}>
-        {heading ?? <AppText variant="small">{label}</AppText>}
+        {heading ?? (
+          <AppText variant={stacked ? 'body' : 'small'} weight={stacked ? 'semibold' : 'regular'}>
+            {label}
+          </AppText>
+        )}
       </View>
       <View style={tw.style('gap-1', !stacked && 'flex-row')}>
         {cells.map((cell, index) => (
