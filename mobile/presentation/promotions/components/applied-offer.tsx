@@ -24,7 +24,7 @@ export function AppliedOffer({ quote, promotions }: QuotedOffersProps): ReactEle
   const gift = promotions.find(({ id }) => id === quote.promotionId)?.gift ?? null;
   const applied = { ...quote.promotion, gift };
   const chosen = promotions.find(({ id }) => id === chosenId);
-  const beaten = quote.offers.find(
+  const beaten = quote.offers.some(
     ({ promotionId, standing }) => promotionId === chosenId && standing === 'saves_less',
   );
 
@@ -42,7 +42,7 @@ export function AppliedOffer({ quote, promotions }: QuotedOffersProps): ReactEle
       </View>
       {chosen && beaten && (
         <AppText variant="detail" tone="muted">
-          {t('cart.chosenLost', { title: chosen.title, saving: format.roubles(beaten.saving) })}
+          {t('cart.chosenLost', { title: chosen.title })}
         </AppText>
       )}
     </View>

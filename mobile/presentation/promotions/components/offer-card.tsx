@@ -17,7 +17,7 @@ import { OfferPicture } from './offer-picture';
 interface OfferCardProps {
   promotion: FeedPromotion;
   /** The venue's offer that would be applied in place of this one. */
-  rivalTitle?: string;
+  rival?: FeedPromotion;
   /** Dims a saving that was worked out for another amount. */
   updating?: boolean;
   onPress?: () => void;
@@ -25,12 +25,7 @@ interface OfferCardProps {
 }
 
 /** One promotion with its full terms, as the feed lists it and the editor previews it. */
-export function OfferCard({
-  promotion,
-  rivalTitle,
-  updating,
-  ...card
-}: OfferCardProps): ReactElement {
+export function OfferCard({ promotion, rival, updating, ...card }: OfferCardProps): ReactElement {
   const { t } = useTranslation('promotions');
   const text = useOfferText();
   const { venue } = promotion;
@@ -56,11 +51,16 @@ export function OfferCard({
             {text.benefit(promotion)}
           </AppText>
           <AppText variant="detail">{text.terms(promotion)}</AppText>
-          <AppText variant="small">
-            {price ? `${promotion.title} · ${price}` : promotion.title}
-          </AppText>
+          <AppText variant="small">{promotion.title}</AppText>
         </View>
-        <OfferPicture promotion={promotion} size={64} />
+        <View style={tw`w-16 items-center gap-1`}>
+          <OfferPicture promotion={promotion} size={64} />
+          {price ? (
+            <AppText variant="small" centred>
+              {price}
+            </AppText>
+          ) : null}
+        </View>
       </View>
       {isGiftSoldOut(promotion) ? (
         <Tag label={t('standing.gift_sold_out')} icon="close-circle-outline" />
@@ -68,8 +68,8 @@ export function OfferCard({
         isPriced(promotion) && (
           <View style={tw.style('gap-1.5', updating && 'opacity-40')}>
             <Worth offer={promotion} />
-            {rivalTitle ? (
-              <AppText variant="small">{t('outdone', { title: rivalTitle })}</AppText>
+            {rival ? (
+              <AppText variant="small">{t('outdone', { benefit: text.benefit(rival) })}</AppText>
             ) : null}
           </View>
         )

@@ -40,7 +40,7 @@ export function OfferList({ feed, offers, type, sort, onShowAll }: OfferListProp
       renderItem={({ item }) => (
         <OfferCard
           promotion={item}
-          rivalTitle={rivalOf(item)?.title}
+          rival={rivalOf(item)}
           updating={updating}
           onPress={() => openOffer(item)}
           corner={<OfferTick promotion={item} />}

@@ -46,7 +46,9 @@ export function OfferProgress({ promotion, among }: OfferProgressProps): ReactEl
         <AppText variant="detail" weight="medium" tone={applied ? 'success' : 'default'}>
           {describe()}
         </AppText>
-        {rival && <AppText variant="small">{t('outdone', { title: rival.title })}</AppText>}
+        {rival && (
+          <AppText variant="small">{t('outdone', { benefit: text.benefit(rival) })}</AppText>
+        )}
       </View>
     </View>
   );

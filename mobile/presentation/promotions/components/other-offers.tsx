@@ -24,7 +24,8 @@ export function OtherOffers({ quote, promotions }: QuotedOffersProps): ReactElem
     .sort((a, b) => Number(b.id === chosenId) - Number(a.id === chosenId))
     .flatMap((promotion) => {
       const offer = quote.offers.find(({ promotionId }) => promotionId === promotion.id);
-      return offer && offer.standing !== 'applied' ? { promotion, offer } : [];
+      const shownAbove = [quote.promotionId, quote.hint?.promotionId].includes(promotion.id);
+      return offer && !shownAbove ? { promotion, offer } : [];
     });
   if (others.length === 0) return null;
 

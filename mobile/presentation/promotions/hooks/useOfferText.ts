@@ -40,6 +40,7 @@ export function useOfferText(): OfferText {
     price: ({ type, gift }, deliveryFee) => {
       if (gift) return t('worth.gift', { price: format.roubles(gift.price) });
       if (type !== 'free_delivery') return null;
+      if (deliveryFee === 0) return t('worth.noFee');
       return t('worth.fee', { price: format.roubles(deliveryFee) });
     },
     standing: ({ standing, saving, missing }, appliedSaving) => {

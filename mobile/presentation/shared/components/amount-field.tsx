@@ -15,7 +15,7 @@ interface AmountFieldProps {
   onChange: (amount: number | null) => void;
 }
 
-const PRESETS = [500, 1000, 1500, 2000, 3000];
+const PRESETS = [1000, 1500, 2000, 3000];
 const TYPING_PAUSE_MS = 300;
 const typedAmount = optionalTypedNumber(amountField);
 
@@ -65,10 +65,10 @@ export function AmountField({ label, value, onChange }: AmountFieldProps): React
           inputMode="numeric"
           enterKeyHint="done"
           selectTextOnFocus
-          style={error ? tw`flex-1` : tw`w-30`}
+          style={error ? tw`flex-1` : tw`w-28`}
         />
         {!error && (
-          <View style={tw`flex-1 pl-4`}>
+          <View style={tw`ml-2 flex-1 pl-4`}>
             <ChipRow
               label={`${label}, ₽`}
               options={PRESETS.map((preset) => ({ value: preset, label: format.number(preset) }))}

@@ -1,0 +1,131 @@
+import type { Locator, Page } from '@playwright/test';
+import { DAY, endpoints, HOUR, moscowClock, toIso } from '@yuzhny-stol/contract';
+import { newCity, newCustomer, newPromotion, newVenue } from '../support/arrange';
+import { expect, test } from '../support/fixtures';
+import { offerCards } from '../support/offers';
+import { cartPill, checkOut } from '../support/ordering';
+
+const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name });
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const preview = (page: Page) => page.getByRole('group', { name: 'Так увидит покупатель' });
+const listed = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+async function startPromotion(page: Page, kind: string, title: string, minOrder: string) {
+  await press(page, 'Создать акцию');
+  await page.getByRole('tab', { name: kind }).click();
+  await field(page, 'Название').fill(title);
+  await field(page, 'При заказе от').fill(minOrder);
+}
+
+async function save(page: Page, title: string) {
+  await press(page, 'Сохранить');
+  await expect(listed(page, title)).toBeVisible();
+}
+
+test('an operator creates each kind; a customer compares them, reaches one and orders with it', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const teas = Array.from({ length: 8 }, (_, index) => ({ name: `Чай ${index}`, price: 100 }));
+  const venue = await newVenue(city, {
+    deliveryFee: 150,
+    dishes: {
+      pilaf: { name: 'Плов', price: 600 },
+      cake: { name: 'Тёплый медовик', price: 290 },
+      ...Object.fromEntries(teas.map((tea) => [tea.name, tea])),
+    },
+  });
+  const other = await newVenue(city, { name: 'Соседи' });
+  await newPromotion(other, { title: 'Знакомство', type: 'percent', value: 15 });
+
+  const editor = await signedInPage(venue.operator, '/operator/promotions');
+  await startPromotion(editor, 'Скидка', 'Будни', '1 000 ₽');
+  await field(editor, 'Размер скидки').fill('10%');
+  await expect(preview(editor)).toContainText('Выгода 100 ₽');
+  await save(editor, 'Будни');
+  await startPromotion(editor, 'Доставка', 'Курьер', '1200,00');
+  await save(editor, 'Курьер');
+  await startPromotion(editor, 'Подарок', 'Десерт', '1400');
+  await editor.getByRole('button', { name: /^Блюдо в подарок/ }).click();
+  await field(editor, 'Поиск').fill('теплый');
+  await expect(editor.getByRole('radio')).toHaveCount(1);
+  await editor.getByRole('radio').click();
+  await expect(preview(editor)).toContainText('В меню 290 ₽');
+  await save(editor, 'Десерт');
+
+  const customer = await newCustomer(city);
+  const page = await signedInPage(customer, '/promotions');
+  await expect(offerCards(page, 'Курьер')).toContainText('Нужно ещё 200 ₽');
+  for (const name of ['Знакомство', 'Будни', 'Десерт']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await press(page, 'Сравнить');
+  await field(page, 'Выгода для заказа').fill('1200');
+  const cells = (row: string) => page.getByRole('cell', { name: new RegExp(`^${row}`) });
+  await expect(cells('Выгода')).toContainText(['180 ₽', '120 ₽', 'Нужно ещё 200 ₽']);
+  await expect(cells('К оплате')).toContainText(['1 020 ₽', '1 230 ₽', '1 550 ₽']);
+  await expect(cells('Сработает')).toContainText(['Эта акция', 'Бесплатная доставка', 'добрать']);
+
+  await page.getByRole('button', { name: /^Выбрать: Десерт/ }).click();
+  await press(page, 'Добавить: Плов');
+  await press(page, 'Больше: Плов');
+  const progress = page.getByRole('progressbar', { name: 'Сумма для акции «Десерт»' });
+  await expect(progress).toHaveAttribute('aria-valuenow', '85');
+  await cartPill(page).click();
+  await expect(page.getByText('Добавьте на 200 ₽ — сэкономите 290 ₽')).toBeVisible();
+  await press(page, 'Добавить для акции: Тёплый медовик');
+  await expect(page.getByText('Применена акция «Десерт»')).toBeVisible();
+
+  const params = { id: await checkOut(page) };
+  const order = await customer.call(endpoints.order, { params });
+  expect(order).toMatchObject({ total: 1640, saving: 290, promotion: { title: 'Десерт' } });
+  expect(order.lines.filter((line) => line.isGift)).toHaveLength(1);
+});
+
+test('the editor refuses by field, warns of a hopeless offer, and keeps Moscow time', async ({
+  signedInPage,
+}) => {
+  const venue = await newVenue(await newCity());
+  const life = { startsAt: toIso(Date.now() - HOUR), endsAt: toIso(Date.now() + 800 * DAY) };
+  await newPromotion(venue, { title: 'Весна', type: 'percent', value: 15, ...life });
+  const stored = async (title: string) => {
+    const params = { id: venue.id };
+    const { items } = await venue.operator.call(endpoints.venuePromotions, { params });
+    return items.find((promotion) => promotion.title === title);
+  };
+  const page = await signedInPage(venue.operator, '/operator/promotions');
+  const nextYear = moscowClock(Date.now()).year() + 1;
+
+  await startPromotion(page, 'Скидка', 'Март', '199,50');
+  await field(page, 'Размер скидки').fill('101');
+  await press(page, 'Сохранить');
+  await expect(field(page, 'Размер скидки')).toHaveAccessibleDescription('Не больше 100');
+  await expect(field(page, 'При заказе от')).toHaveAccessibleDescription(/без копеек/);
+  await field(page, 'Размер скидки').fill('10');
+  await field(page, 'При заказе от').fill('');
+  await page.getByLabel('Первый день').fill(`${nextYear}-03-01`);
+  await expect(page.getByText('Окончание должно быть позже начала')).toBeVisible();
+  await page.getByLabel('Последний день').fill(`${nextYear}-03-08`);
+  await expect(preview(page)).toContainText('вместо неё применится другая: «Весна»');
+  await page.getByRole('tab', { name: 'Доставка' }).click();
+  await expect(preview(page)).toContainText('и так бесплатная');
+
+  await press(page, 'Назад');
+  await page.getByRole('dialog').getByRole('button').first().click();
+  await press(page, 'Сохранить');
+  await press(page, 'Всё равно сохранить');
+  await expect(page.getByRole('tab', { name: 'Будущие 1', selected: true })).toBeVisible();
+  await expect(listed(page, 'Март')).toContainText('до 8 марта');
+  expect(await stored('Март')).toMatchObject({ endsAt: `${nextYear}-03-08T21:00:00.000Z` });
+
+  await page.getByRole('tab', { name: 'Идут 1' }).click();
+  await press(page, 'Изменить: Весна');
+  await field(page, 'Название').fill('Оттепель');
+  await save(page, 'Оттепель');
+  expect(await stored('Оттепель')).toMatchObject(life);
+
+  await press(page, 'Завершить: Оттепель');
+  await press(page, 'Завершить');
+  await page.getByRole('tab', { name: 'Прошли 1' }).click();
+  await expect(listed(page, 'Оттепель')).toContainText('Завершена досрочно');
+});
