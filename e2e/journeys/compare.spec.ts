@@ -15,7 +15,7 @@ async function threeVenues() {
   const city = await newCity();
   const [gull, stove, night] = await Promise.all([
     newVenue(city, { name: 'Чайка', minOrder: 800, deliveryFee: 150 }),
-    newVenue(city, { name: 'Печь', minOrder: 500, deliveryFee: 99 }),
+    newVenue(city, { name: 'Печь', minOrder: 500, deliveryFee: 99, cuisines: ['pizza'] }),
     newVenue(city, { name: 'Ночлег', minOrder: 500, deliveryFee: 0, hours: {} }),
   ]);
   return { city, gull, stove, night, customer: await newCustomer(city) };
@@ -44,6 +44,7 @@ test('Acceptance check 3: Compare', async ({ signedInPage }) => {
     'Минимальный заказ',
     'Доставка',
     'Часы работы',
+    'Кухня',
   ]);
 
   await page.getByRole('link', { name: stove.name }).click();
@@ -53,13 +54,15 @@ test('Acceptance check 3: Compare', async ({ signedInPage }) => {
   await expect(page).toHaveURL(new RegExp(`/venue/${gull.id}`));
 });
 
-test('columns are swapped and removed, outlive a restart, and go with the city', async ({
+test('ticks outlive a filter and a restart, can be swapped, and go with the city', async ({
   signedInPage,
 }) => {
   const { customer, gull, stove, night } = await threeVenues();
   const page = await signedInPage(customer);
   await tickVenues(page, [gull]);
   await expect(compareTray(page)).toContainText('Отметьте ещё одно');
+  await page.getByRole('button', { name: 'Пицца', exact: true }).click();
+  await expect(compareTick(page, gull)).toBeHidden();
   await tickVenues(page, [stove]);
   await openCompare(page);
 
