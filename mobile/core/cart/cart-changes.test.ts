@@ -45,7 +45,10 @@ test('a dish that sells out is told once, and again when it is back', () => {
 
 test('paying with money for a dish that lost its points price is no change', () => {
   const forPoints = { ...fresh, items: [toCartItem(borscht, 1, true)] };
-  const told = afterSeeing(forPoints, quoteWith({ lines: [], blockers: unavailable('not_for_points') }));
+  const told = afterSeeing(
+    forPoints,
+    quoteWith({ lines: [], blockers: unavailable('not_for_points') }),
+  );
   expect(cartChanges({ ...told, items: fresh.items }, quoteWith())).toEqual([]);
 });
 
@@ -71,7 +74,9 @@ describe('after an edit', () => {
   test('an ended promotion, new terms, a sold-out gift and a new fee are the venue’s', () => {
     const cart = doubled(afterSeeing(fresh, discounted));
     expect(kinds(cart, quoteWith({ venueDeliveryFee: 200 }))).toEqual(['deliveryFee', 'promotion']);
-    expect(kinds(cart, { ...discounted, promotion: { ...tenOff, value: 5 } })).toEqual(['promotion']);
+    expect(kinds(cart, { ...discounted, promotion: { ...tenOff, value: 5 } })).toEqual([
+      'promotion',
+    ]);
     const giftGone = quoteWith({ offers: offer('gift_sold_out') });
     expect(kinds(doubled(afterSeeing(fresh, withGift)), giftGone)).toEqual(['promotion', 'gift']);
   });

@@ -7,6 +7,7 @@ import { ServerPicture } from '@/presentation/shared/components/server-picture';
 import { useOnline } from '@/presentation/shared/hooks/useOnline';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
+import { Icon } from '@/presentation/theme/components/icon';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Stepper } from '@/presentation/theme/components/stepper';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
@@ -14,6 +15,24 @@ import { tw } from '@/presentation/theme/lib/tailwind';
 import { removeFromCart, setCartQuantity } from '../lib/cart-actions';
 import { PaymentSwitch } from './payment-switch';
 import { SwipeToRemove } from './swipe-to-remove';
+
+function LineCharge({ line, updating }: { line: ReceiptLine; updating: boolean }): ReactElement {
+  const format = useFormat();
+  return (
+    <View style={tw.style('flex-row items-center gap-1', updating && 'opacity-50')}>
+      {line.paidWithPoints ? (
+        <>
+          <Icon name="sparkles" size={14} tone="accent" />
+          <AppText weight="semibold" tone="accent" aria-label={format.points(line.points)}>
+            {format.number(line.points)}
+          </AppText>
+        </>
+      ) : (
+        <AppText weight="semibold">{format.roubles(line.amount)}</AppText>
+      )}
+    </View>
+  );
+}
 
 interface CartLineCardProps {
   item: CartItem;
@@ -77,15 +96,7 @@ export function CartLineCard({
                 disabled={!online}
                 onChange={(qty) => (qty > 0 ? setCartQuantity(item, qty) : remove())}
               />
-              {line && (
-                <AppText
-                  weight="semibold"
-                  tone={line.paidWithPoints ? 'accent' : 'default'}
-                  style={updating && tw`opacity-50`}
-                >
-                  {line.paidWithPoints ? format.points(line.points) : format.roubles(line.amount)}
-                </AppText>
-              )}
+              {line && <LineCharge line={line} updating={updating} />}
             </View>
           </View>
         </View>

@@ -1,9 +1,10 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Blocker } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
-import { lineId } from '@/core/cart/cart-items';
+import { lineId, type CartItem } from '@/core/cart/cart-items';
 import { findDishBlocker, findReceiptLine } from '@/core/receipt/changes';
 import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
 import { CartOffers } from '@/presentation/promotions/components/cart-offers';
@@ -37,6 +38,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const online = useOnline();
   const items = useCart((cart) => cart.items);
   const [pickingSlot, setPickingSlot] = useState(false);
+  const list = useRef<FlashListRef<CartItem>>(null);
   const priced = usePricedCart();
   const { shown, current } = priced;
   const menu = useVenuePage(venue.id).data?.categories ?? [];
@@ -73,13 +75,17 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
       }
     >
       <List
+        ref={list}
         data={items}
         keyExtractor={lineId}
         onRefresh={priced.reprice}
         ListHeaderComponent={
           <>
             {notice}
-            <CartChanges priced={priced} />
+            <CartChanges
+              priced={priced}
+              onAppear={() => list.current?.scrollToTop({ animated: true })}
+            />
           </>
         }
         renderItem={({ item }) => {

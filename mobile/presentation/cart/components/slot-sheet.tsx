@@ -9,6 +9,7 @@ import { queryKeys } from '@/core/query/query-keys';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { useNow } from '@/presentation/shared/hooks/useNow';
 import { AppText } from '@/presentation/theme/components/app-text';
+import { Button } from '@/presentation/theme/components/button';
 import { Chip } from '@/presentation/theme/components/chip';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
@@ -20,11 +21,16 @@ import { setDeliveryTime } from '../lib/cart-actions';
 import { useCart } from '../store/useCart';
 
 function SlotGrid({ slots, onPicked }: { slots: string[]; onPicked: () => void }): ReactElement {
-  const { t } = useTranslation('cart');
+  const { t } = useTranslation(['cart', 'orders']);
   const format = useFormat();
   const now = useNow(MINUTE);
   const scheduledAt = useCart((cart) => cart.scheduledAt);
   const [openedDate, setOpenedDate] = useState<string>();
+
+  function pick(time: string | null): void {
+    setDeliveryTime(time);
+    onPicked();
+  }
 
   const days = groupSlotsByDay(slots);
   const day =
@@ -41,7 +47,7 @@ function SlotGrid({ slots, onPicked }: { slots: string[]; onPicked: () => void }
         label={t('slots.day')}
         options={days.map(({ date, slots: [first] }) => ({
           value: date,
-          label: format.day(first, now),
+          label: format.day(first, now).replace(/^./, (letter) => letter.toUpperCase()),
         }))}
         value={day.date}
         onChange={setOpenedDate}
@@ -52,10 +58,7 @@ function SlotGrid({ slots, onPicked }: { slots: string[]; onPicked: () => void }
             <Chip
               label={format.time(slot)}
               selected={slot === scheduledAt}
-              onPress={() => {
-                setDeliveryTime(slot);
-                onPicked();
-              }}
+              onPress={() => pick(slot)}
             />
           </View>
         ))}
@@ -63,6 +66,9 @@ function SlotGrid({ slots, onPicked }: { slots: string[]; onPicked: () => void }
       <AppText variant="small" centred>
         {t('slots.zone')}
       </AppText>
+      {scheduledAt && (
+        <Button label={t('orders:delivery.asap')} variant="secondary" onPress={() => pick(null)} />
+      )}
     </>
   );
 }

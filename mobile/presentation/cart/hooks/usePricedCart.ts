@@ -28,7 +28,7 @@ export function usePricedCart(): PricedCart {
   const { data, isPlaceholderData, error, isFetching, refetch } = useCartQuote();
   const current = isPlaceholderData ? undefined : data;
   const lastSeen = lastSeenQuote(cart);
-  const shown = data ?? lastSeen;
+  const shown = data ?? (isFetching ? cart.seen?.quote : lastSeen);
   const changes = current ? cartChanges(cart, current) : [];
 
   function acknowledge(): void {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { wordAddress } from '@/core/checkout/address-line';
 import { isSamePlace } from '@/core/checkout/delivery-details';
+import { wordAddress } from '@/core/orders/address-line';
 import { Chip } from '@/presentation/theme/components/chip';
 import { ChipRow } from '@/presentation/theme/components/chip-row';
 import { FormField } from '@/presentation/theme/components/form-field';
@@ -12,6 +12,7 @@ import type { DeliveryForm } from '../hooks/useDeliveryForm';
 
 function EarlierAddresses({ form, earlierAddresses, pickAddress }: DeliveryForm): ReactElement {
   const { t } = useTranslation('checkout');
+  const { t: common } = useTranslation();
   const typed = useWatch({ control: form.control, name: 'address' });
   return (
     <ChipRow label={t('address.earlier')}>
@@ -19,7 +20,7 @@ function EarlierAddresses({ form, earlierAddresses, pickAddress }: DeliveryForm)
       {earlierAddresses.map((address, index) => (
         <Chip
           key={index}
-          label={wordAddress(address)}
+          label={wordAddress(common, address)}
           selected={isSamePlace(address, typed)}
           onPress={() => pickAddress(address)}
         />

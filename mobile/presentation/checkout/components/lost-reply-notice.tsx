@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { wordAddress } from '@/core/checkout/address-line';
+import { wordAddress } from '@/core/orders/address-line';
 import { Notice } from '@/presentation/theme/components/notice';
 import { useOrderSearch } from '../hooks/useOrderSearch';
 
 /** Says what is known of an order that was sent and got no reply. */
 export function LostReplyNotice(): ReactElement | null {
   const { t } = useTranslation('checkout');
+  const { t: common } = useTranslation();
   const { order, request, finding } = useOrderSearch();
   if (order || !request) return null;
 
@@ -16,7 +17,7 @@ export function LostReplyNotice(): ReactElement | null {
       tone="warning"
       icon="time-outline"
       title={t(`lost.${state}.title`)}
-      message={t(`lost.${state}.message`, { address: wordAddress(request.address) })}
+      message={t(`lost.${state}.message`, { address: wordAddress(common, request.address) })}
     />
   );
 }

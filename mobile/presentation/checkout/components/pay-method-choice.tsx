@@ -13,7 +13,7 @@ const icons: Record<PayMethod, IconName> = {
 };
 
 export function PayMethodChoice({ form }: Pick<DeliveryForm, 'form'>): ReactElement {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation(['checkout', 'orders']);
   const { field } = useController({ control: form.control, name: 'payMethod' });
   return (
     <Card rows role="radiogroup" aria-label={t('payment.title')}>
@@ -21,7 +21,7 @@ export function PayMethodChoice({ form }: Pick<DeliveryForm, 'form'>): ReactElem
         <OptionRow
           key={method}
           icon={icons[method]}
-          label={t(`payment.${method}`)}
+          label={t(`orders:delivery.${method}`)}
           selected={field.value === method}
           onPress={() => field.onChange(method)}
         />

@@ -14,7 +14,7 @@ interface TimeChoiceProps {
 }
 
 export function TimeChoice({ venue, onPickSlot }: TimeChoiceProps): ReactElement {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation(['checkout', 'orders']);
   const format = useFormat();
   const now = useNow(10 * SECOND);
   const scheduledAt = useCart((cart) => cart.scheduledAt);
@@ -31,14 +31,14 @@ export function TimeChoice({ venue, onPickSlot }: TimeChoiceProps): ReactElement
     <Card rows role="radiogroup" aria-label={t('time.title')}>
       <OptionRow
         icon="flash-outline"
-        label={t('time.asap')}
+        label={t('orders:delivery.asap')}
         hint={venue && wordAsap(venue)}
         selected={scheduledAt === null}
         onPress={() => setDeliveryTime(null)}
       />
       <OptionRow
         icon="time-outline"
-        label={t('time.slot')}
+        label={t('orders:delivery.slot')}
         hint={
           scheduledAt ? t('time.chosen', { when: format.dayAndTime(scheduledAt, now) }) : undefined
         }

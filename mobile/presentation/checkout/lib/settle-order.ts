@@ -1,5 +1,6 @@
 import type { Order } from '@yuzhny-stol/contract';
 import { holdsCart, missesEdits } from '@/core/checkout/placed-order';
+import { renewAfterMove, unlessLate } from '@/core/orders/order-cache';
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
 import { toCart } from '@/presentation/cart/hooks/useQuote';
@@ -18,9 +19,7 @@ export function settleOrder(order: Order): { edited: boolean } {
   if (!edited) useCheckoutDraft.setState({ address: null });
   useSubmission.setState(noSubmission);
 
-  queryClient.setQueryData(queryKeys.orders.one(order.id), order);
-  for (const queryKey of [queryKeys.me, queryKeys.ledger, queryKeys.orders.all]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  queryClient.setQueryData(queryKeys.orders.one(order.id), unlessLate(order));
+  renewAfterMove();
   return { edited };
 }

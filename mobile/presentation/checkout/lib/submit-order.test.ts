@@ -25,7 +25,12 @@ const request: OrderRequest = {
   quoteHash: 'hash',
 };
 const edited = { ...request, address: { street: 'Речная', house: '2' } };
-const order = { ...request, id: 'order', scheduledAt: null, lines: [receiptLine()] } as unknown as Order;
+const order = {
+  ...request,
+  id: 'order',
+  scheduledAt: null,
+  lines: [receiptLine()],
+} as unknown as Order;
 
 function holdInCart(qty: number) {
   const venue = { id: 'venue', name: 'Дворик' };
@@ -83,7 +88,9 @@ test.each([
 
 test('an order clears the cart that it was made from', () => {
   holdInCart(1);
-  useCheckoutDraft.setState({ address: { street: ' Садовая ', house: '1', flat: '', cityId: 'c' } });
+  useCheckoutDraft.setState({
+    address: { street: ' Садовая ', house: '1', flat: '', cityId: 'c' },
+  });
   expect(settleOrder(order)).toEqual({ edited: false });
   expect(useCart.getState().items).toEqual([]);
 });

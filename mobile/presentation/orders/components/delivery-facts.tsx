@@ -1,12 +1,14 @@
 import type { Order } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wordAddress } from '@/core/orders/address-line';
 import { ListRow } from '@/presentation/theme/components/list-row';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 
 /** Where and when to deliver. The address is gone once its customer's account has been deleted. */
 export function DeliveryFacts({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('orders', { keyPrefix: 'delivery' });
+  const { t: common } = useTranslation();
   const format = useFormat();
   const { address, scheduledAt, dueAt } = order;
   return (
@@ -14,7 +16,7 @@ export function DeliveryFacts({ order }: { order: Order }): ReactElement {
       {address && (
         <ListRow
           icon="location-outline"
-          label={t(address.flat ? 'placeWithFlat' : 'place', address)}
+          label={wordAddress(common, address)}
           hint={address.comment ?? undefined}
         />
       )}
