@@ -15,6 +15,8 @@ import { OWNER_ONLY } from '../platform/durable-files';
 // Only the running server can open its embedded database, so `backup` asks it for the copy.
 // It answers at a secret address on the loopback, which only the data folder's owner can read.
 
+const BACKUP_TYPE = 'application/x-yuzhny-stol-backup';
+
 const addressFile = (dataFolder: string): string => join(dataFolder, 'backup-address');
 
 /** The result stops the offer. */
@@ -28,7 +30,7 @@ export async function offerBackups(
     if (digest(request.url ?? '') !== digest(path)) return void response.writeHead(404).end();
     // Every other query waits for the backup, so a reader that has stalled is dropped.
     response.setTimeout(10 * SECOND, () => response.destroy());
-    writeBackup(db, response).catch((err: unknown) => {
+    writeBackup(db, response.setHeader('content-type', BACKUP_TYPE)).catch((err: unknown) => {
       log.error({ err }, 'backup failed');
       response.destroy();
     });
@@ -47,6 +49,7 @@ export async function offerBackups(
 export async function fetchLiveBackup(dataFolder: string, target: Writable): Promise<void> {
   const address = await readFile(addressFile(dataFolder), 'utf8');
   const [response] = (await once(get(address, { agent: false }), 'response')) as [IncomingMessage];
-  if (response.statusCode !== 200) throw new Error(`The server answered ${response.statusCode}`);
+  // After a crash the address is left behind, and its port may have passed to another program.
+  if (response.headers['content-type'] !== BACKUP_TYPE) throw new Error('the address is outdated');
   await pipeline(response, target);
 }
