@@ -1,10 +1,18 @@
 import type { Page } from '@playwright/test';
 import { newCity, newCustomer, newOrder, newPromotion, newVenue } from '../support/arrange';
 import { expect, test } from '../support/fixtures';
-import { cartPill, confirmButton, fillAddress, fillCart, openCheckout, openedOrderId } from '../support/ordering';
+import {
+  cartPill,
+  confirmButton,
+  fillAddress,
+  fillCart,
+  openCheckout,
+  openedOrderId,
+} from '../support/ordering';
 
 const banner = (page: Page) => page.getByRole('status').filter({ hasText: 'Офлайн' });
-const onScreen = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+const onScreen = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
 
 async function arrange() {
   const city = await newCity();
@@ -36,7 +44,10 @@ test('Acceptance check 12: Offline', async ({ signedInPage, browserErrors }) => 
   await openedOrderId(page);
 });
 
-test('the catalogue, promotions and history show offline after a restart', async ({ signedInPage, cutConnection }) => {
+test('the catalogue, promotions and history show offline after a restart', async ({
+  signedInPage,
+  cutConnection,
+}) => {
   const { venue, customer } = await arrange();
   await newPromotion(venue, { title: 'Весенняя скидка', type: 'percent', value: 10 });
   const order = await newOrder(customer, venue, [{ dishId: venue.dishes.soup.id }]);

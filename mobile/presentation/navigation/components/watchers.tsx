@@ -1,14 +1,23 @@
 import type { ReactNode } from 'react';
+import { useMe } from '@/presentation/auth/hooks/useMe';
 import { useOrderArrival } from '@/presentation/checkout/hooks/useOrderArrival';
 import { useTicksFollowCity } from '@/presentation/compare/hooks/useTicksFollowCity';
 import { IncomingWatcher } from '@/presentation/incoming/components/incoming-watcher';
 import { useIsOperator } from '@/presentation/incoming/hooks/useIncoming';
 import { useOrderPushes } from '@/presentation/push/hooks/useOrderPushes';
+import { OfflineCopies } from './offline-copies';
 
 /** Work that goes on whichever screen is open, for a signed-in user. Call each watching hook here. */
 export function Watchers(): ReactNode {
   useTicksFollowCity();
   useOrderPushes();
   useOrderArrival();
-  return useIsOperator() && <IncomingWatcher />;
+  const isOperator = useIsOperator();
+  const hasCity = useMe().cityId !== null;
+  return (
+    <>
+      {isOperator && <IncomingWatcher />}
+      {hasCity && <OfflineCopies />}
+    </>
+  );
 }
