@@ -6,7 +6,7 @@ import {
   type VenueListing,
 } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
@@ -28,8 +28,11 @@ interface VenueListProps {
 /** Filters and sorts on the device, so both answer at once and work offline. */
 export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
-  const [filters, setFilters] = useState<VenueFilters>({});
-  const [sort, setSort] = useState<CatalogueSort>('rating');
+  const [chosenFilters, setFilters] = useState<VenueFilters>({});
+  const [chosenSort, setSort] = useState<CatalogueSort>('rating');
+// The tapped control paints first, and the cards follow.
+const filters = useDeferredValue(chosenFilters);
+const sort = useDeferredValue(chosenSort);
   // Without a filter that reads the clock, its ticks would sort the city again for nothing.
   const timed = filters.openNow || filters.freeDelivery || filters.hasPromotion;
   const now = useFromNow(10 * SECOND, (time) => (timed ? time : 0));
@@ -52,7 +55,7 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
   return (
     <>
       <View style={tw`px-4 pb-1`}>
-        <FilterBar venues={venues} filters={filters} onChange={setFilters} />
+        <FilterBar venues={venues} filters={chosenFilters} onChange={setFilters} />
       </View>
       <List
         ref={list}
@@ -67,7 +70,7 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
               <AppText variant="detail" tone="muted" aria-live="polite">
                 {t('common:venues', { count: shown.length })}
               </AppText>
-              <SortPicker value={sort} onChange={setSort} />
+              <SortPicker value={chosenSort} onChange={setSort} />
             </>
           ) : null
         }

@@ -18,7 +18,7 @@ export function ShelfCard({ dish, balance }: { dish: ShelfDish; balance: number 
   const { venue, pointsPrice } = dish;
   const shortfall = t('missing', { count: pointsPrice - balance });
   return (
-    <Card onPress={() => router.push(routes.dish(venue.id, dish.id))}>
+    <Card onPress={() => router.push(routes.dish(venue.id, dish.id, { forPoints: true }))}>
       <View style={tw`flex-row gap-3`}>
         <ServerPicture path={dish.photoUrl} size={72} />
         <View style={tw`flex-1 gap-1`}>

@@ -16,12 +16,15 @@ interface VenueIntroProps {
   chosenPromotionId?: string;
 }
 
+/** A longer name is set smaller, or it would push the menu off a small screen. */
+const SHORT_NAME = 18;
+
 export function VenueIntro({ venue, chosenPromotionId }: VenueIntroProps): ReactElement {
   const { span } = useOpeningText(venue.hours);
   return (
     <>
       <VenueIdentity venue={venue}>
-        <AppText variant="heading" aria-level={1}>
+        <AppText variant={venue.name.length > SHORT_NAME ? 'subheading' : 'heading'} aria-level={1}>
           {venue.name}
         </AppText>
       </VenueIdentity>

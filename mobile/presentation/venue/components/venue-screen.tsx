@@ -1,5 +1,5 @@
 import type { VenuePage } from '@yuzhny-stol/contract';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
 import { VenueReviews } from '@/presentation/reviews/components/venue-reviews';
@@ -26,7 +26,8 @@ export function VenueScreen({
   const { t } = useTranslation('venue');
   const [tab, setTab] = useState<'menu' | 'reviews'>(opensOnReviews ? 'reviews' : 'menu');
   const [search, setSearch] = useState('');
-  const searching = search.trim() !== '';
+  // Typing never waits for the results to be drawn.
+const sought = useDeferredValue(search.trim());
 
   const header = (
     <>
@@ -54,8 +55,8 @@ export function VenueScreen({
       toolbar={<VenueBar venue={venue} search={search} onSearch={searchFor} />}
       floating={<CartPill />}
     >
-      {searching ? (
-        <MenuSearch venue={venue} search={search} onClear={() => setSearch('')} />
+      {sought ? (
+        <MenuSearch venue={venue} search={sought} onClear={() => setSearch('')} />
       ) : tab === 'menu' ? (
         <VenueMenu venue={venue} header={header} onRefresh={onRefresh} />
       ) : (

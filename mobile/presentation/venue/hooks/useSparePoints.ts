@@ -1,4 +1,4 @@
-import { sparePoints } from '@/core/venue/spare-points';
+import { pointsLeft } from '@/core/cart/cart-points';
 import { useMe } from '@/presentation/auth/hooks/useMe';
 import { useCart } from '@/presentation/cart/store/useCart';
 
@@ -6,6 +6,6 @@ import { useCart } from '@/presentation/cart/store/useCart';
 export function useSparePoints(venueId: string): number {
   const { pointsBalance } = useMe();
   return useCart(({ venue, items }) =>
-    venue?.id === venueId ? sparePoints(pointsBalance, items) : pointsBalance,
+    venue?.id === venueId ? pointsLeft(items, pointsBalance) : pointsBalance,
   );
 }
