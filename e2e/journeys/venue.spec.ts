@@ -43,6 +43,16 @@ test('category chips jump exactly on a menu of 500 dishes, and follow the scroll
   await page.mouse.wheel(0, -300);
   await expect(chosen).toHaveText('Раздел 15');
   await expect(chosen).toBeInViewport();
+
+  // A list under another screen neither draws all of its rows nor loses its place.
+  const dish = page.getByRole('button', { name: /^Блюдо 375,/ });
+  const place = await dish.boundingBox();
+  await dish.click({ position: { x: 20, y: 20 } });
+  await page.getByRole('button', { name: 'Назад' }).click();
+  await expect.poll(() => dish.boundingBox()).toEqual(place);
+  expect(await page.getByTestId('dish-card').count()).toBeLessThan(40);
+
+  await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 100_000);
   await expect(chosen).toHaveText('Раздел 20');
 });

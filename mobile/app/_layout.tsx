@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { queryClient } from '@/core/query/query-client';
 import { useSession } from '@/presentation/auth/hooks/useSession';
 import { stackOptions } from '@/presentation/navigation/components/flow-stack';
+import '@/presentation/navigation/covered-screens.css';
 import { useOpeningLink } from '@/presentation/navigation/hooks/useOpeningLink';
 import { useStartUp } from '@/presentation/navigation/hooks/useStartUp';
 import { OfflineBanner } from '@/presentation/shared/components/offline-banner';

@@ -30,9 +30,9 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
   const [chosenFilters, setFilters] = useState<VenueFilters>({});
   const [chosenSort, setSort] = useState<CatalogueSort>('rating');
-// The tapped control paints first, and the cards follow.
-const filters = useDeferredValue(chosenFilters);
-const sort = useDeferredValue(chosenSort);
+  // The tapped control paints first, and the cards follow.
+  const filters = useDeferredValue(chosenFilters);
+  const sort = useDeferredValue(chosenSort);
   // Without a filter that reads the clock, its ticks would sort the city again for nothing.
   const timed = filters.openNow || filters.freeDelivery || filters.hasPromotion;
   const now = useFromNow(10 * SECOND, (time) => (timed ? time : 0));

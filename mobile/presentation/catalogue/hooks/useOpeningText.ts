@@ -7,10 +7,8 @@ export interface OpeningText {
   open: boolean;
   /** "Open now until 23:00", or when it opens next. */
   status: string;
-  /** "Today 10:00–23:00". */
+  /** "10:00–23:00", or "24 hours". */
   today: string;
-  /** "10:00–23:00", for a place that already says "today". */
-  span: string;
 }
 
 const STEP = 10 * SECOND;
@@ -18,11 +16,9 @@ const STEP = 10 * SECOND;
 /** Follows the clock, and redraws only when the words change. */
 export function useOpeningText(hours: Hours): OpeningText {
   const { t } = useTranslation();
-  const span = useFromNow(STEP, (now) => wordTodaysHours(t, hours, now));
   return {
     open: useFromNow(STEP, (now) => isOpenAt(hours, now)),
     status: useFromNow(STEP, (now) => wordOpening(t, hours, now)),
-    today: t('hours.today', { ns: 'catalogue', span }),
-    span,
+    today: useFromNow(STEP, (now) => wordTodaysHours(t, hours, now)),
   };
 }

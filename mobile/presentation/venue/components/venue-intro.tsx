@@ -20,7 +20,7 @@ interface VenueIntroProps {
 const SHORT_NAME = 18;
 
 export function VenueIntro({ venue, chosenPromotionId }: VenueIntroProps): ReactElement {
-  const { span } = useOpeningText(venue.hours);
+  const { today } = useOpeningText(venue.hours);
   return (
     <>
       <VenueIdentity venue={venue}>
@@ -28,7 +28,7 @@ export function VenueIntro({ venue, chosenPromotionId }: VenueIntroProps): React
           {venue.name}
         </AppText>
       </VenueIdentity>
-      <VenueTerms venue={venue} todaysHours={span} />
+      <VenueTerms venue={venue} todaysHours={today} />
       {venue.takesOrders && (
         <View style={tw`-my-2 flex-row items-center justify-between gap-3`}>
           <View style={tw`shrink`}>

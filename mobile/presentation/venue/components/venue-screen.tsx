@@ -27,7 +27,7 @@ export function VenueScreen({
   const [tab, setTab] = useState<'menu' | 'reviews'>(opensOnReviews ? 'reviews' : 'menu');
   const [search, setSearch] = useState('');
   // Typing never waits for the results to be drawn.
-const sought = useDeferredValue(search.trim());
+  const sought = useDeferredValue(search.trim());
 
   const header = (
     <>
