@@ -40,7 +40,11 @@ export function AmountField({ label, value, onChange }: AmountFieldProps): React
   function type(next: string): void {
     setTyped({ text: next, over: value });
     clearTimeout(pause.current);
-    pause.current = setTimeout(() => onChange(readAmount(next).amount), TYPING_PAUSE_MS);
+    pause.current = setTimeout(() => {
+      const settled = readAmount(next).amount;
+      onChange(settled);
+      setTyped({ text: next, over: settled });
+    }, TYPING_PAUSE_MS);
   }
 
   function pick(preset: number | null): void {

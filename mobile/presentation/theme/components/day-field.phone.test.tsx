@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import '@/core/i18n/i18n';
 import { DayField } from './day-field';
 
+jest.mock('./icon', () => ({ Icon: () => null }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
