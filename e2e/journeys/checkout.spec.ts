@@ -193,3 +193,28 @@ test('a closed venue takes an order for a slot, in Moscow time', async ({ signed
   await openedOrderId(page);
   expect(moscowClock((await orders())[0]!.scheduledAt!).format('HH:mm')).toBe(firstSlot);
 });
+
+test('a dish that sells out at Confirm is named, and what was typed stays', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/422/);
+  const { venue, customer, orders, reachCheckout } = await arrange();
+  const page = await signedInPage(customer);
+  await reachCheckout(page);
+  await fillAddress(page, 'Речная');
+  await page.route('**/api/orders', async (route) => {
+    const params = { id: venue.dishes.soup.id };
+    await venue.operator.call(endpoints.editDish, { params, body: { available: false } });
+    await route.continue();
+  });
+
+  await confirmButton(page).click();
+  const sheet = page.getByRole('dialog', { name: 'Условия изменились' });
+  await expect(sheet).toContainText('Ухав наличии → закончилось');
+  await sheet.getByRole('button', { name: /^Продолжить/ }).click();
+  await expect(page.getByRole('button', { name: 'Убрать из корзины' })).toBeVisible();
+  await expect(confirmButton(page)).toBeDisabled();
+  await expect(page.getByRole('textbox', { name: 'Улица' })).toHaveValue('Речная');
+  expect(await orders()).toEqual([]);
+});
