@@ -1,5 +1,12 @@
 import { endpoints } from '@yuzhny-stol/contract';
-import { deliver, newCity, newCustomer, newOrder, newVenue } from '../support/arrange';
+import {
+  deliver,
+  newCity,
+  newCustomer,
+  newOrder,
+  newPromotion,
+  newVenue,
+} from '../support/arrange';
 import { expect, test } from '../support/fixtures';
 import { alertSaying, incomingCard } from '../support/order-steps';
 import { receipt } from '../support/ordering';
@@ -87,6 +94,7 @@ test("ordering again names what changed, and fills the cart at today's prices", 
   const city = await newCity();
   const venue = await newVenue(city, { dishes });
   const { soup, pie } = venue.dishes;
+  await newPromotion(venue, { title: 'Обед', type: 'percent', value: 10, minOrder: 1000 });
   const customer = await newCustomer(city);
   const order = await newOrder(customer, venue, [{ dishId: soup.id, qty: 2 }, { dishId: pie.id }]);
   await deliver(venue, order);
@@ -99,7 +107,7 @@ test("ordering again names what changed, and fills the cart at today's prices", 
   const page = await signedInPage(customer, `/order/${order.id}`);
   await page.getByRole('button', { name: 'Повторить заказ' }).click();
   await expect(page.getByRole('list', { name: 'Что изменилось' }).getByRole('listitem')).toHaveText(
-    [/Борщ.*450\s₽ → 490\s₽/, /Пирог.*закончилось/],
+    [/Борщ.*450\s₽ → 490\s₽/, /Пирог.*закончилось/, /Акция.*Обед.*→ нет/],
   );
 
   await page.getByRole('button', { name: 'В корзину' }).click();

@@ -1,9 +1,9 @@
-import type { CartLine, Dish, Order } from '@yuzhny-stol/contract';
+import type { CartLine, Dish, Order, Quote } from '@yuzhny-stol/contract';
 import { ApiError } from '@/core/api/api-error';
 import { toCartItem, toCartLine, withItem, type CartItem } from '@/core/cart/cart-items';
 import { fetchQuote } from '@/core/cart/services/quote.service';
 import { fetchVenuePage } from '@/core/catalogue/services/catalogue.service';
-import { receiptChanges, type Change } from '@/core/receipt/changes';
+import { dishChanges, feeChanges, promotionChanges, type Change } from '@/core/receipt/changes';
 
 export interface Reorder {
   /** What can still be had, at today's prices. */
@@ -24,12 +24,22 @@ export function itemsOnMenu(lines: readonly CartLine[], menu: readonly Dish[]): 
 
 /** The gift is not carried over: today's promotions decide that again. */
 export async function planReorder(order: Order): Promise<Reorder> {
-  const lines = order.lines.filter(({ isGift }) => !isGift).map(toCartLine);
-  const [quote, venue] = await Promise.all([
-    fetchQuote({ venueId: order.venueId, lines }),
-    fetchVenuePage(order.venueId),
-  ]);
+  const { venueId } = order;
+  const quoteFor = (lines: CartLine[]): Promise<Quote> =>
+    fetchQuote({ venueId, lines: lines.map(toCartLine) });
+  const ordered = order.lines.filter(({ isGift }) => !isGift);
+  const [asOrdered, venue] = await Promise.all([quoteFor(ordered), fetchVenuePage(venueId)]);
   if (!venue.takesOrders) throw new ApiError('venue_unavailable');
+
   const menu = venue.categories.flatMap(({ dishes }) => dishes);
-  return { items: itemsOnMenu(lines, menu), changes: receiptChanges(order, quote) };
+  const items = itemsOnMenu(ordered, menu);
+  const changes: Change[] = dishChanges(ordered, undefined, asOrdered);
+  if (items.length === 0) return { items, changes };
+
+  // A sold-out dish is still priced, and would count toward a promotion that the cart then misses.
+  const today = changes.length > 0 ? await quoteFor(items) : asOrdered;
+  return {
+    items,
+    changes: [...changes, ...feeChanges(order, today), ...promotionChanges(order, today)],
+  };
 }

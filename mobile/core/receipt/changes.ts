@@ -115,13 +115,3 @@ export function promotionChanges(was: Receipt, now: Receipt): Change[] {
   }
   return changes;
 }
-
-/** All that differs between two pricings of the same cart, such as a past order and today's quote. */
-export function receiptChanges(was: JudgedReceipt, now: JudgedReceipt): Change[] {
-  const ordered = was.lines.filter((line) => !line.isGift);
-  return [
-    ...dishChanges(ordered, was.blockers, now),
-    ...feeChanges(was, now),
-    ...promotionChanges(was, now),
-  ];
-}

@@ -55,11 +55,14 @@ export function IncomingCard({ order, onReject }: IncomingCardProps): ReactEleme
       </View>
       {unanswered && <AnswerCountdown order={order} />}
       <KitchenLines lines={order.lines} />
-      <Divider />
+      <View>
+        <Divider />
+        <DeliveryFacts order={order} />
+        <Divider />
+      </View>
       <SumToCollect order={order} />
       <MoveButtons order={order} onReject={onReject} />
       <View>
-        <DeliveryFacts order={order} />
         <CustomerContact customer={order.customer} />
         <FoldedReceipt key={order.id} order={order} />
       </View>

@@ -1,3 +1,4 @@
+import { SECOND } from '@yuzhny-stol/contract';
 import { useEffect, useRef } from 'react';
 import { createChime, type Chime } from '@/helpers/adapters/chime';
 import { useSound } from '../store/useSound';
@@ -18,5 +19,8 @@ export function useChime(ringing: boolean): void {
     }
     useSound.setState({ unblock: apply });
     apply();
+    // A tap anywhere lifts most browsers' block, and they do not say so.
+    const timer = setInterval(() => useSound.getState().blocked && apply(), SECOND);
+    return () => clearInterval(timer);
   }, [ringing]);
 }
