@@ -14,7 +14,7 @@ async function register(page: Page, phone: string) {
 }
 
 async function answerDialog(page: Page, name: string) {
-  await page.getByRole('alertdialog').getByRole('button', { name }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 test('Acceptance check 1: Bonus on registration', async ({ page }) => {
@@ -80,7 +80,7 @@ test('a deleted account is gone, and its number gets no second bonus', async ({ 
   const page = await signedInPage(customer, '/account');
 
   await page.getByRole('button', { name: 'Удалить аккаунт' }).click();
-  await expect(page.getByRole('alertdialog')).toContainText('отпечаток номера');
+  await expect(page.getByRole('dialog')).toContainText('отпечаток номера');
   await answerDialog(page, 'Удалить навсегда');
   await register(page, customer.phone);
 
