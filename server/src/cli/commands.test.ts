@@ -12,8 +12,8 @@ const scratch = useScratchFolder();
 const DATA_DIR = join(scratch, 'data');
 const phone = '+79001234567';
 
-function launch(words, settings = {}) {
-  const launched = new ServerProcess(words, { DATA_DIR, ADMIN_PHONE: phone, ...settings });
+function launch(words, settings = {}, command = undefined) {
+  const launched = new ServerProcess(words, { DATA_DIR, ADMIN_PHONE: phone, ...settings }, command);
   onTestFinished(() => launched.stop('SIGKILL'));
   return launched;
 }
@@ -72,4 +72,14 @@ test.skipIf(postgresUrl)('the life of one machine', { timeout: 240_000 }, async 
     .toBe('closed');
   const [response] = await once(slow.end(JSON.stringify({ name: 'Надежда' })), 'response');
   expect([response.resume().statusCode, await stopped]).toEqual([200, 0]);
+
+  // npm's output closes only when the server, which shares it, has gone too.
+  const underNpm = launch(
+    ['start'],
+    {},
+    { words: ['npm'], cwd: join(import.meta.dirname, '../..') },
+  );
+  api = `${await underNpm.origin()}/api`;
+  await underNpm.stop();
+  await expect(fetch(`${api}/health`)).rejects.toThrow('fetch failed');
 });

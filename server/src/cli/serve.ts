@@ -6,9 +6,10 @@ import type { Job } from '../jobs/jobs';
 import { runJobs } from '../jobs/run-jobs';
 import { CommandError } from '../platform/command-error';
 import type { Environment } from '../platform/environment';
-import { webBuildFolder } from '../platform/paths';
+import { inOurNpmScript, webBuildFolder } from '../platform/paths';
 
 const LONGEST_SHUTDOWN = 15 * SECOND;
+const parentAtStart = process.ppid;
 
 interface Service extends AppParts {
   logger: FastifyBaseLogger;
@@ -19,6 +20,16 @@ interface Service extends AppParts {
 
 export function originOf(host: string, port: number): string {
   return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+/** npm and npx pass a signal on only to their shell, which dies and would leave the server running. */
+function whenNpmEnds(then: () => void): void {
+  if (!inOurNpmScript() && process.env.npm_command !== 'exec') return;
+  const watch = setInterval(() => {
+    if (process.ppid === parentAtStart) return;
+    clearInterval(watch);
+    then();
+  }, 200);
 }
 
 /** A repeated signal changes nothing: under npm, one Ctrl-C arrives twice. */
@@ -34,6 +45,7 @@ function stopOnSignal(log: FastifyBaseLogger, stop: () => Promise<void>): void {
   };
   // Node's own report of a crash would print the values that a database error carries.
   process.on('SIGINT', begin).on('SIGTERM', begin).on('uncaughtException', fail);
+  whenNpmEnds(begin);
 }
 
 /** Listens until the process is told to stop, and then lets requests finish. */

@@ -5,8 +5,11 @@ import { fileURLToPath } from 'node:url';
 export const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
 export const webBuildFolder = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
 
+export function inOurNpmScript(variables: NodeJS.ProcessEnv = process.env): boolean {
+  return variables.npm_package_name?.includes('yuzhny-stol') ?? false;
+}
+
 /** npm runs our scripts in their package's folder, but a typed path starts where it was typed. */
 export function typedPath(path: string, variables: NodeJS.ProcessEnv = process.env): string {
-  const inOurScript = variables.npm_package_name?.includes('yuzhny-stol');
-  return resolve((inOurScript && variables.INIT_CWD) || '', path);
+  return resolve((inOurNpmScript(variables) && variables.INIT_CWD) || '', path);
 }
