@@ -26,6 +26,11 @@ test('the gateway gets the phone and the code, with the login of its address', a
   ]);
 });
 
+test('a password with a bare percent sign is sent as it was typed', async () => {
+  await gatewaySender(`http://stol:50%@${host}/204`)('+79001234567', '123456');
+  expect(received.at(-1).login).toBe(`Basic ${btoa('stol:50%')}`);
+});
+
 test.each([
   ['500', 'answered 500', undefined],
   ['307', 'answered 307', undefined],

@@ -1,4 +1,5 @@
 import { appendFile } from 'node:fs/promises';
+import { unescape } from 'node:querystring';
 import { SECOND, toIso } from '@yuzhny-stol/contract';
 import type { Clock } from '../platform/clock';
 import { OWNER_ONLY } from '../platform/durable-files';
@@ -15,7 +16,7 @@ export function gatewaySender(address: string, timeoutMs = 5 * SECOND): CodeSend
   const url = new URL(address);
   const headers = new Headers({ 'content-type': 'application/json' });
   if (url.username) {
-    const login = Buffer.from(decodeURIComponent(`${url.username}:${url.password}`));
+    const login = Buffer.from(unescape(`${url.username}:${url.password}`));
     headers.set('authorization', `Basic ${login.toString('base64')}`);
     url.username = url.password = '';
   }

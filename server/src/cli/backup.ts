@@ -13,7 +13,7 @@ import { fetchLiveBackup } from './live-backup';
 
 async function copyInto(target: Writable, { DATABASE_URL, DATA_DIR }: Environment): Promise<void> {
   if (!DATABASE_URL && !holdsEmbeddedDatabase(DATA_DIR)) {
-    throw new CommandError(`There is no database in DATA_DIR ${DATA_DIR}`);
+    throw new CommandError(`DATA_DIR ${DATA_DIR} holds no database that this user can read`);
   }
   try {
     const { db, close } = DATABASE_URL

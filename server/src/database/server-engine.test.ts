@@ -6,7 +6,15 @@ import { createPostgresDatabase, postgresUrl } from '../../testing/test-engine';
 import { TestServer } from '../../testing/test-server';
 import { TestVenue } from '../../testing/test-venue';
 import { refusalWithin } from '../platform/refusal';
+import { openServerDatabase } from './server-database';
 import { openServerEngine } from './server-engine';
+
+test.runIf(postgresUrl)("another program's database is refused by the setting's name", async () => {
+  const url = await createPostgresDatabase();
+  const { db, close } = openServerDatabase(url);
+  await db.execute(sql`create table users ()`).finally(close);
+  await expect(openServerEngine(url)).rejects.toThrow(/DATABASE_URL.*"users" already exists/);
+});
 
 describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
   const [steady, flaky] = [new TestServer(), new TestServer()];

@@ -15,6 +15,7 @@ test('the defaults are private, and hold no secret', () => {
 test('settings are read as people type them', () => {
   const typed = {
     ADMIN_PHONE: '8 (900) 123-45-67',
+    DATABASE_URL: 'postgres://stol@/stol?host=/run/postgresql',
     PUBLIC_URL: 'https://Stol.example/',
     TRUST_PROXY: '127.0.0.1, 10.0.0.0/8,::1',
   };
@@ -37,6 +38,7 @@ test.each([
   ['PORT', 'eighty'],
   ['PORT', '70000'],
   ['DATABASE_URL', 'mysql://user:hunter2@localhost/stol'],
+  ['DATABASE_URL', 'postgres://user:hun/ter#2@localhost/stol'],
   ['SECRET', 'hunter2'],
   ['ADMIN_PHONE', '555'],
   ['CODE_GATEWAY_URL', 'gateway.example'],

@@ -29,8 +29,12 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
+    // The address of a Unix socket has a user and no host.
+    .refine((address) => URL.canParse(address.replace('@/', '@localhost/')))
     .optional()
-    .describe('an address like postgres://user:password@host:5432/database'),
+    .describe(
+      'an address like postgres://user:password@host:5432/database, with any / # ? in the password percent-encoded',
+    ),
   SECRET: z
     .string()
     .min(SHORTEST_SECRET)
