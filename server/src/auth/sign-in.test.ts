@@ -150,6 +150,13 @@ test('in the demo 0000, and nothing else, signs in any phone, with no wait betwe
   expect((await verify('0000')).user).toMatchObject({ name: 'Вера', pointsBalance: 1000 });
 });
 
+test("the demo's administrator is one beside ADMIN_PHONE's", async () => {
+  changeSettings({ demo: true });
+  for (phone of [demoSignIn.phones.admin, server.admin.user.phone]) {
+    expect((await verify('0000')).user.role).toBe('admin');
+  }
+});
+
 describe('a session', () => {
   test('has an access token that expires, and a refresh token, stored hashed, that renews it', async () => {
     const first = await verify(await ask());
