@@ -7,7 +7,8 @@ export const reviewSchema = z.object({
   id,
   orderId: id,
   venueId: id,
-  /** Null once the author's account has been deleted. */
+  /** Both are null once the author's account has been deleted. */
+  userId: id.nullable(),
   authorName: z.string().nullable(),
   stars: count,
   /** Null for a hidden review. */

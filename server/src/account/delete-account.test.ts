@@ -57,13 +57,13 @@ test('after a deletion no table holds the name, the phone, a push token or an ad
     ['device_tokens'],
     ['orders'],
   ]);
-  expect(await reviews()).toMatchObject([{ authorName: name }]);
+  expect(await reviews()).toMatchObject([{ userId: customer.user.id, authorName: name }]);
 
   await customer.call(endpoints.deleteMe);
   expect(await traces()).toEqual([[], [], [], []]);
   expect(await statuses()).toEqual(['delivered', 'rejected', 'cancelled']);
   expect(await reviews()).toMatchObject([
-    { authorName: null, stars: 2, text: 'Привезли холодным' },
+    { userId: null, authorName: null, stars: 2, text: 'Привезли холодным' },
   ]);
   expect((await otherDevice.refusal(endpoints.orders)).status).toBe(401);
 });

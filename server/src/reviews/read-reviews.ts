@@ -16,6 +16,9 @@ const reviewFields = {
   id: reviews.id,
   orderId: reviews.orderId,
   venueId: reviews.venueId,
+  userId: sql<
+    string | null
+  >`(select ${users.id} from ${users} where ${users.id} = ${reviews.userId} and ${users.deletedAt} is null)`,
   authorName: sql<
     string | null
   >`(select ${users.name} from ${users} where ${users.id} = ${reviews.userId})`,
