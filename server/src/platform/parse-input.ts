@@ -1,6 +1,6 @@
-import { toFieldProblem } from '@yuzhny-stol/contract';
+import { toFieldProblem, wordProblem } from '@yuzhny-stol/contract';
 import type { z } from 'zod';
-import { invalidInput } from './refusal';
+import { Refusal } from './refusal';
 
 const MOST_PROBLEMS = 20;
 
@@ -12,6 +12,14 @@ export function parseInput<Output>(
 ): Output {
   const parsed = schema.safeParse(value, { reportInput: true });
   if (parsed.success) return parsed.data;
-  const problems = parsed.error.issues.slice(0, MOST_PROBLEMS).map(toFieldProblem);
-  throw invalidInput(...problems.map((problem) => ({ ...problem, field: problem.field || whole })));
+  const refused = parsed.error.issues.slice(0, MOST_PROBLEMS).map((issue) => {
+    const problem = toFieldProblem(issue);
+    problem.field ||= whole;
+    // "Is not valid" names no cause. Zod's own words say what it expected.
+    const cause = problem.rule === 'invalid' ? ` (${issue.message})` : '';
+    return { problem, words: wordProblem(problem) + cause };
+  });
+  throw new Refusal('invalid_input', refused.map(({ words }) => words).join('; '), {
+    problems: refused.map(({ problem }) => problem),
+  });
 }
