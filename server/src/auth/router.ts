@@ -7,7 +7,7 @@ import {
 } from '@yuzhny-stol/contract';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { Context } from '../database/context';
-import { PreparedJson } from '../platform/prepared-json';
+import { encodeAnswer, type Answer } from '../platform/answers';
 import { admitCaller, type Caller } from './caller';
 
 declare module 'fastify' {
@@ -27,7 +27,7 @@ type RouteInput<E extends Endpoint> = EndpointInput<E> & {
 type RouteOutput<E extends Endpoint> =
   EndpointResult<E> extends Record<string, never>
     ? Promise<void>
-    : Promise<EndpointResult<E> | PreparedJson<EndpointResult<E>>>;
+    : Answer<EndpointResult<E>> | Promise<Answer<EndpointResult<E>>>;
 
 interface RouteOptions {
   /** A write waits until this process's caches have heard of it, unless no cache holds it. */
@@ -75,9 +75,7 @@ export function createRouter(api: FastifyInstance, context: Context): Serve {
         // The schemas above have parsed these parts, and the guard has set the caller.
         const result: unknown = await handle(request as unknown as RouteInput<typeof endpoint>);
         if (!touchesNoCache) await context.changes.caughtUp();
-        if (result instanceof PreparedJson) return result.answer(request, reply);
-        reply.code(endpoint.status ?? 200).header('cache-control', 'no-store');
-        return result ?? {};
+        return encodeAnswer(result ?? {}, request, reply.code(endpoint.status ?? 200));
       },
     });
   };

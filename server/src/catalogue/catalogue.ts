@@ -6,22 +6,21 @@ import {
 } from '@yuzhny-stol/contract';
 import { createAnswerCache } from '../database/answer-cache';
 import type { Context } from '../database/context';
-import type { PreparedJson } from '../platform/prepared-json';
-import { listingAt, shelfLife } from '../quotes/venue-at';
+import type { SharedAnswer } from '../platform/answers';
+import { joinJsonList } from '../platform/json-bytes';
 import { readCityVenues } from './city-venues';
 
 type Catalogue = EndpointResult<typeof endpoints.venues>;
 
-const cachedCatalogue = createAnswerCache<Catalogue>(20);
+const cachedCatalogue = createAnswerCache<Catalogue>(10);
 
 export function readCatalogue(
   context: Context,
   { cityId, ...filters }: CatalogueFilters & { cityId: string },
-): Promise<PreparedJson<Catalogue>> {
+): SharedAnswer<Catalogue> {
   return cachedCatalogue(context, `city:${cityId}`, JSON.stringify(filters), async (now) => {
-    const venues = await readCityVenues(context, cityId);
-    const { refreshAt, until } = shelfLife(venues, now);
-    const listings = venues.map((venue) => listingAt(venue, now));
-    return { value: { items: filterCatalogue(listings, filters, now), refreshAt }, until };
+    const { venues, refreshAt, until } = await readCityVenues(context, cityId);
+    const cards = filterCatalogue(venues, filters, now).map(({ card }) => ({ ready: card }));
+    return { json: joinJsonList(cards, { refreshAt }), until };
   });
 }

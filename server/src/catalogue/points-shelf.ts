@@ -1,28 +1,29 @@
 import type { Page, ShelfDish } from '@yuzhny-stol/contract';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { createAnswerCache } from '../database/answer-cache';
 import type { Context } from '../database/context';
 import { jsonObject } from '../database/json';
 import { PAGE_SIZE, toPage } from '../database/queries';
 import { dishes } from '../database/tables/menus';
 import { venues } from '../database/tables/venues';
-import { dishFields } from '../menus/menu-rows';
-import type { PreparedJson } from '../platform/prepared-json';
+import { forPoints, pointsDishFields } from '../menus/menu-rows';
+import type { SharedAnswer } from '../platform/answers';
+import { jsonBytes } from '../platform/json-bytes';
 import { dishesOnMenu } from '../quotes/stored-venue';
 import { takesOrders, toVenueBrief } from '../venues/venue-rows';
 
-const cachedShelf = createAnswerCache<Page<ShelfDish>>(4);
+const cachedShelf = createAnswerCache<Page<ShelfDish>>(2);
 
 export function readPointsShelf(
   context: Context,
   { cityId, cursor = '0-0' }: { cityId: string; cursor?: string },
-): Promise<PreparedJson<Page<ShelfDish>>> {
+): SharedAnswer<Page<ShelfDish>> {
   return cachedShelf(context, `city:${cityId}`, cursor, async () => {
     const [pointsPrice, seq] = cursor.split('-').map(Number);
     const rows = await context.db
       .select({
         cursor: sql<string>`${dishes.pointsPrice} || '-' || ${dishes.seq}`,
-        dish: jsonObject({ ...dishFields, pointsPrice: sql<number>`${dishes.pointsPrice}` }),
+        dish: jsonObject(pointsDishFields),
         venue: venues,
       })
       .from(dishes)
@@ -31,8 +32,7 @@ export function readPointsShelf(
         and(
           eq(venues.cityId, cityId),
           takesOrders,
-          eq(dishes.available, true),
-          isNotNull(dishes.pointsPrice),
+          forPoints,
           sql`(${dishes.pointsPrice}, ${dishes.seq}) > (${pointsPrice}, ${seq})`,
         ),
       )
@@ -42,6 +42,6 @@ export function readPointsShelf(
       cursor: row.cursor,
       item: { ...row.dish, venue: toVenueBrief(row.venue) },
     }));
-    return { value: toPage(shelved) };
+    return { json: jsonBytes(toPage(shelved)) };
   });
 }

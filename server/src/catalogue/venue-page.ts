@@ -1,21 +1,39 @@
 import type { VenuePage } from '@yuzhny-stol/contract';
+import { sql } from 'drizzle-orm';
 import { createAnswerCache } from '../database/answer-cache';
 import type { Context } from '../database/context';
-import type { PreparedJson } from '../platform/prepared-json';
-import { readVenueWithMenu } from '../quotes/stored-venue';
-import { profileAt, shelfLife } from '../quotes/venue-at';
+import { jsonList, jsonObject } from '../database/json';
+import { dishes, menuCategories } from '../database/tables/menus';
+import { venues } from '../database/tables/venues';
+import { categoryFields, dishFields } from '../menus/menu-rows';
+import type { SharedAnswer } from '../platform/answers';
+import { jsonBytes } from '../platform/json-bytes';
+import { dishesOnMenu, venueReader } from '../quotes/stored-venue';
+import { profileAt, refreshAtOf, validUntil } from '../quotes/venue-at';
+
+const loadVenue = venueReader(
+  'venue_page',
+  jsonObject({
+    categories: jsonList(
+      categoryFields,
+      sql`from ${menuCategories}
+        where ${menuCategories.venueId} = ${venues.id} and ${menuCategories.archivedAt} is null
+        order by ${menuCategories.sort}, ${menuCategories.id}`,
+    ),
+    dishes: jsonList(dishFields, sql`from ${dishes} where ${dishesOnMenu} order by ${dishes.seq}`),
+  }),
+);
 
 const cachedPage = createAnswerCache<VenuePage>(44);
 
-export function readVenuePage(context: Context, venueId: string): Promise<PreparedJson<VenuePage>> {
+export function readVenuePage(context: Context, venueId: string): SharedAnswer<VenuePage> {
   return cachedPage(context, `venue:${venueId}`, '', async (now) => {
-    const venue = await readVenueWithMenu(context, venueId);
-    const { refreshAt, until } = shelfLife([venue], now);
-    const dishes = [...venue.dishes.values()];
-    const categories = venue.categories.map((category) => ({
+    const { venue, menu } = await loadVenue(context.db, venueId, now);
+    const categories = menu.categories.map((category) => ({
       ...category,
-      dishes: dishes.filter((dish) => dish.categoryId === category.id),
+      dishes: menu.dishes.filter((dish) => dish.categoryId === category.id),
     }));
-    return { value: { ...profileAt(venue, now), categories, refreshAt }, until };
+    const page = { ...profileAt(venue, now), categories, refreshAt: refreshAtOf([venue], now) };
+    return { json: jsonBytes(page), until: validUntil([venue], now) };
   });
 }

@@ -2,6 +2,7 @@ import { endpoints, type EndpointResult } from '@yuzhny-stol/contract';
 import type { Serve } from '../auth/router';
 import { createAnswerCache } from '../database/answer-cache';
 import type { Context } from '../database/context';
+import { jsonBytes } from '../platform/json-bytes';
 import { addCity, editCity, listCities } from './cities';
 
 const cachedCities = createAnswerCache<EndpointResult<typeof endpoints.cities>>(1);
@@ -10,7 +11,7 @@ export function cityRoutes(serve: Serve, context: Context): void {
   const { db } = context;
   serve(endpoints.cities, () =>
     cachedCities(context, '*', '', async () => ({
-      value: { items: await listCities(db, 'active') },
+      json: jsonBytes({ items: await listCities(db, 'active') }),
     })),
   );
   serve(endpoints.allCities, async () => ({ items: await listCities(db, 'all') }));

@@ -1,33 +1,58 @@
 import type {
-  Dish,
+  ComparedVenue,
   EndpointInput,
   EndpointResult,
   endpoints,
-  PointsDish,
 } from '@yuzhny-stol/contract';
+import { sql } from 'drizzle-orm';
+import { createCache } from '../database/cache';
 import type { Context } from '../database/context';
+import { jsonList } from '../database/json';
+import { dishes } from '../database/tables/menus';
+import { forPoints, pointsDishFields } from '../menus/menu-rows';
+import { joinJsonList, jsonBytes, type JsonBytes } from '../platform/json-bytes';
 import { estimateAmount } from '../quotes/quote-cart';
-import { readVenueWithMenu } from '../quotes/stored-venue';
-import { profileAt, shelfLife } from '../quotes/venue-at';
+import { dishesOnMenu, venueReader, weighVenue, type StoredVenue } from '../quotes/stored-venue';
+import { profileAt, refreshAtOf, validUntil } from '../quotes/venue-at';
 
-function canBeBoughtWithPoints(dish: Dish): dish is PointsDish {
-  return dish.available && dish.pointsPrice !== null;
+interface Column {
+  venue: StoredVenue;
+  /** All of the column that does not depend on the amount. */
+  facts: JsonBytes<Pick<ComparedVenue, 'venue'>>;
+}
+
+const loadVenue = venueReader(
+  'compared_venue',
+  jsonList(
+    pointsDishFields,
+    sql`from ${dishes} where ${dishesOnMenu} and ${forPoints} order by ${dishes.pointsPrice}, ${dishes.seq}`,
+  ),
+);
+
+const cachedColumn = createCache<Column>(12);
+
+function readColumn(context: Context, venueId: string): Promise<Column> {
+  return cachedColumn(context, `venue:${venueId}`, '', async (now) => {
+    const { venue, menu } = await loadVenue(context.db, venueId, now);
+    const facts = jsonBytes({ venue: { ...profileAt(venue, now), pointsDishes: menu } });
+    return {
+      value: { venue, facts },
+      bytes: weighVenue(venue) + facts.length,
+      until: validUntil([venue], now),
+    };
+  });
 }
 
 export async function compareVenues(
   context: Context,
   { venueIds, amount }: EndpointInput<typeof endpoints.compare>['query'],
-): Promise<EndpointResult<typeof endpoints.compare>> {
-  const venues = await Promise.all(venueIds.map((id) => readVenueWithMenu(context, id)));
+): Promise<JsonBytes<EndpointResult<typeof endpoints.compare>>> {
   const now = context.clock();
-  const items = venues.map((venue) => ({
-    venue: {
-      ...profileAt(venue, now),
-      pointsDishes: [...venue.dishes.values()]
-        .filter(canBeBoughtWithPoints)
-        .sort((a, b) => a.pointsPrice - b.pointsPrice),
-    },
-    estimate: amount === undefined ? null : estimateAmount(venue, amount, now),
+  const columns = await Promise.all(venueIds.map((id) => readColumn(context, id)));
+  const items = columns.map(({ venue, facts }) => ({
+    ready: facts,
+    more: { estimate: amount === undefined ? null : estimateAmount(venue, amount, now) },
   }));
-  return { items, refreshAt: shelfLife(venues, now).refreshAt };
+  const venues = columns.map(({ venue }) => venue);
+  return joinJsonList(items, { refreshAt: refreshAtOf(venues, now) });
 }

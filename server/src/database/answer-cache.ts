@@ -1,25 +1,28 @@
-import { PreparedJson } from '../platform/prepared-json';
-import { createCache, type Loaded } from './cache';
+import { render, SharedAnswer, type Rendition } from '../platform/answers';
+import type { JsonBytes } from '../platform/json-bytes';
+import { createCache } from './cache';
 import type { Topic } from './change-feed';
 import type { Context } from './context';
 
-/** The key, the entry, and the compressed copy that most readers will ask for. */
-const footprint = (json: Buffer): number => 600 + Math.ceil(json.length * 1.2);
+/** The key, the entry and the headers. */
+const OVERHEAD_BYTES = 800;
 
-/** A cache of whole answers, kept as the bytes that go on the wire. */
-export function createAnswerCache<Value>(
-  megabytes: number,
-): (
+type CachedAnswer<Value> = (
   context: Context,
   topic: Topic,
   variant: string,
-  build: (now: number) => Promise<Omit<Loaded<Value>, 'bytes'>>,
-) => Promise<PreparedJson<Value>> {
-  const cached = createCache<PreparedJson<Value>>(megabytes);
+  build: (now: number) => Promise<{ json: JsonBytes<Value>; until?: number }>,
+) => SharedAnswer<Value>;
+
+/** A cache of whole answers. It keeps only the encodings asked for, which is mostly the small one. */
+export function createAnswerCache<Value>(megabytes: number): CachedAnswer<Value> {
+  const cached = createCache<Rendition>(megabytes);
   return (context, topic, variant, build) =>
-    cached(context, topic, variant, async (now) => {
-      const { value, until } = await build(now);
-      const json = new PreparedJson(value);
-      return { value: json, bytes: footprint(json.bytes), until };
-    });
+    new SharedAnswer((gzipped) =>
+      cached(context, topic, `${variant}:${gzipped}`, async (now) => {
+        const { json, until } = await build(now);
+        const value = await render(json, gzipped);
+        return { value, bytes: OVERHEAD_BYTES + value.bytes.length, until };
+      }),
+    );
 }

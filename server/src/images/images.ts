@@ -9,7 +9,7 @@ import { oncePer } from '../platform/once-per';
 import { found } from '../platform/refusal';
 import { renderUpload, type Renditions } from './renditions';
 
-const CACHE_BYTES = 32 * 1024 * 1024;
+const CACHE_BYTES = 12 * 1024 * 1024;
 
 function imageIdOf(source: Buffer | string): string {
   return hash('sha256', source, 'hex').slice(0, 32);

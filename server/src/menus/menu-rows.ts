@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { dishes, menuCategories } from '../database/tables/menus';
 
 export const categoryFields = {
@@ -19,3 +20,6 @@ export const dishFields = {
   available: dishes.available,
   pointsPrice: dishes.pointsPrice,
 };
+
+export const forPoints = sql`${dishes.available} and ${dishes.pointsPrice} is not null`;
+export const pointsDishFields = { ...dishFields, pointsPrice: sql<number>`${dishes.pointsPrice}` };

@@ -1,15 +1,16 @@
 import { toIso, type Cart } from '@yuzhny-stol/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/engine';
-import { jsonList, jsonObject, jsonOne } from '../database/json';
+import { jsonObject, jsonOne } from '../database/json';
 import { dishes } from '../database/tables/menus';
 import { orders } from '../database/tables/orders';
 import { users } from '../database/tables/users';
 import { venueOperators, venues } from '../database/tables/venues';
 import { oncePer } from '../platform/once-per';
 import { onlyRow } from '../database/queries';
-import type { Buyer, PricedVenue } from '../quotes/quote-cart';
-import { byDishId, dishesOnMenu, storedVenueFields } from '../quotes/stored-venue';
+import { pricedDishes, withDishes, type PricedVenue } from '../quotes/priced-venue';
+import type { Buyer } from '../quotes/quote-cart';
+import { storedVenueFields } from '../quotes/stored-venue';
 
 export interface SubmitFacts {
   buyer: Buyer;
@@ -35,16 +36,7 @@ const factsQuery = oncePer((db: Database) =>
         venue: jsonOne(
           {
             ...storedVenueFields,
-            dishes: jsonList(
-              {
-                id: dishes.id,
-                name: dishes.name,
-                price: dishes.price,
-                pointsPrice: dishes.pointsPrice,
-                available: dishes.available,
-              },
-              sql`from ${dishes} where ${dishes.id} = any(${placeholder('dishIds')}) and ${dishesOnMenu}`,
-            ),
+            menu: pricedDishes(sql`${dishes.id} = any(${placeholder('dishIds')})`),
           },
           sql`from ${venues} where ${venues.id} = ${placeholder('venueId')}`,
         ),
@@ -64,5 +56,5 @@ export async function readSubmitFacts(
   const dishIds = cart.lines.map((line) => line.dishId);
   const values = { userId, key, venueId: cart.venueId, dishIds, now: toIso(now) };
   const { venue, earlier, ...buyer } = onlyRow(await factsQuery(db).execute(values)).facts;
-  return { buyer, earlier, venue: venue && { ...venue, dishes: byDishId(venue.dishes) } };
+  return { buyer, earlier, venue: venue && withDishes(venue, venue.menu) };
 }

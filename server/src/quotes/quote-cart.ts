@@ -5,16 +5,12 @@ import { readBalance } from '../points/read-points';
 import { bestDeal, totalsOf } from '../pricing/best-deal';
 import { findHint } from '../pricing/hint';
 import { offerOf } from '../pricing/offers';
-import { priceCart, type PricedDish } from '../pricing/price-cart';
+import { priceCart } from '../pricing/price-cart';
 import { hashReceipt } from '../pricing/receipt-hash';
 import { findBlockers } from './blockers';
-import { readVenueWithMenu, type StoredVenue } from './stored-venue';
-import { shelfLife, termsAt } from './venue-at';
-
-export interface PricedVenue extends StoredVenue {
-  /** At least the dishes of the cart. */
-  dishes: ReadonlyMap<string, PricedDish>;
-}
+import { readPricedVenue, type PricedVenue } from './priced-venue';
+import type { StoredVenue } from './stored-venue';
+import { refreshAtOf, termsAt } from './venue-at';
 
 export interface Buyer {
   balance: number;
@@ -58,12 +54,12 @@ export function buildQuote(venue: PricedVenue, buyer: Buyer, cart: Cart, now: nu
     hint: findHint(terms, venue.dishes.values(), receipt, cart.declineGift),
     blockers,
     quoteHash,
-    refreshAt: shelfLife([venue], now).refreshAt,
+    refreshAt: refreshAtOf([venue], now),
   };
 }
 
 export async function quoteCart(context: Context, actor: Actor, cart: Cart): Promise<Quote> {
-  const venue = await readVenueWithMenu(context, cart.venueId);
+  const venue = await readPricedVenue(context, cart.venueId);
   const spendsPoints = cart.lines.some((line) => line.paidWithPoints);
   const buyer = {
     balance: spendsPoints ? await readBalance(context.db, actor.userId) : 0,

@@ -1,11 +1,11 @@
 import { deliverySlots, endpoints, toIso } from '@yuzhny-stol/contract';
 import type { Serve } from '../auth/router';
 import type { Context } from '../database/context';
+import { readPricedVenue } from './priced-venue';
 import { quoteCart } from './quote-cart';
-import { readVenueWithMenu } from './stored-venue';
 
 async function listSlots(context: Context, venueId: string): Promise<string[]> {
-  const { row, takesOrders } = await readVenueWithMenu(context, venueId);
+  const { row, takesOrders } = await readPricedVenue(context, venueId);
   return takesOrders
     ? deliverySlots(row.hours, row.deliveryMinutes, context.clock()).map(toIso)
     : [];

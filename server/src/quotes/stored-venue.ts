@@ -1,12 +1,9 @@
-import { toIso, type Dish, type MenuCategory, type PromotionListing } from '@yuzhny-stol/contract';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { createCache } from '../database/cache';
-import type { Context } from '../database/context';
+import { toIso, type PromotionListing } from '@yuzhny-stol/contract';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/engine';
-import { jsonList, jsonObject } from '../database/json';
-import { dishes, menuCategories } from '../database/tables/menus';
+import { jsonObject } from '../database/json';
+import { dishes } from '../database/tables/menus';
 import { venues } from '../database/tables/venues';
-import { categoryFields, dishFields } from '../menus/menu-rows';
 import { oncePer } from '../platform/once-per';
 import { found } from '../platform/refusal';
 import { promotionsAhead } from '../promotions/promotion-rows';
@@ -20,12 +17,6 @@ export interface StoredVenue {
   promotions: PromotionListing[];
 }
 
-export interface VenueWithMenu extends StoredVenue {
-  categories: MenuCategory[];
-  /** By id, in the order of the menu. */
-  dishes: ReadonlyMap<string, Dish>;
-}
-
 /** For a query over `venues` with a `now` placeholder. */
 export const storedVenueFields = {
   row: jsonObject(getTableColumns(venues)),
@@ -35,45 +26,25 @@ export const storedVenueFields = {
 
 export const dishesOnMenu = sql`${dishes.venueId} = ${venues.id} and ${dishes.archivedAt} is null`;
 
-export function byDishId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
+/** Roughly what it weighs in memory, for a cache's budget. */
+export function weighVenue({ promotions }: StoredVenue): number {
+  return 1800 + 700 * promotions.length;
 }
 
-/** A rough weight in memory of one venue, promotion or dish. */
-export const RECORD_BYTES = 600;
-
-const venueQuery = oncePer((db: Database) =>
-  db
-    .select({
-      venue: jsonObject({
-        ...storedVenueFields,
-        categories: jsonList(
-          categoryFields,
-          sql`from ${menuCategories}
-            where ${menuCategories.venueId} = ${venues.id} and ${menuCategories.archivedAt} is null
-            order by ${menuCategories.sort}, ${menuCategories.id}`,
-        ),
-        dishes: jsonList(
-          dishFields,
-          sql`from ${dishes} where ${dishesOnMenu} order by ${dishes.seq}`,
-        ),
-      }),
-    })
-    .from(venues)
-    .where(eq(venues.id, sql.placeholder('venueId')))
-    .prepare('venue_with_menu'),
-);
-
-const cachedVenue = createCache<VenueWithMenu>(56);
-
-/** From the cache. Placing an order reads the database instead. */
-export function readVenueWithMenu(context: Context, venueId: string): Promise<VenueWithMenu> {
-  return cachedVenue(context, `venue:${venueId}`, '', async (now) => {
-    const [result] = await venueQuery(context.db).execute({ venueId, now: toIso(now) });
-    const { venue } = found(result, 'venue');
-    return {
-      value: { ...venue, dishes: byDishId(venue.dishes) },
-      bytes: RECORD_BYTES * (2 + venue.dishes.length + venue.promotions.length),
-    };
-  });
+/** A prepared read of one venue, with as much of its menu as the reader needs. */
+export function venueReader<Menu>(
+  name: string,
+  menu: SQL<Menu>,
+): (db: Database, venueId: string, now: number) => Promise<{ venue: StoredVenue; menu: Menu }> {
+  const query = oncePer((db: Database) =>
+    db
+      .select({ venue: jsonObject(storedVenueFields), menu })
+      .from(venues)
+      .where(eq(venues.id, sql.placeholder('venueId')))
+      .prepare(name),
+  );
+  return async (db, venueId, now) => {
+    const [result] = await query(db).execute({ venueId, now: toIso(now) });
+    return found(result as { venue: StoredVenue; menu: Menu } | undefined, 'venue');
+  };
 }

@@ -1,8 +1,8 @@
 import {
   isOpenAt,
   isPromotionLive,
-  MINUTE,
   nextPromotionChange,
+  openingState,
   toIso,
   type VenueListing,
   type VenueProfile,
@@ -34,21 +34,26 @@ export function profileAt(venue: StoredVenue, now: number): VenueProfile {
   };
 }
 
-/**
- * `refreshAt` tells the app when a promotion of these venues next starts or ends.
- * `until` tells a cache the same, and allows for opening hours, which turn on the minute.
- */
-export function shelfLife(
-  venues: readonly StoredVenue[],
-  now: number,
-): { refreshAt: string | null; until: number } {
-  const change = nextPromotionChange(
+function nextChangeOfOffers(venues: readonly StoredVenue[], now: number): number | null {
+  return nextPromotionChange(
     venues.flatMap(({ promotions }) => promotions),
     now,
   );
-  const nextMinute = (Math.floor(now / MINUTE) + 1) * MINUTE;
-  return {
-    refreshAt: change === null ? null : toIso(change),
-    until: Math.min(change ?? Infinity, nextMinute),
-  };
+}
+
+/** When the app should ask again. It follows opening hours by itself. */
+export function refreshAtOf(venues: readonly StoredVenue[], now: number): string | null {
+  const change = nextChangeOfOffers(venues, now);
+  return change === null ? null : toIso(change);
+}
+
+/** When an answer about these venues goes out of date with no write at all. */
+export function validUntil(venues: readonly StoredVenue[], now: number): number {
+  return venues.reduce(
+    (until, { row }) => {
+      const state = openingState(row.hours, now);
+      return Math.min(until, (state.open ? state.closesAt : state.opensAt) ?? Infinity);
+    },
+    nextChangeOfOffers(venues, now) ?? Infinity,
+  );
 }

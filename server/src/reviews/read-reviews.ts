@@ -8,7 +8,8 @@ import { PAGE_SIZE, positionOf, toPage } from '../database/queries';
 import { reviews } from '../database/tables/reviews';
 import { users } from '../database/tables/users';
 import { venues } from '../database/tables/venues';
-import type { PreparedJson } from '../platform/prepared-json';
+import type { SharedAnswer } from '../platform/answers';
+import { jsonBytes } from '../platform/json-bytes';
 import { found } from '../platform/refusal';
 import { requireVenue } from '../venues/venues';
 
@@ -68,11 +69,11 @@ export function readVenueReviews(
   context: Context,
   venueId: string,
   cursor?: string,
-): Promise<PreparedJson<Page<Review>>> {
+): SharedAnswer<Page<Review>> {
   return cachedReviews(context, `venue:${venueId}`, cursor ?? '', async () => {
-    const value = await readPage(context.db, reviewJson, { venueId, cursor });
-    if (value.items.length === 0) await requireVenue(context.db, venueId);
-    return { value };
+    const page = await readPage(context.db, reviewJson, { venueId, cursor });
+    if (page.items.length === 0) await requireVenue(context.db, venueId);
+    return { json: jsonBytes(page) };
   });
 }
 

@@ -1,0 +1,71 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { Negotiator } from '@fastify/accept-negotiator';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { digest } from './digest';
+import type { JsonBytes } from './json-bytes';
+
+const JSON_TYPE = 'application/json; charset=utf-8';
+/** A shorter answer fits in the first packets of a connection, so compressing it gains no time. */
+const WORTH_COMPRESSING = 14_000;
+
+const compress = promisify(gzip);
+const encodings = new Negotiator({
+  supportedValues: ['gzip'],
+  cache: new LRUCache<string, string>({ max: 50 }),
+});
+
+function takesGzip({ headers }: FastifyRequest): boolean {
+  return encodings.negotiate(headers['accept-encoding'] ?? '') !== null;
+}
+
+/** A shared answer as it goes on the wire, in one encoding. */
+export interface Rendition {
+  bytes: Buffer;
+  headers: Record<string, string> & { etag: string };
+}
+
+export async function render(json: Buffer, gzipped: boolean): Promise<Rendition> {
+  return {
+    // Copied, because zlib returns a part of a larger buffer, which a cache would keep alive.
+    bytes: gzipped ? Buffer.from(await compress(json)) : json,
+    headers: {
+      etag: `W/"${digest(json).slice(0, 22)}"`,
+      'content-type': JSON_TYPE,
+      'cache-control': 'no-cache',
+      vary: 'accept-encoding',
+      ...(gzipped && { 'content-encoding': 'gzip' }),
+    },
+  };
+}
+
+/** An answer that many callers get alike, so it is serialised, hashed and compressed once. */
+export class SharedAnswer<Value> {
+  declare readonly holds: Value;
+
+  constructor(readonly renditionIn: (gzipped: boolean) => Promise<Rendition>) {}
+}
+
+export type Answer<Value> = Value | JsonBytes<Value> | SharedAnswer<Value>;
+
+/** Sets the reply's headers, and returns its body. */
+export async function encodeAnswer(
+  answer: Answer<unknown>,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<Buffer | string> {
+  if (answer instanceof SharedAnswer) {
+    const { bytes, headers } = await answer.renditionIn(takesGzip(request));
+    reply.headers(headers);
+    if (!request.headers['if-none-match']?.includes(headers.etag)) return bytes;
+    reply.code(304);
+    return '';
+  }
+
+  const json = Buffer.isBuffer(answer) ? answer : JSON.stringify(answer);
+  reply.headers({ 'content-type': JSON_TYPE, 'cache-control': 'no-store' });
+  if (json.length < WORTH_COMPRESSING || !takesGzip(request)) return json;
+  reply.header('content-encoding', 'gzip');
+  return compress(json, { level: 1 });
+}

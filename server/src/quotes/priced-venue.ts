@@ -1,0 +1,38 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { createCache } from '../database/cache';
+import type { Context } from '../database/context';
+import { jsonList } from '../database/json';
+import { dishes } from '../database/tables/menus';
+import type { PricedDish } from '../pricing/price-cart';
+import { dishesOnMenu, venueReader, weighVenue, type StoredVenue } from './stored-venue';
+
+export interface PricedVenue extends StoredVenue {
+  /** By id. At least the dishes of the cart. */
+  dishes: ReadonlyMap<string, PricedDish>;
+}
+
+/** The outer query's venue's dishes, or those of them that `which` selects. */
+export function pricedDishes(which: SQL = sql`true`): SQL<PricedDish[]> {
+  const { id, name, price, pointsPrice, available } = dishes;
+  return jsonList(
+    { id, name, price, pointsPrice, available },
+    sql`from ${dishes} where ${which} and ${dishesOnMenu} order by ${dishes.seq}`,
+  );
+}
+
+export function withDishes(venue: StoredVenue, menu: PricedDish[]): PricedVenue {
+  return { ...venue, dishes: new Map(menu.map((dish) => [dish.id, dish])) };
+}
+
+const DISH_BYTES = 240;
+
+const loadVenue = venueReader('priced_venue', pricedDishes());
+const cachedVenue = createCache<PricedVenue>(26);
+
+/** From the cache. Placing an order reads the database instead. */
+export function readPricedVenue(context: Context, venueId: string): Promise<PricedVenue> {
+  return cachedVenue(context, `venue:${venueId}`, '', async (now) => {
+    const { venue, menu } = await loadVenue(context.db, venueId, now);
+    return { value: withDishes(venue, menu), bytes: weighVenue(venue) + DISH_BYTES * menu.length };
+  });
+}
