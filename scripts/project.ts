@@ -6,6 +6,7 @@ import { join, resolve } from 'node:path';
 
 export const root = resolve(import.meta.dirname, '..');
 export const appFolder = join(root, 'mobile');
+export const serverBundle = join(root, 'server/dist/cli/main.js');
 
 export function expoCommand(): string {
   return createRequire(join(appFolder, 'package.json')).resolve('expo/bin/cli');
