@@ -56,3 +56,8 @@ test('ideas are the available dishes that several venues share, the commonest fi
   const fourth = { id: 'd', categories: menuOf({ Всё: ['Маргарита'] }) };
   expect(sharedDishNames([...venues, third, fourth])).toEqual(['Маргарита', 'Филадельфия']);
 });
+
+test('a name in quotation marks is the same idea as the bare name', () => {
+  const quoting = { id: 'c', categories: menuOf({ Всё: ['Пицца «Маргарита»'] }) };
+  expect(sharedDishNames([quoting, ...venues])).toEqual(['Маргарита']);
+});

@@ -66,15 +66,21 @@ export function pricePer100Grams({ price, weightG }: Dish): number | null {
   return weightG ? Math.round((price * 100) / weightG) : null;
 }
 
-/** Names to start a dinner from: those on the most menus, then as the menus list them. */
+/** Names to start a dinner from: those on the most menus, then those that lead their sections. */
 export function sharedDishNames(venues: readonly VenueMenu[]): string[] {
+  const listed = venues.flatMap(({ id, categories }) =>
+    categories.flatMap(({ dishes }) =>
+      dishes.flatMap(({ name, available }, place) => (available ? { id, name, place } : [])),
+    ),
+  );
   const found = new Map<string, { name: string; venueIds: Set<string> }>();
-  for (const { id, categories } of venues) {
-    for (const { name, available } of categories.flatMap((section) => section.dishes)) {
-      const key = foldForSearch(name);
-      const entry = found.get(key) ?? { name, venueIds: new Set() };
-      if (available) found.set(key, { ...entry, venueIds: entry.venueIds.add(id) });
-    }
+  for (const { id, name } of listed.sort((a, b) => a.place - b.place)) {
+    // «Ролл «Филадельфия»» is the next menu's «Филадельфия».
+    const key = foldForSearch(name.match(/«(.+)»$/)?.[1] ?? name);
+    const entry = found.get(key) ?? { name, venueIds: new Set() };
+    if (name.length < entry.name.length) entry.name = name;
+    entry.venueIds.add(id);
+    found.set(key, entry);
   }
   return [...found.values()]
     .filter(({ venueIds }) => venueIds.size > 1)

@@ -22,9 +22,18 @@ function withoutFleetingVowel(stem: string): string {
   return stem.replace(/(..)[ео]([кцр])$/, '$1$2');
 }
 
+/** By stem: what menus call one thing in two ways, as in «4 сыра» and «Четыре сыра». */
+const otherNames = new Map([
+  ['шаверм', 'шаурм'],
+  ['три', '3'],
+  ['четыр', '4'],
+  ['пят', '5'],
+]);
+
 /** The word itself stays beside its stem, since a typo can make the stemmer cut elsewhere. */
 export function formsOf(word: string): string[] {
-  return [...new Set([word, withoutFleetingVowel(stemmer(word))].map(bySound))];
+  const stem = withoutFleetingVowel(stemmer(word));
+  return [...new Set([word, stem, otherNames.get(stem) ?? stem].map(bySound))];
 }
 
 /** The word with each pair of neighbouring letters swapped, a slip that counts as two edits. */

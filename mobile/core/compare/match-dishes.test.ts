@@ -33,11 +33,21 @@ test.each([
   ['swapped letters', 'шуарма', 'Шаурма'],
   ['a doubled letter', 'капуччино', 'Капучино'],
   ['a typo together with an ending', 'филодельфию', 'Филадельфия'],
+  ['a regional name', 'шаверму', 'Шаурма'],
+  ['a digit for a word', '4 сыра', 'Четыре сыра'],
   ['an unfinished word', 'пепе', 'Пепперони'],
   ["the section's name", 'пица маргарита', 'Маргарита'],
   ['Latin letters and punctuation', ' coca cola! ', 'Coca-Cola 0,5'],
 ])('forgives %s: «%s»', (_case, text, name) => {
   expect(found(text)[0]).toBe(name);
+});
+
+test('two names of one dish find each other, whichever a menu has', () => {
+  const other = menuOf({ Всё: ['Шаверма', 'Пицца «4 сыра»', 'Торт «3 шоколада»', '5 сыров'] });
+  const texts = ['шаурма', 'четыре сыра', 'три шоколада', 'пять сыров'];
+  expect(texts.map((text) => matchDishes([other, menu], text)[0])).toEqual(
+    other[0]!.dishes.map((dish) => [dish]),
+  );
 });
 
 test('the plain dish comes before its variations', () => {
@@ -47,6 +57,7 @@ test('the plain dish comes before its variations', () => {
 test.each([
   'маринара',
   'торт',
+  '5 сыров',
   'фри',
   'сырный суп',
   'пицца филадельфия',
