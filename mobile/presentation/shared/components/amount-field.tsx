@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { wordFieldProblem } from '@/core/i18n/form-resolver';
 import { AppText } from '@/presentation/theme/components/app-text';
-import { ChipRow } from '@/presentation/theme/components/chip-row';
+import { Chip } from '@/presentation/theme/components/chip';
 import { Field } from '@/presentation/theme/components/field';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
@@ -15,7 +15,8 @@ interface AmountFieldProps {
   onChange: (amount: number | null) => void;
 }
 
-const PRESETS = [1000, 1500, 2000, 3000];
+/** As many as fit beside the field on a small phone. */
+const PRESETS = [1000, 2000, 3000];
 const TYPING_PAUSE_MS = 300;
 const typedAmount = optionalTypedNumber(amountField);
 
@@ -47,7 +48,7 @@ export function AmountField({ label, value, onChange }: AmountFieldProps): React
     }, TYPING_PAUSE_MS);
   }
 
-  function pick(preset: number | null): void {
+  function pick(preset: number): void {
     clearTimeout(pause.current);
     setTyped(undefined);
     onChange(preset);
@@ -58,7 +59,7 @@ export function AmountField({ label, value, onChange }: AmountFieldProps): React
       <AppText variant="detail" weight="medium" aria-hidden>
         {label}
       </AppText>
-      <View style={tw`flex-row items-center`}>
+      <View style={tw`flex-row flex-wrap items-center gap-x-1`}>
         <Field
           label={label}
           hideLabel
@@ -69,16 +70,22 @@ export function AmountField({ label, value, onChange }: AmountFieldProps): React
           inputMode="numeric"
           enterKeyHint="done"
           selectTextOnFocus
-          style={error ? tw`flex-1` : tw`w-28`}
+          style={error ? tw`flex-1` : tw`w-24 max-w-40 grow`}
         />
         {!error && (
-          <View style={tw`ml-2 flex-1 pl-4`}>
-            <ChipRow
-              label={`${label}, ₽`}
-              options={PRESETS.map((preset) => ({ value: preset, label: format.number(preset) }))}
-              value={amount}
-              onChange={pick}
-            />
+          <View
+            role="group"
+            aria-label={`${label}, ₽`}
+            style={tw`shrink flex-row flex-wrap gap-x-1`}
+          >
+            {PRESETS.map((preset) => (
+              <Chip
+                key={preset}
+                label={format.number(preset)}
+                selected={preset === amount}
+                onPress={() => pick(preset)}
+              />
+            ))}
           </View>
         )}
       </View>
