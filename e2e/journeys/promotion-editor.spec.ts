@@ -101,8 +101,11 @@ test('the editor refuses by field, warns of a hopeless offer, and keeps Moscow t
   await press(page, 'Сохранить');
   await expect(field(page, 'Размер скидки')).toHaveAccessibleDescription('Не больше 100');
   await expect(field(page, 'При заказе от')).toHaveAccessibleDescription(/без копеек/);
-  await field(page, 'Размер скидки').fill('10');
   await field(page, 'При заказе от').fill('');
+  await page.getByRole('tab', { name: 'Доставка' }).click();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await page.getByRole('tab', { name: 'Скидка' }).click();
+  await field(page, 'Размер скидки').fill('10');
   await page.getByLabel('Первый день').fill(`${nextYear}-03-01`);
   await expect(page.getByText('Окончание должно быть позже начала')).toBeVisible();
   await page.getByLabel('Последний день').fill(`${nextYear}-03-08`);

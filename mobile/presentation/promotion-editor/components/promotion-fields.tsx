@@ -13,7 +13,10 @@ export function PromotionFields(part: FormPartProps): ReactElement {
   const { t } = useTranslation(['promotionEditor', 'promotions']);
   const format = useFormat();
   const { control, venue } = part;
-  const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
+  // Another type leaves behind the refusal of a field that is no longer shown.
+  const {
+    field: { value: type, onChange: setType },
+  } = useController({ control, name: 'type', rules: { deps: ['value', 'giftDishId'] } });
 
   return (
     <>
