@@ -63,7 +63,9 @@ test('the feed values, sorts and filters offers, and keeps their terms offline',
   await amount.fill('2 500,50');
   await expect(page.getByRole('alert')).toContainText('без копеек');
   await amount.fill('2 500 ₽');
-  await expect(offerCards(page, 'Курьер')).toContainText('Вместо неё сработает лучшая: Скидка 20%');
+  await expect(offerCards(page, 'Курьер')).toContainText(
+    'Вместо неё сработает более выгодная: Скидка 20%',
+  );
   await expectOrder(page, ['Компания', 'Курьер', 'Будни', 'Десерт']);
   await sortBy(page, 'С низким порогом');
   await expectOrder(page, ['Будни', 'Курьер', 'Компания', 'Десерт']);

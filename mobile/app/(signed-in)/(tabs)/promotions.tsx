@@ -21,7 +21,7 @@ export default function PromotionsRoute(): ReactElement {
   const [wantedSort, setSort] = useState<OfferSort>('saving');
 
   const offers = feed.data ?? [];
-  const hasSavings = amount !== null && feed.worth !== 'offline';
+  const hasSavings = amount !== null && (feed.worth === 'current' || feed.worth === 'updating');
   const sort = wantedSort === 'saving' && !hasSavings ? 'threshold' : wantedSort;
 
   return (

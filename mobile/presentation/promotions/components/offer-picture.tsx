@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isGiftSoldOut } from '@/core/promotions/offer-order';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon, type IconName } from '@/presentation/theme/components/icon';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
@@ -13,11 +14,11 @@ export const offerIcons: Record<PromotionType, IconName> = {
 };
 
 interface OfferPictureProps {
-  promotion: Pick<PromotionListing, 'type' | 'gift'>;
+  promotion: Pick<PromotionListing, 'type' | 'value' | 'gift'>;
   size: number;
 }
 
-/** The gift's photo, or the sign of the offer's kind. */
+/** The gift's photo, the percent, or the sign of the offer's kind. The words beside it say the same. */
 export function OfferPicture({ promotion, size }: OfferPictureProps): ReactElement {
   const icon = offerIcons[promotion.type];
   if (promotion.gift?.photoUrl) {
@@ -32,12 +33,24 @@ export function OfferPicture({ promotion, size }: OfferPictureProps): ReactEleme
   }
   return (
     <View
+      aria-hidden
       style={[
         tw`items-center justify-center bg-tint-success`,
         { width: size, height: size, borderRadius: size / 4 },
       ]}
     >
-      <Icon name={icon} size={size / 2} tone="success" />
+      {promotion.type === 'percent' ? (
+        <AppText
+          weight="semibold"
+          tone="success"
+          allowFontScaling={false}
+          style={{ fontSize: Math.round(size * 0.27) }}
+        >
+          −{promotion.value}%
+        </AppText>
+      ) : (
+        <Icon name={icon} size={size / 2} tone="success" />
+      )}
     </View>
   );
 }

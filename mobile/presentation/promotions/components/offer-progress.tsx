@@ -28,6 +28,10 @@ export function OfferProgress({ promotion, among }: OfferProgressProps): ReactEl
 
   function describe(): string {
     if (applied) return t('venue.applied', { saving: format.roubles(offer.saving) });
+    if (offer?.standing === 'needs_more') {
+      const saving = format.roubles(offer.savingWhenReached);
+      return `${text.standing(offer)}, ${t('thenSaves', { saving })}`;
+    }
     if (offer) return text.standing(offer, quote?.saving);
     if (isGiftSoldOut(promotion)) return t('standing.gift_sold_out');
     if (promotion.threshold === 0) return t('venue.startAny');
