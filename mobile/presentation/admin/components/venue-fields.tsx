@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChoiceField } from '@/presentation/staff/components/choice-field';
+import { ChoiceField } from '@/presentation/shared/components/choice-field';
 import { PictureField } from '@/presentation/staff/components/picture-field';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Chip } from '@/presentation/theme/components/chip';

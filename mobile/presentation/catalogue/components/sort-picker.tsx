@@ -1,10 +1,8 @@
 import { catalogueSorts, type CatalogueSort } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ChoiceSheet } from '@/presentation/shared/components/choice-sheet';
 import { Button } from '@/presentation/theme/components/button';
-import { OptionRow } from '@/presentation/theme/components/option-row';
-import { Sheet } from '@/presentation/theme/components/sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
 interface SortPickerProps {
@@ -26,21 +24,14 @@ export function SortPicker({ value, onChange }: SortPickerProps): ReactElement {
         onPress={() => setOpen(true)}
         style={tw`shrink px-0`}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('sort.title')}>
-        <View role="radiogroup" aria-label={t('sort.title')}>
-          {catalogueSorts.map((sort) => (
-            <OptionRow
-              key={sort}
-              label={t(`sort.${sort}`)}
-              selected={sort === value}
-              onPress={() => {
-                onChange(sort);
-                setOpen(false);
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <ChoiceSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('sort.title')}
+        choices={catalogueSorts.map((id) => ({ id, name: t(`sort.${id}`) }))}
+        selectedId={value}
+        onPick={onChange}
+      />
     </>
   );
 }

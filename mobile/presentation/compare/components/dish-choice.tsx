@@ -1,16 +1,14 @@
 import { limits, type VenuePage } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { matchDishes } from '@/core/compare/match-dishes';
+import { PagedRows } from '@/presentation/shared/components/paged-rows';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
-import { AppText } from '@/presentation/theme/components/app-text';
+import { Button } from '@/presentation/theme/components/button';
 import { OptionRow } from '@/presentation/theme/components/option-row';
 import { SearchField } from '@/presentation/theme/components/search-field';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { useDishFacts } from '../hooks/useDishFacts';
-
-const DISHES_SHOWN = 20;
 
 interface DishChoiceProps {
   venue: VenuePage;
@@ -43,8 +41,8 @@ export function DishChoice({
         onChangeText={setText}
         maxLength={limits.name}
       />
-      <View role="radiogroup" aria-label={venue.name}>
-        {dishes.slice(0, DISHES_SHOWN).map((dish) => (
+      <PagedRows key={text} items={dishes} role="radiogroup" aria-label={venue.name}>
+        {(dish) => (
           <OptionRow
             key={dish.id}
             label={dish.name}
@@ -53,17 +51,15 @@ export function DishChoice({
             selected={dish.id === pickedId}
             onPress={() => onPick(dish.id)}
           />
-        ))}
-        <OptionRow
+        )}
+      </PagedRows>
+      {pickedId !== undefined && (
+        <Button
           label={t('dinner.nothingFits')}
-          selected={!pickedId}
+          variant="outline"
+          size="small"
           onPress={() => onPick(null)}
         />
-      </View>
-      {dishes.length > DISHES_SHOWN && (
-        <AppText variant="small">
-          {t('moreMatches', { count: dishes.length - DISHES_SHOWN })}
-        </AppText>
       )}
     </>
   );

@@ -1,16 +1,13 @@
 import { matchesSearch, type VenueListing } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { useCatalogue } from '@/presentation/catalogue/hooks/useCatalogue';
+import { PagedRows } from '@/presentation/shared/components/paged-rows';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
-import { AppText } from '@/presentation/theme/components/app-text';
 import { ListRow } from '@/presentation/theme/components/list-row';
 import { SearchField } from '@/presentation/theme/components/search-field';
-
-const VENUES_SHOWN = 20;
 
 interface VenueChoiceProps {
   label: string;
@@ -45,8 +42,8 @@ export function VenueChoice({ label, compared, onPick }: VenueChoiceProps): Reac
               value={text}
               onChangeText={setText}
             />
-            <View>
-              {others.slice(0, VENUES_SHOWN).map((venue) => (
+            <PagedRows key={text} items={others}>
+              {(venue) => (
                 <ListRow
                   key={venue.id}
                   label={venue.name}
@@ -54,18 +51,8 @@ export function VenueChoice({ label, compared, onPick }: VenueChoiceProps): Reac
                   leading={<ServerPicture path={venue.logoUrl} size={44} />}
                   onPress={() => onPick(venue)}
                 />
-              ))}
-              {others.length === 0 && (
-                <AppText variant="detail" tone="muted">
-                  {t('compare:column.noOthers')}
-                </AppText>
               )}
-              {others.length > VENUES_SHOWN && (
-                <AppText variant="small">
-                  {t('compare:moreMatches', { count: others.length - VENUES_SHOWN })}
-                </AppText>
-              )}
-            </View>
+            </PagedRows>
           </>
         );
       }}

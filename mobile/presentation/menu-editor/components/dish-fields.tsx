@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ParsedDish, TypedDish } from '@/core/menu-editor/dish-form';
-import { ChoiceField } from '@/presentation/staff/components/choice-field';
+import { ChoiceField } from '@/presentation/shared/components/choice-field';
 import { PictureField } from '@/presentation/staff/components/picture-field';
 import { FormField } from '@/presentation/theme/components/form-field';
 import { Toggle } from '@/presentation/theme/components/toggle';

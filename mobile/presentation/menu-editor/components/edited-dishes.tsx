@@ -39,7 +39,7 @@ interface EditedDishesProps {
 }
 
 export function EditedDishes({ menu, search, onRefresh }: EditedDishesProps): ReactElement {
-  const { t } = useTranslation('menuEditor');
+  const { t } = useTranslation(['menuEditor', 'common']);
   const quickEdit = useQuickEdit();
   return (
     <List
@@ -50,7 +50,11 @@ export function EditedDishes({ menu, search, onRefresh }: EditedDishesProps): Re
       onRefresh={onRefresh}
       ListEmptyComponent={
         menu.length > 0 ? (
-          <EmptyState icon="search-outline" title={t('nothingFound')} message={t('searchHint')} />
+          <EmptyState
+            icon="search-outline"
+            title={t('common:nothingFound')}
+            message={t('searchHint')}
+          />
         ) : (
           <EmptyMenu />
         )

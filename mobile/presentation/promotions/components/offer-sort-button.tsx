@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { offerSorts, type OfferSort } from '@/core/promotions/offer-order';
-import { ChoiceSheet } from '@/presentation/staff/components/choice-sheet';
+import { ChoiceSheet } from '@/presentation/shared/components/choice-sheet';
 import { Button } from '@/presentation/theme/components/button';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
@@ -38,7 +38,7 @@ export function OfferSortButton({
           .filter((id) => hasSavings || id !== 'saving')
           .map((id) => ({ id, name: t(`feed.sort.${id}`) }))}
         selectedId={sort}
-        onPick={(id) => onChange(id as OfferSort)}
+        onPick={onChange}
       />
     </>
   );

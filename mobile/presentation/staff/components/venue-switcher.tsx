@@ -7,7 +7,7 @@ import { Icon } from '@/presentation/theme/components/icon';
 import { Tap } from '@/presentation/theme/components/tap';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useOperatedVenue } from '../hooks/useOperatedVenue';
-import { ChoiceSheet } from './choice-sheet';
+import { ChoiceSheet } from '@/presentation/shared/components/choice-sheet';
 
 /** For an editor's toolbar. An operator of one venue sees nothing. */
 export function VenueSwitcher(): ReactElement | null {
@@ -34,9 +34,10 @@ export function VenueSwitcher(): ReactElement | null {
         open={open}
         onClose={() => setOpen(false)}
         title={t('yourVenues')}
-        choices={venues.map(({ id, name, cityId }) => ({
+        choices={venues.map(({ id, name, cityId, logoUrl }) => ({
           id,
           name,
+          picture: logoUrl,
           hint: cities?.find((city) => city.id === cityId)?.name,
         }))}
         selectedId={venue.id}

@@ -1,29 +1,36 @@
 import { matchesSearch } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '@/presentation/theme/components/app-text';
 import { OptionRow } from '@/presentation/theme/components/option-row';
 import { SearchField } from '@/presentation/theme/components/search-field';
 import { Sheet } from '@/presentation/theme/components/sheet';
+import { PagedRows } from './paged-rows';
+import { ServerPicture } from './server-picture';
 
-export interface SheetChoice {
-  id: string;
+export interface SheetChoice<Id extends string = string> {
+  id: Id;
   name: string;
   hint?: string;
+  /** A `photoUrl` or `logoUrl`. Null draws the blank picture, which keeps the rows aligned. */
+  picture?: string | null;
 }
 
-interface ChoicesProps {
+interface ChoicesProps<Id extends string> {
   title: string;
-  choices: readonly SheetChoice[];
-  selectedId: string | undefined;
-  onPick: (id: string) => void;
+  choices: readonly SheetChoice<Id>[];
+  selectedId: Id | undefined;
+  onPick: (id: Id) => void;
 }
 
 const SEARCH_FROM = 9;
 
-function Choices({ title, choices, selectedId, onPick }: ChoicesProps): ReactElement {
-  const { t } = useTranslation(['common', 'menuEditor']);
+function Choices<Id extends string>({
+  title,
+  choices,
+  selectedId,
+  onPick,
+}: ChoicesProps<Id>): ReactElement {
+  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const found = choices.filter(({ name, hint = '' }) => matchesSearch(`${name} ${hint}`, search));
   return (
@@ -31,33 +38,34 @@ function Choices({ title, choices, selectedId, onPick }: ChoicesProps): ReactEle
       {choices.length >= SEARCH_FROM && (
         <SearchField label={t('search')} value={search} onChangeText={setSearch} />
       )}
-      <View role="radiogroup" aria-label={title}>
-        {found.map(({ id, name, hint }) => (
+      <PagedRows key={search} items={found} role="radiogroup" aria-label={title}>
+        {({ id, name, hint, picture }) => (
           <OptionRow
             key={id}
             label={name}
             hint={hint}
+            leading={picture !== undefined && <ServerPicture path={picture} size={44} />}
             selected={id === selectedId}
             onPress={() => onPick(id)}
           />
-        ))}
-      </View>
-      {found.length === 0 && (
-        <AppText tone="muted" centred>
-          {t('menuEditor:nothingFound')}
-        </AppText>
-      )}
+        )}
+      </PagedRows>
     </>
   );
 }
 
-interface ChoiceSheetProps extends ChoicesProps {
+interface ChoiceSheetProps<Id extends string> extends ChoicesProps<Id> {
   open: boolean;
   onClose: () => void;
 }
 
 /** Picks one of several and closes. A long list gets a search field. */
-export function ChoiceSheet({ open, onClose, onPick, ...list }: ChoiceSheetProps): ReactElement {
+export function ChoiceSheet<Id extends string>({
+  open,
+  onClose,
+  onPick,
+  ...list
+}: ChoiceSheetProps<Id>): ReactElement {
   return (
     <Sheet open={open} onClose={onClose} title={list.title}>
       <Choices
