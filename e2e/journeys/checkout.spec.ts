@@ -124,7 +124,7 @@ test('a request that arrives late beats the edited one, and the customer is told
   expect(await orders()).toMatchObject([{ id, address: { street: 'Садовая' } }]);
 });
 
-test('an order that never left is sent again only by the customer', async ({
+test('an order that never left is sent again only by the customer, and by no other tab', async ({
   signedInPage,
   browserErrors,
 }) => {
@@ -133,6 +133,9 @@ test('an order that never left is sent again only by the customer', async ({
   const page = await signedInPage(customer);
   await reachCheckout(page);
   await fillAddress(page);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/checkout');
+  await expect(confirmButton(otherTab)).toBeEnabled();
   await confirmIntoTheVoid(page);
 
   await page.reload();
@@ -143,6 +146,9 @@ test('an order that never left is sent again only by the customer', async ({
   await confirmButton(page).click();
   const id = await openedOrderId(page);
   expect(await orders()).toMatchObject([{ id }]);
+
+  await otherTab.evaluate(() => dispatchEvent(new Event('focus')));
+  await expect(otherTab.getByRole('heading', { name: 'Корзина пуста' })).toBeVisible();
 });
 
 test('the latest address is prefilled, a missing field is named, and typing outlives a restart', async ({

@@ -14,7 +14,7 @@ export function memoryKey(scope: MemoryScope, name: string): string {
   return `${ROOT}${scope}/${name}`;
 }
 
-/** Storage that is read once, at start, so that a store has its state from its first render. */
+/** Storage that is read whole, at start, so that a store has its state from its first render. */
 export const deviceMemory = {
   async load(): Promise<void> {
     values = new Map(await plainStorage.readUnder(ROOT));

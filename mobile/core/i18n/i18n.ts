@@ -31,5 +31,5 @@ void i18n.use(initReactI18next).init({
 i18n.services.formatter?.add('grouped', groupDigits);
 
 export function setLanguage(language: Language): void {
-  void i18n.changeLanguage(language);
+  if (language !== i18n.language) void i18n.changeLanguage(language);
 }
