@@ -76,7 +76,7 @@ test('the operator is told of a lost connection, and then gets what came meanwhi
   await expect(alertSaying(page, 'Нет связи с сервером')).toBeHidden();
 });
 
-test('an Accept that loses to a cancellation is explained', async ({
+test('a cancellation explains the Accept that it beat, and closes the rejection sheet', async ({
   signedInPage,
   browserErrors,
 }) => {
@@ -92,4 +92,10 @@ test('an Accept that loses to a cancellation is explained', async ({
   await incomingCard(page, order).getByRole('button', { name: 'Принять' }).click();
   await expect(alertSaying(page, 'Клиент успел его отменить')).toBeVisible();
   await expect(incomingCard(page, order)).toBeHidden();
+
+  const next = await place();
+  await incomingCard(page, next).getByRole('button', { name: 'Отклонить' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await customer.call(endpoints.cancelOrder, { params: { id: next.id } });
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-
-const DOUBLE_TAP_MS = 450;
+import { DOUBLE_TAP_MS } from '@/constants/gestures';
 
 /**
  * False for a moment after each new `subject`, and while there is none. A button that places an

@@ -2,7 +2,7 @@ import type { IncomingOrder } from '@yuzhny-stol/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pollIncoming } from '@/core/incoming/incoming-cache';
-import { triage } from '@/core/incoming/triage';
+import { isUnanswered, triage } from '@/core/incoming/triage';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
@@ -25,13 +25,18 @@ function toRows(orders: IncomingOrder[]): Row[] {
 export function IncomingList({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation('incoming');
   const query = useIncoming();
+  const orders = query.data?.items ?? [];
   const [rejecting, setRejecting] = useState<{ order: IncomingOrder; open: boolean }>();
   const reject = (order: IncomingOrder): void => setRejecting({ order, open: true });
+  // The sheet leaves with its order: rejected here, cancelled, out of time, or taken by a colleague.
+  const rejectable = orders.some(
+    (order) => order.id === rejecting?.order.id && isUnanswered(order),
+  );
 
   return (
     <>
       <List
-        data={toRows(query.data?.items ?? [])}
+        data={toRows(orders)}
         onRefresh={pollIncoming}
         keyExtractor={({ id }) => id}
         getItemType={(row) => ('count' in row ? 'heading' : 'order')}
@@ -59,7 +64,8 @@ export function IncomingList({ header }: { header: ReactNode }): ReactElement {
       {rejecting && (
         <RejectSheet
           key={rejecting.order.id}
-          {...rejecting}
+          order={rejecting.order}
+          open={rejecting.open && rejectable}
           onClose={() => setRejecting({ ...rejecting, open: false })}
         />
       )}

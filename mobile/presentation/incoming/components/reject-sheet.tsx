@@ -27,7 +27,7 @@ export function RejectSheet({ order, open, onClose }: RejectSheetProps): ReactEl
   const { move, moving } = useMoveOrder(order);
   const form = useForm({ resolver: formResolver(rejectionSchema), defaultValues: { reason: '' } });
   const typed = useWatch({ control: form.control, name: 'reason' });
-  const submit = form.handleSubmit(({ reason }) => move({ status: 'rejected', reason }, onClose));
+  const submit = form.handleSubmit(({ reason }) => move({ status: 'rejected', reason }));
 
   return (
     <Sheet

@@ -1,5 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { IncomingOrder } from '@yuzhny-stol/contract';
+import { DOUBLE_TAP_MS } from '@/constants/gestures';
 import { i18n } from '@/core/i18n/i18n';
 import { pollIncoming, showMoved } from '@/core/incoming/incoming-cache';
 import { moveOrder, type MoveRequest } from '@/core/incoming/services/incoming.service';
@@ -8,15 +9,12 @@ import { haptics } from '@/helpers/haptics';
 import { showError } from '@/presentation/shared/lib/errors';
 import { showToast } from '@/presentation/theme/components/toast';
 
-/** No move can be undone, so the second half of a double tap must not land on the next button. */
-const DOUBLE_TAP_MS = 400;
-
 interface OrderMover {
-  /** `onOver` is called once nothing is left to retry: the move was made, or lost a race. */
-  move: (request: MoveRequest, onOver?: () => void) => void;
+  move: (request: MoveRequest) => void;
   moving: boolean;
 }
 
+/** No move can be undone, so the second half of a double tap must not land on the next button. */
 async function moveUnhurriedly(id: string, request: MoveRequest): Promise<IncomingOrder> {
   const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   return (await Promise.all([moveOrder(id, request), pause]))[0];
@@ -47,13 +45,5 @@ export function useMoveOrder({ id, number }: IncomingOrder): OrderMover {
     onError: (error) => explainFailure(error, number),
   });
 
-  return {
-    moving,
-    move: (request, onOver) =>
-      mutate(request, {
-        onSettled: (_moved, error) => {
-          if (!error || statusAfterLostRace(error)) onOver?.();
-        },
-      }),
-  };
+  return { move: mutate, moving };
 }
