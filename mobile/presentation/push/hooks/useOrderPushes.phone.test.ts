@@ -7,7 +7,7 @@ import {
   type OrderPulse,
 } from '@yuzhny-stol/contract';
 import * as Notifications from 'expo-notifications';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { Platform } from 'react-native';
 import { routes } from '@/constants/routes';
 import { beginSession, forgetSession, restoreSession } from '@/core/auth/session';
@@ -32,7 +32,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'installation' }));
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() }, usePathname: jest.fn() }));
 jest.mock('@/presentation/theme/components/toast', () => ({ showToast: jest.fn() }));
 
 const system = jest.mocked(Notifications);
@@ -64,6 +64,7 @@ beforeEach(async () => {
   await beginSession(signedInAs('anna'));
   calls = fakeServer(() => ({ data: { items: pulses } }));
   allowNotifications(true);
+  jest.mocked(usePathname).mockReturnValue('/');
   jest.useFakeTimers();
 });
 afterEach(() => jest.useRealTimers());
@@ -124,6 +125,18 @@ test('with the permission denied, the move is shown inside the app', async () =>
       detail: expect.stringMatching(/Причина: заведение не ответило\nВернули 600\sбаллов/),
     }),
   );
+});
+
+test.each([
+  ['/orders', 'Открыть'],
+  ['/order/order', undefined],
+])('on %s the button of the toast is %s', async (pathname, label) => {
+  allowNotifications(false);
+  jest.mocked(usePathname).mockReturnValue(pathname);
+  await launch(pulseOf('submitted'));
+  await moveTo(pulseOf('accepted'));
+
+  expect(jest.mocked(showToast).mock.lastCall![1]!.action?.label).toBe(label);
 });
 
 test('a tap opens the order, also when it is what launched the app', async () => {

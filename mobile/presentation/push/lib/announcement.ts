@@ -12,6 +12,8 @@ export interface Announcement {
   title: string;
   body: string;
   tone: Tint;
+  /** The order's own screen is open, so there is nowhere to lead. */
+  onScreen: boolean;
 }
 
 /** How the device tells its user about an order. */
@@ -23,13 +25,14 @@ export interface Notifier {
   onTap(open: (orderId: string) => void): () => void;
 }
 
-export function toAnnouncement(message: PushMessage): Announcement {
+export function toAnnouncement(message: PushMessage, pathname: string): Announcement {
   const t = i18n.getFixedT<['orders', 'common']>(null, ['orders', 'common']);
   return {
     orderId: message.id,
     title: t(`push.title.${message.status}`, { number: message.number }),
     body: [message.venueName, ...wordOutcome(message, t)].join('\n'),
     tone: statusLooks[message.status].tone,
+    onScreen: pathname.endsWith(message.id),
   };
 }
 
@@ -37,7 +40,7 @@ export function openOrder(id: string): void {
   router.navigate(routes.order(id));
 }
 
-export function announceInApp({ orderId, title, body, tone }: Announcement): void {
+export function announceInApp({ orderId, title, body, tone, onScreen }: Announcement): void {
   const action = { label: i18n.t('orders:push.open'), onPress: () => openOrder(orderId) };
-  showToast(title, { tone, detail: body, action });
+  showToast(title, { tone, detail: body, action: onScreen ? undefined : action });
 }
