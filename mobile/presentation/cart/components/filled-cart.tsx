@@ -26,6 +26,8 @@ import { TotalButton } from './total-button';
 
 /** A dish's blocker is on its card; the minimum has its bar, and the button that adds dishes. */
 const shownElsewhere: Blocker['code'][] = ['dish_unavailable', 'below_min_order'];
+/** No further dish would make an order of these. */
+const deadEnds: Blocker['code'][] = ['venue_unavailable', 'own_venue'];
 
 interface FilledCartProps {
   venue: CartVenue;
@@ -103,12 +105,14 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
         // Below the lines, so that a notice that comes or goes moves no button under the thumb.
         ListFooterComponent={
           <>
-            <Button
-              label={t('addMore')}
-              icon="add"
-              variant="secondary"
-              onPress={() => router.dismissTo(routes.venue(venue.id))}
-            />
+            {!shown?.blockers.some(({ code }) => deadEnds.includes(code)) && (
+              <Button
+                label={t('addMore')}
+                icon="add"
+                variant="secondary"
+                onPress={() => router.dismissTo(routes.venue(venue.id))}
+              />
+            )}
             {shown?.blockers.filter(({ code }) => !shownElsewhere.includes(code)).map(explain)}
             {shown && <CartOffers quote={shown} />}
             <CartReceipt priced={priced} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setGiftDeclined } from '@/presentation/cart/lib/cart-actions';
 import { useCart } from '@/presentation/cart/store/useCart';
+import { useOnline } from '@/presentation/shared/hooks/useOnline';
 import { Toggle } from '@/presentation/theme/components/toggle';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 
@@ -10,6 +11,7 @@ import { useFormat } from '@/presentation/theme/hooks/useFormat';
 export function GiftChoice({ quote }: { quote: Quote }): ReactElement | null {
   const { t } = useTranslation('promotions');
   const format = useFormat();
+  const online = useOnline();
   const declined = useCart((cart) => cart.declineGift);
   const giftCostsMore = quote.totalWithoutGift < quote.total;
   if (!giftCostsMore && !quote.offers.some(({ standing }) => standing === 'gift_declined')) {
@@ -25,6 +27,7 @@ export function GiftChoice({ quote }: { quote: Quote }): ReactElement | null {
       label={t('cart.declineGift')}
       hint={giftCostsMore ? t('cart.giftTrade', trade) : t('cart.giftBack')}
       checked={declined}
+      disabled={!online}
       onChange={setGiftDeclined}
     />
   );

@@ -38,8 +38,12 @@ export function useChangeText(): (change: Change) => ChangeText {
         return both(change.name, change, roubles);
       case 'pointsPrice':
         return both(change.name, change, points);
-      case 'availability':
-        return both(change.name, change, (state) => t(`change.availability.${state}`));
+      case 'availability': {
+        const ofPoints = change.was === 'not_for_points' || change.now === 'not_for_points';
+        return both(change.name, change, (state) =>
+          t(`change.availability.${ofPoints && state === 'available' ? 'for_points' : state}`),
+        );
+      }
       case 'name':
         return both(t('change.name'), change, String);
       case 'deliveryFee':
