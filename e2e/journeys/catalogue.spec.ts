@@ -118,6 +118,6 @@ test('a city without venues says so, and leads to another', async ({ signedInPag
   await page.getByRole('radio', { name: 'Ставрополь' }).click();
   await page.getByRole('button', { name: 'Выбрать: Ставрополь' }).click();
 
-  await expect(page.getByRole('button', { name: 'Сменить город: Ставрополь' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Ставрополь. Сменить город' })).toBeVisible();
   await expect(page.getByText('5 заведений')).toBeVisible();
 });

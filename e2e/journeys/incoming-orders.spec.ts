@@ -30,7 +30,7 @@ test('an order rings on any screen, and in a tab whose timers have stopped', asy
 
   const order = await place();
   await expect.poll(isRinging).toBe(true);
-  await expect(page.getByRole('tab', { name: 'Работа, новых заказов: 1' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Новых заказов: 1. Работа' })).toBeVisible();
   await alertSaying(page, `Новый заказ № ${order.number}`).getByRole('button').click();
   await expect(incomingCard(page, order).getByRole('timer')).toHaveText(/^(9:\d\d|10:00)$/);
 });

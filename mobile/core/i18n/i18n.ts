@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { declareLanguage } from '@/helpers/adapters/page-language';
 import { en } from '@/locales/en';
 import { ru } from '@/locales/ru';
 import { groupDigits } from './format';
@@ -32,4 +33,5 @@ i18n.services.formatter?.add('grouped', groupDigits);
 
 export function setLanguage(language: Language): void {
   if (language !== i18n.language) void i18n.changeLanguage(language);
+  declareLanguage(language, i18n.t('appName'));
 }

@@ -11,7 +11,13 @@ export function tabBarOptions(homeBarHeight: number): BottomTabNavigationOptions
     tabBarInactiveTintColor: palette.muted,
     tabBarLabelPosition: 'below-icon',
     tabBarHideOnKeyboard: true,
-    tabBarLabelStyle: { ...typeScale.small, fontFamily: fontFaces.medium },
+    tabBarLabelStyle: {
+      ...typeScale.small,
+      fontFamily: fontFaces.medium,
+      // Five labels fit a small phone only if each also takes its tab's padding.
+      marginHorizontal: -5,
+      maxWidth: '120%',
+    },
     tabBarStyle: {
       height: metrics.tabBarHeight + homeBarHeight,
       paddingTop: 4,

@@ -25,7 +25,7 @@ export function LedgerRow({ entry }: { entry: PointsEntry }): ReactElement {
       label={t(`reason.${reason}`, { number: orderNumber })}
       hint={[format.dayAndTime(createdAt), venueName].filter(Boolean).join(' · ')}
       trailing={
-        <AppText weight="medium" tone={amount > 0 ? 'success' : 'default'} tabular>
+        <AppText weight="medium" tone={amount > 0 ? 'success' : 'default'}>
           {format.signed(amount)}
         </AppText>
       }

@@ -23,10 +23,13 @@ export function ShelfCard({ dish, balance }: { dish: ShelfDish; balance: number 
         <ServerPicture path={dish.photoUrl} size={72} />
         <View style={tw`flex-1 gap-1`}>
           <AppText weight="medium">{dish.name}</AppText>
+          <AppText variant="detail" numberOfLines={2}>
+            {venue.name}
+          </AppText>
           <AppText variant="small">
             {venue.minOrder > 0
-              ? t('withOrder', { venue: venue.name, amount: format.roubles(venue.minOrder) })
-              : t('noMinimum', { venue: venue.name })}
+              ? t('withOrder', { amount: format.roubles(venue.minOrder) })
+              : t('noMinimum')}
           </AppText>
           <View style={tw`flex-row flex-wrap items-center gap-2`}>
             <Tag label={format.points(pointsPrice)} tone="accent" icon="sparkles" />

@@ -46,7 +46,7 @@ function TextField({ control }: { control: Control<TypedReview> }): ReactElement
         multiline
         numberOfLines={6}
       />
-      <AppText variant="small" tone={length > max ? 'danger' : 'muted'} tabular>
+      <AppText variant="small" tone={length > max ? 'danger' : 'muted'}>
         {t(length < min ? 'counterBelowMin' : 'counter', { length, min, max })}
       </AppText>
     </View>

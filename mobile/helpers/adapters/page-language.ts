@@ -1,0 +1,2 @@
+// A phone has no page whose language and title could be declared.
+export function declareLanguage(_language: string, _title: string): void {}
