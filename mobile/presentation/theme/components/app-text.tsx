@@ -24,7 +24,7 @@ const headingLevels: Partial<Record<TextVariant, number>> = { title: 1, heading:
 /** The three large variants are headings; give `role="none"` to one that is only a big figure. */
 export function AppText({
   variant = 'body',
-  tone = variant === 'small' ? 'muted' : 'default',
+  tone,
   weight,
   strike,
   tabular,
@@ -34,6 +34,7 @@ export function AppText({
   ...text
 }: AppTextProps): ReactElement {
   const level = headingLevels[variant];
+  const color = inks[tone ?? (variant === 'small' ? 'muted' : 'default')];
   const isHeading = level !== undefined && role === undefined;
   return (
     <Text
@@ -42,7 +43,7 @@ export function AppText({
       maxFontSizeMultiplier={level ? 1.4 : 2}
       style={[
         typeScale[variant],
-        { color: inks[tone], fontFamily: fontFaces[weight ?? (level ? 'medium' : 'regular')] },
+        { color, fontFamily: fontFaces[weight ?? (level ? 'medium' : 'regular')] },
         strike && { textDecorationLine: 'line-through' },
         tabular && { fontVariant: ['tabular-nums'] },
         centred && { textAlign: 'center' },
