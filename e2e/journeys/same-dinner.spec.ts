@@ -100,6 +100,20 @@ test('a venue that lacks a dish wins only with a substitute', async ({
   await page.getByRole('radio', { name: 'Пирог' }).click();
   await expect(page.getByText('Дешевле на 830 ₽: «Ларёк»')).toBeVisible();
 
+  // The next quote brings the news, and the dishes above it must not contradict it.
+  const { editDish } = endpoints;
+  await stove.operator.call(editDish, {
+    params: { id: stove.dishes.pizza.id },
+    body: { price: 530 },
+  });
+  await gull.operator.call(editDish, {
+    params: { id: gull.dishes.pizza.id },
+    body: { available: false },
+  });
+  await page.getByRole('button', { name: 'Меньше: Филадельфия' }).click();
+  await expect(cell(page, 'Маргарита', stove)).toContainText('530 ₽');
+  await expect(cell(page, 'Маргарита', gull)).toContainText('Выбрать замену');
+
   await orderAt(page, stall).click();
   await expect(page).toHaveURL('/cart');
   await page.getByRole('button', { name: 'Назад' }).click();

@@ -1,4 +1,4 @@
-import { foldForSearch, type Dish, type VenuePage } from '@yuzhny-stol/contract';
+import { foldForSearch, type Dish, type Quote, type VenuePage } from '@yuzhny-stol/contract';
 import { toCartItem, withItem, type CartItem } from '@/core/cart/cart-items';
 import { matchDishes } from './match-dishes';
 
@@ -59,6 +59,16 @@ export function fillBasket(dinner: readonly ServedCourse[], column: number): Bas
     else basket.complete = false;
   }
   return basket;
+}
+
+/** True when the quote knows of a new price or a sold-out dish that the basket's menu does not. */
+export function isMenuBehind({ items }: Basket, { lines, blockers }: Quote): boolean {
+  return (
+    blockers.some(({ code }) => code === 'dish_unavailable') ||
+    items.some(({ dishId, price }) =>
+      lines.some((line) => line.dishId === dishId && line.priceSnapshot !== price),
+    )
+  );
 }
 
 /** To the nearest rouble. It helps to choose, and is never charged. */
