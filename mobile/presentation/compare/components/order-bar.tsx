@@ -40,7 +40,10 @@ export function OrderBar({ venues }: { venues: readonly VenuePage[] }): ReactEle
             aria-label={`${t('dinner.orderHere')}: ${venue.name}, ${figure}`}
             disabled={pricing.updating || !price || ownVenue}
             onPress={() => orderDinner(venue, baskets[column]?.items ?? [])}
-            style={tw`min-h-14 flex-1 justify-center rounded-2xl px-1 py-1.5 ${buttonGrounds[variant]}`}
+            style={tw.style(
+              'min-h-14 flex-1 justify-center rounded-2xl px-1 py-1.5',
+              buttonGrounds[variant],
+            )}
           >
             <AppText {...label} variant="small" tone={buttonInk(variant)}>
               {t('dinner.orderHere')}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import {
   fontFaces,
   inks,
@@ -8,6 +8,7 @@ import {
   type Ink,
   type TextVariant,
 } from '@/constants/theme';
+import { tw } from '../lib/tailwind';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,6 +19,15 @@ export interface AppTextProps extends TextProps {
   tabular?: boolean;
   centred?: boolean;
 }
+
+function stylesOf(property: keyof TextStyle, values: object): Record<string, TextStyle> {
+  const styles = Object.entries(values).map(([name, value]) => [name, { [property]: value }]);
+  return StyleSheet.create(Object.fromEntries(styles));
+}
+
+const sizes = StyleSheet.create(typeScale);
+const colours = stylesOf('color', inks);
+const faces = stylesOf('fontFamily', fontFaces);
 
 const headingLevels: Partial<Record<TextVariant, number>> = { title: 1, heading: 2, subheading: 3 };
 
@@ -34,7 +44,6 @@ export function AppText({
   ...text
 }: AppTextProps): ReactElement {
   const level = headingLevels[variant];
-  const color = inks[tone ?? (variant === 'small' ? 'muted' : 'default')];
   const isHeading = level !== undefined && role === undefined;
   return (
     <Text
@@ -42,11 +51,12 @@ export function AppText({
       aria-level={isHeading ? level : undefined}
       maxFontSizeMultiplier={level ? 1.4 : 2}
       style={[
-        typeScale[variant],
-        { color, fontFamily: fontFaces[weight ?? (level ? 'medium' : 'regular')] },
-        strike && { textDecorationLine: 'line-through' },
-        tabular && { fontVariant: ['tabular-nums'] },
-        centred && { textAlign: 'center' },
+        sizes[variant],
+        colours[tone ?? (variant === 'small' ? 'muted' : 'default')],
+        faces[weight ?? (level ? 'medium' : 'regular')],
+        strike && tw`line-through`,
+        tabular && tw`tabular-nums`,
+        centred && tw`text-center`,
         style,
       ]}
       {...text}

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useDeviceContext } from 'twrnc';
 import { ConfirmDialogHost } from '../components/confirm-dialog';
 import { tw } from '../lib/tailwind';
 import { ScreenBannerContext } from './screen-banner';
@@ -17,7 +16,6 @@ interface KitProviderProps {
 
 /** Mount it inside the data providers: on a phone, a sheet's content is drawn from here. */
 export function KitProvider({ banner, children }: KitProviderProps): ReactElement {
-  useDeviceContext(tw, { observeDeviceColorSchemeChanges: false, initialColorScheme: 'light' });
   return (
     <GestureHandlerRootView style={tw`flex-1 bg-canvas`}>
       <SafeAreaProvider>
