@@ -1,5 +1,5 @@
 import type { PromotionType } from '@yuzhny-stol/contract';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OfferSort } from '@/core/promotions/offer-order';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
@@ -23,6 +23,9 @@ export default function PromotionsRoute(): ReactElement {
   const offers = feed.data ?? [];
   const hasSavings = amount !== null && (feed.worth === 'current' || feed.worth === 'updating');
   const sort = wantedSort === 'saving' && !hasSavings ? 'threshold' : wantedSort;
+  // The tapped control paints first, and the cards follow.
+  const listedType = useDeferredValue(type);
+  const listedSort = useDeferredValue(sort);
 
   return (
     <Screen
@@ -48,8 +51,8 @@ export default function PromotionsRoute(): ReactElement {
           <OfferList
             feed={feed}
             offers={all}
-            type={type}
-            sort={sort}
+            type={listedType}
+            sort={listedSort}
             onShowAll={() => setType(null)}
           />
         )}

@@ -7,8 +7,6 @@ export interface OpeningText {
   open: boolean;
   /** "Open now until 23:00", or when it opens next. */
   status: string;
-  /** "10:00–23:00", or "24 hours". */
-  today: string;
 }
 
 const STEP = 10 * SECOND;
@@ -19,6 +17,11 @@ export function useOpeningText(hours: Hours): OpeningText {
   return {
     open: useFromNow(STEP, (now) => isOpenAt(hours, now)),
     status: useFromNow(STEP, (now) => wordOpening(t, hours, now)),
-    today: useFromNow(STEP, (now) => wordTodaysHours(t, hours, now)),
   };
+}
+
+/** "10:00–23:00", or "24 hours". */
+export function useTodaysHours(hours: Hours): string {
+  const { t } = useTranslation();
+  return useFromNow(STEP, (now) => wordTodaysHours(t, hours, now));
 }

@@ -36,7 +36,6 @@ export function OfferList({ feed, offers, type, sort, onShowAll }: OfferListProp
       ref={list}
       data={shown}
       keyExtractor={({ id }) => id}
-      getItemType={(offer) => offer.type}
       renderItem={({ item }) => (
         <OfferCard
           promotion={item}

@@ -51,6 +51,8 @@ export function List<Item>({
       }}
       // FlashList would otherwise follow a row when the list is sorted, and hide new rows above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      // As on a phone. The web's default is twice that, and every sort redraws all of those rows.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
       onEndReached={() => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { OpeningTag } from '@/presentation/catalogue/components/opening-tag';
 import { VenueIdentity } from '@/presentation/catalogue/components/venue-identity';
 import { VenueTerms } from '@/presentation/catalogue/components/venue-terms';
-import { useOpeningText } from '@/presentation/catalogue/hooks/useOpeningText';
+import { useTodaysHours } from '@/presentation/catalogue/hooks/useOpeningText';
 import { CompareTick } from '@/presentation/compare/components/compare-tick';
 import { VenueOffers } from '@/presentation/promotions/components/venue-offers';
 import { AppText } from '@/presentation/theme/components/app-text';
@@ -20,7 +20,7 @@ interface VenueIntroProps {
 const SHORT_NAME = 18;
 
 export function VenueIntro({ venue, chosenPromotionId }: VenueIntroProps): ReactElement {
-  const { today } = useOpeningText(venue.hours);
+  const today = useTodaysHours(venue.hours);
   return (
     <>
       <VenueIdentity venue={venue}>
