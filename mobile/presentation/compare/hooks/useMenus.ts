@@ -1,15 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { VenuePage } from '@yuzhny-stol/contract';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import type { Loadable } from '@/presentation/shared/components/query-state';
 
-export interface Menus extends Pick<UseQueryResult, 'error' | 'isFetching'> {
-  /** Undefined until every venue's menu is here. */
-  data: VenuePage[] | undefined;
-  refetch: () => void;
-}
-
-export function useMenus(venues: readonly VenueColumn[]): Menus {
+/** There is no data until every venue's menu is here. */
+export function useMenus(venues: readonly VenueColumn[]): Loadable<VenuePage[]> {
   // Hooks cannot be called in a loop, so each of the three columns has a call of its own.
   const queries = [
     useVenuePage(venues[0]?.id),
@@ -21,6 +16,6 @@ export function useMenus(venues: readonly VenueColumn[]): Menus {
     data: pages.length === venues.length ? pages : undefined,
     error: queries.find(({ error }) => error)?.error ?? null,
     isFetching: queries.some(({ isFetching }) => isFetching),
-    refetch: () => queries.forEach((query) => query.refetch()),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
 }

@@ -5,21 +5,15 @@ import { applyQuickEdit, type QuickEdit } from '@/core/menu-editor/quick-edit';
 import { sendQuickEdit } from '@/core/menu-editor/services/menu-editor.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import type { Loadable } from '@/presentation/shared/components/query-state';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { renewStaffEdits } from '@/presentation/staff/hooks/useStaffWrite';
 import { showToast } from '@/presentation/theme/components/toast';
 
 const mutationKey = ['quick-edit'];
 
-interface EditedMenu {
-  data: MenuSection[] | undefined;
-  error: Error | null;
-  isFetching: boolean;
-  refetch: () => Promise<unknown>;
-}
-
 /** The server's menu with the unanswered quick edits laid over it, so a failed one just drops out. */
-export function useEditedMenu(venueId: string): EditedMenu {
+export function useEditedMenu(venueId: string): Loadable<MenuSection[]> {
   const { data: venue, error, isFetching, refetch } = useVenuePage(venueId);
   const pending = useMutationState({
     filters: { mutationKey, status: 'pending' },

@@ -1,31 +1,23 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { MINUTE, SECOND, promotionPhase, type FeedPromotion } from '@yuzhny-stol/contract';
+import { MINUTE, promotionPhase, type FeedPromotion } from '@yuzhny-stol/contract';
 import { fetchPromotionFeed } from '@/core/promotions/services/promotion-feed.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { untilRefreshAt } from '@/core/query/refresh-at';
 import { persisted } from '@/core/query/saved-queries';
 import { useCityId } from '@/presentation/auth/hooks/useMe';
-import { useFromNow } from '@/presentation/shared/hooks/useNow';
+import type { Loadable } from '@/presentation/shared/components/query-state';
+import { useLastEnd } from '@/presentation/shared/hooks/useLastEnd';
 import { useOnline } from '@/presentation/shared/hooks/useOnline';
 
-export interface PromotionFeed {
-  data: FeedPromotion[] | undefined;
-  error: Error | null;
-  isFetching: boolean;
-  refetch: () => Promise<unknown>;
+export interface PromotionFeed extends Loadable<FeedPromotion[]> {
   /** `updating` while `data` has no savings yet, or those of the previous amount. */
   worth: 'current' | 'updating' | 'offline' | 'failed';
 }
 
 /** Drops what has ended since the answer was cached. The clock redraws nothing until one has. */
 function useNotEnded(promotions: FeedPromotion[] | undefined): FeedPromotion[] | undefined {
-  const endedIds = useFromNow(10 * SECOND, (now) =>
-    (promotions ?? [])
-      .flatMap((promotion) => (promotionPhase(promotion, now) === 'ended' ? promotion.id : []))
-      .join(),
-  );
-  const ended = new Set(endedIds.split(','));
-  return promotions?.filter(({ id }) => !ended.has(id));
+  const lastEnd = useLastEnd(promotions);
+  return promotions?.filter((promotion) => promotionPhase(promotion, lastEnd) !== 'ended');
 }
 
 /** The city's live promotions. Only their terms are kept on the device, not what an amount saves. */

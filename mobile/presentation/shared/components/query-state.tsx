@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,18 +8,28 @@ import { tw } from '@/presentation/theme/lib/tailwind';
 import { useOnline } from '../hooks/useOnline';
 import { errorMessage } from '../lib/errors';
 
+/** The part of a query's result that a screen needs. */
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch: () => unknown };
+  query: Loadable<Data>;
   skeleton?: ReactNode;
   /** Gives the skeleton the gutters that a `<Screen scroll={false}>` lacks. */
   padded?: boolean;
   children: (data: Data) => ReactNode;
 }
 
+const plainSkeleton = <Skeleton height={120} count={4} />;
+
 /** Shows the data whenever there is any, however old; otherwise says why there is none. */
 export function QueryState<Data>({
   query,
-  skeleton = <Skeleton height={120} count={4} />,
+  skeleton = plainSkeleton,
   padded,
   children,
 }: QueryStateProps<Data>): ReactNode {
