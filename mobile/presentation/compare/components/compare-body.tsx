@@ -1,7 +1,8 @@
+import type { VenuePage } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { QueryState } from '@/presentation/shared/components/query-state';
-import type { Menus } from '../hooks/useMenus';
+import type { Loadable } from '@/presentation/shared/components/query-state';
 import { AmountTable } from './amount-table';
 import type { CompareMode } from './compare-toolbar';
 import { DinnerTable } from './dinner-table';
@@ -9,7 +10,7 @@ import { TermsTable } from './terms-table';
 
 interface CompareBodyProps {
   venues: readonly VenueColumn[];
-  menus: Menus;
+  menus: Loadable<VenuePage[]>;
   mode: CompareMode;
 }
 
