@@ -14,7 +14,8 @@ const orders: Record<OfferSort, (a: Ranked, b: Ranked) => number> = {
     (b.saving ?? 0) - (a.saving ?? 0) ||
     Number(a.standing === 'saves_nothing') - Number(b.standing === 'saves_nothing'),
   threshold: (a, b) => a.threshold - b.threshold,
-  ending: (a, b) => Date.parse(a.endsAt) - Date.parse(b.endsAt),
+  // The server writes every time in UTC, so they sort as text. Parsing them takes far longer.
+  ending: (a, b) => Number(a.endsAt > b.endsAt) - Number(a.endsAt < b.endsAt),
 };
 
 /** A sold-out gift is last in every order. A tie goes to the lower threshold, then the saving. */

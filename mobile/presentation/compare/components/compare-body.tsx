@@ -1,8 +1,7 @@
 import type { VenuePage } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import type { VenueColumn } from '@/core/compare/venue-columns';
-import { QueryState } from '@/presentation/shared/components/query-state';
-import type { Loadable } from '@/presentation/shared/components/query-state';
+import { QueryState, type Loadable } from '@/presentation/shared/components/query-state';
 import { AmountTable } from './amount-table';
 import type { CompareMode } from './compare-toolbar';
 import { DinnerTable } from './dinner-table';
