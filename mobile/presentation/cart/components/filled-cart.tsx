@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Blocker } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { lineId, type CartItem } from '@/core/cart/cart-items';
@@ -43,6 +43,8 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const list = useRef<FlashListRef<CartItem>>(null);
   const priced = usePricedCart();
   const { shown, current } = priced;
+  // The new quantity paints first. Dimming the amounts redraws every line.
+  const linesUpdating = useDeferredValue(!current);
   const menu = useVenuePage(venue.id).data?.categories ?? [];
   const dishes = new Map(menu.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
 
@@ -97,7 +99,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
               item={item}
               dish={dishes.get(item.dishId)}
               line={shown && findReceiptLine(shown, item)}
-              updating={!current}
+              updating={linesUpdating}
               notice={blocker && explain(blocker)}
             />
           );
