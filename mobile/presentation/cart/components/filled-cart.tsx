@@ -45,8 +45,8 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const { shown, current } = priced;
   // The new quantity paints first. Dimming the amounts redraws every line.
   const linesUpdating = useDeferredValue(!current);
-  const menu = useVenuePage(venue.id).data?.categories ?? [];
-  const dishes = new Map(menu.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
+  const menu = useVenuePage(venue.id).data?.categories;
+  const dishes = new Map(menu?.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
 
   const explain = (blocker: Blocker): ReactElement => (
     <BlockerNotice key={blocker.code} blocker={blocker} onPickSlot={() => setPickingSlot(true)} />

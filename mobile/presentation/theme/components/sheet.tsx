@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { metrics } from '@/constants/theme';
 import { SheetLayer } from '../layout/sheet-layer';
@@ -17,7 +18,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const SLIDE = { duration: 220 };
+/** Fast at first, so that the sheet is in sight a frame after it starts. */
+const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const GAP_ABOVE = 24;
 
 /** As tall as its content, up to the screen. The content is mounted only while it shows. */
