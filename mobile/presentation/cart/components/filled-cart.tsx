@@ -42,9 +42,9 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const [pickingSlot, setPickingSlot] = useState(false);
   const list = useRef<FlashListRef<CartItem>>(null);
   const priced = usePricedCart();
-  const { shown, current } = priced;
-  // The new quantity paints first. Dimming the amounts redraws every line.
-  const linesUpdating = useDeferredValue(!current);
+  // The new quantity and the button paint first, and the figures in the list follow.
+  const listed = useDeferredValue(priced);
+  const { shown, current } = listed;
   const menu = useVenuePage(venue.id).data?.categories;
   const dishes = new Map(menu?.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
 
@@ -99,7 +99,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
               item={item}
               dish={dishes.get(item.dishId)}
               line={shown && findReceiptLine(shown, item)}
-              updating={linesUpdating}
+              updating={!current}
               notice={blocker && explain(blocker)}
             />
           );
@@ -117,7 +117,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
             )}
             {shown?.blockers.filter(({ code }) => !shownElsewhere.includes(code)).map(explain)}
             {shown && <CartOffers quote={shown} />}
-            <CartReceipt priced={priced} />
+            <CartReceipt priced={listed} />
           </>
         }
       />

@@ -33,14 +33,14 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
   // The tapped control paints first, and the cards follow.
   const filters = useDeferredValue(chosenFilters);
   const sort = useDeferredValue(chosenSort);
+  const list = useRef<FlashListRef<VenueListing>>(null);
+  useEffect(() => list.current?.scrollToTop(), [filters]);
+
   // Without a filter that reads the clock, its ticks would sort the city again for nothing.
   const timed = filters.openNow || filters.freeDelivery || filters.hasPromotion;
   const now = useFromNow(10 * SECOND, (time) => (timed ? time : 0));
   const shown = filterCatalogue(venues, { ...filters, sort }, now);
   const wantsFreeDelivery = filters.freeDelivery ?? false;
-
-  const list = useRef<FlashListRef<VenueListing>>(null);
-  useEffect(() => list.current?.scrollToTop(), [filters]);
 
   if (venues.length === 0) {
     return (
