@@ -36,12 +36,12 @@ async function loadCaller({ db, settings }: Context, session: SessionRef): Promi
   const role = roleOf(settings, row.phone, row.venueIds.length);
   return {
     value: { ...session, role, operatedVenueIds: new Set(row.venueIds) },
-    bytes: 800 + 100 * row.venueIds.length,
+    bytes: 1600 + 150 * row.venueIds.length,
   };
 }
 
 // Ending a session and changing a link both announce the user, so they take effect at once.
-const cachedCaller = createCache<Caller>(12);
+const cachedCaller = createCache<Caller>();
 
 export async function admitCaller(
   context: Context,

@@ -12,7 +12,7 @@ import { readCityVenues } from './city-venues';
 
 type Catalogue = EndpointResult<typeof endpoints.venues>;
 
-const cachedCatalogue = createAnswerCache<Catalogue>(10);
+const cachedCatalogue = createAnswerCache<Catalogue>();
 
 export function readCatalogue(
   context: Context,

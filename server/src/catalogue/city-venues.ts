@@ -49,7 +49,7 @@ function withCards(stored: StoredVenue, now: number): CityVenue {
   return { ...listing, card: jsonBytes(listing), feedCards };
 }
 
-const cachedCity = createCache<CityVenues>(40);
+const cachedCity = createCache<CityVenues>();
 
 export function readCityVenues(context: Context, cityId: string): Promise<CityVenues> {
   return cachedCity(context, `city:${cityId}`, '', async (now) => {

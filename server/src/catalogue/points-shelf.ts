@@ -12,7 +12,7 @@ import { jsonBytes } from '../platform/json-bytes';
 import { dishesOnMenu } from '../quotes/stored-venue';
 import { takesOrders, toVenueBrief } from '../venues/venue-rows';
 
-const cachedShelf = createAnswerCache<Page<ShelfDish>>(2);
+const cachedShelf = createAnswerCache<Page<ShelfDish>>();
 
 export function readPointsShelf(
   context: Context,

@@ -22,7 +22,7 @@ interface FeedEntry {
   offer?: Offer;
 }
 
-const cachedFeed = createAnswerCache<Feed>(14);
+const cachedFeed = createAnswerCache<Feed>();
 
 function entriesOf(venue: CityVenue, { type, amount }: FeedQuery): FeedEntry[] {
   const entries = venue.feedCards.filter(({ promotion }) => !type || promotion.type === type);

@@ -24,7 +24,7 @@ const loadVenue = venueReader(
   }),
 );
 
-const cachedPage = createAnswerCache<VenuePage>(44);
+const cachedPage = createAnswerCache<VenuePage>();
 
 export function readVenuePage(context: Context, venueId: string): SharedAnswer<VenuePage> {
   return cachedPage(context, `venue:${venueId}`, '', async (now) => {

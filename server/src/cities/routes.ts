@@ -5,7 +5,7 @@ import type { Context } from '../database/context';
 import { jsonBytes } from '../platform/json-bytes';
 import { addCity, editCity, listCities } from './cities';
 
-const cachedCities = createAnswerCache<EndpointResult<typeof endpoints.cities>>(1);
+const cachedCities = createAnswerCache<EndpointResult<typeof endpoints.cities>>();
 
 export function cityRoutes(serve: Serve, context: Context): void {
   const { db } = context;

@@ -29,7 +29,7 @@ const loadVenue = venueReader(
   ),
 );
 
-const cachedColumn = createCache<Column>(12);
+const cachedColumn = createCache<Column>();
 
 function readColumn(context: Context, venueId: string): Promise<Column> {
   return cachedColumn(context, `venue:${venueId}`, '', async (now) => {

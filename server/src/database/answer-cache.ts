@@ -15,13 +15,13 @@ type CachedAnswer<Value> = (
 ) => SharedAnswer<Value>;
 
 /** A cache of whole answers. It keeps only the encodings asked for, which is mostly the small one. */
-export function createAnswerCache<Value>(megabytes: number): CachedAnswer<Value> {
-  const cached = createCache<Rendition>(megabytes);
+export function createAnswerCache<Value>(): CachedAnswer<Value> {
+  const cached = createCache<Rendition>();
   return (context, topic, variant, build) =>
     new SharedAnswer((gzipped) =>
       cached(context, topic, `${variant}:${gzipped}`, async (now) => {
         const { json, until } = await build(now);
-        const value = await render(json, gzipped);
+        const value = render(json, gzipped);
         return { value, bytes: OVERHEAD_BYTES + value.bytes.length, until };
       }),
     );

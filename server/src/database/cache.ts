@@ -3,11 +3,12 @@ import { oncePer } from '../platform/once-per';
 import type { ChangeFeed, Topic } from './change-feed';
 import type { Context } from './context';
 
+const BUDGET_BYTES = 50 * 1024 * 1024;
 const SHARED_LOAD_MS = 1000;
 
 export interface Loaded<Value> {
   value: Value;
-  /** Roughly what it holds in memory. */
+  /** Roughly what it costs in memory. Objects count for more than their size: the heap needs slack. */
   bytes: number;
   /** When it goes out of date even if nothing is written. */
   until?: number;
@@ -27,15 +28,19 @@ export type CachedRead<Value> = (
   load: (now: number) => Promise<Loaded<Value>>,
 ) => Promise<Value>;
 
+// One budget for every cache, so that the memory goes to whatever is being read.
+const entriesOf = oncePer<ChangeFeed, LRUCache<string, Entry<unknown>>>(
+  () => new LRUCache({ maxSize: BUDGET_BYTES }),
+);
+let cachesMade = 0;
+
 /** A cache whose entries last until their topic changes. Readers of one entry share one load. */
-export function createCache<Value>(megabytes: number): CachedRead<Value> {
-  const entriesOf = oncePer<ChangeFeed, LRUCache<string, Entry<Value>>>(
-    () => new LRUCache({ maxSize: megabytes * 1024 * 1024 }),
-  );
+export function createCache<Value>(): CachedRead<Value> {
+  const prefix = `${(cachesMade += 1)}/`;
 
   return ({ changes, clock }, topic, variant, load) => {
-    const entries = entriesOf(changes);
-    const key = topic + variant;
+    const entries = entriesOf(changes) as LRUCache<string, Entry<Value>>;
+    const key = prefix + topic + variant;
     const now = clock();
     // Taken before the load, so that a change during the load outdates its result.
     const version = changes.versionOf(topic);

@@ -1,6 +1,7 @@
 import { limits, type PictureSize } from '@yuzhny-stol/contract';
-import sharp, { type Sharp, type WebpOptions } from 'sharp';
+import type { Sharp, WebpOptions } from 'sharp';
 import { Refusal } from '../platform/refusal';
+import { loadSharp } from './load-sharp';
 
 export type Renditions = Record<PictureSize, Buffer>;
 
@@ -19,6 +20,7 @@ export async function render(picture: Sharp, encoding?: WebpOptions): Promise<Re
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
+  const sharp = await loadSharp();
   const pixels = (): Sharp => sharp(data, { raw: { width, height, channels } }).webp(encoding);
   const [small, large] = await Promise.all([
     pixels()
@@ -35,6 +37,7 @@ function refuseAsNoPicture(): never {
 
 export async function renderUpload(file: Buffer): Promise<Renditions> {
   if (!jpegPngOrWebp.test(file.toString('latin1', 0, 12))) refuseAsNoPicture();
+  const sharp = await loadSharp();
   // The pixels are counted below, from the header, to give that refusal its own words.
   // Mere warnings pass: many phone cameras write JPEG files that raise one.
   const picture = sharp(file, { limitInputPixels: false, failOn: 'error' });

@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 import { Negotiator } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
@@ -10,7 +9,9 @@ const JSON_TYPE = 'application/json; charset=utf-8';
 /** A shorter answer fits in the first packets of a connection, so compressing it gains no time. */
 const WORTH_COMPRESSING = 14_000;
 
-const compress = promisify(gzip);
+/** Compressed at once, not on other threads, where many large answers would wait in memory. */
+const FAST = { level: 2 };
+
 const encodings = new Negotiator({
   supportedValues: ['gzip'],
   cache: new LRUCache<string, string>({ max: 50 }),
@@ -26,10 +27,10 @@ export interface Rendition {
   headers: Record<string, string> & { etag: string };
 }
 
-export async function render(json: Buffer, gzipped: boolean): Promise<Rendition> {
+export function render(json: Buffer, gzipped: boolean): Rendition {
   return {
     // Copied, because zlib returns a part of a larger buffer, which a cache would keep alive.
-    bytes: gzipped ? Buffer.from(await compress(json)) : json,
+    bytes: gzipped ? Buffer.from(gzipSync(json, FAST)) : json,
     headers: {
       etag: `W/"${digest(json).slice(0, 22)}"`,
       'content-type': JSON_TYPE,
@@ -67,5 +68,5 @@ export async function encodeAnswer(
   reply.headers({ 'content-type': JSON_TYPE, 'cache-control': 'no-store' });
   if (json.length < WORTH_COMPRESSING || !takesGzip(request)) return json;
   reply.header('content-encoding', 'gzip');
-  return compress(json, { level: 1 });
+  return gzipSync(json, FAST);
 }

@@ -18,25 +18,38 @@ function nextBetterDeal(terms: Terms, subtotal: number, declineGift: boolean): D
     .find((deal) => deal.promotion?.threshold === deal.subtotal && deal.saving > saving);
 }
 
+interface Closer {
+  dishId: string;
+  qty: number;
+  cost: number;
+}
+
+const handier = (a: Closer, b: Closer): number => a.qty - b.qty || a.cost - b.cost;
+
 /** Single dishes that close the gap, cheapest first; then a few portions of one. */
 function closers(
   menu: Iterable<MenuItem>,
   lines: readonly ReceiptLine[],
   missing: number,
-): { dishId: string; qty: number; cost: number }[] {
-  const paid = new Map(
-    lines.filter((line) => line.amount > 0).map((line) => [line.dishId, line.qty]),
-  );
+): Closer[] {
   const cartIsFull = lines.filter((line) => !line.isGift).length >= limits.cartLines;
-  const found = [];
+  const fits = ({ dishId, qty }: Closer): boolean => {
+    const paid = lines.find((line) => line.dishId === dishId && line.amount > 0);
+    return paid ? paid.qty + qty <= limits.quantity : !cartIsFull;
+  };
+
+  // Only the best few are ever sorted: this runs over the whole menu for every quote.
+  const best: Closer[] = [];
   for (const { id, price, available } of menu) {
     const qty = Math.ceil(missing / price);
     if (!available || qty > MOST_PORTIONS) continue;
-    const inCart = paid.get(id) ?? 0;
-    const fits = inCart > 0 ? inCart + qty <= limits.quantity : !cartIsFull;
-    if (fits) found.push({ dishId: id, qty, cost: price * qty });
+    const closer = { dishId: id, qty, cost: price * qty };
+    const last = best[MOST_ADDITIONS - 1];
+    if ((last && handier(last, closer) <= 0) || !fits(closer)) continue;
+    best.push(closer);
+    best.sort(handier).splice(MOST_ADDITIONS);
   }
-  return found.sort((a, b) => a.qty - b.qty || a.cost - b.cost).slice(0, MOST_ADDITIONS);
+  return best;
 }
 
 export function findHint(

@@ -24,10 +24,10 @@ export function withDishes(venue: StoredVenue, menu: PricedDish[]): PricedVenue 
   return { ...venue, dishes: new Map(menu.map((dish) => [dish.id, dish])) };
 }
 
-const DISH_BYTES = 240;
+const DISH_BYTES = 440;
 
 const loadVenue = venueReader('priced_venue', pricedDishes());
-const cachedVenue = createCache<PricedVenue>(26);
+const cachedVenue = createCache<PricedVenue>();
 
 /** From the cache. Placing an order reads the database instead. */
 export function readPricedVenue(context: Context, venueId: string): Promise<PricedVenue> {

@@ -2,7 +2,7 @@ import type { Blocker, Cart, Estimate, Quote, Receipt } from '@yuzhny-stol/contr
 import type { Actor } from '../auth/caller';
 import type { Context } from '../database/context';
 import { readBalance } from '../points/read-points';
-import { bestDeal, totalsOf } from '../pricing/best-deal';
+import { bestDeal, totalsOf, type Terms } from '../pricing/best-deal';
 import { findHint } from '../pricing/hint';
 import { offerOf } from '../pricing/offers';
 import { priceCart } from '../pricing/price-cart';
@@ -18,6 +18,7 @@ export interface Buyer {
 }
 
 export interface Verdict {
+  terms: Terms;
   receipt: Receipt;
   blockers: Blocker[];
   quoteHash: string;
@@ -25,12 +26,8 @@ export interface Verdict {
 
 /** What a quote and a submit both decide: the price, and whether the order may be placed. */
 export function judgeCart(venue: PricedVenue, buyer: Buyer, cart: Cart, now: number): Verdict {
-  const { receipt, dishBlockers } = priceCart(
-    termsAt(venue, now),
-    venue.dishes,
-    cart.lines,
-    cart.declineGift,
-  );
+  const terms = termsAt(venue, now);
+  const { receipt, dishBlockers } = priceCart(terms, venue.dishes, cart.lines, cart.declineGift);
   const attempt = {
     subtotal: receipt.subtotal,
     scheduledAt: cart.scheduledAt,
@@ -38,12 +35,16 @@ export function judgeCart(venue: PricedVenue, buyer: Buyer, cart: Cart, now: num
     dishBlockers,
     pointsMissing: receipt.pointsSpent - buyer.balance,
   };
-  return { receipt, blockers: findBlockers(venue, attempt, now), quoteHash: hashReceipt(receipt) };
+  return {
+    terms,
+    receipt,
+    blockers: findBlockers(venue, attempt, now),
+    quoteHash: hashReceipt(receipt),
+  };
 }
 
 export function buildQuote(venue: PricedVenue, buyer: Buyer, cart: Cart, now: number): Quote {
-  const { receipt, blockers, quoteHash } = judgeCart(venue, buyer, cart, now);
-  const terms = termsAt(venue, now);
+  const { terms, receipt, blockers, quoteHash } = judgeCart(venue, buyer, cart, now);
   return {
     ...receipt,
     minOrder: terms.minOrder,

@@ -63,7 +63,7 @@ export async function readReview(db: Database, id: string): Promise<Review> {
   return found(row, 'review').review;
 }
 
-const cachedReviews = createAnswerCache<Page<Review>>(12);
+const cachedReviews = createAnswerCache<Page<Review>>();
 
 export function readVenueReviews(
   context: Context,
