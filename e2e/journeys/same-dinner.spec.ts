@@ -53,7 +53,7 @@ async function layDinner(page: Page, venues: { name: string }[]): Promise<void> 
 }
 
 const orderAt = (page: Page, { name }: { name: string }) =>
-  page.getByRole('button', { name: `Заказать здесь: ${name}` });
+  page.getByRole('button', { name: new RegExp(`^Заказать здесь .*, ${name}`) });
 
 for (const { gift, shown, total } of [
   { gift: 'taken', shown: '1 780 ₽', total: 1780 },

@@ -33,11 +33,14 @@ export function OrderBar({ venues }: { venues: readonly VenuePage[] }): ReactEle
         const variant = winners.includes(column) ? 'primary' : 'secondary';
         // Else the winner's button could show a higher total than its neighbour's, unexplained.
         const lower = winners.includes(column) && price && price.totalWithoutGift < price.total;
+        const lowerTotal = lower
+          ? t('withoutGift', { total: format.roubles(price.totalWithoutGift) })
+          : '';
         const ownVenue = price?.blockers.some(({ code }) => code === 'own_venue');
         return (
           <Tap
             key={venue.id}
-            aria-label={`${t('dinner.orderHere')}: ${venue.name}, ${figure}`}
+            aria-label={`${t('dinner.orderHere')} ${figure} ${lowerTotal}, ${venue.name}`}
             disabled={pricing.updating || !price || ownVenue}
             onPress={() => orderDinner(venue, baskets[column]?.items ?? [])}
             style={tw.style(
@@ -58,7 +61,7 @@ export function OrderBar({ venues }: { venues: readonly VenuePage[] }): ReactEle
             </AppText>
             {lower && (
               <AppText {...label} variant="small" tone={buttonInk(variant)}>
-                {t('withoutGift', { total: format.roubles(price.totalWithoutGift) })}
+                {lowerTotal}
               </AppText>
             )}
           </Tap>

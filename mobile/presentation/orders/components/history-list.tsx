@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { routes } from '@/constants/routes';
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
+import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
@@ -11,7 +10,8 @@ import { usePastOrders } from '../hooks/usePastOrders';
 import { HistoryEntry } from './history-entry';
 
 export function HistoryList({ venueId }: { venueId?: string }): ReactElement {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation('orders');
+  const toCatalogue = useWayToCatalogue();
   const { query, orders } = usePastOrders(venueId);
 
   if (!orders?.length) {
@@ -22,10 +22,7 @@ export function HistoryList({ venueId }: { venueId?: string }): ReactElement {
             icon="receipt-outline"
             title={t('history.empty')}
             message={t('history.emptyHint')}
-            action={{
-              label: t('common:toCatalogue'),
-              onPress: () => router.navigate(routes.catalogue),
-            }}
+            action={toCatalogue}
           />
         )}
       </QueryState>

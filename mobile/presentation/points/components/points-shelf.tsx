@@ -1,9 +1,8 @@
 import type { ShelfDish } from '@yuzhny-stol/contract';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { routes } from '@/constants/routes';
 import { useMe } from '@/presentation/auth/hooks/useMe';
+import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
@@ -31,7 +30,8 @@ function underHeadings(dishes: ShelfDish[], balance: number): (Heading | ShelfDi
 }
 
 export function PointsShelf(): ReactElement {
-  const { t } = useTranslation(['points', 'common']);
+  const { t } = useTranslation('points');
+  const toCatalogue = useWayToCatalogue();
   const { pointsBalance } = useMe();
   const shelf = usePointsShelf();
   return (
@@ -56,10 +56,7 @@ export function PointsShelf(): ReactElement {
               icon="sparkles-outline"
               title={t('shelf.empty')}
               message={t('shelf.emptyHint')}
-              action={{
-                label: t('common:toCatalogue'),
-                onPress: () => router.dismissTo(routes.catalogue),
-              }}
+              action={toCatalogue}
             />
           }
           paging={shelf}

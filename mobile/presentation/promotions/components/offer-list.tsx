@@ -1,11 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { FeedPromotion, PromotionType } from '@yuzhny-stol/contract';
-import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { routes } from '@/constants/routes';
 import { rivalFinder } from '@/core/promotions/feed-offers';
 import { sortOffers, type OfferSort } from '@/core/promotions/offer-order';
+import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
 import type { PromotionFeed } from '../hooks/usePromotionFeed';
@@ -23,7 +22,8 @@ interface OfferListProps {
 }
 
 export function OfferList({ feed, offers, type, sort, onShowAll }: OfferListProps): ReactElement {
-  const { t } = useTranslation(['promotions', 'common']);
+  const { t } = useTranslation('promotions');
+  const toCatalogue = useWayToCatalogue();
   const list = useRef<FlashListRef<FeedPromotion>>(null);
   const rivalOf = rivalFinder(offers);
   const shown = sortOffers(type ? offers.filter((offer) => offer.type === type) : offers, sort);
@@ -59,10 +59,7 @@ export function OfferList({ feed, offers, type, sort, onShowAll }: OfferListProp
             icon="pricetags-outline"
             title={t('feed.empty')}
             message={t('feed.emptyHint')}
-            action={{
-              label: t('common:toCatalogue'),
-              onPress: () => router.navigate(routes.catalogue),
-            }}
+            action={toCatalogue}
           />
         )
       }

@@ -1,10 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { VenuePage } from '@yuzhny-stol/contract';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { routes } from '@/constants/routes';
 import { hasErrorCode } from '@/core/api/api-error';
+import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Screen } from '@/presentation/theme/layout/screen';
@@ -17,6 +16,7 @@ interface VenueAbsentProps {
 /** The screen while a venue is loading, cannot be loaded, or does not exist. */
 export function VenueAbsent({ query, skeleton }: VenueAbsentProps): ReactElement {
   const { t } = useTranslation(['venue', 'common']);
+  const toCatalogue = useWayToCatalogue();
   return (
     <Screen back>
       {hasErrorCode(query.error, 'not_found', 'invalid_input') ? (
@@ -24,10 +24,7 @@ export function VenueAbsent({ query, skeleton }: VenueAbsentProps): ReactElement
           icon="storefront-outline"
           title={t('missing')}
           message={t('common:notFoundHint')}
-          action={{
-            label: t('common:toCatalogue'),
-            onPress: () => router.dismissTo(routes.catalogue),
-          }}
+          action={toCatalogue}
         />
       ) : (
         <QueryState query={query} skeleton={skeleton}>
