@@ -46,7 +46,17 @@ test('category chips jump exactly on a menu of 500 dishes, and follow the scroll
 
   // A list under another screen neither draws all of its rows nor loses its place.
   const dish = page.getByRole('button', { name: /^Блюдо 375,/ });
-  const place = await dish.boundingBox();
+  // Rows that the wheel brought near are still being measured, which moves those below them.
+  let place = await dish.boundingBox();
+  await expect(async () => {
+    const before = place;
+    await page.evaluate(async () => {
+      for (let turn = 0; turn < 10; turn += 1)
+        await new Promise((idle) => requestIdleCallback(idle));
+    });
+    place = await dish.boundingBox();
+    expect(place).toEqual(before);
+  }).toPass();
   await dish.click({ position: { x: 20, y: 20 } });
   await page.getByRole('button', { name: 'Назад' }).click();
   await expect.poll(() => dish.boundingBox()).toEqual(place);
