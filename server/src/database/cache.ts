@@ -4,7 +4,6 @@ import type { ChangeFeed, Topic } from './change-feed';
 import type { Context } from './context';
 
 const BUDGET_BYTES = 50 * 1024 * 1024;
-const SHARED_LOAD_MS = 1000;
 
 export interface Loaded<Value> {
   value: Value;
@@ -17,7 +16,8 @@ export interface Loaded<Value> {
 interface Entry<Value> {
   version: number;
   from: number;
-  until: number;
+  /** Unknown while it is loading. */
+  until?: number;
   value: Promise<Value>;
 }
 
@@ -38,26 +38,32 @@ let cachesMade = 0;
 export function createCache<Value>(): CachedRead<Value> {
   const prefix = `${(cachesMade += 1)}/`;
 
-  return ({ changes, clock }, topic, variant, load) => {
-    const entries = entriesOf(changes) as LRUCache<string, Entry<Value>>;
+  const read: CachedRead<Value> = (context, topic, variant, load) => {
+    const entries = entriesOf(context.changes) as LRUCache<string, Entry<Value>>;
     const key = prefix + topic + variant;
-    const now = clock();
+    const now = context.clock();
     // Taken before the load, so that a change during the load outdates its result.
-    const version = changes.versionOf(topic);
+    const version = context.changes.versionOf(topic);
     const known = entries.get(key);
-    if (known?.version === version && known.from <= now && now < known.until) return known.value;
+    if (known?.version === version && known.from <= now) {
+      if (known.until === undefined) {
+        return known.value.then((value) =>
+          now < (known.until ?? 0) ? value : read(context, topic, variant, load),
+        );
+      }
+      if (now < known.until) return known.value;
+    }
 
-    const loading = load(now);
-    const value = loading.then((loaded) => loaded.value);
-    // How long it will last is not known yet, so only readers within a moment may share it.
-    const pending = { version, from: now, until: now + SHARED_LOAD_MS, value };
-    entries.set(key, pending, { size: 1 });
-    loading.then(
-      ({ bytes, until = Infinity }) => {
-        if (entries.peek(key) === pending) entries.set(key, { ...pending, until }, { size: bytes });
-      },
-      () => entries.delete(key),
-    );
+    const value = load(now).then((loaded) => {
+      entry.until = loaded.until ?? Infinity;
+      // A copy, since the cache weighs an entry again only when it is another object.
+      if (entries.peek(key) === entry) entries.set(key, { ...entry }, { size: loaded.bytes });
+      return loaded.value;
+    });
+    const entry: Entry<Value> = { version, from: now, value };
+    entries.set(key, entry, { size: 1 });
+    value.catch(() => entries.delete(key));
     return value;
   };
+  return read;
 }
