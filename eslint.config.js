@@ -117,6 +117,24 @@ export default defineConfig(
     },
   },
   {
+    files: [
+      'server/src/{catalogue,compare,orders,quotes}/*.ts',
+      'server/src/{auth/caller,pricing/price-cart,venues/venue-rows}.ts',
+    ],
+    ignores: [...tests, '**/order-rows.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ObjectExpression > SpreadElement:first-child:not(:last-child)',
+          message:
+            'Put a field before the spread. Node 20 gives each `{ ...a, b }` a shape of its own, ' +
+            'which makes it 40 times slower to build, and slows all code that reads it.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/core/**'],
     ignores: tests,
     rules: {

@@ -18,6 +18,10 @@ await build({
   format: 'esm',
   target: 'node20',
   logLevel: 'error',
+  // V8 keeps the source in memory. Names stay, for stack traces.
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
   external: [...Object.keys(dependencies), 'pg-native'],
   banner: {
     js: `#!/usr/bin/env node

@@ -7,7 +7,9 @@ import { passkeyChallenges, passkeys, sessions } from '../database/tables/auth';
 import { isLive, orders } from '../database/tables/orders';
 import { users } from '../database/tables/users';
 import { venueOperators } from '../database/tables/venues';
-import { applyMove, withoutAddress } from '../orders/apply-move';
+import { applyMove } from '../orders/apply-move';
+
+const withoutAddress = { address: null, requestHash: null };
 
 /** An accepted order still has to be delivered, so it keeps its address until it ends. */
 export function deleteAccount(context: Context, userId: string): Promise<User> {

@@ -13,7 +13,7 @@ import { notSignedIn, operatedVenueIds, roleOf } from './users';
 /** Who is acting, and which venues they operate. */
 export interface Actor {
   userId: string;
-  operatedVenueIds: ReadonlySet<string>;
+  operatedVenueIds: readonly string[];
 }
 
 export interface Caller extends Actor {
@@ -35,8 +35,8 @@ async function loadCaller({ db, settings }: Context, session: SessionRef): Promi
   if (!row) throw notSignedIn();
   const role = roleOf(settings, row.phone, row.venueIds.length);
   return {
-    value: { ...session, role, operatedVenueIds: new Set(row.venueIds) },
-    bytes: 1600 + 150 * row.venueIds.length,
+    value: { role, operatedVenueIds: row.venueIds, ...session },
+    bytes: 600 + 64 * row.venueIds.length,
   };
 }
 
@@ -57,14 +57,14 @@ export async function admitCaller(
   if (access === 'admin' && caller.role !== 'admin') {
     throw new Refusal('forbidden', 'Only the administrator may do this');
   }
-  if (access === 'operator' && caller.operatedVenueIds.size === 0) {
+  if (access === 'operator' && caller.operatedVenueIds.length === 0) {
     throw new Refusal('forbidden', 'Only an operator may do this');
   }
   return caller;
 }
 
 export function requireOperatorOf(actor: Actor, venueId: string): void {
-  if (!actor.operatedVenueIds.has(venueId)) {
+  if (!actor.operatedVenueIds.includes(venueId)) {
     throw new Refusal('forbidden', 'Only an operator of this venue may do this');
   }
 }

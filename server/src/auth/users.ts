@@ -5,6 +5,7 @@ import type { Database } from '../database/engine';
 import { onlyRow } from '../database/queries';
 import { users } from '../database/tables/users';
 import { venueOperators } from '../database/tables/venues';
+import { oncePer } from '../platform/once-per';
 import { Refusal } from '../platform/refusal';
 import type { Settings } from '../platform/settings';
 import { grantSignupBonus } from '../points/ledger';
@@ -23,8 +24,8 @@ export function roleOf(settings: Settings, phone: string | null, operatedVenues:
   return operatedVenues > 0 ? 'operator' : 'customer';
 }
 
-export async function readUser({ db, settings }: Context, userId: string): Promise<User> {
-  const [user] = await db
+const userQuery = oncePer((db: Database) =>
+  db
     .select({
       id: users.id,
       phone: users.phone,
@@ -35,7 +36,12 @@ export async function readUser({ db, settings }: Context, userId: string): Promi
       createdAt: users.createdAt,
     })
     .from(users)
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('user'),
+);
+
+export async function readUser({ db, settings }: Context, userId: string): Promise<User> {
+  const [user] = await userQuery(db).execute({ userId });
   if (!user?.phone || !user.name) throw notSignedIn();
   const role = roleOf(settings, user.phone, user.operatedVenueIds.length);
   return { ...user, phone: user.phone, name: user.name, role };

@@ -5,22 +5,31 @@ import {
   type endpoints,
 } from '@yuzhny-stol/contract';
 import { createAnswerCache } from '../database/answer-cache';
+import { cityListsBudget } from '../database/cache';
 import type { Context } from '../database/context';
 import type { SharedAnswer } from '../platform/answers';
-import { joinJsonList } from '../platform/json-bytes';
-import { readCityVenues } from './city-venues';
+import { listJsonPieces, type JsonPieces } from '../platform/json-bytes';
+import { readCityVenues, type CityVenues } from './city-venues';
 
 type Catalogue = EndpointResult<typeof endpoints.venues>;
 
-const cachedCatalogue = createAnswerCache<Catalogue>();
+const cachedCatalogue = createAnswerCache<Catalogue>(cityListsBudget);
+
+function* catalogueJson(
+  { venues, refreshAt }: CityVenues,
+  filters: CatalogueFilters,
+  now: number,
+): JsonPieces<Catalogue> {
+  const cards = filterCatalogue(venues, filters, now).map(({ card }) => ({ ready: card }));
+  yield* listJsonPieces(cards, { refreshAt });
+}
 
 export function readCatalogue(
   context: Context,
   { cityId, ...filters }: CatalogueFilters & { cityId: string },
 ): SharedAnswer<Catalogue> {
   return cachedCatalogue(context, `city:${cityId}`, JSON.stringify(filters), async (now) => {
-    const { venues, refreshAt, until } = await readCityVenues(context, cityId);
-    const cards = filterCatalogue(venues, filters, now).map(({ card }) => ({ ready: card }));
-    return { json: joinJsonList(cards, { refreshAt }), until };
+    const city = await readCityVenues(context, cityId);
+    return { json: catalogueJson(city, filters, now), until: city.until };
   });
 }

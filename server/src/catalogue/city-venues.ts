@@ -44,9 +44,9 @@ function withCards(stored: StoredVenue, now: number): CityVenue {
   const venue = toVenueBrief(listing);
   const feedCards = listing.promotions.map((promotion) => ({
     promotion,
-    card: jsonBytes({ ...promotion, venue }),
+    card: jsonBytes({ venue, ...promotion }),
   }));
-  return { ...listing, card: jsonBytes(listing), feedCards };
+  return { card: jsonBytes(listing), feedCards, ...listing };
 }
 
 const cachedCity = createCache<CityVenues>();

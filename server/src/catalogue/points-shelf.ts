@@ -40,7 +40,7 @@ export function readPointsShelf(
       .limit(PAGE_SIZE + 1);
     const shelved = rows.map((row) => ({
       cursor: row.cursor,
-      item: { ...row.dish, venue: toVenueBrief(row.venue) },
+      item: { venue: toVenueBrief(row.venue), ...row.dish },
     }));
     return { json: jsonBytes(toPage(shelved)) };
   });

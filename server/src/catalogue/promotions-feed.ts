@@ -7,11 +7,12 @@ import type {
   PromotionListing,
 } from '@yuzhny-stol/contract';
 import { createAnswerCache } from '../database/answer-cache';
+import { cityListsBudget } from '../database/cache';
 import type { Context } from '../database/context';
 import type { SharedAnswer } from '../platform/answers';
-import { joinJsonList, type JsonBytes } from '../platform/json-bytes';
+import { listJsonPieces, type JsonBytes, type JsonPieces } from '../platform/json-bytes';
 import { offerOf } from '../pricing/offers';
-import { readCityVenues, type CityVenue } from './city-venues';
+import { readCityVenues, type CityVenue, type CityVenues } from './city-venues';
 
 type FeedQuery = EndpointInput<typeof endpoints.promotions>['query'];
 type Feed = EndpointResult<typeof endpoints.promotions>;
@@ -22,7 +23,7 @@ interface FeedEntry {
   offer?: Offer;
 }
 
-const cachedFeed = createAnswerCache<Feed>();
+const cachedFeed = createAnswerCache<Feed>(cityListsBudget);
 
 function entriesOf(venue: CityVenue, { type, amount }: FeedQuery): FeedEntry[] {
   const entries = venue.feedCards.filter(({ promotion }) => !type || promotion.type === type);
@@ -46,11 +47,15 @@ function byWorth(a: FeedEntry, b: FeedEntry): number {
   );
 }
 
+function* feedJson({ venues, refreshAt }: CityVenues, query: FeedQuery): JsonPieces<Feed> {
+  const entries = venues.flatMap((venue) => entriesOf(venue, query)).sort(byWorth);
+  const cards = entries.map(({ card, offer }) => ({ ready: card, more: offer }));
+  yield* listJsonPieces(cards, { refreshAt });
+}
+
 export function readPromotionsFeed(context: Context, query: FeedQuery): SharedAnswer<Feed> {
   return cachedFeed(context, `city:${query.cityId}`, `${query.type}:${query.amount}`, async () => {
-    const { venues, refreshAt, until } = await readCityVenues(context, query.cityId);
-    const entries = venues.flatMap((venue) => entriesOf(venue, query)).sort(byWorth);
-    const cards = entries.map(({ card, offer }) => ({ ready: card, more: offer }));
-    return { json: joinJsonList(cards, { refreshAt }), until };
+    const city = await readCityVenues(context, query.cityId);
+    return { json: feedJson(city, query), until: city.until };
   });
 }

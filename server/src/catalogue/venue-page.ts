@@ -30,10 +30,10 @@ export function readVenuePage(context: Context, venueId: string): SharedAnswer<V
   return cachedPage(context, `venue:${venueId}`, '', async (now) => {
     const { venue, menu } = await loadVenue(context.db, venueId, now);
     const categories = menu.categories.map((category) => ({
-      ...category,
       dishes: menu.dishes.filter((dish) => dish.categoryId === category.id),
+      ...category,
     }));
-    const page = { ...profileAt(venue, now), categories, refreshAt: refreshAtOf([venue], now) };
+    const page = { refreshAt: refreshAtOf([venue], now), ...profileAt(venue, now), categories };
     return { json: jsonBytes(page), until: validUntil([venue], now) };
   });
 }

@@ -10,7 +10,7 @@ import type { Context } from '../database/context';
 import { jsonList } from '../database/json';
 import { dishes } from '../database/tables/menus';
 import { forPoints, pointsDishFields } from '../menus/menu-rows';
-import { joinJsonList, jsonBytes, type JsonBytes } from '../platform/json-bytes';
+import { jsonBytes, listJson, type JsonBytes } from '../platform/json-bytes';
 import { estimateAmount } from '../quotes/quote-cart';
 import { dishesOnMenu, venueReader, weighVenue, type StoredVenue } from '../quotes/stored-venue';
 import { profileAt, refreshAtOf, validUntil } from '../quotes/venue-at';
@@ -34,7 +34,7 @@ const cachedColumn = createCache<Column>();
 function readColumn(context: Context, venueId: string): Promise<Column> {
   return cachedColumn(context, `venue:${venueId}`, '', async (now) => {
     const { venue, menu } = await loadVenue(context.db, venueId, now);
-    const facts = jsonBytes({ venue: { ...profileAt(venue, now), pointsDishes: menu } });
+    const facts = jsonBytes({ venue: { pointsDishes: menu, ...profileAt(venue, now) } });
     return {
       value: { venue, facts },
       bytes: weighVenue(venue) + facts.length,
@@ -54,5 +54,5 @@ export async function compareVenues(
     more: { estimate: amount === undefined ? null : estimateAmount(venue, amount, now) },
   }));
   const venues = columns.map(({ venue }) => venue);
-  return joinJsonList(items, { refreshAt: refreshAtOf(venues, now) });
+  return listJson(items, { refreshAt: refreshAtOf(venues, now) });
 }

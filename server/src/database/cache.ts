@@ -3,7 +3,7 @@ import { oncePer } from '../platform/once-per';
 import type { ChangeFeed, Topic } from './change-feed';
 import type { Context } from './context';
 
-const BUDGET_BYTES = 50 * 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
 
 export interface Loaded<Value> {
   value: Value;
@@ -28,18 +28,23 @@ export type CachedRead<Value> = (
   load: (now: number) => Promise<Loaded<Value>>,
 ) => Promise<Value>;
 
-// One budget for every cache, so that the memory goes to whatever is being read.
-const entriesOf = oncePer<ChangeFeed, LRUCache<string, Entry<unknown>>>(
-  () => new LRUCache({ maxSize: BUDGET_BYTES }),
-);
+export type Budget = (owner: ChangeFeed) => LRUCache<string, Entry<unknown>>;
+
+const budgetOf = (maxSize: number): Budget => oncePer(() => new LRUCache({ maxSize }));
+
+/** Most caches share it, so that the memory goes to whatever is being read. */
+const commonBudget = budgetOf(100 * MEGABYTE);
+/** Anyone can ask for a city's lists in countless variants, which must not push the rest out. */
+export const cityListsBudget = budgetOf(12 * MEGABYTE);
+
 let cachesMade = 0;
 
 /** A cache whose entries last until their topic changes. Readers of one entry share one load. */
-export function createCache<Value>(): CachedRead<Value> {
+export function createCache<Value>(budget = commonBudget): CachedRead<Value> {
   const prefix = `${(cachesMade += 1)}/`;
 
   const read: CachedRead<Value> = (context, topic, variant, load) => {
-    const entries = entriesOf(context.changes) as LRUCache<string, Entry<Value>>;
+    const entries = budget(context.changes) as LRUCache<string, Entry<Value>>;
     const key = prefix + topic + variant;
     const now = context.clock();
     // Taken before the load, so that a change during the load outdates its result.

@@ -1,15 +1,11 @@
 import { hash } from 'node:crypto';
 import { PICTURES_PATH, toIso, type PictureSize } from '@yuzhny-stol/contract';
 import { eq } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
+import { createCache } from '../database/cache';
 import type { Context } from '../database/context';
-import type { Database } from '../database/engine';
 import { images } from '../database/tables/images';
-import { oncePer } from '../platform/once-per';
 import { found } from '../platform/refusal';
 import { renderUpload, type Renditions } from './renditions';
-
-const CACHE_BYTES = 12 * 1024 * 1024;
 
 function imageIdOf(source: Buffer | string): string {
   return hash('sha256', source, 'hex').slice(0, 32);
@@ -37,18 +33,16 @@ export async function storeImage(context: Context, file: Buffer): Promise<string
   return imageUrlOf(file);
 }
 
-// A picture never changes, so this cache needs no word of writes.
-const cacheOf = oncePer<Database, LRUCache<string, Buffer>>(
-  () => new LRUCache({ maxSize: CACHE_BYTES, sizeCalculation: (bytes) => bytes.length }),
-);
+const cachedImage = createCache<Buffer>();
 
-export async function readImage(db: Database, id: string, size: PictureSize): Promise<Buffer> {
-  const cache = cacheOf(db);
-  const key = id + size;
-  const cached = cache.get(key);
-  if (cached) return cached;
-  const [image] = await db.select({ bytes: images[size] }).from(images).where(eq(images.id, id));
-  const { bytes } = found(image, 'picture');
-  cache.set(key, bytes);
-  return bytes;
+export function readImage(context: Context, id: string, size: PictureSize): Promise<Buffer> {
+  // A picture never changes, so it needs no topic of its own.
+  return cachedImage(context, '*', id + size, async () => {
+    const [image] = await context.db
+      .select({ picture: images[size] })
+      .from(images)
+      .where(eq(images.id, id));
+    const { picture } = found(image, 'picture');
+    return { value: picture, bytes: picture.length };
+  });
 }

@@ -68,7 +68,7 @@ export async function imageRoutes(
   });
 
   scope.get<Download>(`${PICTURES_PATH}/:id`, download, async ({ params, query }, reply) => {
-    const picture = await readImage(context.db, params.id, query.size);
+    const picture = await readImage(context, params.id, query.size);
     reply.headers({
       'content-type': 'image/webp',
       'cache-control': 'public, max-age=31536000, immutable',

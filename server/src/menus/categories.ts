@@ -54,7 +54,7 @@ export async function editCategory(
     .where(
       and(
         eq(menuCategories.id, id),
-        inArray(menuCategories.venueId, [...actor.operatedVenueIds]),
+        inArray(menuCategories.venueId, actor.operatedVenueIds),
         isNull(menuCategories.archivedAt),
       ),
     )

@@ -35,7 +35,7 @@ export function editDish(
 ): Promise<Dish> {
   const theDish = and(
     eq(dishes.id, id),
-    inArray(dishes.venueId, [...actor.operatedVenueIds]),
+    inArray(dishes.venueId, actor.operatedVenueIds),
     isNull(dishes.archivedAt),
   );
   return db.transaction(async (tx) => {

@@ -37,7 +37,7 @@ export async function readIncomingOrders(
   { db, clock }: Context,
   actor: Actor,
 ): Promise<EndpointResult<typeof endpoints.incomingOrders>> {
-  const venueIds = [...actor.operatedVenueIds];
+  const venueIds = actor.operatedVenueIds;
   const [items, withdrawn] = await Promise.all([
     liveOrders(db, { venueIds }),
     withdrawnOrders(db, { venueIds, since: toIso(clock() - WITHDRAWAL_NEWS_LIFE) }),

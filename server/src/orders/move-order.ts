@@ -1,21 +1,15 @@
 import { toIso, type IncomingOrder, type Order, type OrderStatus } from '@yuzhny-stol/contract';
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Actor } from '../auth/caller';
 import type { Context } from '../database/context';
 import { orders } from '../database/tables/orders';
 import { invalidInput, Refusal } from '../platform/refusal';
-import { applyMove, expiry, type Move } from './apply-move';
+import { applyMove, expiry, type Move, type MoveTarget } from './apply-move';
 import { readOrder } from './history';
 import { readIncomingOrder } from './incoming';
 
-async function moveOrRefuse(
-  { db, clock }: Context,
-  id: string,
-  mine: SQL,
-  move: Move,
-): Promise<void> {
-  // Refused after the commit, so that a rejection found due along the way stands.
-  const { made, status } = await db.transaction((tx) => applyMove(tx, { id, mine }, move, clock()));
+async function moveOrRefuse({ db, clock }: Context, target: MoveTarget, move: Move): Promise<void> {
+  const { made, status } = await applyMove(db, target, move, clock());
   if (!made)
     throw new Refusal('illegal_move', `The order is ${status} and cannot become ${move.to}`, {
       status,
@@ -23,7 +17,8 @@ async function moveOrRefuse(
 }
 
 export async function cancelOrder(context: Context, userId: string, id: string): Promise<Order> {
-  await moveOrRefuse(context, id, eq(orders.userId, userId), { by: 'customer', to: 'cancelled' });
+  const target: MoveTarget = { id, isMine: (order) => order.userId === userId };
+  await moveOrRefuse(context, target, { by: 'customer', to: 'cancelled' });
   return readOrder(context.db, userId, id);
 }
 
@@ -38,7 +33,11 @@ export async function moveOrder(
     if (!reason) throw invalidInput({ field: 'reason', rule: 'required' });
     move.reason = reason;
   }
-  await moveOrRefuse(context, id, inArray(orders.venueId, [...operator.operatedVenueIds]), move);
+  const target: MoveTarget = {
+    id,
+    isMine: ({ venueId }) => operator.operatedVenueIds.includes(venueId),
+  };
+  await moveOrRefuse(context, target, move);
   return readIncomingOrder(context.db, id);
 }
 
@@ -49,5 +48,5 @@ export async function rejectOverdueOrders({ db, clock }: Context): Promise<void>
     .from(orders)
     .where(sql`${orders.status} = 'submitted' and ${orders.respondBy} <= ${toIso(clock())}`)
     .orderBy(orders.respondBy);
-  for (const order of overdue) await db.transaction((tx) => applyMove(tx, order, expiry, clock()));
+  for (const order of overdue) await applyMove(db, order, expiry, clock());
 }

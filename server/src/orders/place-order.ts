@@ -50,8 +50,8 @@ function draftOrder(
   const at = toIso(now);
   const scheduledAt = request.scheduledAt ?? null;
   return {
-    ...receipt,
     id,
+    ...receipt,
     userId,
     venueId: venue.id,
     venue: { id: venue.id, name: venue.name, logoUrl: venue.logoUrl, phone: venue.phone },
@@ -64,7 +64,7 @@ function draftOrder(
     dueAt: scheduledAt ?? toIso(now + venue.deliveryMinutes * MINUTE),
     rejectReason: null,
     reviewId: null,
-    lines: receipt.lines.map((line) => ({ ...line, id: randomUUID(), orderId: id })),
+    lines: receipt.lines.map((line) => ({ id: randomUUID(), orderId: id, ...line })),
     events: [{ status: 'submitted', at }],
     createdAt: at,
     updatedAt: at,
@@ -95,7 +95,7 @@ export async function placeOrder(
   const { receipt, blockers, quoteHash } = judgeCart(venue, buyer, request, now);
   const [blocker] = blockers;
   if (blocker)
-    throw new Refusal(blocker.code, blockerMessages[blocker.code], { ...blocker, blockers });
+    throw new Refusal(blocker.code, blockerMessages[blocker.code], { blockers, ...blocker });
   if (quoteHash !== request.quoteHash) {
     throw new Refusal(
       'quote_changed',
@@ -108,7 +108,7 @@ export async function placeOrder(
   try {
     const number = await storeOrder(db, order, { idempotencyKey: key, requestHash });
     if (number === null) throw notSignedIn();
-    return { ...order, number };
+    return { number, ...order };
   } catch (error) {
     if (!lostRaces.includes(brokenRule(error))) throw error;
     return placeOrder(context, userId, key, request);

@@ -46,11 +46,11 @@ const storeStatement = oncePer((db: Database) => {
 export async function storeOrder(
   db: Database,
   { lines, ...order }: NewOrder,
-  request: { idempotencyKey: string; requestHash: string },
+  { idempotencyKey, requestHash }: { idempotencyKey: string; requestHash: string },
 ): Promise<number | null> {
   const [stored] = await storeStatement(db).execute({
-    order: JSON.stringify([{ ...order, ...request }]),
-    lines: JSON.stringify(lines.map((line, position) => ({ ...line, position }))),
+    order: JSON.stringify([{ idempotencyKey, requestHash, ...order }]),
+    lines: JSON.stringify(lines.map((line, position) => ({ position, ...line }))),
   });
   return stored?.number ?? null;
 }

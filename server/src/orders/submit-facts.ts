@@ -8,7 +8,7 @@ import { users } from '../database/tables/users';
 import { venueOperators, venues } from '../database/tables/venues';
 import { oncePer } from '../platform/once-per';
 import { onlyRow } from '../database/queries';
-import { pricedDishes, withDishes, type PricedVenue } from '../quotes/priced-venue';
+import { pricedDishes, withMenu, type PricedVenue } from '../quotes/priced-venue';
 import type { Buyer } from '../quotes/quote-cart';
 import { storedVenueFields } from '../quotes/stored-venue';
 
@@ -35,8 +35,8 @@ const factsQuery = oncePer((db: Database) =>
         ),
         venue: jsonOne(
           {
-            ...storedVenueFields,
             menu: pricedDishes(sql`${dishes.id} = any(${placeholder('dishIds')})`),
+            ...storedVenueFields,
           },
           sql`from ${venues} where ${venues.id} = ${placeholder('venueId')}`,
         ),
@@ -56,5 +56,5 @@ export async function readSubmitFacts(
   const dishIds = cart.lines.map((line) => line.dishId);
   const values = { userId, key, venueId: cart.venueId, dishIds, now: toIso(now) };
   const { venue, earlier, ...buyer } = onlyRow(await factsQuery(db).execute(values)).facts;
-  return { buyer, earlier, venue: venue && withDishes(venue, venue.menu) };
+  return { buyer, earlier, venue: venue && withMenu(venue, venue.menu) };
 }

@@ -1,15 +1,15 @@
-import { gzipSync } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { createGzip, gzipSync } from 'node:zlib';
 import { Negotiator } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { digest } from './digest';
-import type { JsonBytes } from './json-bytes';
+import type { Json, JsonBytes } from './json-bytes';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 /** A shorter answer fits in the first packets of a connection, so compressing it gains no time. */
 const WORTH_COMPRESSING = 14_000;
 
-/** Compressed at once, not on other threads, where many large answers would wait in memory. */
 const FAST = { level: 2 };
 
 const encodings = new Negotiator({
@@ -27,12 +27,19 @@ export interface Rendition {
   headers: Record<string, string> & { etag: string };
 }
 
-export function render(json: Buffer, gzipped: boolean): Rendition {
+async function encode(json: Json<unknown>, gzipped: boolean): Promise<Buffer[]> {
+  if (Buffer.isBuffer(json)) return [gzipped ? gzipSync(json, FAST) : json];
+  if (!gzipped) return [...json];
+  return Readable.from(json, { highWaterMark: 1 }).compose(createGzip(FAST)).toArray();
+}
+
+export async function render(json: Json<unknown>, gzipped: boolean): Promise<Rendition> {
+  // Always a copy: zlib returns a part of a larger buffer, which a cache would keep alive.
+  const bytes = Buffer.concat(await encode(json, gzipped));
   return {
-    // Copied, because zlib returns a part of a larger buffer, which a cache would keep alive.
-    bytes: gzipped ? Buffer.from(gzipSync(json, FAST)) : json,
+    bytes,
     headers: {
-      etag: `W/"${digest(json).slice(0, 22)}"`,
+      etag: `W/"${digest(bytes).slice(0, 22)}"`,
       'content-type': JSON_TYPE,
       'cache-control': 'no-cache',
       vary: 'accept-encoding',

@@ -4,7 +4,7 @@ import swagger from '@fastify/swagger';
 import { MINUTE } from '@yuzhny-stol/contract';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { answerError } from './answer-error';
 import { readBodiesAsJson } from './json-bodies';
 import { parseInput } from './parse-input';
@@ -43,12 +43,15 @@ export async function installApiPlumbing(api: FastifyInstance, settings: Setting
   });
 
   readBodiesAsJson(api);
-  api.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'request' }) => (value) => {
-    try {
-      return { value: parseInput(schema, value, httpPart) };
-    } catch (error) {
-      return { error: error as Refusal };
-    }
+  api.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'request' }) => {
+    const compiled = z.compile(schema);
+    return (value) => {
+      try {
+        return { value: parseInput(compiled, value, httpPart) };
+      } catch (error) {
+        return { error: error as Refusal };
+      }
+    };
   });
   // Answers are held to their schemas by the compiler and by the tests, not again on each call.
   api.setSerializerCompiler(() => (value) => JSON.stringify(value));

@@ -1,7 +1,6 @@
-import { limits, type Dish, type Hint, type ReceiptLine } from '@yuzhny-stol/contract';
+import { limits, type Hint, type ReceiptLine } from '@yuzhny-stol/contract';
 import { bestDeal, type Deal, type Terms } from './best-deal';
-
-type MenuItem = Pick<Dish, 'id' | 'price' | 'available'>;
+import type { PricedMenu } from './priced-menu';
 
 const MOST_ADDITIONS = 3;
 /** Nobody wants eleven sauces to reach a discount. */
@@ -24,37 +23,30 @@ interface Closer {
   cost: number;
 }
 
-const handier = (a: Closer, b: Closer): number => a.qty - b.qty || a.cost - b.cost;
-
 /** Single dishes that close the gap, cheapest first; then a few portions of one. */
-function closers(
-  menu: Iterable<MenuItem>,
-  lines: readonly ReceiptLine[],
-  missing: number,
-): Closer[] {
+function closers(menu: PricedMenu, lines: readonly ReceiptLine[], missing: number): Closer[] {
   const cartIsFull = lines.filter((line) => !line.isGift).length >= limits.cartLines;
   const fits = ({ dishId, qty }: Closer): boolean => {
     const paid = lines.find((line) => line.dishId === dishId && line.amount > 0);
     return paid ? paid.qty + qty <= limits.quantity : !cartIsFull;
   };
 
-  // Only the best few are ever sorted: this runs over the whole menu for every quote.
-  const best: Closer[] = [];
-  for (const { id, price, available } of menu) {
-    const qty = Math.ceil(missing / price);
-    if (!available || qty > MOST_PORTIONS) continue;
-    const closer = { dishId: id, qty, cost: price * qty };
-    const last = best[MOST_ADDITIONS - 1];
-    if ((last && handier(last, closer) <= 0) || !fits(closer)) continue;
-    best.push(closer);
-    best.sort(handier).splice(MOST_ADDITIONS);
+  const found: Closer[] = [];
+  for (let qty = 1; qty <= MOST_PORTIONS; qty += 1) {
+    for (const { id, price } of menu.availableFrom(missing / qty)) {
+      const fewerWouldDo = price * (qty - 1) >= missing;
+      if (fewerWouldDo) break;
+      const closer = { dishId: id, qty, cost: price * qty };
+      if (fits(closer)) found.push(closer);
+      if (found.length === MOST_ADDITIONS) return found;
+    }
   }
-  return best;
+  return found;
 }
 
 export function findHint(
   terms: Terms,
-  menu: Iterable<MenuItem>,
+  menu: PricedMenu,
   { lines, subtotal }: { lines: readonly ReceiptLine[]; subtotal: number },
   declineGift = false,
 ): Hint | null {

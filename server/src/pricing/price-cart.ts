@@ -2,15 +2,14 @@ import {
   limits,
   type Blocker,
   type CartLine,
-  type Dish,
   type Gift,
   type Receipt,
   type ReceiptLine,
 } from '@yuzhny-stol/contract';
 import { invalidInput } from '../platform/refusal';
 import { bestDeal, totalsOf, type Terms } from './best-deal';
+import type { PricedDish, PricedMenu } from './priced-menu';
 
-export type PricedDish = Pick<Dish, 'id' | 'name' | 'price' | 'pointsPrice' | 'available'>;
 type DishBlocker = Extract<Blocker, { code: 'dish_unavailable' }>;
 
 export interface PricedCart {
@@ -22,12 +21,13 @@ export interface PricedCart {
 function mergeLines(lines: readonly CartLine[]): CartLine[] {
   const merged = new Map<string, CartLine>();
   lines.forEach((line, index) => {
-    const key = `${line.dishId}${line.paidWithPoints}`;
+    const { dishId, paidWithPoints } = line;
+    const key = `${dishId}${paidWithPoints}`;
     const qty = line.qty + (merged.get(key)?.qty ?? 0);
     if (qty > limits.quantity) {
       throw invalidInput({ field: `lines.${index}.qty`, rule: 'too_big', limit: limits.quantity });
     }
-    merged.set(key, { ...line, qty });
+    merged.set(key, { dishId, qty, paidWithPoints });
   });
   return [...merged.values()];
 }
@@ -47,12 +47,18 @@ function dishLine(dish: PricedDish, { qty, paidWithPoints }: CartLine): ReceiptL
   };
 }
 
-function giftLine(gift: Gift): ReceiptLine {
-  const line = dishLine(
-    { ...gift, pointsPrice: null },
-    { dishId: gift.id, qty: 1, paidWithPoints: false },
-  );
-  return { ...line, isGift: true, amount: 0 };
+function giftLine({ id, name, price }: Gift): ReceiptLine {
+  return {
+    dishId: id,
+    nameSnapshot: name,
+    priceSnapshot: price,
+    pointsPriceSnapshot: null,
+    qty: 1,
+    paidWithPoints: false,
+    isGift: true,
+    amount: 0,
+    points: 0,
+  };
 }
 
 function obstacleTo(line: CartLine, dish: PricedDish | undefined): DishBlocker['reason'] | null {
@@ -64,14 +70,14 @@ function obstacleTo(line: CartLine, dish: PricedDish | undefined): DishBlocker['
 /** `menu` holds this venue's dishes only, so another venue's dish counts as removed. */
 export function priceCart(
   terms: Terms,
-  menu: ReadonlyMap<string, PricedDish>,
+  menu: PricedMenu,
   cartLines: readonly CartLine[],
   declineGift = false,
 ): PricedCart {
   const lines: ReceiptLine[] = [];
   const dishBlockers: DishBlocker[] = [];
   for (const line of mergeLines(cartLines)) {
-    const dish = menu.get(line.dishId);
+    const dish = menu.find(line.dishId);
     const reason = obstacleTo(line, dish);
     if (reason) {
       dishBlockers.push({

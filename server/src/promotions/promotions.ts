@@ -76,7 +76,7 @@ export function editPromotion(
     const [row] = await tx
       .select()
       .from(promotions)
-      .where(and(thePromotion, inArray(promotions.venueId, [...actor.operatedVenueIds])))
+      .where(and(thePromotion, inArray(promotions.venueId, actor.operatedVenueIds)))
       .for('no key update');
     const stored = found(row, 'promotion');
     const fields = ownFieldsOnly(

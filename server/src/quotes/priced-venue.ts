@@ -3,12 +3,12 @@ import { createCache } from '../database/cache';
 import type { Context } from '../database/context';
 import { jsonList } from '../database/json';
 import { dishes } from '../database/tables/menus';
-import type { PricedDish } from '../pricing/price-cart';
+import { PricedMenu, type PricedDish } from '../pricing/priced-menu';
 import { dishesOnMenu, venueReader, weighVenue, type StoredVenue } from './stored-venue';
 
 export interface PricedVenue extends StoredVenue {
-  /** By id. At least the dishes of the cart. */
-  dishes: ReadonlyMap<string, PricedDish>;
+  /** At least the dishes of the cart. */
+  menu: PricedMenu;
 }
 
 /** The outer query's venue's dishes, or those of them that `which` selects. */
@@ -20,11 +20,12 @@ export function pricedDishes(which: SQL = sql`true`): SQL<PricedDish[]> {
   );
 }
 
-export function withDishes(venue: StoredVenue, menu: PricedDish[]): PricedVenue {
-  return { ...venue, dishes: new Map(menu.map((dish) => [dish.id, dish])) };
+export function withMenu(
+  { row, takesOrders, promotions }: StoredVenue,
+  menu: PricedDish[],
+): PricedVenue {
+  return { row, takesOrders, promotions, menu: new PricedMenu(menu) };
 }
-
-const DISH_BYTES = 440;
 
 const loadVenue = venueReader('priced_venue', pricedDishes());
 const cachedVenue = createCache<PricedVenue>();
@@ -33,6 +34,7 @@ const cachedVenue = createCache<PricedVenue>();
 export function readPricedVenue(context: Context, venueId: string): Promise<PricedVenue> {
   return cachedVenue(context, `venue:${venueId}`, '', async (now) => {
     const { venue, menu } = await loadVenue(context.db, venueId, now);
-    return { value: withDishes(venue, menu), bytes: weighVenue(venue) + DISH_BYTES * menu.length };
+    const value = withMenu(venue, menu);
+    return { value, bytes: weighVenue(venue) + value.menu.bytes };
   });
 }

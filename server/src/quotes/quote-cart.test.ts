@@ -3,17 +3,23 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { randomScene, type Scene } from '../../testing/random-carts';
 import { daily } from '../../testing/test-venue';
+import { PricedMenu } from '../pricing/priced-menu';
 import { buildQuote } from './quote-cart';
 
 const now = Date.parse('2027-03-03T12:00+03:00');
 // Ids fall as the index rises, so that the order of the list cannot pass for the tie rule.
 const promotionId = (index: number) => `promotion ${9 - index}`;
+const dishIdAt = (place: number) => `00000000-0000-4000-8000-00000000000${place}`;
 
 const cartOf = (scene: Scene): CartLine[] =>
-  scene.lines.map(({ dish, ...line }) => ({ ...line, dishId: String(dish) }));
+  scene.lines.map(({ dish, ...line }) => ({ ...line, dishId: dishIdAt(dish) }));
 
 function quote(scene: Scene, lines = cartOf(scene)): Quote {
-  const dishes = scene.dishes.map((dish, id) => ({ ...dish, id: String(id), name: `Блюдо ${id}` }));
+  const dishes = scene.dishes.map((dish, place) => ({
+    ...dish,
+    id: dishIdAt(place),
+    name: `Блюдо ${place}`,
+  }));
   const venue = {
     row: {
       minOrder: scene.minOrder,
@@ -21,7 +27,7 @@ function quote(scene: Scene, lines = cartOf(scene)): Quote {
       hours: daily('00:00', '00:00'),
     },
     takesOrders: true,
-    dishes: new Map(dishes.map((dish) => [dish.id, dish])),
+    menu: new PricedMenu(dishes),
     promotions: scene.promotions.map(({ startsInDays, gift, ...terms }, index) => ({
       ...terms,
       id: promotionId(index),
@@ -123,7 +129,7 @@ forAnyCart('following a hint gives what it promised', (scene, { hint, subtotal, 
     saving: hint!.saving,
   });
   for (const { dishId, qty, ...promised } of additions) {
-    expect(scene.dishes[Number(dishId)]!.available).toBe(true);
+    expect(scene.dishes[Number(dishId.at(-1))]!.available).toBe(true);
     const followed = quote(scene, [...cartOf(scene), { dishId, qty, paidWithPoints: false }]);
     expect(followed).toMatchObject(promised);
     expect(followed.saving).toBeGreaterThanOrEqual(hint!.saving);
@@ -143,4 +149,15 @@ forAnyCart('an offer that is reached gives what it said it would', (scene, quote
       totalWhenReached: alone?.total ?? reached + scene.deliveryFee,
     });
   }
+});
+
+forAnyCart('a hint offers the fewest portions first, and then the cheapest', (scene, { hint }) => {
+  if (!hint) return;
+  const expected = scene.dishes
+    .map((dish, place) => ({ ...dish, place, qty: Math.ceil(hint.missing / dish.price) }))
+    .filter(({ available, qty }) => available && qty <= 3)
+    .sort((a, b) => a.qty - b.qty || a.price - b.price)
+    .slice(0, 3)
+    .map(({ place, qty }) => ({ dishId: dishIdAt(place), qty }));
+  expect(hint.additions).toMatchObject(expected);
 });

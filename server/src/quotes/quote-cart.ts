@@ -27,7 +27,7 @@ export interface Verdict {
 /** What a quote and a submit both decide: the price, and whether the order may be placed. */
 export function judgeCart(venue: PricedVenue, buyer: Buyer, cart: Cart, now: number): Verdict {
   const terms = termsAt(venue, now);
-  const { receipt, dishBlockers } = priceCart(terms, venue.dishes, cart.lines, cart.declineGift);
+  const { receipt, dishBlockers } = priceCart(terms, venue.menu, cart.lines, cart.declineGift);
   const attempt = {
     subtotal: receipt.subtotal,
     scheduledAt: cart.scheduledAt,
@@ -46,16 +46,16 @@ export function judgeCart(venue: PricedVenue, buyer: Buyer, cart: Cart, now: num
 export function buildQuote(venue: PricedVenue, buyer: Buyer, cart: Cart, now: number): Quote {
   const { terms, receipt, blockers, quoteHash } = judgeCart(venue, buyer, cart, now);
   return {
-    ...receipt,
     minOrder: terms.minOrder,
     totalWithoutGift: bestDeal(terms, receipt.subtotal, true).total,
     offers: terms.promotions.map((offer) =>
       offerOf(terms, offer, receipt.subtotal, cart.declineGift),
     ),
-    hint: findHint(terms, venue.dishes.values(), receipt, cart.declineGift),
+    hint: findHint(terms, venue.menu, receipt, cart.declineGift),
     blockers,
     quoteHash,
     refreshAt: refreshAtOf([venue], now),
+    ...receipt,
   };
 }
 
@@ -64,7 +64,7 @@ export async function quoteCart(context: Context, actor: Actor, cart: Cart): Pro
   const spendsPoints = cart.lines.some((line) => line.paidWithPoints);
   const buyer = {
     balance: spendsPoints ? await readBalance(context.db, actor.userId) : 0,
-    ownVenue: actor.operatedVenueIds.has(cart.venueId),
+    ownVenue: actor.operatedVenueIds.includes(cart.venueId),
   };
   return buildQuote(venue, buyer, cart, context.clock());
 }
@@ -73,8 +73,8 @@ export async function quoteCart(context: Context, actor: Actor, cart: Cart): Pro
 export function estimateAmount(venue: StoredVenue, subtotal: number, now: number): Estimate {
   const terms = termsAt(venue, now);
   return {
-    ...totalsOf(terms, bestDeal(terms, subtotal), 0),
     totalWithoutGift: bestDeal(terms, subtotal, true).total,
     blockers: findBlockers(venue, { subtotal }, now),
+    ...totalsOf(terms, bestDeal(terms, subtotal), 0),
   };
 }

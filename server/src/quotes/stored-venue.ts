@@ -1,5 +1,5 @@
 import { toIso, type PromotionListing } from '@yuzhny-stol/contract';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/engine';
 import { jsonObject } from '../database/json';
 import { dishes } from '../database/tables/menus';
@@ -7,7 +7,7 @@ import { venues } from '../database/tables/venues';
 import { oncePer } from '../platform/once-per';
 import { found } from '../platform/refusal';
 import { promotionsAhead } from '../promotions/promotion-rows';
-import { takesOrders, type VenueRow } from '../venues/venue-rows';
+import { takesOrders, venueRowJson, type VenueRow } from '../venues/venue-rows';
 
 /** A venue as the database holds it, before the clock has been applied. */
 export interface StoredVenue {
@@ -19,7 +19,7 @@ export interface StoredVenue {
 
 /** For a query over `venues` with a `now` placeholder. */
 export const storedVenueFields = {
-  row: jsonObject(getTableColumns(venues)),
+  row: venueRowJson,
   takesOrders,
   promotions: promotionsAhead(sql.placeholder('now')),
 };

@@ -23,28 +23,28 @@ export function termsAt(
 }
 
 export function listingAt(venue: StoredVenue, now: number): VenueListing {
-  return { ...toVenue(venue.row), ...termsAt(venue, now), openNow: isOpenAt(venue.row.hours, now) };
+  return { openNow: isOpenAt(venue.row.hours, now), ...toVenue(venue.row), ...termsAt(venue, now) };
 }
 
 export function profileAt(venue: StoredVenue, now: number): VenueProfile {
   return {
-    ...listingAt(venue, now),
     takesOrders: venue.takesOrders,
     starCounts: venue.row.starCounts,
+    ...listingAt(venue, now),
   };
 }
 
-function nextChangeOfOffers(venues: readonly StoredVenue[], now: number): number | null {
-  return nextPromotionChange(
-    venues.flatMap(({ promotions }) => promotions),
-    now,
+function nextChangeOfOffers(venues: readonly StoredVenue[], now: number): number {
+  return venues.reduce(
+    (next, { promotions }) => Math.min(next, nextPromotionChange(promotions, now) ?? Infinity),
+    Infinity,
   );
 }
 
 /** When the app should ask again. It follows opening hours by itself. */
 export function refreshAtOf(venues: readonly StoredVenue[], now: number): string | null {
   const change = nextChangeOfOffers(venues, now);
-  return change === null ? null : toIso(change);
+  return change === Infinity ? null : toIso(change);
 }
 
 /** When an answer about these venues goes out of date with no write at all. */
@@ -54,6 +54,6 @@ export function validUntil(venues: readonly StoredVenue[], now: number): number 
       const state = openingState(row.hours, now);
       return Math.min(until, (state.open ? state.closesAt : state.opensAt) ?? Infinity);
     },
-    nextChangeOfOffers(venues, now) ?? Infinity,
+    nextChangeOfOffers(venues, now),
   );
 }

@@ -1,9 +1,11 @@
 import type { Venue, VenueBrief } from '@yuzhny-stol/contract';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { jsonObject } from '../database/json';
 import { cities } from '../database/tables/cities';
 import { venues } from '../database/tables/venues';
 
 export type VenueRow = typeof venues.$inferSelect;
+export const venueRowJson: SQL<VenueRow> = jsonObject(getTableColumns(venues));
 
 const cityOfVenue = eq(cities.id, venues.cityId);
 export const takesOrders: SQL<boolean> = sql`(${venues.active} and (select ${cities.active} from ${cities} where ${cityOfVenue}))`;
@@ -17,7 +19,8 @@ function ratingOf(starCounts: number[]): Pick<Venue, 'ratingAvg' | 'reviewCount'
 }
 
 export function toVenue({ starCounts, ...venue }: VenueRow): Venue {
-  return { ...venue, ...ratingOf(starCounts) };
+  const { ratingAvg, reviewCount } = ratingOf(starCounts);
+  return { ratingAvg, reviewCount, ...venue };
 }
 
 export function toVenueBrief({

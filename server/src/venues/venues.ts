@@ -5,7 +5,7 @@ import type { Database } from '../database/engine';
 import { alphabetically, brokenRule, changesTo, onlyRow } from '../database/queries';
 import { venues } from '../database/tables/venues';
 import { found, Refusal } from '../platform/refusal';
-import { toVenue } from './venue-rows';
+import { toVenue, venueRowJson } from './venue-rows';
 
 function refuseUnknownCity(error: unknown): never {
   if (brokenRule(error) !== 'venues_city_id_cities_id_fk') throw error;
@@ -13,8 +13,12 @@ function refuseUnknownCity(error: unknown): never {
 }
 
 async function listVenues(db: Database, which: SQL | undefined): Promise<Venue[]> {
-  const rows = await db.select().from(venues).where(which).orderBy(alphabetically(venues.name));
-  return rows.map(toVenue);
+  const rows = await db
+    .select({ venue: venueRowJson })
+    .from(venues)
+    .where(which)
+    .orderBy(alphabetically(venues.name));
+  return rows.map(({ venue }) => toVenue(venue));
 }
 
 export function listAllVenues(db: Database, cityId?: string): Promise<Venue[]> {
@@ -22,7 +26,7 @@ export function listAllVenues(db: Database, cityId?: string): Promise<Venue[]> {
 }
 
 export function listOperatedVenues(db: Database, actor: Actor): Promise<Venue[]> {
-  return listVenues(db, inArray(venues.id, [...actor.operatedVenueIds]));
+  return listVenues(db, inArray(venues.id, actor.operatedVenueIds));
 }
 
 export async function requireVenue(db: Database, id: string): Promise<void> {
