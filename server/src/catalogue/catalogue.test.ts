@@ -1,4 +1,5 @@
 import { DAY, endpoints, HOUR, SECOND, toIso, type Endpoint } from '@yuzhny-stol/contract';
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { OPENING_SCENE, useTestServer } from '../../testing/test-server';
 import { daily, line, TestVenue } from '../../testing/test-venue';
@@ -241,4 +242,33 @@ test('a retired city cannot be picked, and shows no venues', async () => {
   for (const list of [endpoints.venues, endpoints.promotions])
     expect((await read(list)).json().items).toEqual([]);
   expect((await read(endpoints.venue)).json().takesOrders).toBe(false);
+});
+
+test('a city is put together anew from its changed and its unchanged venues', async () => {
+  const first = await TestVenue.open(server, { name: 'А' });
+  const { cityId } = first.record;
+  const second = await TestVenue.open(server, { cityId, name: 'Б' });
+  const third = await TestVenue.open(server, { cityId, name: 'В' });
+  await third.promotion({ type: 'percent', value: 5, endsAt: toIso(server.now + SECOND) });
+  const elsewhere = await TestVenue.open(server, { name: 'Г' });
+  const shown = async () => {
+    const { items } = await stranger.call(endpoints.venues, { query: { cityId } });
+    return items.map(
+      (venue) => `${venue.name}${venue.minOrder}${'%'.repeat(venue.promotions.length)}`,
+    );
+  };
+
+  expect(await shown()).toEqual(['А0', 'Б0', 'В0%']);
+  await first.edit({ name: 'Я' });
+  expect(await shown()).toEqual(['Б0', 'В0%', 'Я0']);
+  await second.edit({ active: false });
+  await elsewhere.edit({ cityId });
+  expect(await shown()).toEqual(['В0%', 'Г0', 'Я0']);
+  server.now += SECOND;
+  expect(await shown()).toEqual(['В0', 'Г0', 'Я0']);
+
+  const { db, changes } = server.context;
+  await db.execute(sql`update venues set min_order = 7 where city_id = ${cityId}`);
+  await changes.caughtUp();
+  expect(await shown()).toEqual(['В7', 'Г7', 'Я7']);
 });

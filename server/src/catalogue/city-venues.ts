@@ -5,7 +5,7 @@ import {
   type VenueListing,
 } from '@yuzhny-stol/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { createCache } from '../database/cache';
+import { createCache, type Loaded } from '../database/cache';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { jsonObject } from '../database/json';
@@ -21,6 +21,8 @@ import { takesOrders, toVenueBrief } from '../venues/venue-rows';
 export interface CityVenue extends VenueListing {
   card: JsonBytes<VenueListing>;
   feedCards: { promotion: PromotionListing; card: JsonBytes<FeedPromotion> }[];
+  stored: StoredVenue;
+  until: number;
 }
 
 export interface CityVenues {
@@ -28,11 +30,18 @@ export interface CityVenues {
   venues: CityVenue[];
   refreshAt: string | null;
   until: number;
+  /** The last change that had been announced when they were read. */
+  version: number;
 }
 
 const cityQuery = oncePer((db: Database) =>
   db
-    .select({ venue: jsonObject(storedVenueFields) })
+    .select({
+      id: venues.id,
+      stored: sql<StoredVenue | null>`case
+        when ${venues.id} not in (select unnest(${sql.placeholder('knownIds')}::uuid[]))
+        then ${jsonObject(storedVenueFields)} end`,
+    })
     .from(venues)
     .where(and(eq(venues.cityId, sql.placeholder('cityId')), takesOrders))
     .orderBy(alphabetically(venues.name), venues.id)
@@ -46,25 +55,53 @@ function withCards(stored: StoredVenue, now: number): CityVenue {
     promotion,
     card: jsonBytes({ venue, ...promotion }),
   }));
-  return { card: jsonBytes(listing), feedCards, ...listing };
+  return {
+    card: jsonBytes(listing),
+    feedCards,
+    stored,
+    until: validUntil(stored, now),
+    ...listing,
+  };
+}
+
+function stillTrue({ changes }: Context, city: CityVenues, now: number): CityVenue[] {
+  return city.venues.filter(
+    ({ id, until }) => now < until && changes.versionOf(`venue:${id}`) <= city.version,
+  );
+}
+
+/** Some venue of a large city is always being edited or reviewed, so only those are read again. */
+async function loadCity(
+  context: Context,
+  cityId: string,
+  now: number,
+  outdated?: CityVenues,
+): Promise<Loaded<CityVenues>> {
+  // A commit that changes several venues announces the city before the last of them.
+  if (outdated) await context.changes.caughtUp();
+  const version = context.changes.latestVersion;
+  const kept = outdated ? stillTrue(context, outdated, now) : [];
+  const known = new Map(kept.map((venue) => [venue.id, venue]));
+  const values = { cityId, knownIds: [...known.keys()], now: toIso(now) };
+  const rows = await cityQuery(context.db).execute(values);
+
+  const listed = rows.flatMap(({ id, stored }) =>
+    stored ? withCards(stored, now) : (known.get(id) ?? []),
+  );
+  const records = listed.map(({ stored }) => stored);
+  const until = listed.reduce((soonest, venue) => Math.min(soonest, venue.until), Infinity);
+  return {
+    value: { venues: listed, refreshAt: refreshAtOf(records, now), until, version },
+    // The cards weigh about as much again as the records.
+    bytes: records.reduce((sum, venue) => sum + 2 * weighVenue(venue), 1000),
+    until,
+  };
 }
 
 const cachedCity = createCache<CityVenues>();
 
 export function readCityVenues(context: Context, cityId: string): Promise<CityVenues> {
-  return cachedCity(context, `city:${cityId}`, '', async (now) => {
-    const rows = await cityQuery(context.db).execute({ cityId, now: toIso(now) });
-    const stored = rows.map(({ venue }) => venue);
-    const until = validUntil(stored, now);
-    return {
-      value: {
-        venues: stored.map((venue) => withCards(venue, now)),
-        refreshAt: refreshAtOf(stored, now),
-        until,
-      },
-      // The cards weigh about as much again as the records.
-      bytes: stored.reduce((sum, venue) => sum + 2 * weighVenue(venue), 1000),
-      until,
-    };
-  });
+  return cachedCity(context, `city:${cityId}`, '', (now, outdated) =>
+    loadCity(context, cityId, now, outdated),
+  );
 }

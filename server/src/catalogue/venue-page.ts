@@ -34,6 +34,6 @@ export function readVenuePage(context: Context, venueId: string): SharedAnswer<V
       ...category,
     }));
     const page = { refreshAt: refreshAtOf([venue], now), ...profileAt(venue, now), categories };
-    return { json: jsonBytes(page), until: validUntil([venue], now) };
+    return { json: jsonBytes(page), until: validUntil(venue, now) };
   });
 }

@@ -38,7 +38,7 @@ function readColumn(context: Context, venueId: string): Promise<Column> {
     return {
       value: { venue, facts },
       bytes: weighVenue(venue) + facts.length,
-      until: validUntil([venue], now),
+      until: validUntil(venue, now),
     };
   });
 }

@@ -51,3 +51,13 @@ test('a failed load is not kept', async () => {
   await expect(read(() => Promise.reject(new Error('away')))).rejects.toThrow('away');
   expect(await read(async () => ({ value: 'back', bytes: 10 }))).toBe('back');
 });
+
+test('a load is handed the value that it replaces, also across an unfinished load', async () => {
+  await read(async () => ({ value: 'first', bytes: 10 }));
+  changes.announce('city:a');
+  void read();
+  changes.announce('city:a');
+  const load = vi.fn(async () => ({ value: 'third', bytes: 10 }));
+  await read(load);
+  expect(load).toHaveBeenCalledWith(now, 'first');
+});

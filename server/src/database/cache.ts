@@ -19,13 +19,16 @@ interface Entry<Value> {
   /** Unknown while it is loading. */
   until?: number;
   value: Promise<Value>;
+  /** The last that was loaded. */
+  last?: Value;
 }
 
 export type CachedRead<Value> = (
   context: Context,
   topic: Topic,
   variant: string,
-  load: (now: number) => Promise<Loaded<Value>>,
+  /** `outdated` is what the entry held before, for a load that can reuse a part of it. */
+  load: (now: number, outdated?: Value) => Promise<Loaded<Value>>,
 ) => Promise<Value>;
 
 export type Budget = (owner: ChangeFeed) => LRUCache<string, Entry<unknown>>;
@@ -59,13 +62,15 @@ export function createCache<Value>(budget = commonBudget): CachedRead<Value> {
       if (now < known.until) return known.value;
     }
 
-    const value = load(now).then((loaded) => {
+    const last = known && known.from <= now ? known.last : undefined;
+    const value = load(now, last).then((loaded) => {
+      entry.last = loaded.value;
       entry.until = loaded.until ?? Infinity;
       // A copy, since the cache weighs an entry again only when it is another object.
       if (entries.peek(key) === entry) entries.set(key, { ...entry }, { size: loaded.bytes });
       return loaded.value;
     });
-    const entry: Entry<Value> = { version, from: now, value };
+    const entry: Entry<Value> = { version, from: now, value, last };
     entries.set(key, entry, { size: 1 });
     value.catch(() => entries.delete(key));
     return value;

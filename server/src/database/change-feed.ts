@@ -31,6 +31,11 @@ export class ChangeFeed {
     this.announce('*');
   }
 
+  /** No topic has a greater one yet. */
+  get latestVersion(): number {
+    return this.latest;
+  }
+
   versionOf(topic: Topic): number {
     if (!this.hearing) return (this.latest += 1);
     return this.versions.get(topic) ?? this.floor;

@@ -47,13 +47,9 @@ export function refreshAtOf(venues: readonly StoredVenue[], now: number): string
   return change === Infinity ? null : toIso(change);
 }
 
-/** When an answer about these venues goes out of date with no write at all. */
-export function validUntil(venues: readonly StoredVenue[], now: number): number {
-  return venues.reduce(
-    (until, { row }) => {
-      const state = openingState(row.hours, now);
-      return Math.min(until, (state.open ? state.closesAt : state.opensAt) ?? Infinity);
-    },
-    nextChangeOfOffers(venues, now),
-  );
+/** When an answer about the venue goes out of date with no write at all. */
+export function validUntil(venue: StoredVenue, now: number): number {
+  const state = openingState(venue.row.hours, now);
+  const opensOrCloses = state.open ? state.closesAt : state.opensAt;
+  return Math.min(opensOrCloses ?? Infinity, nextChangeOfOffers([venue], now));
 }
