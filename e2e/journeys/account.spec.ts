@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { endpoints } from '@yuzhny-stol/contract';
 import { deliver, newCity, newCustomer, newOrder, newPhone, newVenue } from '../support/arrange';
+import { storedOnDevice } from '../support/device-storage';
 import { expect, test } from '../support/fixtures';
 
 async function register(page: Page, phone: string) {
@@ -71,7 +72,7 @@ test('the name and the language change and stay; sign-out leaves nothing persona
   await answerDialog(page, 'Sign out');
   await expect(page.getByLabel('Phone')).toBeVisible();
   await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .poll(() => storedOnDevice(page))
     .not.toMatch(new RegExp(`Анюта|${customer.id}|${customer.phone.slice(1)}|Token`));
 });
 

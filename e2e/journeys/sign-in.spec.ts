@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { endpoints } from '@yuzhny-stol/contract';
 import { newCity, newCustomer, newPhone } from '../support/arrange';
+import { storedOnDevice } from '../support/device-storage';
 import { expect, test } from '../support/fixtures';
 
 async function askForCode(page: Page, phone: string) {
@@ -26,6 +27,7 @@ test('a new customer mistypes the code, then registers and gets 1000 points', as
   await page.getByRole('button', { name: 'Выйти' }).click();
   await expect(page.getByLabel('Телефон')).toHaveValue('');
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect.poll(() => storedOnDevice(page)).not.toContain('query/');
 });
 
 test('what was typed stays after a bad phone and after "change the number"', async ({ page }) => {

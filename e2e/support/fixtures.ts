@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { User } from '@yuzhny-stol/contract';
 import { openSession } from './api';
+import { storedOnDevice } from './device-storage';
 
 interface BrowserErrors {
   /** Chromium logs every refused request, so a journey that provokes one allows it: `/409/`. */
@@ -65,6 +66,8 @@ export const test = base.extend<Fixtures>({
     use(async (page) => {
       browserErrors.allow(/ERR_INTERNET_DISCONNECTED/);
       await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
+      // A read waits for the writes before it, which a reload would otherwise cut short.
+      await storedOnDevice(page);
       // As when a phone is taken out of a pocket: the app checks its connection at once.
       await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
       return () => page.unroute('**/api/**');

@@ -21,12 +21,14 @@ export const queryClient = new QueryClient({
 // Sign-in stores the user before any screen has asked for it.
 queryClient.setQueryDefaults(queryKeys.me, persisted);
 
-// Android reads at most 2 MB in one entry, and Safari keeps 2.5 million characters in all.
 export const savedQueries = saveQueries(queryClient, {
   /** Raise it when a persisted answer changes shape. */
   version: 1,
-  entryLimit: 900_000,
-  totalLimit: 2_000_000,
+  // Android reads at most 2 MB in one value, and a character takes up to three bytes.
+  partLength: 500_000,
+  // All of it is parsed at start. A catalogue of 2,000 venues takes 2.6 million.
+  entryLimit: 4_000_000,
+  totalLimit: 8_000_000,
 });
 
 /** A tab stays mounted while it is hidden, so coming back to it would otherwise renew nothing. */

@@ -8,10 +8,17 @@ afterEach(() => clients.splice(0).forEach((client) => client.clear()));
 async function startApp(rules?: Partial<SavingRules>) {
   const client = new QueryClient();
   clients.push(client);
-  const saved = saveQueries(client, { version: 1, entryLimit: 2000, totalLimit: 3500, ...rules });
+  const saved = saveQueries(client, {
+    version: 1,
+    partLength: 300,
+    entryLimit: 2000,
+    totalLimit: 3500,
+    ...rules,
+  });
   await saved.restore();
   return {
     client,
+    saved,
     load: (name: string, queryFn: () => unknown, options: object = persisted) =>
       client.prefetchQuery({ ...options, queryKey: [name], queryFn }),
     names: () =>
@@ -67,8 +74,66 @@ test('the oldest answers make room, also those of an earlier run', async () => {
 
 test('answers of another version, and damaged ones, are dropped', async () => {
   await (await startApp()).load('catalogue', () => ['Суши']);
-  await AsyncStorage.setItem('query/2/["menu"]', '{"state":');
+  await AsyncStorage.setItem('query/2/["menu"]#0', '{"state":');
 
   expect((await startApp({ version: 2 })).names()).toEqual([]);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+async function storedParts() {
+  const pairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return pairs.map(([, text]) => text!);
+}
+
+test.each(['', 'x'])(
+  'a long answer is kept in parts that split no emoji (%j first)',
+  async (lead) => {
+    const menu = lead + '🍣'.repeat(600);
+    await (await startApp()).load('menu', () => menu);
+
+    const parts = await storedParts();
+    expect(parts.length).toBeGreaterThan(4);
+    for (const part of parts) {
+      expect(part.length).toBeLessThanOrEqual(300);
+      expect(Buffer.from(part).toString()).toBe(part);
+    }
+    expect((await startApp()).client.getQueryData(['menu'])).toBe(menu);
+  },
+);
+
+test('a shorter answer leaves no part of the longer one, also of an earlier run', async () => {
+  await (await startApp()).load('menu', () => 'z'.repeat(1500));
+  await (await startApp()).load('menu', () => 'short');
+
+  expect((await storedParts()).join()).not.toContain('zz');
+  expect((await startApp()).client.getQueryData(['menu'])).toBe('short');
+});
+
+test('an answer that lacks a part is dropped whole', async () => {
+  await (await startApp()).load('menu', () => 'x'.repeat(1500));
+  await AsyncStorage.removeItem('query/1/["menu"]#2');
+
+  expect((await startApp()).names()).toEqual([]);
+  expect(await storedParts()).toEqual([]);
+});
+
+test('an unchanged answer is not written again, unless writing it failed', async () => {
+  const { load } = await startApp({ partLength: 2000 });
+  const write = jest.mocked(AsyncStorage.setItem).mockClear();
+  write.mockRejectedValueOnce(new Error('The disk is full'));
+  for (let refetch = 0; refetch < 3; refetch++) {
+    await load('catalogue', () => ['Суши']);
+    await new Promise(setImmediate);
+  }
+
+  expect(write).toHaveBeenCalledTimes(2);
+  expect((await startApp()).names()).toEqual(['catalogue']);
+});
+
+test('clearing removes every part', async () => {
+  const { load, saved } = await startApp();
+  await load('menu', () => 'x'.repeat(1500));
+  await saved.clear();
+
+  expect(await storedParts()).toEqual([]);
 });

@@ -6,7 +6,8 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { DAY } from '@yuzhny-stol/contract';
-import { plainStorage } from '@/helpers/adapters/plain-storage';
+import { bulkStorage } from '@/helpers/adapters/bulk-storage';
+import { joinParts, splitIntoParts } from './text-parts';
 
 /** Spread into a query's options to have its answer after a restart, offline too. */
 export const persisted = { meta: { persisted: true }, gcTime: 7 * DAY } as const;
@@ -16,6 +17,8 @@ const PREFIX = 'query/';
 export interface SavingRules {
   /** Answers saved under another version are dropped. */
   version: number;
+  /** In characters. A longer answer is stored in parts. */
+  partLength: number;
   /** In characters. A longer answer is not saved. */
   entryLimit: number;
   /** In characters. Past it, the answers that were saved longest ago go. */
@@ -38,32 +41,53 @@ function parseEntry(text: string): Entry | undefined {
   }
 }
 
-/** Saves each `persisted` query under its own key whenever it gets data, and at no other time. */
+interface Copy {
+  partKeys: string[];
+  length: number;
+  /** What was written, if that was in this run. */
+  data?: unknown;
+}
+
+/** Saves each `persisted` query under its own key whenever its data changes, and at no other time. */
 export function saveQueries(client: QueryClient, rules: SavingRules): SavedQueries {
   const keyOf = (queryHash: string): string => `${PREFIX}${rules.version}/${queryHash}`;
   /** Oldest first. */
-  const lengths = new Map<string, number>();
+  const copies = new Map<string, Copy>();
 
   function makeRoom(): string[] {
-    let total = [...lengths.values()].reduce((sum, length) => sum + length, 0);
+    let total = [...copies.values()].reduce((sum, { length }) => sum + length, 0);
     const evicted: string[] = [];
-    for (const [key, length] of lengths) {
+    for (const [key, { length, partKeys }] of copies) {
       if (total <= rules.totalLimit) break;
       total -= length;
-      lengths.delete(key);
-      evicted.push(key);
+      copies.delete(key);
+      evicted.push(...partKeys);
     }
     return evicted;
   }
 
   async function save(query: Query): Promise<void> {
     const key = keyOf(query.queryHash);
+    const { data } = query.state;
+    const last = copies.get(key);
+    copies.delete(key);
+    // An unchanged answer keeps its identity, and most refetches bring one.
+    if (last && last.data === data) return void copies.set(key, last);
+
     const { queries } = dehydrate(client, { shouldDehydrateQuery: (other) => other === query });
     const text = JSON.stringify(queries[0]);
-    lengths.delete(key);
-    if (text.length > rules.entryLimit) return plainStorage.remove([key]);
-    lengths.set(key, text.length);
-    await Promise.all([plainStorage.remove(makeRoom()), plainStorage.write(key, text)]);
+    const outdated = last?.partKeys ?? [];
+    if (text.length > rules.entryLimit) return bulkStorage.remove(outdated);
+
+    const parts = splitIntoParts(key, text, rules.partLength);
+    const copy: Copy = { partKeys: parts.map(([partKey]) => partKey), length: text.length };
+    copies.set(key, copy);
+    // Storage takes its calls in order, so none of these can land after a later sign-out's.
+    await Promise.all([
+      bulkStorage.remove([...outdated, ...makeRoom()]),
+      ...parts.map(([partKey, part]) => bulkStorage.write(partKey, part)),
+    ]);
+    copy.data = data;
   }
 
   client.getQueryCache().subscribe((event) => {
@@ -75,26 +99,24 @@ export function saveQueries(client: QueryClient, rules: SavingRules): SavedQueri
   return {
     async restore() {
       const queries: Entry[] = [];
-      const unusable: string[] = [];
-      const stored = (await plainStorage.readUnder(PREFIX))
-        .map(([key, text]) => ({ key, length: text.length, entry: parseEntry(text) }))
+      const unused = new Map(await bulkStorage.readUnder(PREFIX));
+      const stored = joinParts(unused)
+        .map((joined) => ({ ...joined, entry: parseEntry(joined.text) }))
         .sort((a, b) => (a.entry?.dehydratedAt ?? 0) - (b.entry?.dehydratedAt ?? 0));
-      for (const { key, length, entry } of stored) {
-        if (entry && key === keyOf(entry.queryHash)) {
-          lengths.set(key, length);
-          queries.push({ ...entry, state: { ...entry.state, isInvalidated: true } });
-        } else {
-          unusable.push(key);
-        }
+      for (const { key, text, partKeys, entry } of stored) {
+        if (!entry || key !== keyOf(entry.queryHash)) continue;
+        copies.set(key, { partKeys, length: text.length });
+        partKeys.forEach((partKey) => unused.delete(partKey));
+        queries.push({ ...entry, state: { ...entry.state, isInvalidated: true } });
       }
       hydrate(client, { queries, mutations: [] }, { defaultOptions: { queries: persisted } });
-      await plainStorage.remove(unusable);
+      await bulkStorage.remove([...unused.keys()]);
     },
 
     async clear() {
       client.clear();
-      lengths.clear();
-      await plainStorage.removeUnder(PREFIX);
+      copies.clear();
+      await bulkStorage.removeUnder(PREFIX);
     },
   };
 }
