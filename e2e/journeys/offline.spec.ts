@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newCity, newCustomer, newOrder, newPromotion, newVenue } from '../support/arrange';
+import { untilStored } from '../support/device-storage';
 import { expect, test } from '../support/fixtures';
 import {
   cartPill,
@@ -54,10 +55,7 @@ test('the catalogue, promotions and history show offline after a restart', async
   const page = await signedInPage(customer);
 
   // Only the catalogue is ever opened online: the other tabs must not depend on an earlier visit.
-  await page.waitForFunction(
-    (saved) => saved.every((text) => JSON.stringify(localStorage).includes(text)),
-    ['promotion-feed', order.id],
-  );
+  await untilStored(page, 'promotion-feed', order.id);
   await cutConnection(page);
   await page.reload();
 
@@ -70,4 +68,44 @@ test('the catalogue, promotions and history show offline after a restart', async
     await expect(page.getByRole('button', { name: new RegExp(text) }).first()).toBeVisible();
     await expect(banner(page)).toBeVisible();
   }
+});
+
+test('offline, an order says why it cannot be cancelled, and asks nothing', async ({
+  signedInPage,
+  cutConnection,
+}) => {
+  const { venue, customer } = await arrange();
+  const order = await newOrder(customer, venue, [{ dishId: venue.dishes.soup.id }]);
+  const page = await signedInPage(customer, `/order/${order.id}`);
+  const cancel = page.getByRole('button', { name: 'Отменить заказ' });
+  await expect(cancel).toBeEnabled();
+
+  const reconnect = await cutConnection(page);
+  await expect(page.getByRole('button', { name: 'Нет соединения' })).toBeDisabled();
+  await expect(cancel).toBeHidden();
+
+  await reconnect();
+  await expect(cancel).toBeEnabled();
+});
+
+test('a catalogue of millions of characters shows offline after a restart', async ({
+  signedInPage,
+  cutConnection,
+}) => {
+  const { venue, customer } = await arrange();
+  const page = await signedInPage(customer, '/account');
+  await page.route('**/api/venues?*', async (route) => {
+    const json = await (await route.fetch()).json();
+    const items = Array.from({ length: 6000 }, (_, id) => ({ ...json.items[0], id: `copy-${id}` }));
+    expect(JSON.stringify(items).length).toBeGreaterThan(2_500_000);
+    await route.fulfill({ json: { ...json, items } });
+  });
+  await page.goto('/');
+  await untilStored(page, 'copy-5999');
+
+  await cutConnection(page);
+  await page.reload();
+  await expect(banner(page)).toBeVisible();
+  await expect(page.getByText(/6\s000\sзаведений/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: venue.name }).first()).toBeVisible();
 });

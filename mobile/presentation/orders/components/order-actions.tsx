@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { awaitsReview } from '@/core/reviews/awaits-review';
+import { useOnline } from '@/presentation/shared/hooks/useOnline';
 import { Button } from '@/presentation/theme/components/button';
 import { useCallVenue } from '../hooks/useCallVenue';
 import { useCancelOrder } from '../hooks/useCancelOrder';
@@ -19,14 +20,17 @@ export function hasActions(order: Order): boolean {
 }
 
 export function OrderActions({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'errors']);
   const { cancel, cancelling } = useCancelOrder(order);
+  const online = useOnline();
   const callVenue = useCallVenue();
 
   if (canCancel(order)) {
     return (
       <Button
-        label={t('cancel.action')}
+        label={t(online ? 'cancel.action' : 'errors:offline')}
+        icon={online ? undefined : 'cloud-offline-outline'}
+        disabled={!online}
         variant="outline"
         destructive
         loading={cancelling}
