@@ -1,1 +1,7 @@
-export { Toaster as ToastLayer } from 'sonner-native';
+import type { ReactElement } from 'react';
+import { Toaster } from 'sonner-native';
+import { useToastOffset } from '../hooks/useToastOffset';
+
+export function ToastLayer(): ReactElement {
+  return <Toaster offset={useToastOffset()} />;
+}

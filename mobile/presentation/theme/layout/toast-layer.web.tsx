@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
+import { useToastOffset } from '../hooks/useToastOffset';
 
 const aboveModals = { position: 'fixed', inset: 0, zIndex: 10_000, pointerEvents: 'none' } as const;
 // A browser runs only Reanimated's ready-made animations.
@@ -9,9 +10,10 @@ const fade = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 /** Sheets and dialogs lie outside the app's root, so toasts must too, to show over them. */
 export function ToastLayer(): ReactElement {
+  const offset = useToastOffset();
   return createPortal(
     <div style={aboveModals}>
-      <Toaster animation={fade} />
+      <Toaster animation={fade} offset={offset} />
     </div>,
     document.body,
   );
