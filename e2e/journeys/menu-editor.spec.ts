@@ -98,6 +98,27 @@ test('availability changes before the server answers, and goes back if it fails'
   await expect(borsch).not.toBeChecked();
 });
 
+test('availability fetches no catalogue or feed until the operator returns to them', async ({
+  signedInPage,
+}) => {
+  const page = await signedInPage((await canteen()).operator, '/operator/menu');
+  const borsch = page.getByRole('switch', { name: 'В наличии: Борщ' });
+  await expect(borsch).toBeChecked();
+  await page.waitForLoadState('networkidle');
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+
+  const menuRenewed = page.waitForResponse('**/api/venues/*');
+  await borsch.click();
+  await menuRenewed;
+  expect(asked.filter((path) => /^\/api\/(venues|promotions)$/.test(path))).toEqual([]);
+
+  await button(page, 'Назад').click();
+  await expect
+    .poll(() => asked)
+    .toEqual(expect.arrayContaining(['/api/venues', '/api/promotions']));
+});
+
 test('categories are added, reordered, renamed and removed', async ({ signedInPage }) => {
   const venue = await canteen();
   const page = await signedInPage(venue.operator, '/operator/menu');

@@ -7,7 +7,7 @@ import { queryKeys } from '@/core/query/query-keys';
 import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
 import type { Loadable } from '@/presentation/shared/components/query-state';
 import { errorMessage } from '@/presentation/shared/lib/errors';
-import { renewStaffEdits } from '@/presentation/staff/hooks/useStaffWrite';
+import { outdateStaffEdits } from '@/presentation/staff/hooks/useStaffWrite';
 import { showToast } from '@/presentation/theme/components/toast';
 
 const mutationKey = ['quick-edit'];
@@ -45,8 +45,10 @@ export function useQuickEdit(): (edit: QuickEdit) => void {
         tone: 'danger',
         detail: errorMessage(error),
       }),
-    onSettled: () => {
-      if (client.isMutating({ mutationKey }) === 1) void renewStaffEdits();
+    onSettled: (_reply, _error, { venueId }) => {
+      if (client.isMutating({ mutationKey }) > 1) return;
+      outdateStaffEdits();
+      void client.refetchQueries({ queryKey: queryKeys.venues.page(venueId) });
     },
   }).mutate;
 }

@@ -10,8 +10,15 @@ const editedByStaff = [
   queryKeys.me,
 ];
 
-export function renewStaffEdits(): Promise<unknown> {
+function renewStaffEdits(): Promise<unknown> {
   return Promise.all(editedByStaff.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** Leaves the asking until a screen is opened or returned to, for edits that come in quick runs. */
+export function outdateStaffEdits(): void {
+  for (const queryKey of editedByStaff) {
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
 }
 
 /** A write that stays pending until the open lists show its result. */
