@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Quote, Receipt } from '@yuzhny-stol/contract';
 import {
   dishChanges,
@@ -69,5 +70,10 @@ export function afterSeeing(cart: RememberedCart, quote: Quote): RememberedCart 
     const pointsPrice = line.pointsPriceSnapshot ?? item.pointsPrice;
     return { ...item, name: line.nameSnapshot, price: line.priceSnapshot, pointsPrice };
   });
-  return { items, declineGift: cart.declineGift, seen: { choices: choicesOf(cart), quote } };
+  return {
+    // Lines that the quote leaves as they were are not drawn again.
+    items: replaceEqualDeep(cart.items, items),
+    declineGift: cart.declineGift,
+    seen: { choices: choicesOf(cart), quote },
+  };
 }

@@ -2,7 +2,7 @@ import type { Dish, ReceiptLine } from '@yuzhny-stol/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { lineId, type CartItem } from '@/core/cart/cart-items';
+import type { CartItem } from '@/core/cart/cart-items';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
 import { useOnline } from '@/presentation/shared/hooks/useOnline';
 import { AppText } from '@/presentation/theme/components/app-text';
@@ -12,9 +12,9 @@ import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Stepper } from '@/presentation/theme/components/stepper';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
+import { useCartQuantity } from '../hooks/useCartQuantity';
 import { removeFromCart, setCartQuantity } from '../lib/cart-actions';
 import { PaymentSwitch } from './payment-switch';
-import { SwipeToRemove } from './swipe-to-remove';
 
 function LineCharge({ line, updating }: { line: ReceiptLine; updating: boolean }): ReactElement {
   const format = useFormat();
@@ -31,6 +31,24 @@ function LineCharge({ line, updating }: { line: ReceiptLine; updating: boolean }
         <AppText weight="semibold">{format.roubles(line.amount)}</AppText>
       )}
     </View>
+  );
+}
+
+interface LineStepperProps {
+  item: CartItem;
+  name: string;
+  disabled: boolean;
+}
+
+/** Reads the quantity by itself, since the list around it trails the cart. */
+function LineStepper({ item, ...stepper }: LineStepperProps): ReactElement {
+  const held = useCartQuantity(item.dishId, item.paidWithPoints);
+  return (
+    <Stepper
+      {...stepper}
+      value={held || item.qty}
+      onChange={(qty) => (qty > 0 ? setCartQuantity(item, qty) : removeFromCart(item))}
+    />
   );
 }
 
@@ -57,7 +75,6 @@ export function CartLineCard({
   const online = useOnline();
   const name = line?.nameSnapshot ?? item.name;
   const spokenName = item.paidWithPoints ? t('line.forPoints', { name }) : name;
-  const remove = (): void => removeFromCart(item);
 
   const each = item.paidWithPoints
     ? format.points(line?.pointsPriceSnapshot ?? item.pointsPrice ?? 0)
@@ -65,45 +82,37 @@ export function CartLineCard({
   const facts = [each, dish?.weightG && format.weight(dish.weightG)].filter(Boolean).join(' · ');
 
   return (
-    // The key stops a list from reusing a swiped row for the next line.
-    <SwipeToRemove key={lineId(item)} enabled={online} onRemove={remove}>
-      <Card
-        role="group"
-        aria-label={spokenName}
-        corner={
-          <RoundButton
-            icon="close"
-            variant="text"
-            label={t('line.remove', { name: spokenName })}
-            disabled={!online}
-            onPress={remove}
-          />
-        }
-      >
-        <View style={tw`flex-row gap-3`}>
-          <ServerPicture path={dish?.photoUrl} size={72} />
-          <View style={tw`flex-1 gap-2`}>
-            <View style={tw`pr-8`}>
-              <AppText weight="medium">{name}</AppText>
-              <AppText variant="detail" tone="muted">
-                {facts}
-              </AppText>
-            </View>
-            <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
-              <Stepper
-                name={spokenName}
-                value={item.qty}
-                disabled={!online}
-                onChange={(qty) => (qty > 0 ? setCartQuantity(item, qty) : remove())}
-              />
-              {line && <LineCharge line={line} updating={updating} />}
-            </View>
+    <Card
+      role="group"
+      aria-label={spokenName}
+      corner={
+        <RoundButton
+          icon="close"
+          variant="text"
+          label={t('line.remove', { name: spokenName })}
+          disabled={!online}
+          onPress={() => removeFromCart(item)}
+        />
+      }
+    >
+      <View style={tw`flex-row gap-3`}>
+        <ServerPicture path={dish?.photoUrl} size={72} />
+        <View style={tw`flex-1 gap-2`}>
+          <View style={tw`pr-8`}>
+            <AppText weight="medium">{name}</AppText>
+            <AppText variant="detail" tone="muted">
+              {facts}
+            </AppText>
+          </View>
+          <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
+            <LineStepper item={item} name={spokenName} disabled={!online} />
+            {line && <LineCharge line={line} updating={updating} />}
           </View>
         </View>
-        {notice || (
-          <PaymentSwitch item={item} pointsPrice={(dish ?? item).pointsPrice} disabled={!online} />
-        )}
-      </Card>
-    </SwipeToRemove>
+      </View>
+      {notice || (
+        <PaymentSwitch item={item} pointsPrice={(dish ?? item).pointsPrice} disabled={!online} />
+      )}
+    </Card>
   );
 }

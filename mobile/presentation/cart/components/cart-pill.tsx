@@ -12,15 +12,16 @@ import { Tap } from '@/presentation/theme/components/tap';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { usePricedCart } from '../hooks/usePricedCart';
-import { useCart } from '../store/useCart';
+import { useTrailingCart } from '../hooks/useTrailingCart';
 
 /** The whole total, delivery and promotion included. Nothing while the cart is empty. */
 export function CartPill(): ReactElement | null {
   const { t } = useTranslation(['cart', 'common', 'errors']);
   const format = useFormat();
   const online = useOnline();
-  const { venue, items } = useCart();
-  const { current, shown, changes } = usePricedCart();
+  const cart = useTrailingCart();
+  const { venue, items } = cart;
+  const { current, shown, changes } = usePricedCart(cart);
   if (!venue) return null;
 
   const count = items.reduce((sum, item) => sum + item.qty, 0);

@@ -5,7 +5,6 @@ import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode }
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { lineId, type CartItem } from '@/core/cart/cart-items';
-import { findDishBlocker, findReceiptLine } from '@/core/receipt/changes';
 import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
 import { CartOffers } from '@/presentation/promotions/components/cart-offers';
 import { useOnline } from '@/presentation/shared/hooks/useOnline';
@@ -14,12 +13,13 @@ import { List } from '@/presentation/theme/components/list';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Screen } from '@/presentation/theme/layout/screen';
 import { usePricedCart } from '../hooks/usePricedCart';
+import { useTrailingCart } from '../hooks/useTrailingCart';
 import { askToClearCart } from '../lib/cart-actions';
-import { useCart, type CartVenue } from '../store/useCart';
+import type { CartVenue } from '../store/useCart';
 import { BlockerNotice } from './blocker-notice';
 import { CartChanges } from './cart-changes';
-import { CartLineCard } from './cart-line-card';
 import { CartReceipt } from './cart-receipt';
+import { CartFactsContext, CartRow } from './cart-row';
 import { CartStatus } from './cart-status';
 import { SlotSheet } from './slot-sheet';
 import { TotalButton } from './total-button';
@@ -38,11 +38,11 @@ interface FilledCartProps {
 export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const { t } = useTranslation('cart');
   const online = useOnline();
-  const items = useCart((cart) => cart.items);
+  const cart = useTrailingCart();
   const [pickingSlot, setPickingSlot] = useState(false);
   const list = useRef<FlashListRef<CartItem>>(null);
-  const priced = usePricedCart();
-  // The new quantity and the button paint first, and the figures in the list follow.
+  const priced = usePricedCart(cart);
+  // When a quote comes, the list is redrawn in slices that a further tap can cut in between.
   const listed = useDeferredValue(priced);
   const { shown, current } = listed;
   const menu = useVenuePage(venue.id).data?.categories;
@@ -78,49 +78,40 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
         </>
       }
     >
-      <List
-        ref={list}
-        data={items}
-        keyExtractor={lineId}
-        onRefresh={priced.reprice}
-        ListHeaderComponent={
-          <>
-            {notice}
-            <CartChanges
-              priced={priced}
-              onAppear={() => list.current?.scrollToTop({ animated: true })}
-            />
-          </>
-        }
-        renderItem={({ item }) => {
-          const blocker = findDishBlocker(shown?.blockers, item);
-          return (
-            <CartLineCard
-              item={item}
-              dish={dishes.get(item.dishId)}
-              line={shown && findReceiptLine(shown, item)}
-              updating={!current}
-              notice={blocker && explain(blocker)}
-            />
-          );
-        }}
-        // Below the lines, so that a notice that comes or goes moves no button under the thumb.
-        ListFooterComponent={
-          <>
-            {!shown?.blockers.some(({ code }) => deadEnds.includes(code)) && (
-              <Button
-                label={t('addMore')}
-                icon="add"
-                variant="secondary"
-                onPress={() => router.dismissTo(routes.venue(venue.id))}
+      <CartFactsContext value={{ shown, current, dishes, explain }}>
+        <List
+          ref={list}
+          data={cart.items}
+          keyExtractor={lineId}
+          onRefresh={priced.reprice}
+          ListHeaderComponent={
+            <>
+              {notice}
+              <CartChanges
+                priced={priced}
+                onAppear={() => list.current?.scrollToTop({ animated: true })}
               />
-            )}
-            {shown?.blockers.filter(({ code }) => !shownElsewhere.includes(code)).map(explain)}
-            {shown && <CartOffers quote={shown} />}
-            <CartReceipt priced={listed} />
-          </>
-        }
-      />
+            </>
+          }
+          renderItem={({ item }) => <CartRow item={item} />}
+          // Below the lines, so that a notice that comes or goes moves no button under the thumb.
+          ListFooterComponent={
+            <>
+              {!shown?.blockers.some(({ code }) => deadEnds.includes(code)) && (
+                <Button
+                  label={t('addMore')}
+                  icon="add"
+                  variant="secondary"
+                  onPress={() => router.dismissTo(routes.venue(venue.id))}
+                />
+              )}
+              {shown?.blockers.filter(({ code }) => !shownElsewhere.includes(code)).map(explain)}
+              {shown && <CartOffers quote={shown} />}
+              <CartReceipt priced={listed} />
+            </>
+          }
+        />
+      </CartFactsContext>
       <SlotSheet venueId={venue.id} open={pickingSlot} onClose={() => setPickingSlot(false)} />
     </Screen>
   );

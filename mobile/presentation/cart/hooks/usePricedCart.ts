@@ -4,11 +4,11 @@ import { useEffect } from 'react';
 import { afterSeeing, cartChanges, lastSeenQuote } from '@/core/cart/cart-changes';
 import { queryKeys } from '@/core/query/query-keys';
 import type { Change } from '@/core/receipt/changes';
-import { useCart } from '../store/useCart';
+import { useCart, type CartState } from '../store/useCart';
 import { useCartQuote } from './useQuote';
 
 export interface PricedCart {
-  /** The server's answer for the cart as it is now. Only this may be confirmed. */
+  /** The server's answer for this very cart. Only this may be confirmed. */
   current: Quote | undefined;
   /** `current`, or else earlier figures to show dimmed until it comes. */
   shown: Quote | undefined;
@@ -22,10 +22,9 @@ export interface PricedCart {
   acknowledge: () => void;
 }
 
-export function usePricedCart(): PricedCart {
+export function usePricedCart(cart: CartState): PricedCart {
   const client = useQueryClient();
-  const cart = useCart();
-  const { data, isPlaceholderData, error, isFetching, refetch } = useCartQuote();
+  const { data, isPlaceholderData, error, isFetching, refetch } = useCartQuote(cart);
   const current = isPlaceholderData ? undefined : data;
   const lastSeen = lastSeenQuote(cart);
   const shown = data ?? (isFetching ? cart.seen?.quote : lastSeen);

@@ -4,7 +4,7 @@ import { toCartLine } from '@/core/cart/cart-items';
 import { fetchQuote } from '@/core/cart/services/quote.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { untilRefreshAt } from '@/core/query/refresh-at';
-import { useCart, type CartState } from '../store/useCart';
+import type { CartState } from '../store/useCart';
 
 const REPRICE_EVERY = 30 * SECOND;
 
@@ -28,6 +28,6 @@ export function toCart({ venue, items, declineGift, scheduledAt }: CartState): C
 }
 
 /** The pill, Cart and Checkout share this one quote, so their totals cannot differ. */
-export function useCartQuote(): UseQueryResult<Quote> {
-  return useQuote(toCart(useCart()));
+export function useCartQuote(cart: CartState): UseQueryResult<Quote> {
+  return useQuote(toCart(cart));
 }

@@ -1,20 +1,24 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { SECOND, type VenuePage } from '@yuzhny-stol/contract';
+import { queryOptions, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { VenuePage } from '@yuzhny-stol/contract';
 import { withoutEndedPromotions } from '@/core/catalogue/ended-promotions';
 import { fetchVenuePage } from '@/core/catalogue/services/catalogue.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { untilRefreshAt } from '@/core/query/refresh-at';
 import { persisted } from '@/core/query/saved-queries';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useLastEnd } from '@/presentation/shared/hooks/useLastEnd';
 
 /** A venue with its live promotions and its menu. Without an id it asks for nothing. */
 export function useVenuePage(id: string | null | undefined): UseQueryResult<VenuePage> {
-  const now = useNow(10 * SECOND);
-  return useQuery({
+  const page = queryOptions({
     ...persisted,
     queryKey: queryKeys.venues.page(id ?? ''),
     queryFn: id ? ({ signal }) => fetchVenuePage(id, signal) : skipToken,
+  });
+  const { data: promotions } = useQuery({ ...page, select: (venue) => venue.promotions });
+  const lastEnd = useLastEnd(promotions);
+  return useQuery({
+    ...page,
     refetchInterval: untilRefreshAt,
-    select: (venue) => withoutEndedPromotions(venue, now),
+    select: (venue) => withoutEndedPromotions(venue, lastEnd),
   });
 }

@@ -8,7 +8,7 @@ import { CartStatus } from '@/presentation/cart/components/cart-status';
 import { SlotSheet } from '@/presentation/cart/components/slot-sheet';
 import { TotalButton } from '@/presentation/cart/components/total-button';
 import { usePricedCart } from '@/presentation/cart/hooks/usePricedCart';
-import type { CartVenue } from '@/presentation/cart/store/useCart';
+import { useCart, type CartVenue } from '@/presentation/cart/store/useCart';
 import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
 import { useCities } from '@/presentation/cities/hooks/useCities';
 import { useOnline } from '@/presentation/shared/hooks/useOnline';
@@ -50,7 +50,7 @@ export function CheckoutForm({ venue }: { venue: CartVenue }): ReactElement {
   const cityId = terms?.cityId ?? ownCityId;
   const city = useCities().data?.find(({ id }) => id === cityId);
 
-  const priced = usePricedCart();
+  const priced = usePricedCart(useCart());
   const delivery = useDeliveryForm(cityId);
   const { confirmOrder, sending, outdated, dropOutdated } = useConfirmOrder(delivery.form, () =>
     scroller.current?.scrollTo({ y: 0 }),

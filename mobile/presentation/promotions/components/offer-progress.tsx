@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isGiftSoldOut } from '@/core/promotions/offer-order';
 import { useCartQuote } from '@/presentation/cart/hooks/useQuote';
+import { useTrailingCart } from '@/presentation/cart/hooks/useTrailingCart';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Meter } from '@/presentation/theme/components/meter';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
@@ -21,7 +22,7 @@ export function OfferProgress({ promotion, among }: OfferProgressProps): ReactEl
   const { t } = useTranslation('promotions');
   const format = useFormat();
   const text = useOfferText();
-  const quote = useCartQuote().data;
+  const quote = useCartQuote(useTrailingCart()).data;
   const offer = quote?.offers.find(({ promotionId }) => promotionId === promotion.id);
   const rival = among.find(({ id }) => id === offer?.winnerWhenReached && id !== promotion.id);
   const applied = offer?.standing === 'applied';

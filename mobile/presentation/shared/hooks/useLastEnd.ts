@@ -6,6 +6,9 @@ import { useFromNow } from './useNow';
  * present time would, but stands still between two ends, so a whole city's list is left alone.
  */
 export function useLastEnd(promotions: readonly Pick<PromotionListing, 'endsAt'>[] = []): number {
-  const ends = promotions.map(({ endsAt }) => Date.parse(endsAt)).sort((a, b) => b - a);
-  return useFromNow(10 * SECOND, (now) => ends.find((end) => end <= now) ?? 0);
+  const ends = promotions.map(({ endsAt }) => Date.parse(endsAt)).sort((a, b) => a - b);
+  return useFromNow(10 * SECOND, (now) => {
+    const next = ends.findIndex((end) => end > now);
+    return ends[(next < 0 ? ends.length : next) - 1] ?? 0;
+  });
 }
