@@ -109,6 +109,30 @@ test('every filter and sort works offline, after a restart', async ({
   await expectVenues(page, ['Закрытое', 'Быстрое', 'Лучшее']);
 });
 
+test('the sorting stays after a short pull down, and closes after a long one', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  await newVenue(city);
+  const page = await signedInPage(await newCustomer(city));
+  const sortButton = page.getByRole('button', { name: 'Сортировка: По рейтингу' });
+  await sortButton.click();
+
+  async function pullDown(by: number) {
+    const option = page.getByRole('radio', { name: 'По времени доставки' });
+    await option.hover();
+    const { x, y, width, height } = (await option.boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + height / 2 + by, { steps: 8 });
+    await page.mouse.up();
+  }
+  await pullDown(40);
+  await expect(page.getByRole('radio', { name: 'По рейтингу' })).toBeChecked();
+  await pullDown(90);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(sortButton).toBeVisible();
+});
+
 test('a city without venues says so, and leads to another', async ({ signedInPage }) => {
   const page = await signedInPage(await newCustomer(await newCity()));
   await expect(page.getByText('В этом городе пока нет заведений')).toBeVisible();

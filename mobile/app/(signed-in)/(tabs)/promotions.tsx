@@ -1,5 +1,5 @@
 import type { PromotionType } from '@yuzhny-stol/contract';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OfferSort } from '@/core/promotions/offer-order';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
@@ -23,9 +23,6 @@ export default function PromotionsRoute(): ReactElement {
   const offers = feed.data ?? [];
   const hasSavings = amount !== null && (feed.worth === 'current' || feed.worth === 'updating');
   const sort = wantedSort === 'saving' && !hasSavings ? 'threshold' : wantedSort;
-  // The tapped control paints first, and the cards follow.
-  const listedType = useDeferredValue(type);
-  const listedSort = useDeferredValue(sort);
 
   return (
     <Screen
@@ -51,8 +48,8 @@ export default function PromotionsRoute(): ReactElement {
           <OfferList
             feed={feed}
             offers={all}
-            type={listedType}
-            sort={listedSort}
+            type={type}
+            sort={sort}
             onShowAll={() => setType(null)}
           />
         )}

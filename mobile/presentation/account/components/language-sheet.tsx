@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { languages } from '@/core/i18n/i18n';
 import { usePreferences } from '@/presentation/shared/store/usePreferences';
-import { OptionRow } from '@/presentation/theme/components/option-row';
-import { Sheet } from '@/presentation/theme/components/sheet';
+import { OptionSheet } from '@/presentation/theme/components/option-sheet';
 
 export function LanguageSheet({
   open,
@@ -16,20 +14,13 @@ export function LanguageSheet({
   const { t } = useTranslation('account');
   const current = usePreferences(({ language }) => language);
   return (
-    <Sheet open={open} onClose={onClose} title={t('language')}>
-      <View role="radiogroup" aria-label={t('language')}>
-        {languages.map((language) => (
-          <OptionRow
-            key={language}
-            label={t('languageName', { lng: language })}
-            selected={language === current}
-            onPress={() => {
-              usePreferences.setState({ language });
-              onClose();
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <OptionSheet
+      open={open}
+      onClose={onClose}
+      title={t('language')}
+      options={languages.map((lng) => ({ value: lng, label: t('languageName', { lng }) }))}
+      value={current}
+      onChange={(language) => usePreferences.setState({ language })}
+    />
   );
 }

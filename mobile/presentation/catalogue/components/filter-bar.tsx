@@ -6,26 +6,28 @@ import { Button } from '@/presentation/theme/components/button';
 import { Chip } from '@/presentation/theme/components/chip';
 import { ChipRow } from '@/presentation/theme/components/chip-row';
 import { Sheet } from '@/presentation/theme/components/sheet';
+import { useQuickChoice } from '@/presentation/theme/hooks/useQuickChoice';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { CuisineChips } from './cuisine-chips';
 import { FilterFields } from './filter-fields';
 
 interface FilterBarProps {
   venues: readonly VenueListing[];
-  filters: VenueFilters;
+  value: VenueFilters;
   onChange: (filters: VenueFilters) => void;
 }
 
 /** The way into the sheet with all six filters, then the cuisines, which apply at a tap. */
-export function FilterBar({ venues, filters, onChange }: FilterBarProps): ReactElement {
+export function FilterBar({ venues, value, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
+  const [filters, choose] = useQuickChoice(value, onChange);
   const [open, setOpen] = useState(false);
   const [draft, setDraft] = useState(filters);
   const cuisines = cuisinesServed(venues);
   const count = countFilters(filters);
 
   function apply(chosen: VenueFilters): void {
-    onChange(chosen);
+    choose(chosen);
     setOpen(false);
   }
 
@@ -42,7 +44,7 @@ export function FilterBar({ venues, filters, onChange }: FilterBarProps): ReactE
             setOpen(true);
           }}
         />
-        <CuisineChips cuisines={cuisines} filters={filters} onChange={onChange} />
+        <CuisineChips cuisines={cuisines} filters={filters} onChange={choose} />
       </ChipRow>
       <Sheet
         open={open}

@@ -1,8 +1,8 @@
 import { catalogueSorts, type CatalogueSort } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceSheet } from '@/presentation/shared/components/choice-sheet';
 import { Button } from '@/presentation/theme/components/button';
+import { OptionSheet } from '@/presentation/theme/components/option-sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
 interface SortPickerProps {
@@ -24,13 +24,13 @@ export function SortPicker({ value, onChange }: SortPickerProps): ReactElement {
         onPress={() => setOpen(true)}
         style={tw`shrink px-0`}
       />
-      <ChoiceSheet
+      <OptionSheet
         open={open}
         onClose={() => setOpen(false)}
         title={t('sort.title')}
-        choices={catalogueSorts.map((id) => ({ id, name: t(`sort.${id}`) }))}
-        selectedId={value}
-        onPick={onChange}
+        options={catalogueSorts.map((id) => ({ value: id, label: t(`sort.${id}`) }))}
+        value={value}
+        onChange={onChange}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import {
   filterCatalogue,
   SECOND,
@@ -6,7 +5,7 @@ import {
   type VenueListing,
 } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
@@ -15,6 +14,7 @@ import { useFromNow } from '@/presentation/shared/hooks/useNow';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
+import { useArrangedList } from '@/presentation/theme/hooks/useArrangedList';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { FilterBar } from './filter-bar';
 import { SortPicker } from './sort-picker';
@@ -28,18 +28,14 @@ interface VenueListProps {
 /** Filters and sorts on the device, so both answer at once and work offline. */
 export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
-  const [chosenFilters, setFilters] = useState<VenueFilters>({});
-  const [chosenSort, setSort] = useState<CatalogueSort>('rating');
-  // The tapped control paints first, and the cards follow.
-  const filters = useDeferredValue(chosenFilters);
-  const sort = useDeferredValue(chosenSort);
-  const list = useRef<FlashListRef<VenueListing>>(null);
-  useEffect(() => list.current?.scrollToTop(), [filters]);
+  const [filters, setFilters] = useState<VenueFilters>({});
+  const [sort, setSort] = useState<CatalogueSort>('rating');
 
   // Without a filter that reads the clock, its ticks would sort the city again for nothing.
   const timed = filters.openNow || filters.freeDelivery || filters.hasPromotion;
   const now = useFromNow(10 * SECOND, (time) => (timed ? time : 0));
   const shown = filterCatalogue(venues, { ...filters, sort }, now);
+  const list = useArrangedList(shown, JSON.stringify([filters, sort]));
   const wantsFreeDelivery = filters.freeDelivery ?? false;
 
   if (venues.length === 0) {
@@ -55,11 +51,10 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
   return (
     <>
       <View style={tw`px-4 pb-1`}>
-        <FilterBar venues={venues} filters={chosenFilters} onChange={setFilters} />
+        <FilterBar venues={venues} value={filters} onChange={setFilters} />
       </View>
       <List
-        ref={list}
-        data={shown}
+        {...list}
         keyExtractor={(venue) => venue.id}
         renderItem={({ item }) => <VenueCard venue={item} wantsFreeDelivery={wantsFreeDelivery} />}
         onRefresh={onRefresh}
@@ -70,7 +65,7 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
               <AppText variant="detail" tone="muted" aria-live="polite">
                 {t('common:venues', { count: shown.length })}
               </AppText>
-              <SortPicker value={chosenSort} onChange={setSort} />
+              <SortPicker value={sort} onChange={setSort} />
             </>
           ) : null
         }

@@ -1,12 +1,12 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import type { FeedPromotion, PromotionType } from '@yuzhny-stol/contract';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rivalFinder } from '@/core/promotions/feed-offers';
 import { sortOffers, type OfferSort } from '@/core/promotions/offer-order';
 import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
+import { useArrangedList } from '@/presentation/theme/hooks/useArrangedList';
 import type { PromotionFeed } from '../hooks/usePromotionFeed';
 import { openOffer } from '../lib/offer-actions';
 import { OfferAmount } from './offer-amount';
@@ -24,17 +24,14 @@ interface OfferListProps {
 export function OfferList({ feed, offers, type, sort, onShowAll }: OfferListProps): ReactElement {
   const { t } = useTranslation('promotions');
   const toCatalogue = useWayToCatalogue();
-  const list = useRef<FlashListRef<FeedPromotion>>(null);
   const rivalOf = rivalFinder(offers);
   const shown = sortOffers(type ? offers.filter((offer) => offer.type === type) : offers, sort);
   const updating = feed.worth === 'updating';
-
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [type, sort]);
+  const list = useArrangedList(shown, `${type} ${sort}`);
 
   return (
     <List
-      ref={list}
-      data={shown}
+      {...list}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <OfferCard

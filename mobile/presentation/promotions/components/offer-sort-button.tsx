@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { offerSorts, type OfferSort } from '@/core/promotions/offer-order';
-import { ChoiceSheet } from '@/presentation/shared/components/choice-sheet';
 import { Button } from '@/presentation/theme/components/button';
+import { OptionSheet } from '@/presentation/theme/components/option-sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
 interface OfferSortButtonProps {
@@ -30,15 +30,15 @@ export function OfferSortButton({
         onPress={() => setOpen(true)}
         style={tw`max-w-48`}
       />
-      <ChoiceSheet
+      <OptionSheet
         open={open}
         onClose={() => setOpen(false)}
         title={t('feed.sortTitle')}
-        choices={offerSorts
+        options={offerSorts
           .filter((id) => hasSavings || id !== 'saving')
-          .map((id) => ({ id, name: t(`feed.sort.${id}`) }))}
-        selectedId={sort}
-        onPick={onChange}
+          .map((id) => ({ value: id, label: t(`feed.sort.${id}`) }))}
+        value={sort}
+        onChange={onChange}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { promotionTypes, type FeedPromotion, type PromotionType } from '@yuzhny-
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/presentation/theme/components/chip-row';
+import { useQuickChoice } from '@/presentation/theme/hooks/useQuickChoice';
 
 interface OfferTypeChipsProps {
   offers: readonly FeedPromotion[];
@@ -9,8 +10,9 @@ interface OfferTypeChipsProps {
   onChange: (type: PromotionType | null) => void;
 }
 
-export function OfferTypeChips({ offers, ...choice }: OfferTypeChipsProps): ReactElement {
+export function OfferTypeChips({ offers, value, onChange }: OfferTypeChipsProps): ReactElement {
   const { t } = useTranslation(['promotions', 'common']);
+  const [chosen, choose] = useQuickChoice(value, onChange);
   return (
     <ChipRow
       label={t('feed.types')}
@@ -22,7 +24,8 @@ export function OfferTypeChips({ offers, ...choice }: OfferTypeChipsProps): Reac
           count: offers.filter((offer) => offer.type === type).length,
         })),
       ]}
-      {...choice}
+      value={chosen}
+      onChange={choose}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { tw } from '../lib/tailwind';
 import { Chip } from './chip';
@@ -35,11 +35,13 @@ export function ChipRow<Value extends string | number | null>({
   const row = useRef<View>(null);
   const chosen = useRef<View>(null);
 
+  // The scrolling waits for the list that the choice redraws, which it would otherwise slow.
+  const settled = useDeferredValue(value);
   useEffect(() => {
     const scrollTo = (x: number): void => scroller.current?.scrollTo({ x: Math.max(0, x - PEEK) });
     if (row.current && chosen.current) chosen.current.measureLayout(row.current, scrollTo);
     else scrollTo(0);
-  }, [value]);
+  }, [settled]);
 
   return (
     <ScrollView

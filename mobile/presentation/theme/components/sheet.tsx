@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { metrics } from '@/constants/theme';
+import { SLIDE_MS, useSheetMounted } from '../hooks/useSheetMounted';
 import { SheetLayer } from '../layout/sheet-layer';
 import { tw } from '../lib/tailwind';
 import { SheetContext, SheetFooter, SheetGround, SheetHeader, SheetScrim } from './sheet-parts';
@@ -19,7 +20,7 @@ interface SheetProps {
 }
 
 /** Fast at first, so that the sheet is in sight a frame after it starts. */
-const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
+const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 const GAP_ABOVE = 24;
 
 /** As tall as its content, up to the screen. The content is mounted only while it shows. */
@@ -27,21 +28,13 @@ export function Sheet({ open, onClose, title, footer, children }: SheetProps): R
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [mounted, setMounted] = useState(open);
-  if (open && !mounted) setMounted(true);
-
-  useEffect(() => {
-    if (open) return;
-    sheet.current?.close();
-    // Not on the sheet's own event, which never comes if it is closed before it has opened.
-    const timer = setTimeout(() => setMounted(false), SLIDE.duration);
-    return () => clearTimeout(timer);
-  }, [open]);
+  const mounted = useSheetMounted(open);
 
   // After a swipe that the owner did not accept, or a quick reopening, the sheet comes back.
   const [swipes, setSwipes] = useState(0);
   useEffect(() => {
     if (open) sheet.current?.expand();
+    else sheet.current?.close();
   }, [open, swipes]);
 
   function handleSlidOut(): void {
