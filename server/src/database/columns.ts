@@ -12,7 +12,4 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => parseInstant(value).toISOString(),
 });
 
-export const bytes = customType<{ data: Buffer; driverData: Uint8Array }>({
-  dataType: () => 'bytea',
-  fromDriver: (value) => Buffer.from(value.buffer, value.byteOffset, value.byteLength),
-});
+export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

@@ -11,7 +11,5 @@ export interface Engine {
   close(): Promise<void>;
 }
 
-export const drizzleOptions = { casing: 'snake_case' } as const;
-
 /** A database as it was found, for work that may take long: migrating, backing up, restoring. */
 export type BareDatabase = Omit<Engine, 'changes'>;

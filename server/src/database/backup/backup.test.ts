@@ -38,7 +38,7 @@ async function contentsOf(db) {
 }
 
 async function blank() {
-  await embedded.client.exec('drop schema if exists drizzle, public cascade; create schema public');
+  await embedded.db.execute('drop schema if exists drizzle, public cascade; create schema public');
   return embedded.db;
 }
 
