@@ -88,6 +88,7 @@ export function removeFromCart(item: CartItem): void {
   setCartQuantity(item, 0);
   showToast(i18n.t('cart:removed', { name: item.name }), {
     action: { label: i18n.t('cart:undo'), onPress: putBack },
+    low: true,
   });
 }
 

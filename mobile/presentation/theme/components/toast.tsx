@@ -12,6 +12,8 @@ interface ToastOptions {
   tone?: Tint;
   detail?: string;
   action?: Action;
+  /** Above the main button instead, where `action` must not land under a finger that taps again. */
+  low?: boolean;
 }
 
 function ToastCard({
@@ -19,9 +21,10 @@ function ToastCard({
   tone = 'accent',
   detail,
   action,
+  low,
 }: ToastOptions & { message: string }): ReactElement {
   return (
-    <View style={tw`w-full max-w-120 self-center px-4`}>
+    <View style={tw.style('w-full max-w-120 self-center px-4', low && 'pb-6')}>
       <View
         role="alert"
         style={[
@@ -60,5 +63,8 @@ function ToastCard({
 /** The same message twice shows once. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
-  toast.custom(<ToastCard message={message} {...options} />, { id: message });
+  toast.custom(<ToastCard message={message} {...options} />, {
+    id: message,
+    position: options.low ? 'bottom-center' : 'top-center',
+  });
 }
