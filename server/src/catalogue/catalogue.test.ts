@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { OPENING_SCENE, useTestServer } from '../../testing/test-server';
 import { daily, line, TestVenue } from '../../testing/test-venue';
+import { readCatalogue } from './catalogue';
 
 const server = useTestServer();
 const { stranger } = server;
@@ -271,4 +272,16 @@ test('a city is put together anew from its changed and its unchanged venues', as
   await db.execute(sql`update venues set min_order = 7 where city_id = ${cityId}`);
   await changes.caughtUp();
   expect(await shown()).toEqual(['В7', 'Г7', 'Я7']);
+});
+
+test('a venue that opens while the list of open venues is being made is in that list', async () => {
+  const { record } = await TestVenue.open(server, { hours: daily('13:00', '22:00') });
+  const query = { cityId: record.cityId, openNow: true };
+  server.now += HOUR - 1;
+  const ticking = { ...server.context, clock: () => server.now++ };
+  await readCatalogue(ticking, query).renditionIn(false);
+
+  server.now += HOUR;
+  const { bytes } = await readCatalogue(server.context, query).renditionIn(false);
+  expect(JSON.parse(String(bytes)).items).toMatchObject([{ id: record.id }]);
 });

@@ -16,11 +16,10 @@ type Catalogue = EndpointResult<typeof endpoints.venues>;
 const cachedCatalogue = createAnswerCache<Catalogue>(cityListsBudget);
 
 function* catalogueJson(
-  { venues, refreshAt }: CityVenues,
+  { venues, refreshAt, from }: CityVenues,
   filters: CatalogueFilters,
-  now: number,
 ): JsonPieces<Catalogue> {
-  const cards = filterCatalogue(venues, filters, now).map(({ card }) => ({ ready: card }));
+  const cards = filterCatalogue(venues, filters, from).map(({ card }) => ({ ready: card }));
   yield* listJsonPieces(cards, { refreshAt });
 }
 
@@ -28,8 +27,8 @@ export function readCatalogue(
   context: Context,
   { cityId, ...filters }: CatalogueFilters & { cityId: string },
 ): SharedAnswer<Catalogue> {
-  return cachedCatalogue(context, `city:${cityId}`, JSON.stringify(filters), async (now) => {
+  return cachedCatalogue(context, `city:${cityId}`, JSON.stringify(filters), async () => {
     const city = await readCityVenues(context, cityId);
-    return { json: catalogueJson(city, filters, now), until: city.until };
+    return { json: catalogueJson(city, filters), until: city.until };
   });
 }

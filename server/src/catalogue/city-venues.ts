@@ -29,6 +29,8 @@ export interface CityVenues {
   /** Those that take orders, by name. None for an unknown or retired city. */
   venues: CityVenue[];
   refreshAt: string | null;
+  /** They hold from `from` to `until`. A caller's own, earlier reading of the clock may lie outside. */
+  from: number;
   until: number;
   /** The last change that had been announced when they were read. */
   version: number;
@@ -91,7 +93,7 @@ async function loadCity(
   const records = listed.map(({ stored }) => stored);
   const until = listed.reduce((soonest, venue) => Math.min(soonest, venue.until), Infinity);
   return {
-    value: { venues: listed, refreshAt: refreshAtOf(records, now), until, version },
+    value: { venues: listed, refreshAt: refreshAtOf(records, now), from: now, until, version },
     // The cards weigh about as much again as the records.
     bytes: records.reduce((sum, venue) => sum + 2 * weighVenue(venue), 1000),
     until,
