@@ -37,7 +37,10 @@ function explain(error: unknown): unknown {
   if (error instanceof CommandError) return error.message;
   if (refusalWithin(error)?.code !== 'unavailable') return describeError(error);
   const { message, code } = rootCause(error);
-  return `The PostgreSQL server in DATABASE_URL cannot be used: ${message || code}`;
+  const store = process.env.DATABASE_URL
+    ? 'The PostgreSQL server in DATABASE_URL'
+    : 'The embedded database';
+  return `${store} cannot be used: ${message || code}`;
 }
 
 // Whatever this process writes holds people's data.

@@ -15,7 +15,7 @@ export function unavailable(cause: unknown): Refusal {
   );
 }
 
-/** One client of a PostgreSQL server. It tells an outage from a statement that was refused. */
+/** One client of the database. It tells an outage from a statement that was refused. */
 export class Connection {
   broken = false;
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { openTestEngine } from '../../testing/test-engine';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { openTestEngine, postgresUrl } from '../../testing/test-engine';
 import type { Engine } from './engine';
 import { rowsOf } from './raw-rows';
 
@@ -63,4 +63,19 @@ test('after a fault that drops the connection, nothing is left half done or unhe
   await db.execute(sql`select pg_notify('changes', 'city:a')`);
   await changes.caughtUp();
   expect(changes.versionOf('city:a')).toBeGreaterThan(version);
+});
+
+test.skipIf(postgresUrl)('PG… variables meant for another database change nothing', async () => {
+  const variables = {
+    PGUSER: 'someone',
+    PGDATABASE: 'elsewhere',
+    PGSSLMODE: 'require',
+    PGSSLNEGOTIATION: 'direct',
+    PGREPLICATION: 'true',
+    PGOPTIONS: '-c search_path=elsewhere',
+  };
+  for (const [name, value] of Object.entries(variables)) vi.stubEnv(name, value);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const { db, close } = await openTestEngine();
+  expect(await rowsOf(db, sql`select from cities`).finally(close)).toHaveLength(68);
 });
