@@ -26,8 +26,7 @@ export const feedPromotionSchema = promotionListingSchema.extend({
 });
 export type FeedPromotion = z.infer<typeof feedPromotionSchema>;
 
-export const pointsDishSchema = dishSchema.extend({ pointsPrice: count });
-export type PointsDish = z.infer<typeof pointsDishSchema>;
+const pointsDishSchema = dishSchema.extend({ pointsPrice: count });
 
 export const shelfDishSchema = pointsDishSchema.extend({ venue: venueBriefSchema });
 export type ShelfDish = z.infer<typeof shelfDishSchema>;

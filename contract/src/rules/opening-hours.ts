@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, MOSCOW_OFFSET } from './time';
 export const weekdays = ['0', '1', '2', '3', '4', '5', '6'] as const;
 export type Weekday = (typeof weekdays)[number];
 
-export const opensField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const opensField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const closesField = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 
 /** Moscow time by weekday, `"0"` being Sunday. A missing day is closed. */
