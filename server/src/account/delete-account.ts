@@ -8,8 +8,7 @@ import { isLive, orders } from '../database/tables/orders';
 import { users } from '../database/tables/users';
 import { venueOperators } from '../database/tables/venues';
 import { applyMove } from '../orders/apply-move';
-
-const withoutAddress = { address: null, requestHash: null };
+import { withoutAddress } from '../orders/store-move';
 
 /** An accepted order still has to be delivered, so it keeps its address until it ends. */
 export function deleteAccount(context: Context, userId: string): Promise<User> {

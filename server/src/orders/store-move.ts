@@ -1,5 +1,6 @@
 import { isLiveStatus, type OrderStatus } from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Database } from '../database/engine';
 import { orders } from '../database/tables/orders';
 import { users } from '../database/tables/users';
@@ -9,6 +10,13 @@ import { alongside, statusRecords } from './status-records';
 
 const { placeholder } = sql;
 
+/** What an order forgets of a customer who has deleted their account. */
+export const withoutAddress = { address: null, requestHash: null };
+
+const erasures = Object.keys(withoutAddress)
+  .map(toSnakeCase)
+  .map((column) => `${column} = case when not customer.forgotten then ${column} end`);
+
 // Moves take turns on the customer's row, as submits and deletion do, so none can deadlock.
 const moveStatement = oncePer((db: Database) => {
   const moved = db.$with('moved', { id: orders.id }).as(
@@ -16,8 +24,7 @@ const moveStatement = oncePer((db: Database) => {
         status = ${placeholder('to')},
         reject_reason = ${placeholder('reason')},
         updated_at = ${placeholder('at')},
-        address = case when not customer.forgotten then address end,
-        request_hash = case when not customer.forgotten then request_hash end
+        ${sql.raw(erasures.join())}
       from (select ${users.deletedAt} is not null and ${placeholder('ends')} as forgotten
         from ${users} where ${users.id} = ${placeholder('userId')} for no key update) as customer
       where ${orders.id} = ${placeholder('id')} and ${orders.status} = ${placeholder('from')}
