@@ -26,7 +26,7 @@ export const savedQueries = saveQueries(queryClient, {
   version: 1,
   // Android reads at most 2 MB in one value, and a character takes up to three bytes.
   partLength: 500_000,
-  // All of it is parsed at start. A catalogue of 2,000 venues takes 2.6 million.
+  // All of it is parsed at start. A catalogue of 2,000 venues takes 2.3 million.
   entryLimit: 4_000_000,
   totalLimit: 8_000_000,
 });
