@@ -32,7 +32,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
         icon={online ? undefined : 'cloud-offline-outline'}
         disabled={!online}
         variant="outline"
-        destructive
+        destructive={online}
         loading={cancelling}
         onPress={cancel}
       />
