@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { PICTURES_PATH, toIso, type PictureSize } from '@yuzhny-stol/contract';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { createCache } from '../database/cache';
 import type { Context } from '../database/context';
 import { images } from '../database/tables/images';
@@ -27,9 +28,12 @@ export async function saveImage(
     .onConflictDoNothing();
 }
 
+/** Decoding takes tens of megabytes, and the process keeps the most that it ever took at once. */
+const inTurn = pLimit(1);
+
 /** Checks and re-encodes an upload, and returns its address. The file itself is not kept. */
 export async function storeImage(context: Context, file: Buffer): Promise<string> {
-  await saveImage(context, file, await renderUpload(file));
+  await saveImage(context, file, await inTurn(renderUpload, file));
   return imageUrlOf(file);
 }
 

@@ -2,5 +2,8 @@ import type sharp from 'sharp';
 
 /** On first use, because it takes 27 MB and uploads are rare. */
 export async function loadSharp(): Promise<typeof sharp> {
-  return (await import('sharp')).default;
+  const loaded = (await import('sharp')).default;
+  // No picture is decoded twice.
+  loaded.cache(false);
+  return loaded;
 }

@@ -1,5 +1,6 @@
+import { toIso } from '@yuzhny-stol/contract';
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
-import { destination, pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 type Fault = Error & { code?: string; constraint?: string; table?: string };
 
@@ -29,13 +30,22 @@ export function routeOf({ method, routeOptions }: FastifyRequest): string {
   return `${method} ${routeOptions.url ?? '*'}`;
 }
 
+let stamped = { at: 0, field: '' };
+
+/** Formatting the time is half the cost of a line, and a busy millisecond has a dozen lines. */
+function isoTimestamp(): string {
+  const at = Date.now();
+  if (at !== stamped.at) stamped = { at, field: `,"time":"${toIso(at)}"` };
+  return stamped.field;
+}
+
 /** Lines are buffered, so that a request costs no write of its own. */
 export function createLogger(
   level: string,
   output: DestinationStream = destination({ sync: false, minLength: 4096, periodicFlush: 250 }),
 ): Logger {
   const serializers = { err: describeError, req: routeOf };
-  return pino({ level, base: null, timestamp: stdTimeFunctions.isoTime, serializers }, output);
+  return pino({ level, base: null, timestamp: isoTimestamp, serializers }, output);
 }
 
 /** One short line for each request, in place of Fastify's two, which name the client. */
