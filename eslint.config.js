@@ -12,16 +12,32 @@ const serverLayers = [
   ['demo'],
   ['app.ts', 'jobs'],
   ['account', 'reviews'],
-  ['orders', 'catalogue', 'compare'],
+  ['orders', 'catalogue', 'compare', 'statements'],
+  ['dish-search', 'menu-import'],
   ['quotes'],
   ['venues', 'menus', 'promotions'],
-  ['cities', 'images', 'notifications'],
+  ['cities', 'images', 'notifications', 'legal', 'health'],
   ['auth'],
   ['points', 'pricing'],
   ['database'],
   ['platform'],
 ];
 const mobileLayers = [['app'], ['presentation'], ['core'], ['helpers'], ['constants']];
+const presentationLayers = [
+  ['navigation'],
+  ['account', 'admin', 'venue', 'catalogue'],
+  ['dish-search', 'incoming', 'push', 'statements', 'users', 'menu-import'],
+  ['checkout', 'compare', 'orders', 'points', 'menu-editor', 'promotion-editor', 'venue-hours'],
+  ['cart'],
+  ['promotions'],
+  ['venue-facts', 'receipt', 'reviews', 'staff'],
+  ['cities', 'passkeys'],
+  ['auth'],
+  ['legal'],
+  ['shared'],
+  ['theme'],
+  ['clock', 'connection'],
+];
 
 function layerZones(root, layers) {
   return layers.flatMap((row, depth) =>
@@ -88,6 +104,7 @@ export default defineConfig(
           zones: [
             ...layerZones('server/src', serverLayers),
             ...layerZones('mobile', mobileLayers),
+            ...layerZones('mobile/presentation', presentationLayers),
             { target: 'contract', from: ['server', 'mobile'] },
             { target: 'server', from: 'mobile' },
             { target: 'mobile', from: 'server' },
@@ -112,24 +129,6 @@ export default defineConfig(
           allowForKnownSafePromises: [
             { from: 'package', package: 'fastify', name: ['FastifyInstance', 'FastifyReply'] },
           ],
-        },
-      ],
-    },
-  },
-  {
-    files: [
-      'server/src/{catalogue,compare,orders,quotes}/*.ts',
-      'server/src/{auth/caller,pricing/price-cart,venues/venue-rows}.ts',
-    ],
-    ignores: [...tests, '**/order-rows.ts'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'ObjectExpression > SpreadElement:first-child:not(:last-child)',
-          message:
-            'Put a field before the spread. Node 20 gives each `{ ...a, b }` a shape of its own, ' +
-            'which makes it 40 times slower to build, and slows all code that reads it.',
         },
       ],
     },

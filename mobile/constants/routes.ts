@@ -5,6 +5,7 @@ export const routes = {
   signIn: '/sign-in',
   signInCode: '/sign-in-code',
   city: '/city',
+  legal: (page: 'terms' | 'privacy'): Href => ({ pathname: '/legal', params: { page } }),
 
   catalogue: '/',
   promotions: '/promotions',
@@ -25,6 +26,7 @@ export const routes = {
   order: (id: string): Href => ({ pathname: '/order/[id]', params: { id } }),
   review: (orderId: string): Href => ({ pathname: '/order/[id]/review', params: { id: orderId } }),
   compare: '/compare',
+  cheaperElsewhere: '/cheaper-elsewhere',
   promotionsCompare: '/promotions-compare',
   points: '/points',
 
@@ -34,6 +36,15 @@ export const routes = {
     pathname: '/operator/dish',
     params,
   }),
+  operatorOptions: '/operator/options',
+  operatorOptionGroup: (params: { venueId: string; groupId?: string }): Href => ({
+    pathname: '/operator/option-group',
+    params,
+  }),
+  operatorMenuFile: '/operator/menu-file',
+  operatorHours: '/operator/hours',
+  operatorEndedOrders: '/operator/ended-orders',
+  operatorStatement: '/operator/statement',
   operatorPromotions: '/operator/promotions',
   operatorPromotion: (params: { venueId: string; promotionId?: string }): Href => ({
     pathname: '/operator/promotion',
@@ -44,4 +55,7 @@ export const routes = {
   adminVenue: (params: { venueId?: string } = {}): Href => ({ pathname: '/admin/venue', params }),
   adminCities: '/admin/cities',
   adminReviews: '/admin/reviews',
+  adminUsers: '/admin/users',
+  adminUser: (userId: string): Href => ({ pathname: '/admin/user', params: { userId } }),
+  adminLegal: '/admin/legal',
 } as const;

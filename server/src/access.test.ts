@@ -112,7 +112,7 @@ test("lists hold only the caller's own records", async () => {
   expect((await people.operator.call(endpoints.incomingOrders)).items).toHaveLength(1);
   expect((await people.otherOperator.call(endpoints.incomingOrders)).items).toEqual([]);
   expect((await people.otherOperator.call(endpoints.operatedVenues)).items).toEqual([
-    otherVenue.record,
+    { ...otherVenue.record, takesOrders: true },
   ]);
 });
 

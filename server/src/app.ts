@@ -1,24 +1,30 @@
-import { endpoints, limits, MINUTE } from '@yuzhny-stol/contract';
-import { sql } from 'drizzle-orm';
+import { limits, MINUTE } from '@yuzhny-stol/contract';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { accountRoutes } from './account/routes';
+import { admitCaller } from './auth/caller';
 import type { CodeSender } from './auth/codes';
-import { createRouter } from './auth/router';
 import { authRoutes } from './auth/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import { cityRoutes } from './cities/routes';
 import { compareRoutes } from './compare/routes';
 import type { Context } from './database/context';
+import { dishSearchRoutes } from './dish-search/routes';
+import { healthRoutes } from './health/routes';
 import { imageRoutes } from './images/routes';
+import { legalRoutes } from './legal/routes';
+import { menuImportRoutes } from './menu-import/routes';
 import { menuRoutes } from './menus/routes';
+import { operatorOrderRoutes } from './orders/operator-routes';
 import { orderRoutes } from './orders/routes';
 import { answerError } from './platform/answer-error';
 import { installApiPlumbing } from './platform/api-plumbing';
 import { RequestLog } from './platform/logging';
+import { createRouter } from './platform/router';
 import { webApp } from './platform/web-app';
 import { promotionRoutes } from './promotions/routes';
 import { quoteRoutes } from './quotes/routes';
 import { reviewRoutes } from './reviews/routes';
+import { statementRoutes } from './statements/routes';
 import { venueRoutes } from './venues/routes';
 
 export interface AppParts {
@@ -30,24 +36,29 @@ export interface AppParts {
 }
 
 const subjects = [
+  healthRoutes,
   accountRoutes,
+  legalRoutes,
   cityRoutes,
   catalogueRoutes,
+  dishSearchRoutes,
   compareRoutes,
   quoteRoutes,
   orderRoutes,
+  operatorOrderRoutes,
+  statementRoutes,
   reviewRoutes,
   menuRoutes,
+  menuImportRoutes,
   promotionRoutes,
   venueRoutes,
 ];
 
 async function api(scope: FastifyInstance, { context, sendCode }: AppParts): Promise<void> {
   await installApiPlumbing(scope, context.settings);
-  const serve = createRouter(scope, context);
-  serve(endpoints.health, async () => {
-    await context.db.execute(sql`select`);
-    return { demo: context.settings.demo };
+  const serve = createRouter(scope, {
+    admit: (authorization, access) => admitCaller(context, authorization, access),
+    caughtUp: context.changes.caughtUp,
   });
   authRoutes(serve, context, sendCode);
   for (const mount of subjects) mount(serve, context);

@@ -1,23 +1,18 @@
 import { z } from 'zod';
-import { idField, whole } from '../input/fields';
-import { limits } from '../input/limits';
-import { citySchema } from '../records/city';
-import { dishSchema } from '../records/menu';
+import { amountField, idField } from '../input/fields';
+import { pointsDishSchema } from '../records/menu';
+import { offerSchema } from '../records/offer';
 import { promotionListingSchema, promotionTypes } from '../records/promotion';
-import { estimateSchema, offerSchema } from '../records/quote';
-import { count, instant } from '../records/shared';
+import { instant } from '../records/shared';
 import {
   cuisines,
   refreshAt,
   venueBriefSchema,
   venueListingSchema,
   venuePageSchema,
-  venueProfileSchema,
 } from '../records/venue';
 import { catalogueSorts } from '../rules/catalogue-filters';
 import { byId, listInQuery, listOf, numberInQuery, pageOf, type Endpoint } from './endpoint';
-
-export const amountField = whole(0, limits.amount);
 
 /** The fields of an offer are there when the feed was asked for an `amount`. */
 export const feedPromotionSchema = promotionListingSchema.extend({
@@ -26,17 +21,8 @@ export const feedPromotionSchema = promotionListingSchema.extend({
 });
 export type FeedPromotion = z.infer<typeof feedPromotionSchema>;
 
-const pointsDishSchema = dishSchema.extend({ pointsPrice: count });
-
 export const shelfDishSchema = pointsDishSchema.extend({ venue: venueBriefSchema });
 export type ShelfDish = z.infer<typeof shelfDishSchema>;
-
-export const comparedVenueSchema = z.object({
-  venue: venueProfileSchema.extend({ pointsDishes: z.array(pointsDishSchema) }),
-  /** Null unless an `amount` was given. */
-  estimate: estimateSchema.nullable(),
-});
-export type ComparedVenue = z.infer<typeof comparedVenueSchema>;
 
 export const catalogueEndpoints = {
   health: {
@@ -45,13 +31,6 @@ export const catalogueEndpoints = {
     summary: 'Whether the server can serve, and whether it is the demo',
     access: 'public',
     response: z.object({ demo: z.boolean() }),
-  },
-  cities: {
-    method: 'GET',
-    path: '/cities',
-    summary: 'Active cities',
-    access: 'public',
-    response: listOf(citySchema),
   },
   venues: {
     method: 'GET',
@@ -97,17 +76,6 @@ export const catalogueEndpoints = {
       amount: numberInQuery(amountField).optional(),
     }),
     response: listOf(feedPromotionSchema).extend({ refreshAt }),
-  },
-  compare: {
-    method: 'GET',
-    path: '/compare',
-    summary: 'Up to three venues, and with an amount what it would cost at each',
-    access: 'public',
-    query: z.object({
-      venueIds: listInQuery(z.array(idField).min(1).max(limits.comparedVenues)),
-      amount: numberInQuery(amountField).optional(),
-    }),
-    response: listOf(comparedVenueSchema).extend({ refreshAt }),
   },
   pointsShelf: {
     method: 'GET',

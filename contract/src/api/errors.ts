@@ -9,6 +9,8 @@ export const errorStatuses = {
   passkey_refused: 401,
   unauthorized: 401,
   forbidden: 403,
+  /** The administrator has barred the account from ordering and reviewing. */
+  account_blocked: 403,
   not_found: 404,
   /** `details` is the new quote. */
   quote_changed: 409,
@@ -23,14 +25,21 @@ export const errorStatuses = {
   venue_unavailable: 422,
   own_venue: 422,
   dish_unavailable: 422,
+  choice_needed: 422,
+  option_unavailable: 422,
+  paid_option_with_points: 422,
   below_min_order: 422,
   venue_closed: 422,
   slot_unavailable: 422,
   not_enough_points: 422,
   city_unavailable: 422,
   not_delivered: 422,
+  /** `details.cause` says why the file cannot be read as one. */
+  not_a_menu: 422,
   /** `details.retryInSeconds` says how long to wait; `codeLength` means that a code was just sent. */
   too_many_requests: 429,
+  /** `details.limit` is how many unanswered orders a customer may have. */
+  too_many_waiting_orders: 429,
   internal: 500,
   code_not_sent: 502,
   unavailable: 503,

@@ -6,17 +6,9 @@ import {
   dishSchema,
   menuCategorySchema,
 } from '../records/menu';
-import { venueSchema } from '../records/venue';
 import { byId, listOf, type Endpoint } from './endpoint';
 
 export const menuEndpoints = {
-  operatedVenues: {
-    method: 'GET',
-    path: '/operator/venues',
-    summary: 'The venues that the caller operates',
-    access: 'operator',
-    response: listOf(venueSchema),
-  },
   addCategory: {
     method: 'POST',
     path: '/operator/venues/:id/categories',

@@ -5,7 +5,7 @@ import {
   promotionFieldsSchema,
   promotionListingSchema,
 } from '../records/promotion';
-import { offerSchema } from '../records/quote';
+import { offerSchema } from '../records/offer';
 import { roubles } from '../records/shared';
 import { byId, listOf, type Endpoint } from './endpoint';
 

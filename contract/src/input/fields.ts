@@ -36,6 +36,7 @@ export const commentField = text(0, limits.comment);
 export const reasonField = text(1, limits.comment);
 export const priceField = whole(1, limits.price);
 export const roublesField = whole(0, limits.price);
+export const amountField = whole(0, limits.amount);
 
 /** An ISO 8601 time with any offset, rewritten in UTC so that two of them compare as strings. */
 export const instantField = z.iso

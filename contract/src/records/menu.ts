@@ -17,6 +17,8 @@ export const dishSchema = z.object({
 });
 export type Dish = z.infer<typeof dishSchema>;
 
+export const pointsDishSchema = dishSchema.extend({ pointsPrice: count });
+
 export const menuCategorySchema = z.object({ id, venueId: id, name: z.string(), sort: z.int() });
 export type MenuCategory = z.infer<typeof menuCategorySchema>;
 

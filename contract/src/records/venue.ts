@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField, nameField, pictureField, roublesField, whole } from '../input/fields';
 import { limits } from '../input/limits';
 import { phoneField } from '../input/phone';
-import { hoursSchema } from '../rules/opening-hours';
+import { hoursSchema, scheduleSchema } from '../rules/opening-hours';
 import { menuSectionSchema } from './menu';
 import { promotionListingSchema } from './promotion';
 import { count, id, instant, pictureUrl, roubles } from './shared';
@@ -34,7 +34,7 @@ export const venueSchema = z.object({
   minOrder: roubles,
   deliveryFee: roubles,
   deliveryMinutes: count,
-  hours: hoursSchema,
+  ...scheduleSchema.shape,
   ratingAvg: z.number().nullable(),
   reviewCount: count,
   active: z.boolean(),
@@ -42,14 +42,15 @@ export const venueSchema = z.object({
 export type Venue = z.infer<typeof venueSchema>;
 
 /** Enough of a venue to name it, and its terms, beside one of its offers. */
-export const venueBriefSchema = venueSchema.pick({
-  id: true,
-  name: true,
-  logoUrl: true,
-  minOrder: true,
-  deliveryFee: true,
-  hours: true,
-});
+export const venueBriefSchema = venueSchema
+  .pick({
+    id: true,
+    name: true,
+    logoUrl: true,
+    minOrder: true,
+    deliveryFee: true,
+  })
+  .extend(scheduleSchema.shape);
 export type VenueBrief = z.infer<typeof venueBriefSchema>;
 
 export const venueListingSchema = venueSchema.extend({
@@ -64,8 +65,6 @@ export type VenueListing = z.infer<typeof venueListingSchema>;
 export const refreshAt = instant.nullable();
 
 export const venueProfileSchema = venueListingSchema.extend({
-  /** False when the venue is inactive or its city is retired. */
-  takesOrders: z.boolean(),
   /** How many reviews gave one star, two stars, and so on to five. */
   starCounts: z.array(count).length(5),
 });

@@ -8,6 +8,9 @@ const usual = {
   deliveryFee: 150,
   reviewCount: 5,
   hours: { 3: ['10:00', '22:00'] },
+  takesOrders: true,
+  closedDates: [],
+  pausedUntil: null,
   promotions: [],
 };
 

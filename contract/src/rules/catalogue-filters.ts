@@ -33,7 +33,7 @@ function matches(venue: VenueListing, filters: CatalogueFilters, now: number): b
   if (cuisine?.length && !cuisine.some((id) => venue.cuisines.includes(id))) return false;
   if (minRating && (venue.ratingAvg ?? 0) < minRating) return false;
   if (maxMinOrder !== undefined && venue.minOrder > maxMinOrder) return false;
-  if (openNow && !isOpenAt(venue.hours, now)) return false;
+  if (openNow && !isOpenAt(venue, now)) return false;
   if (hasPromotion && !venue.promotions.some((offer) => isPromotionLive(offer, now))) return false;
   return (
     !freeDelivery ||

@@ -16,6 +16,14 @@ const at = (day: keyof typeof days, time: string) =>
   Date.parse(`2027-03-${days[day]}T${time}+03:00`);
 const daily = (opens: string, closes: string): Hours =>
   Object.fromEntries(weekdays.map((day) => [day, [opens, closes]]));
+const venue = (hours: Hours, more = {}) => ({
+  takesOrders: true,
+  hours,
+  closedDates: [],
+  pausedUntil: null,
+  deliveryMinutes: 60,
+  ...more,
+});
 
 describe.each([
   ['Europe/Moscow', -180],
@@ -37,15 +45,15 @@ describe.each([
 
   test('Friday 18:00–02:00 is open on Saturday at 01:30, and a missing day is closed', () => {
     const hours: Hours = { 5: ['18:00', '02:00'] };
-    expect(isOpenAt(hours, at('Sat', '01:30'))).toBe(true);
-    expect(isOpenAt(hours, at('Fri', '01:30'))).toBe(false);
-    expect(isOpenAt(hours, at('Sat', '19:00'))).toBe(false);
+    expect(isOpenAt(venue(hours), at('Sat', '01:30'))).toBe(true);
+    expect(isOpenAt(venue(hours), at('Fri', '01:30'))).toBe(false);
+    expect(isOpenAt(venue(hours), at('Sat', '19:00'))).toBe(false);
   });
 
   test('opening is inclusive and closing exclusive', () => {
     const hours = daily('16:00', '23:00');
     const times = ['15:59:59.999', '16:00', '22:59:59.999', '23:00'];
-    expect(times.map((time) => isOpenAt(hours, at('Fri', time)))).toEqual([
+    expect(times.map((time) => isOpenAt(venue(hours), at('Fri', time)))).toEqual([
       false,
       true,
       true,
@@ -55,7 +63,7 @@ describe.each([
 
   test('equal times mean 24 hours from the opening', () => {
     const hours: Hours = { 5: ['10:00', '10:00'] };
-    expect(openingState(hours, at('Fri', '10:00'))).toEqual({
+    expect(openingState(venue(hours), at('Fri', '10:00'))).toEqual({
       open: true,
       closesAt: at('Sat', '10:00'),
     });
@@ -65,19 +73,19 @@ describe.each([
     'a venue that closes at %s is closed at 00:01, with slots',
     (close) => {
       const hours = hoursSchema.parse(daily('10:00', close));
-      expect(isOpenAt(hours, at('Fri', '23:59'))).toBe(true);
-      expect(isOpenAt(hours, at('Sat', '00:01'))).toBe(false);
-      expect(deliverySlots(hours, 60, at('Sat', '00:01'))[0]).toBe(at('Sat', '11:00'));
+      expect(isOpenAt(venue(hours), at('Fri', '23:59'))).toBe(true);
+      expect(isOpenAt(venue(hours), at('Sat', '00:01'))).toBe(false);
+      expect(deliverySlots(venue(hours), at('Sat', '00:01'))[0]).toBe(at('Sat', '11:00'));
     },
   );
 
   test('periods that touch are one period', () => {
     const hours: Hours = { 5: ['18:00', '24:00'], 6: ['00:00', '02:00'] };
-    expect(openingState(hours, at('Fri', '19:00'))).toEqual({
+    expect(openingState(venue(hours), at('Fri', '19:00'))).toEqual({
       open: true,
       closesAt: at('Sat', '02:00'),
     });
-    expect(deliverySlots(hours, 60, at('Fri', '22:45'))).toEqual(
+    expect(deliverySlots(venue(hours), at('Fri', '22:45'))).toEqual(
       ['00:00', '00:30', '01:00', '01:30'].map((time) => at('Sat', time)),
     );
   });
@@ -85,18 +93,20 @@ describe.each([
   test('at 13:00 a 16:00–23:00 venue has its first slot at 17:00 and answers by 16:10', () => {
     const hours = daily('16:00', '23:00');
     const now = at('Fri', '13:00');
-    expect(openingState(hours, now)).toEqual({ open: false, opensAt: at('Fri', '16:00') });
-    expect(deliverySlots(hours, 60, now)[0]).toBe(at('Fri', '17:00'));
-    expect(deliverySlots(hours, 60, now)).not.toContain(at('Fri', '23:00'));
-    expect(responseDeadline(hours, now)).toBe(at('Fri', '16:10'));
+    expect(openingState(venue(hours), now)).toEqual({ open: false, opensAt: at('Fri', '16:00') });
+    expect(deliverySlots(venue(hours), now)[0]).toBe(at('Fri', '17:00'));
+    expect(deliverySlots(venue(hours), now)).not.toContain(at('Fri', '23:00'));
+    expect(responseDeadline(venue(hours), now)).toBe(at('Fri', '16:10'));
   });
 
   test("an open venue's ten minutes start at submit, even just before closing", () => {
-    expect(responseDeadline(daily('16:00', '23:00'), at('Fri', '22:58'))).toBe(at('Fri', '23:08'));
+    expect(responseDeadline(venue(daily('16:00', '23:00')), at('Fri', '22:58'))).toBe(
+      at('Fri', '23:08'),
+    );
   });
 
   test('open 24 hours, at 22:10 the slots run from 23:30 through midnight to 48 hours ahead', () => {
-    const slots = deliverySlots(daily('00:00', '00:00'), 60, at('Fri', '22:10'));
+    const slots = deliverySlots(venue(daily('00:00', '00:00')), at('Fri', '22:10'));
     expect(slots.slice(0, 3)).toEqual([at('Fri', '23:30'), at('Sat', '00:00'), at('Sat', '00:30')]);
     expect(slots.at(-1)).toBe(at('Sun', '22:00'));
     expect(slots).toHaveLength(94);
@@ -104,17 +114,20 @@ describe.each([
 
   test('a slot is at least the delivery time away', () => {
     const hours = daily('10:00', '23:00');
-    expect(deliverySlots(hours, 60, at('Fri', '19:50'))[0]).toBe(at('Fri', '21:00'));
-    expect(deliverySlots(hours, 60, at('Fri', '19:00'))[0]).toBe(at('Fri', '20:00'));
+    expect(deliverySlots(venue(hours), at('Fri', '19:50'))[0]).toBe(at('Fri', '21:00'));
+    expect(deliverySlots(venue(hours), at('Fri', '19:00'))[0]).toBe(at('Fri', '20:00'));
   });
 
   test('a venue may never close, never open, or open beyond the last slot', () => {
     const now = at('Thu', '12:00');
-    expect(openingState(daily('00:00', '24:00'), now)).toEqual({ open: true, closesAt: null });
-    expect(openingState({}, now)).toEqual({ open: false, opensAt: null });
+    expect(openingState(venue(daily('00:00', '24:00')), now)).toEqual({
+      open: true,
+      closesAt: null,
+    });
+    expect(openingState(venue({}), now)).toEqual({ open: false, opensAt: null });
     const mondays: Hours = { 1: ['10:00', '20:00'] };
-    expect(openingState(mondays, now)).toEqual({ open: false, opensAt: at('Mon', '10:00') });
-    expect(deliverySlots(mondays, 30, now)).toEqual([]);
+    expect(openingState(venue(mondays), now)).toEqual({ open: false, opensAt: at('Mon', '10:00') });
+    expect(deliverySlots(venue(mondays, { deliveryMinutes: 30 }), now)).toEqual([]);
   });
 });
 

@@ -11,6 +11,17 @@ export const closesField = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/)
 export const hoursSchema = z.partialRecord(z.enum(weekdays), z.tuple([opensField, closesField]));
 export type Hours = z.infer<typeof hoursSchema>;
 
+/** All that decides when a venue takes orders. */
+export const scheduleSchema = z.object({
+  /** False when the venue is inactive, has no operator, or its city is retired. */
+  takesOrders: z.boolean(),
+  hours: hoursSchema,
+  /** Moscow dates. Each removes the period that opens on it. */
+  closedDates: z.array(z.iso.date()),
+  pausedUntil: z.iso.datetime().nullable(),
+});
+export type Schedule = z.infer<typeof scheduleSchema>;
+
 /** From `start` inclusive to `end` exclusive, in epoch milliseconds. */
 export interface OpeningPeriod {
   start: number;
@@ -33,7 +44,7 @@ export function weekdayAt(at: number): Weekday {
 
 /** The periods that open from `daysBack` days ago to `daysAhead`, with touching ones joined. */
 function periodsAround(
-  hours: Hours,
+  { hours }: Schedule,
   at: number,
   daysBack: number,
   daysAhead: number,
@@ -54,24 +65,27 @@ function periodsAround(
   return periods;
 }
 
-export function isOpenAt(hours: Hours, at: number): boolean {
-  return periodsAround(hours, at, 1, 0).some(({ start, end }) => start <= at && at < end);
+export function isOpenAt(venue: Schedule, at: number): boolean {
+  return periodsAround(venue, at, 1, 0).some(({ start, end }) => start <= at && at < end);
 }
 
 /** `closesAt` is null for a venue that never closes, `opensAt` for one that never opens. */
 export type OpeningState =
   { open: true; closesAt: number | null } | { open: false; opensAt: number | null };
 
-export function openingState(hours: Hours, at: number): OpeningState {
-  const period = periodsAround(hours, at, 1, 8).find(({ end }) => at < end);
+export function openingState(venue: Schedule, at: number): OpeningState {
+  const period = periodsAround(venue, at, 1, 8).find(({ end }) => at < end);
   if (!period || at < period.start) return { open: false, opensAt: period?.start ?? null };
   return { open: true, closesAt: period.end - at > 7 * DAY ? null : period.end };
 }
 
-export function deliverySlots(hours: Hours, deliveryMinutes: number, now: number): number[] {
+export function deliverySlots(
+  venue: Schedule & { deliveryMinutes: number },
+  now: number,
+): number[] {
   const slots: number[] = [];
-  for (const { start, end } of periodsAround(hours, now, 2, 2)) {
-    const earliest = Math.max(now, start) + deliveryMinutes * MINUTE;
+  for (const { start, end } of periodsAround(venue, now, 2, 2)) {
+    const earliest = Math.max(now, start) + venue.deliveryMinutes * MINUTE;
     let slot = Math.ceil(earliest / SLOT_STEP) * SLOT_STEP;
     for (; slot < end && slot <= now + SLOT_HORIZON; slot += SLOT_STEP) slots.push(slot);
   }
@@ -79,7 +93,7 @@ export function deliverySlots(hours: Hours, deliveryMinutes: number, now: number
 }
 
 /** The operator's time runs only from the opening, or every pre-order would expire overnight. */
-export function responseDeadline(hours: Hours, submittedAt: number): number {
-  const state = openingState(hours, submittedAt);
+export function responseDeadline(venue: Schedule, submittedAt: number): number {
+  const state = openingState(venue, submittedAt);
   return (state.open ? submittedAt : (state.opensAt ?? submittedAt)) + RESPONSE_WINDOW;
 }

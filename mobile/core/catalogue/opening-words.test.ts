@@ -5,6 +5,12 @@ import { wordOpening, wordTodaysHours } from './opening-words';
 const t = i18n.getFixedT('en');
 const daily = (opens: string, closes: string): Hours =>
   Object.fromEntries(weekdays.map((day) => [day, [opens, closes]]));
+const keeping = (hours: Hours) => ({
+  takesOrders: true,
+  hours,
+  closedDates: [],
+  pausedUntil: null,
+});
 const fridayNight: Hours = { 5: ['18:00', '02:00'] };
 
 // 5 March 2027 is a Friday.
@@ -17,7 +23,7 @@ test.each([
   [fridayNight, '2027-03-06T02:00', 'Opens 12\u00a0March at 18:00'],
   [{}, '2027-03-05T12:00', 'Closed'],
 ])('%j at %s reads "%s"', (hours, clock, words) => {
-  expect(wordOpening(t, hours, fromMoscowClock(clock))).toBe(words);
+  expect(wordOpening(t, keeping(hours), fromMoscowClock(clock))).toBe(words);
 });
 
 test.each([
@@ -25,5 +31,5 @@ test.each([
   [fridayNight, '2027-03-06T12:00', 'day off'],
   [daily('00:00', '24:00'), '2027-03-05T12:00', '24 hours'],
 ])('the hours of %j on %s are "%s"', (hours, clock, words) => {
-  expect(wordTodaysHours(t, hours, fromMoscowClock(clock))).toBe(words);
+  expect(wordTodaysHours(t, keeping(hours), fromMoscowClock(clock))).toBe(words);
 });

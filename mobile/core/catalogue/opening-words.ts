@@ -1,12 +1,12 @@
-import { DAY, moscowClock, openingState, weekdayAt, type Hours } from '@yuzhny-stol/contract';
+import { DAY, moscowClock, openingState, weekdayAt, type Schedule } from '@yuzhny-stol/contract';
 import type { TFunction } from 'i18next';
 import { createFormat } from '@/core/i18n/format';
 
 const dayNumber = (at: number): number => Math.floor(+moscowClock(at) / DAY);
 
 /** "Open now until 23:00", "Opens tomorrow at 10:00". */
-export function wordOpening(t: TFunction, hours: Hours, now: number): string {
-  const state = openingState(hours, now);
+export function wordOpening(t: TFunction, venue: Schedule, now: number): string {
+  const state = openingState(venue, now);
   const format = createFormat(t);
   if (state.open) {
     // A closing time more than a day away would be read as today's.
@@ -22,8 +22,8 @@ export function wordOpening(t: TFunction, hours: Hours, now: number): string {
 }
 
 /** "10:00–23:00", "24 hours". */
-export function wordTodaysHours(t: TFunction, hours: Hours, now: number): string {
-  const times = hours[weekdayAt(now)];
+export function wordTodaysHours(t: TFunction, venue: Schedule, now: number): string {
+  const times = venue.hours[weekdayAt(now)];
   if (!times) return t('hours.dayOff', { ns: 'catalogue' });
   const [opens, closes] = times;
   return opens === closes || (opens === '00:00' && closes === '24:00')

@@ -9,6 +9,15 @@ export const queryKeys = {
   authenticator: ['authenticator'],
   me: ['me'],
   ledger: ['ledger'],
+  passkeys: ['passkeys'],
+  legal: ['legal'],
+  users: {
+    all: ['users'],
+    found: (search: string) => ['users', 'found', search] as const,
+    topEarners: ['users', 'top-earners'],
+    one: (id: string) => ['users', 'one', id] as const,
+    ledger: (id: string) => ['users', 'ledger', id] as const,
+  },
 
   cities: {
     all: ['cities'],
@@ -27,6 +36,8 @@ export const queryKeys = {
       ['venues', 'priced-feed', cityId, { amount }] as const,
     comparison: (ids: readonly string[], amount?: number) =>
       ['venues', 'comparison', ids, { amount }] as const,
+    dishSearch: (request: object) => ['venues', 'dish-search', request] as const,
+    dinner: (request: object) => ['venues', 'dinner', request] as const,
     pointsShelf: (cityId: string) => ['venues', 'points-shelf', cityId] as const,
     operated: ['venues', 'operated'],
     editedPromotions: (id: string) => ['venues', 'edited-promotions', id] as const,
@@ -53,4 +64,6 @@ export const queryKeys = {
   },
 
   incomingOrders: ['incoming-orders'],
+  endedOrders: (venueId: string, search: object) => ['ended-orders', venueId, search] as const,
+  statement: (venueId: string, days: object) => ['statement', venueId, days] as const,
 } as const;

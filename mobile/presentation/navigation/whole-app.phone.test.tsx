@@ -48,6 +48,8 @@ const venue: VenuePage = {
   active: true,
   openNow: false,
   takesOrders: true,
+  closedDates: [],
+  pausedUntil: null,
   promotions: [],
   categories: menuOf({ Супы: [{ id: 'borscht', name: 'Борщ', price: 450 }] }),
   refreshAt: null,

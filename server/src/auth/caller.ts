@@ -1,25 +1,15 @@
-import type { Access, Role } from '@yuzhny-stol/contract';
+import type { Access } from '@yuzhny-stol/contract';
 import { eq, sql } from 'drizzle-orm';
 import { createCache, type Loaded } from '../database/cache';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { sessions } from '../database/tables/auth';
 import { users } from '../database/tables/users';
+import type { Actor, Caller } from '../platform/actor';
 import { oncePer } from '../platform/once-per';
 import { Refusal } from '../platform/refusal';
 import { readAccessToken, type SessionRef } from './access-tokens';
 import { notSignedIn, operatedVenueIds, roleOf } from './users';
-
-/** Who is acting, and which venues they operate. */
-export interface Actor {
-  userId: string;
-  operatedVenueIds: readonly string[];
-}
-
-export interface Caller extends Actor {
-  sessionId: string;
-  role: Role;
-}
 
 const callerQuery = oncePer((db: Database) =>
   db

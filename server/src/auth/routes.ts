@@ -4,7 +4,7 @@ import type { Context } from '../database/context';
 import { requestCode, verifyCode, type CodeSender } from './codes';
 import { passkeyDomain } from './passkey-challenges';
 import { addPasskey, beginAddingPasskey, beginPasskeySignIn, verifyPasskey } from './passkeys';
-import type { Serve } from './router';
+import type { Serve } from '../platform/router';
 import { endSession, refreshSession } from './sessions';
 
 export function authRoutes(serve: Serve, context: Context, sendCode: CodeSender): void {

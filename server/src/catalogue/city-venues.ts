@@ -15,7 +15,7 @@ import { jsonBytes, type JsonBytes } from '../platform/json-bytes';
 import { oncePer } from '../platform/once-per';
 import { storedVenueFields, weighVenue, type StoredVenue } from '../quotes/stored-venue';
 import { listingAt, refreshAtOf, validUntil } from '../quotes/venue-at';
-import { takesOrders, toVenueBrief } from '../venues/venue-rows';
+import { isListed, toVenueBrief } from '../venues/venue-rows';
 
 /** A venue with its catalogue card and its feed cards already serialised. */
 export interface CityVenue extends VenueListing {
@@ -45,7 +45,7 @@ const cityQuery = oncePer((db: Database) =>
         then ${jsonObject(storedVenueFields)} end`,
     })
     .from(venues)
-    .where(and(eq(venues.cityId, sql.placeholder('cityId')), takesOrders))
+    .where(and(eq(venues.cityId, sql.placeholder('cityId')), isListed))
     .orderBy(alphabetically(venues.name), venues.id)
     .prepare('city_venues'),
 );

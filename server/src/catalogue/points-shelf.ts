@@ -10,7 +10,7 @@ import { forPoints, pointsDishFields } from '../menus/menu-rows';
 import type { SharedAnswer } from '../platform/answers';
 import { jsonBytes } from '../platform/json-bytes';
 import { dishesOnMenu } from '../quotes/stored-venue';
-import { takesOrders, toVenueBrief } from '../venues/venue-rows';
+import { takesOrders, toVenueBrief, venueRowJson } from '../venues/venue-rows';
 
 const cachedShelf = createAnswerCache<Page<ShelfDish>>();
 
@@ -24,7 +24,7 @@ export function readPointsShelf(
       .select({
         cursor: sql<string>`${dishes.pointsPrice} || '-' || ${dishes.seq}`,
         dish: jsonObject(pointsDishFields),
-        venue: venues,
+        venue: venueRowJson,
       })
       .from(dishes)
       .innerJoin(venues, dishesOnMenu)

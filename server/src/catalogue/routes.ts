@@ -1,5 +1,5 @@
 import { endpoints } from '@yuzhny-stol/contract';
-import type { Serve } from '../auth/router';
+import type { Serve } from '../platform/router';
 import type { Context } from '../database/context';
 import { readCatalogue } from './catalogue';
 import { readPointsShelf } from './points-shelf';

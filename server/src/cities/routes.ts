@@ -1,5 +1,5 @@
 import { endpoints, type EndpointResult } from '@yuzhny-stol/contract';
-import type { Serve } from '../auth/router';
+import type { Serve } from '../platform/router';
 import { createAnswerCache } from '../database/answer-cache';
 import type { Context } from '../database/context';
 import { jsonBytes } from '../platform/json-bytes';

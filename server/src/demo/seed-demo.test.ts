@@ -70,7 +70,7 @@ test('every picture is served', async () => {
 test('each city has three venues open at any hour, every kind of promotion and dishes to compare', () => {
   for (const inCity of Object.values(byCity)) {
     for (let hour = 0; hour < 7 * 24; hour += 1) {
-      const open = inCity.filter(({ hours }) => isOpenAt(hours, server.now + hour * HOUR));
+      const open = inCity.filter((venue) => isOpenAt(venue, server.now + hour * HOUR));
       expect(open.length).toBeGreaterThanOrEqual(3);
     }
     const types = inCity.flatMap(({ promotions }) => promotions.map(({ type }) => type));

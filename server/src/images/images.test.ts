@@ -131,7 +131,7 @@ describe('an upload is refused', () => {
   });
 
   test('past the limit of pixels, which it names', async () => {
-    const response = await upload(await blank(10_000, 5001).jpeg().toBuffer());
+    const response = await upload(await blank(10_000, 6401).jpeg().toBuffer());
     expect(response.statusCode).toBe(413);
     expect(response.json().details).toEqual({ pixels: limits.photoPixels });
   });

@@ -1,6 +1,7 @@
 import { toIso, type CategoryDraft, type MenuCategory } from '@yuzhny-stol/contract';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { requireOperatorOf, type Actor } from '../auth/caller';
+import { requireOperatorOf } from '../auth/caller';
+import type { Actor } from '../platform/actor';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { changesTo, onlyRow } from '../database/queries';

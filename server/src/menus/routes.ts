@@ -1,5 +1,5 @@
 import { endpoints } from '@yuzhny-stol/contract';
-import type { Serve } from '../auth/router';
+import type { Serve } from '../platform/router';
 import type { Context } from '../database/context';
 import { addCategory, editCategory, removeCategory, reorderCategories } from './categories';
 import { addDish, editDish, removeDish } from './dishes';

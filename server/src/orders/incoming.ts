@@ -7,7 +7,7 @@ import {
   type IncomingOrder,
 } from '@yuzhny-stol/contract';
 import { eq, sql } from 'drizzle-orm';
-import type { Actor } from '../auth/caller';
+import type { Actor } from '../platform/actor';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { onlyRow } from '../database/queries';

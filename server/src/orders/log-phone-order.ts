@@ -5,7 +5,7 @@ import type { Context } from '../database/context';
 import { orderEvents, orders } from '../database/tables/orders';
 import { venues } from '../database/tables/venues';
 import { Refusal } from '../platform/refusal';
-import { takesOrders } from '../venues/venue-rows';
+import { isListed } from '../venues/venue-rows';
 import { requireVenue } from '../venues/venues';
 import { readOrder } from './history';
 
@@ -15,7 +15,7 @@ export async function logPhoneOrder(
   userId: string,
   venueId: string,
 ): Promise<Order> {
-  if (!(await db.$count(venues, and(eq(venues.id, venueId), takesOrders)))) {
+  if (!(await db.$count(venues, and(eq(venues.id, venueId), isListed)))) {
     await requireVenue(db, venueId);
     throw new Refusal('venue_unavailable', 'The venue takes no orders');
   }

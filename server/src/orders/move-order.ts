@@ -1,6 +1,6 @@
 import { toIso, type IncomingOrder, type Order, type OrderStatus } from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
-import type { Actor } from '../auth/caller';
+import type { Actor } from '../platform/actor';
 import type { Context } from '../database/context';
 import { orders } from '../database/tables/orders';
 import { invalidInput, Refusal } from '../platform/refusal';

@@ -60,7 +60,7 @@ function draftOrder(
     address: request.address,
     payMethod: request.payMethod,
     scheduledAt,
-    respondBy: toIso(responseDeadline(venue.hours, now)),
+    respondBy: toIso(responseDeadline(venue, now)),
     dueAt: scheduledAt ?? toIso(now + venue.deliveryMinutes * MINUTE),
     rejectReason: null,
     reviewId: null,

@@ -1,5 +1,5 @@
 import { endpoints } from '@yuzhny-stol/contract';
-import type { Serve } from '../auth/router';
+import type { Serve } from '../platform/router';
 import type { Context } from '../database/context';
 import {
   findOrderByKey,
@@ -9,9 +9,8 @@ import {
   readPulses,
   readRecentAddresses,
 } from './history';
-import { readIncomingOrders } from './incoming';
 import { logPhoneOrder } from './log-phone-order';
-import { cancelOrder, moveOrder } from './move-order';
+import { cancelOrder } from './move-order';
 import { placeOrder } from './place-order';
 
 const uncached = { touchesNoCache: true };
@@ -34,11 +33,6 @@ export function orderRoutes(serve: Serve, context: Context): void {
     ({ caller, params }) => cancelOrder(context, caller.userId, params.id),
     uncached,
   );
-  serve(
-    endpoints.moveOrder,
-    ({ caller, params, body }) => moveOrder(context, caller, params.id, body),
-    uncached,
-  );
 
   serve(endpoints.order, ({ caller, params }) => readOrder(db, caller.userId, params.id));
   serve(endpoints.orders, ({ caller, query }) => readHistory(db, caller.userId, query));
@@ -54,5 +48,4 @@ export function orderRoutes(serve: Serve, context: Context): void {
   serve(endpoints.recentAddresses, async ({ caller, query }) => ({
     items: await readRecentAddresses(db, caller.userId, query.cityId),
   }));
-  serve(endpoints.incomingOrders, ({ caller }) => readIncomingOrders(context, caller));
 }

@@ -4,7 +4,8 @@ import {
   type PromotionListing,
 } from '@yuzhny-stol/contract';
 import { and, desc, eq, inArray, isNull, type SQL } from 'drizzle-orm';
-import { requireOperatorOf, type Actor } from '../auth/caller';
+import { requireOperatorOf } from '../auth/caller';
+import type { Actor } from '../platform/actor';
 import type { Database } from '../database/engine';
 import { onlyRow } from '../database/queries';
 import { dishes } from '../database/tables/menus';

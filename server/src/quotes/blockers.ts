@@ -10,23 +10,17 @@ interface Attempt {
 }
 
 /** All that stands in an order's way, the hardest to mend first. */
-export function findBlockers(
-  { row, takesOrders }: StoredVenue,
-  attempt: Attempt,
-  now: number,
-): Blocker[] {
+export function findBlockers({ row }: StoredVenue, attempt: Attempt, now: number): Blocker[] {
   const { subtotal, scheduledAt, ownVenue, dishBlockers = [], pointsMissing = 0 } = attempt;
   const blockers: Blocker[] = [];
-  if (!takesOrders) blockers.push({ code: 'venue_unavailable' });
+  if (!row.takesOrders) blockers.push({ code: 'venue_unavailable' });
   if (ownVenue) blockers.push({ code: 'own_venue' });
   blockers.push(...dishBlockers);
   if (subtotal < row.minOrder)
     blockers.push({ code: 'below_min_order', missing: row.minOrder - subtotal });
   if (!scheduledAt) {
-    if (!isOpenAt(row.hours, now)) blockers.push({ code: 'venue_closed' });
-  } else if (
-    !deliverySlots(row.hours, row.deliveryMinutes, now).includes(Date.parse(scheduledAt))
-  ) {
+    if (!isOpenAt(row, now)) blockers.push({ code: 'venue_closed' });
+  } else if (!deliverySlots(row, now).includes(Date.parse(scheduledAt))) {
     blockers.push({ code: 'slot_unavailable' });
   }
   if (pointsMissing > 0) blockers.push({ code: 'not_enough_points', missing: pointsMissing });

@@ -20,11 +20,8 @@ export function pricedDishes(which: SQL = sql`true`): SQL<PricedDish[]> {
   );
 }
 
-export function withMenu(
-  { row, takesOrders, promotions }: StoredVenue,
-  menu: PricedDish[],
-): PricedVenue {
-  return { row, takesOrders, promotions, menu: new PricedMenu(menu) };
+export function withMenu({ row, promotions }: StoredVenue, menu: PricedDish[]): PricedVenue {
+  return { row, promotions, menu: new PricedMenu(menu) };
 }
 
 const loadVenue = venueReader('priced_venue', pricedDishes());

@@ -1,5 +1,5 @@
 import type { Blocker, Cart, Estimate, Quote, Receipt } from '@yuzhny-stol/contract';
-import type { Actor } from '../auth/caller';
+import type { Actor } from '../platform/actor';
 import type { Context } from '../database/context';
 import { readBalance } from '../points/read-points';
 import { bestDeal, totalsOf, type Terms } from '../pricing/best-deal';

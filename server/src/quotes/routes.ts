@@ -1,14 +1,12 @@
 import { deliverySlots, endpoints, toIso } from '@yuzhny-stol/contract';
-import type { Serve } from '../auth/router';
+import type { Serve } from '../platform/router';
 import type { Context } from '../database/context';
 import { readPricedVenue } from './priced-venue';
 import { quoteCart } from './quote-cart';
 
 async function listSlots(context: Context, venueId: string): Promise<string[]> {
-  const { row, takesOrders } = await readPricedVenue(context, venueId);
-  return takesOrders
-    ? deliverySlots(row.hours, row.deliveryMinutes, context.clock()).map(toIso)
-    : [];
+  const { row } = await readPricedVenue(context, venueId);
+  return row.takesOrders ? deliverySlots(row, context.clock()).map(toIso) : [];
 }
 
 export function quoteRoutes(serve: Serve, context: Context): void {

@@ -7,12 +7,11 @@ import { venues } from '../database/tables/venues';
 import { oncePer } from '../platform/once-per';
 import { found } from '../platform/refusal';
 import { promotionsAhead } from '../promotions/promotion-rows';
-import { takesOrders, venueRowJson, type VenueRow } from '../venues/venue-rows';
+import { venueRowJson, type VenueRow } from '../venues/venue-rows';
 
 /** A venue as the database holds it, before the clock has been applied. */
 export interface StoredVenue {
   row: VenueRow;
-  takesOrders: boolean;
   /** Live and upcoming. */
   promotions: PromotionListing[];
 }
@@ -20,7 +19,6 @@ export interface StoredVenue {
 /** For a query over `venues` with a `now` placeholder. */
 export const storedVenueFields = {
   row: venueRowJson,
-  takesOrders,
   promotions: promotionsAhead(sql.placeholder('now')),
 };
 

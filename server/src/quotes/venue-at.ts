@@ -23,12 +23,11 @@ export function termsAt(
 }
 
 export function listingAt(venue: StoredVenue, now: number): VenueListing {
-  return { openNow: isOpenAt(venue.row.hours, now), ...toVenue(venue.row), ...termsAt(venue, now) };
+  return { openNow: isOpenAt(venue.row, now), ...toVenue(venue.row), ...termsAt(venue, now) };
 }
 
 export function profileAt(venue: StoredVenue, now: number): VenueProfile {
   return {
-    takesOrders: venue.takesOrders,
     starCounts: venue.row.starCounts,
     ...listingAt(venue, now),
   };
@@ -49,7 +48,7 @@ export function refreshAtOf(venues: readonly StoredVenue[], now: number): string
 
 /** When an answer about the venue goes out of date with no write at all. */
 export function validUntil(venue: StoredVenue, now: number): number {
-  const state = openingState(venue.row.hours, now);
+  const state = openingState(venue.row, now);
   const opensOrCloses = state.open ? state.closesAt : state.opensAt;
   return Math.min(opensOrCloses ?? Infinity, nextChangeOfOffers([venue], now));
 }

@@ -2,13 +2,20 @@ import type { Venue, VenueBrief } from '@yuzhny-stol/contract';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { jsonObject } from '../database/json';
 import { cities } from '../database/tables/cities';
-import { venues } from '../database/tables/venues';
+import { venueOperators, venues } from '../database/tables/venues';
 
-export type VenueRow = typeof venues.$inferSelect;
-export const venueRowJson: SQL<VenueRow> = jsonObject(getTableColumns(venues));
+export type VenueRow = typeof venues.$inferSelect & Pick<Venue, 'takesOrders'>;
 
 const cityOfVenue = eq(cities.id, venues.cityId);
-export const takesOrders: SQL<boolean> = sql`(${venues.active} and (select ${cities.active} from ${cities} where ${cityOfVenue}))`;
+const linkToVenue = eq(venueOperators.venueId, venues.id);
+
+/** Customers see it, and can call it. */
+export const isListed: SQL<boolean> = sql`(${venues.active} and (select ${cities.active} from ${cities} where ${cityOfVenue}))`;
+
+/** Online orders also need someone to answer them. */
+export const takesOrders: SQL<boolean> = sql`(${isListed} and exists(select from ${venueOperators} where ${linkToVenue}))`;
+
+export const venueRowJson: SQL<VenueRow> = jsonObject({ ...getTableColumns(venues), takesOrders });
 
 /** Rounded half up to one decimal, in integers: 87 stars over 20 reviews is 4.4. */
 function ratingOf(starCounts: number[]): Pick<Venue, 'ratingAvg' | 'reviewCount'> {
@@ -23,13 +30,8 @@ export function toVenue({ starCounts, ...venue }: VenueRow): Venue {
   return { ratingAvg, reviewCount, ...venue };
 }
 
-export function toVenueBrief({
-  id,
-  name,
-  logoUrl,
-  minOrder,
-  deliveryFee,
-  hours,
-}: VenueBrief): VenueBrief {
-  return { id, name, logoUrl, minOrder, deliveryFee, hours };
+export function toVenueBrief(venue: VenueBrief): VenueBrief {
+  const { id, name, logoUrl, minOrder, deliveryFee } = venue;
+  const { takesOrders, hours, closedDates, pausedUntil } = venue;
+  return { id, name, logoUrl, minOrder, deliveryFee, takesOrders, hours, closedDates, pausedUntil };
 }

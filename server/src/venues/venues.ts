@@ -1,6 +1,6 @@
 import type { Venue, VenueDraft } from '@yuzhny-stol/contract';
 import { eq, inArray, type SQL } from 'drizzle-orm';
-import type { Actor } from '../auth/caller';
+import type { Actor } from '../platform/actor';
 import type { Database } from '../database/engine';
 import { alphabetically, brokenRule, changesTo, onlyRow } from '../database/queries';
 import { venues } from '../database/tables/venues';
@@ -35,9 +35,12 @@ export async function requireVenue(db: Database, id: string): Promise<void> {
 }
 
 export async function addVenue(db: Database, draft: VenueDraft): Promise<Venue> {
-  return toVenue(
-    onlyRow(await db.insert(venues).values(draft).returning().catch(refuseUnknownCity)),
-  );
+  const rows = await db
+    .insert(venues)
+    .values(draft)
+    .returning({ venue: venueRowJson })
+    .catch(refuseUnknownCity);
+  return toVenue(onlyRow(rows).venue);
 }
 
 export async function editVenue(
@@ -49,7 +52,7 @@ export async function editVenue(
     .update(venues)
     .set(changesTo(id, changes))
     .where(eq(venues.id, id))
-    .returning()
+    .returning({ venue: venueRowJson })
     .catch(refuseUnknownCity);
-  return toVenue(found(row, 'venue'));
+  return toVenue(found(row, 'venue').venue);
 }

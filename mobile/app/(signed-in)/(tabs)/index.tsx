@@ -3,7 +3,7 @@ import { useCityId } from '@/presentation/auth/hooks/useMe';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
 import { CatalogueHeader } from '@/presentation/catalogue/components/catalogue-header';
 import { VenueList } from '@/presentation/catalogue/components/venue-list';
-import { useCatalogue } from '@/presentation/catalogue/hooks/useCatalogue';
+import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
 import { CompareTray } from '@/presentation/compare/components/compare-tray';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { Skeleton } from '@/presentation/theme/components/skeleton';

@@ -6,7 +6,7 @@ import { hideReview } from '@/core/admin/services/moderation.service';
 import { ReviewCard } from '@/presentation/reviews/components/review-card';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { PromptSheet } from '@/presentation/staff/components/prompt-sheet';
-import { useSheetFor } from '@/presentation/staff/hooks/useSheetFor';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { EmptyState } from '@/presentation/theme/components/empty-state';

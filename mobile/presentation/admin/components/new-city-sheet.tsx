@@ -6,7 +6,7 @@ import { addCity } from '@/core/admin/services/cities.service';
 import { hasErrorCode } from '@/core/api/api-error';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { PromptSheet } from '@/presentation/staff/components/prompt-sheet';
-import type { SheetControls } from '@/presentation/staff/hooks/useSheetFor';
+import type { SheetControls } from '@/presentation/shared/hooks/useSheetFor';
 import { OptionRow } from '@/presentation/theme/components/option-row';
 
 interface NewCitySheetProps extends SheetControls {

@@ -6,7 +6,7 @@ import { QueryState } from '@/presentation/shared/components/query-state';
 import { PromptSheet } from '@/presentation/staff/components/prompt-sheet';
 import { WriteButton } from '@/presentation/staff/components/write-button';
 import { useConfirmedWrite } from '@/presentation/staff/hooks/useConfirmedWrite';
-import { useSheetFor } from '@/presentation/staff/hooks/useSheetFor';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { Button } from '@/presentation/theme/components/button';
 import { Card } from '@/presentation/theme/components/card';
 import { EmptyState } from '@/presentation/theme/components/empty-state';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { portionsToCover } from '@/core/cart/cart-points';
 import { findDishBlocker } from '@/core/receipt/changes';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { Notice, type Action } from '@/presentation/theme/components/notice';
 import { useBlockerText } from '../hooks/useBlockerText';
 import { removeFromCart, switchPayment } from '../lib/cart-actions';

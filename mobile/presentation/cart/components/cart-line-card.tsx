@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CartItem } from '@/core/cart/cart-items';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
 import { Icon } from '@/presentation/theme/components/icon';

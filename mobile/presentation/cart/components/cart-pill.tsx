@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import { floatingShadow } from '@/constants/theme';
 import { missingToMinimum } from '@/core/cart/minimum';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
 import { Tap } from '@/presentation/theme/components/tap';

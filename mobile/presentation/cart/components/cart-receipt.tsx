@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ReceiptView } from '@/presentation/receipt/components/receipt-view';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import type { PricedCart } from '../hooks/usePricedCart';
 

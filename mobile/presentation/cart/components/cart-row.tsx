@@ -2,7 +2,7 @@ import type { Blocker, Dish } from '@yuzhny-stol/contract';
 import { createContext, use, type ReactElement } from 'react';
 import { lineId, type CartItem } from '@/core/cart/cart-items';
 import { findDishBlocker, findReceiptLine } from '@/core/receipt/changes';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import type { PricedCart } from '../hooks/usePricedCart';
 import { removeFromCart } from '../lib/cart-actions';
 import { CartLineCard } from './cart-line-card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Meter } from '@/presentation/theme/components/meter';

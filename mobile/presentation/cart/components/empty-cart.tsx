@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
+import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Screen } from '@/presentation/theme/layout/screen';
 

@@ -5,9 +5,9 @@ import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode }
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { lineId, type CartItem } from '@/core/cart/cart-items';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
-import { CartOffers } from '@/presentation/promotions/components/cart-offers';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
+import { CartOffers } from './cart-offers';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { Button } from '@/presentation/theme/components/button';
 import { List } from '@/presentation/theme/components/list';
 import { RoundButton } from '@/presentation/theme/components/round-button';

@@ -7,7 +7,7 @@ import { fetchSlots } from '@/core/cart/services/slots.service';
 import { groupSlotsByDay } from '@/core/cart/slot-days';
 import { queryKeys } from '@/core/query/query-keys';
 import { QueryState } from '@/presentation/shared/components/query-state';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { Chip } from '@/presentation/theme/components/chip';

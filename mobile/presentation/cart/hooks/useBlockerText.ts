@@ -2,7 +2,7 @@ import type { Blocker } from '@yuzhny-stol/contract';
 import { useTranslation } from 'react-i18next';
 import { serverNow } from '@/core/api/server-clock';
 import { wordOpening } from '@/core/catalogue/opening-words';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { useCart } from '../store/useCart';
 
@@ -18,7 +18,7 @@ export function useBlockerText(): (blocker: Blocker) => BlockerText {
   const { t: common } = useTranslation();
   const format = useFormat();
   const { venue, items, scheduledAt } = useCart();
-  const hours = useVenuePage(venue?.id).data?.hours;
+  const page = useVenuePage(venue?.id).data;
 
   return (blocker) => {
     switch (blocker.code) {
@@ -42,7 +42,7 @@ export function useBlockerText(): (blocker: Blocker) => BlockerText {
           advice: t('blocker.not_enough_points.advice'),
         };
       case 'venue_closed': {
-        const opening = hours ? `${wordOpening(common, hours, serverNow())}. ` : '';
+        const opening = page ? `${wordOpening(common, page, serverNow())}. ` : '';
         return {
           summary: t('blocker.venue_closed.summary'),
           advice: opening + t('blocker.venue_closed.advice'),

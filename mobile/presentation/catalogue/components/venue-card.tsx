@@ -8,9 +8,9 @@ import { OfferTag } from '@/presentation/promotions/components/offer-tag';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { OpeningTag } from './opening-tag';
-import { VenueIdentity } from './venue-identity';
-import { VenueTerms } from './venue-terms';
+import { OpeningTag } from '@/presentation/venue-facts/components/opening-tag';
+import { VenueIdentity } from '@/presentation/venue-facts/components/venue-identity';
+import { VenueTerms } from '@/presentation/venue-facts/components/venue-terms';
 
 interface VenueCardProps {
   venue: VenueListing;
@@ -34,7 +34,7 @@ export function VenueCard({ venue, wantsFreeDelivery }: VenueCardProps): ReactEl
           <OfferTag promotions={venue.promotions.filter(wanted)} />
           <OfferTag promotions={venue.promotions.filter((offer) => !wanted(offer))} />
           <View style={tw`max-w-3/5`}>
-            <OpeningTag hours={venue.hours} />
+            <OpeningTag venue={venue} />
           </View>
         </View>
       </Card>

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import type { VenueFilters } from '@/core/catalogue/filter-choices';
-import { useFromNow } from '@/presentation/shared/hooks/useNow';
+import { useFromNow } from '@/presentation/clock/hooks/useNow';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setDeliveryTime } from '@/presentation/cart/lib/cart-actions';
 import { useCart } from '@/presentation/cart/store/useCart';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { Card } from '@/presentation/theme/components/card';
 import { OptionRow } from '@/presentation/theme/components/option-row';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
@@ -19,11 +19,11 @@ export function TimeChoice({ venue, onPickSlot }: TimeChoiceProps): ReactElement
   const now = useNow(10 * SECOND);
   const scheduledAt = useCart((cart) => cart.scheduledAt);
 
-  function wordAsap({ hours, deliveryMinutes }: Venue): string {
-    if (!isOpenAt(hours, now)) return t('time.closed');
+  function wordAsap(known: Venue): string {
+    if (!isOpenAt(known, now)) return t('time.closed');
     return t('time.about', {
-      duration: format.minutes(deliveryMinutes),
-      time: format.time(now + deliveryMinutes * MINUTE),
+      duration: format.minutes(known.deliveryMinutes),
+      time: format.time(now + known.deliveryMinutes * MINUTE),
     });
   }
 

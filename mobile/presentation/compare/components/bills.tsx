@@ -9,7 +9,7 @@ import {
   SideBySideRow,
   type SideBySideCell,
 } from '@/presentation/shared/components/side-by-side';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { Notice } from '@/presentation/theme/components/notice';
 import { Skeleton } from '@/presentation/theme/components/skeleton';

@@ -2,7 +2,7 @@ import { matchesSearch, type VenueListing } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VenueColumn } from '@/core/compare/venue-columns';
-import { useCatalogue } from '@/presentation/catalogue/hooks/useCatalogue';
+import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
 import { PagedRows } from '@/presentation/shared/components/paged-rows';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';

@@ -1,4 +1,4 @@
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { useComparison } from '../store/useComparison';
 import { useDishSearch } from '../store/useDishSearch';
 

@@ -7,9 +7,9 @@ import { venueColumn, type VenueColumn } from '@/core/compare/venue-columns';
 import { queryKeys } from '@/core/query/query-keys';
 import { untilRefreshAt } from '@/core/query/refresh-at';
 import { persisted } from '@/core/query/saved-queries';
-import { useCatalogue } from '@/presentation/catalogue/hooks/useCatalogue';
-import { useNow } from '@/presentation/shared/hooks/useNow';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
+import { useNow } from '@/presentation/clock/hooks/useNow';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { retireVenue } from '../lib/tick-actions';
 import { useComparison } from '../store/useComparison';
 

@@ -12,7 +12,7 @@ import {
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
 import { useQuote } from '@/presentation/cart/hooks/useQuote';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { toPricing, type Pricing } from '../lib/pricing';
 import { useComparison } from '../store/useComparison';
 
@@ -59,7 +59,7 @@ export function useDinner(venues: readonly VenuePage[]): Dinner {
   const bills = venues.map((venue, column) => ({
     venue,
     price: quotes[column]?.data,
-    open: isOpenAt(venue.hours, now),
+    open: isOpenAt(venue, now),
     complete: baskets[column]?.complete ?? false,
   }));
   const asked = quotes.filter((_, column) => carts[column]);

@@ -4,7 +4,7 @@ import { fetchComparison, type Comparison } from '@/core/compare/services/compar
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { queryKeys } from '@/core/query/query-keys';
 import { untilRefreshAt } from '@/core/query/refresh-at';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { toPricing, type Pricing } from '../lib/pricing';
 
 /** What this much food would cost at each venue. */
@@ -22,7 +22,7 @@ export function useEstimates(venues: readonly VenueColumn[], amount: number): Pr
     const item = query.data?.items.find(({ venue }) => venue.id === column.id);
     const venue = item?.venue ?? column;
     const price = item?.estimate ?? undefined;
-    return { venue, price, open: isOpenAt(venue.hours, now), complete: true };
+    return { venue, price, open: isOpenAt(venue, now), complete: true };
   });
   return toPricing(bills, [query]);
 }

@@ -1,6 +1,6 @@
 import type { VenuePage } from '@yuzhny-stol/contract';
 import type { VenueColumn } from '@/core/compare/venue-columns';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import type { Loadable } from '@/presentation/shared/components/query-state';
 
 /** There is no data until every venue's menu is here. */

@@ -7,7 +7,7 @@ import { bestValues } from '@/core/compare/best-values';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { useOfferText } from '@/presentation/promotions/hooks/useOfferText';
 import type { SideBySideCell } from '@/presentation/shared/components/side-by-side';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { entriesCell } from '../components/cell-entries';
 import { RatingSpread } from '../components/rating-spread';
@@ -109,11 +109,11 @@ export function useTermRows(venues: readonly VenueColumn[]): TermRow[] {
     ),
     row(
       t('compare:rows.hours'),
-      ({ hours }) =>
+      (venue) =>
         entriesCell([
-          { title: wordOpening(t, hours, now), notes: [wordTodaysHours(t, hours, now)] },
+          { title: wordOpening(t, venue, now), notes: [wordTodaysHours(t, venue, now)] },
         ]),
-      best('higher', ({ hours }) => Number(isOpenAt(hours, now))),
+      best('higher', (venue) => Number(isOpenAt(venue, now))),
     ),
     row(t('compare:rows.cuisines'), ({ cuisines }) =>
       entriesCell([

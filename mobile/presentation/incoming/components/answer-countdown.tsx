@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { timeToAnswer } from '@/core/incoming/triage';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Meter } from '@/presentation/theme/components/meter';
 import { Notice } from '@/presentation/theme/components/notice';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { pollIncoming } from '@/core/incoming/incoming-cache';
 import { shouldRing } from '@/core/incoming/triage';
 import { startHeartbeat } from '@/helpers/adapters/heartbeat';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { useChime } from '../hooks/useChime';
 import { useIncoming } from '../hooks/useIncoming';
 import { useIncomingNews } from '../hooks/useIncomingNews';

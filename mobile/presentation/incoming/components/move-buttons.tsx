@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { nextStep } from '@/core/orders/timeline';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { Button } from '@/presentation/theme/components/button';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useMoveOrder } from '../hooks/useMoveOrder';

@@ -1,6 +1,6 @@
 import { SECOND } from '@yuzhny-stol/contract';
 import { useEffect, useState } from 'react';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { useIncoming } from './useIncoming';
 
 /** A request that hangs fails only after 15 seconds, which is too long to say nothing. */

@@ -8,7 +8,7 @@ import {
 } from '@/core/menu-editor/services/menu-editor.service';
 import { PromptSheet } from '@/presentation/staff/components/prompt-sheet';
 import { RemoveButton } from '@/presentation/staff/components/remove-button';
-import type { SheetControls } from '@/presentation/staff/hooks/useSheetFor';
+import type { SheetControls } from '@/presentation/shared/hooks/useSheetFor';
 
 interface CategorySheetProps extends SheetControls {
   venueId: string;

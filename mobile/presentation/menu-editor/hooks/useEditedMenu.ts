@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { applyQuickEdit, type QuickEdit } from '@/core/menu-editor/quick-edit';
 import { sendQuickEdit } from '@/core/menu-editor/services/menu-editor.service';
 import { queryKeys } from '@/core/query/query-keys';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import type { Loadable } from '@/presentation/shared/components/query-state';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { outdateStaffEdits } from '@/presentation/staff/hooks/useStaffWrite';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
-import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
+import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { awaitsReview } from '@/core/reviews/awaits-review';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { Button } from '@/presentation/theme/components/button';
 import { useCallVenue } from '../hooks/useCallVenue';
 import { useCancelOrder } from '../hooks/useCancelOrder';

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
-import { useNotificationPrompt } from '@/presentation/push/hooks/useNotificationPrompt';
 import { ReceiptView, type ReceiptStage } from '@/presentation/receipt/components/receipt-view';
 import { Card } from '@/presentation/theme/components/card';
 import { ListRow } from '@/presentation/theme/components/list-row';
@@ -19,7 +18,6 @@ function stageOf({ status }: Order): ReceiptStage {
 
 export function OrderSummary({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('orders');
-  useNotificationPrompt(isLiveStatus(order.status));
 
   if (order.channel === 'phone') {
     return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tints } from '@/constants/theme';
 import { awaitsOpening } from '@/core/orders/timeline';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';

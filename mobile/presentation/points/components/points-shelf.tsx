@@ -2,7 +2,7 @@ import type { ShelfDish } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/presentation/auth/hooks/useMe';
-import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
+import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { EmptyState } from '@/presentation/theme/components/empty-state';

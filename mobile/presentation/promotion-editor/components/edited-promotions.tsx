@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
 import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';

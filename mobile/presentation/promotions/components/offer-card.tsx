@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isPriced } from '@/core/promotions/feed-offers';
 import { isGiftSoldOut } from '@/core/promotions/offer-order';
-import { useOpeningText } from '@/presentation/catalogue/hooks/useOpeningText';
+import { useOpeningText } from '@/presentation/venue-facts/hooks/useOpeningText';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
@@ -29,7 +29,7 @@ export function OfferCard({ promotion, rival, updating, ...card }: OfferCardProp
   const { t } = useTranslation('promotions');
   const text = useOfferText();
   const { venue } = promotion;
-  const opening = useOpeningText(venue.hours);
+  const opening = useOpeningText(venue);
   const price = text.price(promotion, venue.deliveryFee);
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rivalFinder } from '@/core/promotions/feed-offers';
 import { sortOffers, type OfferSort } from '@/core/promotions/offer-order';
-import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
+import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
 import { useArrangedList } from '@/presentation/theme/hooks/useArrangedList';

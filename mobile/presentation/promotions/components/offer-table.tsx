@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wordOpening } from '@/core/catalogue/opening-words';
 import { SideBySide, SideBySideRow } from '@/presentation/shared/components/side-by-side';
-import { useNow } from '@/presentation/shared/hooks/useNow';
+import { useNow } from '@/presentation/clock/hooks/useNow';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { useOfferText } from '../hooks/useOfferText';
 import { notedCell } from './noted-cell';
@@ -39,7 +39,7 @@ export function OfferTable(table: ComparedOffers): ReactElement {
         venue.deliveryFee > 0 ? format.roubles(venue.deliveryFee) : common('free'),
       )}
       {row(t('compare.ends'), ({ endsAt }) => format.until(endsAt))}
-      {row(t('compare.opening'), ({ venue }) => wordOpening(common, venue.hours, now))}
+      {row(t('compare.opening'), ({ venue }) => wordOpening(common, venue, now))}
     </SideBySide>
   );
 }

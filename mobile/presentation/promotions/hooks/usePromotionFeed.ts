@@ -7,7 +7,7 @@ import { persisted } from '@/core/query/saved-queries';
 import { useCityId } from '@/presentation/auth/hooks/useMe';
 import type { Loadable } from '@/presentation/shared/components/query-state';
 import { useLastEnd } from '@/presentation/shared/hooks/useLastEnd';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 
 export interface PromotionFeed extends Loadable<FeedPromotion[]> {
   /** `updating` while `data` has no savings yet, or those of the previous amount. */

@@ -5,7 +5,7 @@ import { renewAfterMove } from '@/core/orders/order-cache';
 import { deviceToken } from '@/core/push/device-token';
 import { createPollingChannel } from '@/core/push/polling-channel';
 import type { PushChannel, PushMessage } from '@/core/push/push-channel';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { openOrder, toAnnouncement } from '../lib/announcement';
 import { notifier } from '../lib/notifier';
 

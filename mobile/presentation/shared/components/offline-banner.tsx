@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useOnline } from '../hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();

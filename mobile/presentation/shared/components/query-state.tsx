@@ -5,7 +5,7 @@ import { recheckConnection } from '@/core/api/connection';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useOnline } from '../hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { errorMessage } from '../lib/errors';
 
 /** The part of a query's result that a screen needs. */

@@ -1,5 +1,5 @@
 import { SECOND, type PromotionListing } from '@yuzhny-stol/contract';
-import { useFromNow } from './useNow';
+import { useFromNow } from '@/presentation/clock/hooks/useNow';
 
 /**
  * When the last of these promotions ended, or 0. It tells the ended ones from the rest as the

@@ -8,7 +8,7 @@ import type { FieldProps } from '@/presentation/theme/components/field';
 import { FormField } from '@/presentation/theme/components/form-field';
 import { Sheet } from '@/presentation/theme/components/sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import type { SheetControls } from '../hooks/useSheetFor';
+import type { SheetControls } from '@/presentation/shared/hooks/useSheetFor';
 import { useStaffWrite } from '../hooks/useStaffWrite';
 import { WriteButton } from './write-button';
 

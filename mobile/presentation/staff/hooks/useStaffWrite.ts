@@ -7,6 +7,8 @@ const editedByStaff = [
   queryKeys.venues.all,
   queryKeys.cities.all,
   queryKeys.quotes.all,
+  queryKeys.users.all,
+  queryKeys.legal,
   queryKeys.me,
 ];
 

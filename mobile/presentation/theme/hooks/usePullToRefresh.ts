@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 
 interface PullToRefresh {
   refreshing: boolean;

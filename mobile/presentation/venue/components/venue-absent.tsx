@@ -3,7 +3,7 @@ import type { VenuePage } from '@yuzhny-stol/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/core/api/api-error';
-import { useWayToCatalogue } from '@/presentation/navigation/hooks/useWayToCatalogue';
+import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Screen } from '@/presentation/theme/layout/screen';

@@ -1,12 +1,12 @@
 import type { VenuePage } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { OpeningTag } from '@/presentation/catalogue/components/opening-tag';
-import { VenueIdentity } from '@/presentation/catalogue/components/venue-identity';
-import { VenueTerms } from '@/presentation/catalogue/components/venue-terms';
-import { useTodaysHours } from '@/presentation/catalogue/hooks/useOpeningText';
+import { OpeningTag } from '@/presentation/venue-facts/components/opening-tag';
+import { VenueIdentity } from '@/presentation/venue-facts/components/venue-identity';
+import { VenueTerms } from '@/presentation/venue-facts/components/venue-terms';
+import { useTodaysHours } from '@/presentation/venue-facts/hooks/useOpeningText';
 import { CompareTick } from '@/presentation/compare/components/compare-tick';
-import { VenueOffers } from '@/presentation/promotions/components/venue-offers';
+import { VenueOffers } from './venue-offers';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { VenueNotice } from './venue-notice';
@@ -20,7 +20,7 @@ interface VenueIntroProps {
 const SHORT_NAME = 18;
 
 export function VenueIntro({ venue, chosenPromotionId }: VenueIntroProps): ReactElement {
-  const today = useTodaysHours(venue.hours);
+  const today = useTodaysHours(venue);
   return (
     <>
       <VenueIdentity venue={venue}>
@@ -32,7 +32,7 @@ export function VenueIntro({ venue, chosenPromotionId }: VenueIntroProps): React
       {venue.takesOrders && (
         <View style={tw`-my-2 flex-row items-center justify-between gap-3`}>
           <View style={tw`shrink`}>
-            <OpeningTag hours={venue.hours} />
+            <OpeningTag venue={venue} />
           </View>
           <CompareTick venue={venue} />
         </View>

@@ -1,7 +1,7 @@
 import { deliverySlots, isOpenAt, SECOND, type VenueProfile } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFromNow } from '@/presentation/shared/hooks/useNow';
+import { useFromNow } from '@/presentation/clock/hooks/useNow';
 import { Notice } from '@/presentation/theme/components/notice';
 import { useCartAccess } from '../hooks/useCartAccess';
 
@@ -18,8 +18,8 @@ export function VenueNotice({ venue }: { venue: VenueProfile }): ReactElement | 
   const { t } = useTranslation('venue');
   const access = useCartAccess(venue);
   const closure = useFromNow(10 * SECOND, (now) => {
-    if (isOpenAt(venue.hours, now)) return null;
-    const slots = deliverySlots(venue.hours, venue.deliveryMinutes, now);
+    if (isOpenAt(venue, now)) return null;
+    const slots = deliverySlots(venue, now);
     return slots.length > 0 ? 'closed' : 'closedForLong';
   });
   const reason = access === 'allowed' ? closure : access;

@@ -1,6 +1,6 @@
 import type { VenueProfile } from '@yuzhny-stol/contract';
 import { useMe } from '@/presentation/auth/hooks/useMe';
-import { useOnline } from '@/presentation/shared/hooks/useOnline';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 
 /** Whether this user can put the venue's dishes in the cart now, and if not, why. */
 export type CartAccess = 'allowed' | 'inactive' | 'own' | 'offline';

@@ -9,6 +9,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
 import { cities } from './cities';
 import { users } from './users';
 
@@ -27,6 +28,8 @@ export const venues = pgTable(
     deliveryFee: integer().notNull(),
     deliveryMinutes: integer().notNull(),
     hours: jsonb().$type<Hours>().notNull(),
+    closedDates: jsonb().$type<string[]>().notNull().default([]),
+    pausedUntil: instant(),
     /** Reviews with one star, two stars, and so on. The rating and the count follow from it. */
     starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
     active: boolean().notNull().default(true),

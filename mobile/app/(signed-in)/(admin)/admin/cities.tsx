@@ -5,7 +5,7 @@ import { NewCitySheet } from '@/presentation/admin/components/new-city-sheet';
 import { useAllCities } from '@/presentation/admin/hooks/useAdministered';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { WriteButton } from '@/presentation/staff/components/write-button';
-import { useSheetFor } from '@/presentation/staff/hooks/useSheetFor';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { SearchField } from '@/presentation/theme/components/search-field';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { Screen } from '@/presentation/theme/layout/screen';

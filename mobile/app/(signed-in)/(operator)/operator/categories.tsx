@@ -7,7 +7,7 @@ import { useEditedMenu } from '@/presentation/menu-editor/hooks/useEditedMenu';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { WriteButton } from '@/presentation/staff/components/write-button';
 import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
-import { useSheetFor } from '@/presentation/staff/hooks/useSheetFor';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { Screen } from '@/presentation/theme/layout/screen';
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { DishEditor } from '@/presentation/menu-editor/components/dish-editor';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { useFirstSeen } from '@/presentation/staff/hooks/useFirstSeen';

@@ -9,7 +9,7 @@ import { QueryState } from '@/presentation/shared/components/query-state';
 import { VenueSwitcher } from '@/presentation/staff/components/venue-switcher';
 import { WriteButton } from '@/presentation/staff/components/write-button';
 import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
-import { useSheetFor } from '@/presentation/staff/hooks/useSheetFor';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { Button } from '@/presentation/theme/components/button';
 import { SearchField } from '@/presentation/theme/components/search-field';
 import { Skeleton } from '@/presentation/theme/components/skeleton';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { PromotionEditor } from '@/presentation/promotion-editor/components/promotion-editor';
 import { useEditedPromotions } from '@/presentation/promotion-editor/hooks/useEditedPromotions';
 import { QueryState } from '@/presentation/shared/components/query-state';

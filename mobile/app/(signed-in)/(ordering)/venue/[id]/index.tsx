@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { VenueAbsent } from '@/presentation/venue/components/venue-absent';
 import { VenueScreen } from '@/presentation/venue/components/venue-screen';

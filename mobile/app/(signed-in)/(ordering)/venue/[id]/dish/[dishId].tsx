@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { findDish } from '@/core/venue/menu-rows';
-import { useVenuePage } from '@/presentation/catalogue/hooks/useVenuePage';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { DishAbsent } from '@/presentation/venue/components/dish-absent';
 import { DishScreen } from '@/presentation/venue/components/dish-screen';

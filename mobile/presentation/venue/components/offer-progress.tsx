@@ -1,0 +1,60 @@
+import type { PromotionListing } from '@yuzhny-stol/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isGiftSoldOut } from '@/core/promotions/offer-order';
+import { useCartQuote } from '@/presentation/cart/hooks/useQuote';
+import { useTrailingCart } from '@/presentation/cart/hooks/useTrailingCart';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { Meter } from '@/presentation/theme/components/meter';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { useOfferText } from '@/presentation/promotions/hooks/useOfferText';
+
+interface OfferProgressProps {
+  promotion: PromotionListing;
+  /** All of the venue's offers. */
+  among: readonly PromotionListing[];
+}
+
+/** How far the cart is from the chosen offer. Another venue's cart counts as an empty one. */
+export function OfferProgress({ promotion, among }: OfferProgressProps): ReactElement {
+  const { t } = useTranslation('promotions');
+  const format = useFormat();
+  const text = useOfferText();
+  const quote = useCartQuote(useTrailingCart()).data;
+  const offer = quote?.offers.find(({ promotionId }) => promotionId === promotion.id);
+  const rival = among.find(({ id }) => id === offer?.winnerWhenReached && id !== promotion.id);
+  const applied = offer?.standing === 'applied';
+
+  function describe(): string {
+    if (applied) return t('venue.applied', { saving: format.roubles(offer.saving) });
+    if (offer?.standing === 'needs_more') {
+      const saving = format.roubles(offer.savingWhenReached);
+      return `${text.standing(offer)}, ${t('thenSaves', { saving })}`;
+    }
+    if (offer) return text.standing(offer, quote?.saving);
+    if (isGiftSoldOut(promotion)) return t('standing.gift_sold_out');
+    if (promotion.threshold === 0) return t('venue.startAny');
+    return t('venue.start', { amount: format.roubles(promotion.threshold) });
+  }
+
+  return (
+    <View style={tw`gap-1.5 px-1`}>
+      <Meter
+        label={t('venue.progress', { title: promotion.title })}
+        value={offer && quote ? quote.subtotal : 0}
+        max={Math.max(1, promotion.threshold)}
+        tone={applied ? 'success' : 'default'}
+      />
+      <View role="status" aria-live="polite">
+        <AppText variant="detail" weight="medium" tone={applied ? 'success' : 'default'}>
+          {describe()}
+        </AppText>
+        {rival && (
+          <AppText variant="small">{t('outdone', { benefit: text.benefit(rival) })}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}

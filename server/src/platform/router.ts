@@ -1,0 +1,88 @@
+import {
+  errorBodySchema,
+  type Access,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResult,
+} from '@yuzhny-stol/contract';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { Caller } from './actor';
+import { encodeAnswer, type Answer } from './answers';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+  interface FastifyContextConfig {
+    /** A route needs sign-in unless this says otherwise. */
+    access?: Access;
+  }
+}
+
+type RouteInput<E extends Endpoint> = EndpointInput<E> & {
+  ip: string;
+  caller: E['access'] extends 'public' ? null : Caller;
+};
+type RouteOutput<E extends Endpoint> =
+  EndpointResult<E> extends Record<string, never>
+    ? Promise<void>
+    : Answer<EndpointResult<E>> | Promise<Answer<EndpointResult<E>>>;
+
+interface RouteOptions {
+  /** A write waits until this process's caches have heard of it, unless no cache holds it. */
+  touchesNoCache?: boolean;
+}
+
+/** Mounts one of the contract's endpoints, with its guard, its parsing and its description. */
+export type Serve = <E extends Endpoint>(
+  endpoint: E,
+  handle: (input: RouteInput<E>) => RouteOutput<E>,
+  options?: RouteOptions,
+) => void;
+
+function describe(endpoint: Endpoint): FastifySchema {
+  const { summary, access, params, query, headers, body, response, status = 200 } = endpoint;
+  return {
+    summary,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(headers && { headers }),
+    ...(body && { body }),
+    response: { [status]: response, default: errorBodySchema },
+  };
+}
+
+interface RouterParts {
+  /** Who the header names. Refuses anyone who lacks the access. */
+  admit(authorization: string | undefined, access: Exclude<Access, 'public'>): Promise<Caller>;
+  /** Resolves once this process's caches have heard of every write so far. */
+  caughtUp(): Promise<void>;
+}
+
+export function createRouter(api: FastifyInstance, { admit, caughtUp }: RouterParts): Serve {
+  api.decorateRequest('caller', null);
+  api.addHook('onRoute', (route) => {
+    const access = route.config?.access ?? 'user';
+    if (access === 'public') return;
+    const guard = async (request: FastifyRequest): Promise<void> => {
+      request.caller = await admit(request.headers.authorization, access);
+    };
+    route.onRequest = [guard, route.onRequest ?? []].flat();
+  });
+
+  return (endpoint, handle, { touchesNoCache = endpoint.method === 'GET' } = {}) => {
+    api.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      config: { access: endpoint.access },
+      schema: describe(endpoint),
+      handler: async (request, reply) => {
+        // The schemas above have parsed these parts, and the guard has set the caller.
+        const result: unknown = await handle(request as unknown as RouteInput<typeof endpoint>);
+        if (!touchesNoCache) await caughtUp();
+        return encodeAnswer(result ?? {}, request, reply.code(endpoint.status ?? 200));
+      },
+    });
+  };
+}
