@@ -20,6 +20,8 @@ export function signedInAs(id: string): SignedIn {
       cityId: 'city',
       pointsBalance: 1000,
       operatedVenueIds: [],
+      blocked: false,
+      blockReason: null,
       createdAt: '2027-01-01T00:00:00.000Z',
     },
   };

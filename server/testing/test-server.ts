@@ -43,6 +43,7 @@ export class TestServer {
       secret: 'a secret for tests, long enough to be real',
       adminPhone: ADMIN_PHONE,
       rateLimit: 1e9,
+      waitingOrderLimit: null,
       ...overrides,
     };
     this.context = { db: engine.db, changes: engine.changes, clock: () => this.now, settings };

@@ -13,6 +13,9 @@ export const userSchema = z.object({
   pointsBalance: count,
   /** An administrator may operate venues too, so the role alone does not tell. */
   operatedVenueIds: z.array(id),
+  /** A blocked user can read, and delete the account, but cannot order or review. */
+  blocked: z.boolean(),
+  blockReason: z.string().nullable(),
   createdAt: instant,
 });
 export type User = z.infer<typeof userSchema>;

@@ -13,7 +13,7 @@ import { notSignedIn, operatedVenueIds, roleOf } from './users';
 
 const callerQuery = oncePer((db: Database) =>
   db
-    .select({ phone: users.phone, venueIds: operatedVenueIds })
+    .select({ phone: users.phone, blocked: users.blocked, venueIds: operatedVenueIds })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, sql.placeholder('sessionId')))
@@ -25,12 +25,12 @@ async function loadCaller({ db, settings }: Context, session: SessionRef): Promi
   if (!row) throw notSignedIn();
   const role = roleOf(settings, row.phone, row.venueIds.length);
   return {
-    value: { role, operatedVenueIds: row.venueIds, ...session },
+    value: { role, operatedVenueIds: row.venueIds, blocked: row.blocked, ...session },
     bytes: 600 + 64 * row.venueIds.length,
   };
 }
 
-// Ending a session and changing a link both announce the user, so they take effect at once.
+// Ending a session, changing a link and blocking all announce the user, so they take effect at once.
 const cachedCaller = createCache<Caller>();
 
 export async function admitCaller(
@@ -57,4 +57,8 @@ export function requireOperatorOf(actor: Actor, venueId: string): void {
   if (!actor.operatedVenueIds.includes(venueId)) {
     throw new Refusal('forbidden', 'Only an operator of this venue may do this');
   }
+}
+
+export function requireNotBlocked(actor: Actor): void {
+  if (actor.blocked) throw new Refusal('account_blocked', 'This account may not order or review');
 }

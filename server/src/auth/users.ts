@@ -33,6 +33,8 @@ const userQuery = oncePer((db: Database) =>
       cityId: users.cityId,
       pointsBalance: users.pointsBalance,
       operatedVenueIds: sql<string[]>`${operatedVenueIds}`,
+      blocked: users.blocked,
+      blockReason: users.blockReason,
       createdAt: users.createdAt,
     })
     .from(users)

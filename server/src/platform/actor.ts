@@ -4,6 +4,8 @@ import type { Role } from '@yuzhny-stol/contract';
 export interface Actor {
   userId: string;
   operatedVenueIds: readonly string[];
+  /** Barred by the administrator from ordering and reviewing. */
+  blocked: boolean;
 }
 
 export interface Caller extends Actor {

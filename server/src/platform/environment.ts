@@ -8,6 +8,7 @@ import type { Settings } from './settings';
 export const SHORTEST_SECRET = 32;
 
 const webAddress = z.url({ protocol: /^https?$/ });
+const positiveWhole = z.coerce.number().int().min(1);
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
 // A range of every address would let any client name its own.
 const proxies = z.array(proxy.refine((range) => !range.endsWith('/0')));
@@ -57,7 +58,8 @@ const environmentSchema = z.object({
     .pipe(proxies)
     .optional()
     .describe('the addresses of your proxies, with commas, like 127.0.0.1,10.0.0.0/8'),
-  RATE_LIMIT: z.coerce.number().int().min(1).default(6000).describe('a whole number from 1 up'),
+  RATE_LIMIT: positiveWhole.default(6000).describe('a whole number from 1 up'),
+  WAITING_ORDER_LIMIT: positiveWhole.optional().describe('a whole number from 1 up'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'])
     .optional()
@@ -85,6 +87,7 @@ export function settingsFrom(environment: Environment, secret: string): Settings
     secret,
     adminPhone: environment.ADMIN_PHONE ?? null,
     rateLimit: environment.RATE_LIMIT,
+    waitingOrderLimit: environment.WAITING_ORDER_LIMIT ?? 5,
     publicUrl: environment.PUBLIC_URL,
     androidCertificate: environment.ANDROID_CERT_SHA256,
     trustedProxies: environment.TRUST_PROXY,

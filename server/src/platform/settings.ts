@@ -5,6 +5,8 @@ export interface Settings {
   adminPhone: string | null;
   /** Requests a minute from one address. */
   rateLimit: number;
+  /** Unanswered orders that one customer may have. Null sets no limit. */
+  waitingOrderLimit: number | null;
   /** The origin at which users reach the service, such as `https://stol.example`. */
   publicUrl?: string;
   /** The SHA-256 fingerprint of the Android app's signing certificate, for its passkeys. */

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, check, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, check, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { cities } from './cities';
 
@@ -15,8 +15,16 @@ export const users = pgTable(
     cityId: uuid().references(() => cities.id),
     /** Kept equal to the ledger's sum by a trigger on the ledger. */
     pointsBalance: bigint({ mode: 'number' }).notNull().default(0),
+    blocked: boolean().notNull().default(false),
+    blockReason: text(),
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },
   (user) => [check('users_balance_not_negative', sql`${user.pointsBalance} >= 0`)],
 );
+
+/** The block of a deleted account, waiting for its phone to register again. */
+export const blockedPhones = pgTable('blocked_phones', {
+  phoneHash: text().primaryKey(),
+  reason: text(),
+});
