@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import { persisted, saveQueries, type SavingRules } from './saved-queries';
+import { persisted, saveQueries, type AnswerUpgrade, type SavingRules } from './saved-queries';
 
 const clients: QueryClient[] = [];
 afterEach(() => clients.splice(0).forEach((client) => client.clear()));
@@ -9,7 +9,7 @@ async function startApp(rules?: Partial<SavingRules>) {
   const client = new QueryClient();
   clients.push(client);
   const saved = saveQueries(client, {
-    version: 1,
+    upgrades: [],
     partLength: 300,
     entryLimit: 2000,
     totalLimit: 3500,
@@ -72,11 +72,30 @@ test('the oldest answers make room, also those of an earlier run', async () => {
   expect((await startApp()).names()).toEqual(['a', 'c']);
 });
 
-test('answers of another version, and damaged ones, are dropped', async () => {
-  await (await startApp()).load('catalogue', () => ['Суши']);
-  await AsyncStorage.setItem('query/2/["menu"]#0', '{"state":');
+const intoList: AnswerUpgrade = ({ data }) => ({ queryKey: ['venues'], data: [data] });
+const intoPage: AnswerUpgrade = ({ queryKey, data }) => ({ queryKey, data: { items: data } });
 
-  expect((await startApp({ version: 2 })).names()).toEqual([]);
+test("an older app's answer takes each upgrade that it has missed, and yields to a new one", async () => {
+  await (await startApp()).load('catalogue', () => 'Суши');
+  const second = await startApp({ upgrades: [intoList] });
+  expect(second.client.getQueryData(['venues'])).toEqual(['Суши']);
+  const upgrades = [intoList, intoPage];
+  expect((await startApp({ upgrades })).client.getQueryData(['venues'])).toEqual({
+    items: ['Суши'],
+  });
+
+  await second.load('venues', () => ['Пицца']);
+  expect((await storedParts()).join()).not.toContain('Суши');
+  expect((await startApp({ upgrades })).client.getQueryData(['venues'])).toEqual({
+    items: ['Пицца'],
+  });
+});
+
+test("a newer app's answers, and damaged ones, are dropped", async () => {
+  await (await startApp({ upgrades: [intoList] })).load('catalogue', () => ['Суши']);
+  await AsyncStorage.setItem('query/1/["menu"]#0', '{"state":');
+
+  expect((await startApp()).names()).toEqual([]);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 

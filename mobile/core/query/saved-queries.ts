@@ -1,22 +1,32 @@
 import {
   dehydrate,
+  hashKey,
   hydrate,
   type DehydratedState,
   type Query,
   type QueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
 import { DAY } from '@yuzhny-stol/contract';
 import { bulkStorage } from '@/helpers/adapters/bulk-storage';
-import { joinParts, splitIntoParts } from './text-parts';
+import { joinParts, splitIntoParts, type JoinedText } from './text-parts';
 
 /** Spread into a query's options to have its answer after a restart, offline too. */
 export const persisted = { meta: { persisted: true }, gcTime: 7 * DAY } as const;
 
 const PREFIX = 'query/';
 
+export interface SavedAnswer {
+  queryKey: QueryKey;
+  data: unknown;
+}
+
+/** Brings an answer that one version of the app saved to the key and shape that the next reads. */
+export type AnswerUpgrade = (answer: SavedAnswer) => SavedAnswer;
+
 export interface SavingRules {
-  /** Answers saved under another version are dropped. */
-  version: number;
+  /** Oldest first. Answers are saved under the version that follows the last of these. */
+  upgrades: readonly AnswerUpgrade[];
   /** In characters. A longer answer is stored in parts. */
   partLength: number;
   /** In characters. A longer answer is not saved. */
@@ -33,9 +43,18 @@ export interface SavedQueries {
 
 type Entry = DehydratedState['queries'][number];
 
-function parseEntry(text: string): Entry | undefined {
+/** Undefined for a damaged answer, and for one that a newer app saved. */
+function readEntry({ key, text }: JoinedText, { upgrades }: SavingRules): Entry | undefined {
+  const upgradesDone = Number.parseInt(key.slice(PREFIX.length), 10) - 1;
+  if (upgradesDone > upgrades.length) return undefined;
   try {
-    return JSON.parse(text);
+    const entry: Entry = JSON.parse(text);
+    const saved: SavedAnswer = { queryKey: entry.queryKey, data: entry.state.data };
+    const { queryKey, data } = upgrades
+      .slice(upgradesDone)
+      .reduce((answer, upgrade) => upgrade(answer), saved);
+    const state = { ...entry.state, data, isInvalidated: true };
+    return { ...entry, queryKey, queryHash: hashKey(queryKey), state };
   } catch {
     return undefined;
   }
@@ -50,7 +69,7 @@ interface Copy {
 
 /** Saves each `persisted` query under its own key whenever its data changes, and at no other time. */
 export function saveQueries(client: QueryClient, rules: SavingRules): SavedQueries {
-  const keyOf = (queryHash: string): string => `${PREFIX}${rules.version}/${queryHash}`;
+  const keyOf = (queryHash: string): string => `${PREFIX}${rules.upgrades.length + 1}/${queryHash}`;
   /** Oldest first. */
   const copies = new Map<string, Copy>();
 
@@ -101,14 +120,15 @@ export function saveQueries(client: QueryClient, rules: SavingRules): SavedQueri
       const queries: Entry[] = [];
       const unused = new Map(await bulkStorage.readUnder(PREFIX));
       const stored = joinParts(unused)
-        .map((joined) => ({ ...joined, entry: parseEntry(joined.text) }))
+        .map((joined) => ({ ...joined, entry: readEntry(joined, rules) }))
         .sort((a, b) => (a.entry?.dehydratedAt ?? 0) - (b.entry?.dehydratedAt ?? 0));
-      for (const { key, text, partKeys, entry } of stored) {
-        if (!entry || key !== keyOf(entry.queryHash)) continue;
-        copies.set(key, { partKeys, length: text.length });
-        partKeys.forEach((partKey) => unused.delete(partKey));
-        queries.push({ ...entry, state: { ...entry.state, isInvalidated: true } });
+      for (const { text, partKeys, entry } of stored) {
+        if (!entry) continue;
+        // An older app's parts stay until the next answer takes their place.
+        copies.set(keyOf(entry.queryHash), { partKeys, length: text.length });
+        queries.push(entry);
       }
+      copies.forEach(({ partKeys }) => partKeys.forEach((partKey) => unused.delete(partKey)));
       hydrate(client, { queries, mutations: [] }, { defaultOptions: { queries: persisted } });
       await bulkStorage.remove([...unused.keys()]);
     },

@@ -12,14 +12,27 @@ async function cartOfAnna() {
   return cart;
 }
 
-test('a store made after start-up has its saved state at once, unless its version changed', async () => {
-  const createTicks = (version: number) =>
-    createDeviceStore({ name: 'ticks', version }, () => ({ count: 0 }));
-  createTicks(1).setState({ count: 3 });
+test('a store made after start-up has its saved state at once', async () => {
+  const createTicks = () => createDeviceStore({ name: 'ticks', version: 1 }, () => ({ count: 0 }));
+  createTicks().setState({ count: 3 });
   await restoreSession();
 
-  expect(createTicks(1).getState().count).toBe(3);
-  expect(createTicks(2).getState().count).toBe(0);
+  expect(createTicks().getState().count).toBe(3);
+});
+
+test('what an older app saved is migrated once, and what a newer one saved is not read', () => {
+  const createOld = () => createDeviceStore({ name: 'note', version: 1 }, () => ({ text: '' }));
+  const migrate = ({ text }: { text: string }) => ({ lines: [text] });
+  const createNew = () =>
+    createDeviceStore({ name: 'note', version: 2, migrate }, () => ({
+      lines: [] as string[],
+      pinned: false,
+    }));
+  createOld().setState({ text: 'Домофон' });
+
+  expect(createNew().getState()).toEqual({ lines: ['Домофон'], pinned: false });
+  expect(createNew().getState()).toEqual({ lines: ['Домофон'], pinned: false });
+  expect(createOld().getState()).toEqual({ text: '' });
 });
 
 test.each([
