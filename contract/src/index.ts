@@ -26,6 +26,7 @@ export * from './input/phone';
 export * from './input/problems';
 export * from './input/search';
 export * from './input/typed-number';
+export * from './input/visible-text';
 export * from './records/city';
 export * from './records/menu';
 export * from './records/offer';

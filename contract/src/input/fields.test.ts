@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { codeField } from '../api/auth';
 import { promotionDraftSchema } from '../records/promotion';
 import { reviewDraftSchema } from '../records/review';
-import { commentField, instantField, nameField } from './fields';
+import { commentField, flatField, instantField, nameField } from './fields';
 import { toFieldProblem } from './problems';
 
 function problemWith(schema: z.ZodType, value: unknown) {
@@ -29,18 +29,43 @@ test('a review is measured after trimming', () => {
   expect(reviewText.parse('  1234567890 \n')).toBe('1234567890');
 });
 
-test.each(['', '   ', '\u200B', '\u200E \u2060', '\u3164'])('%j is no name', (typed) => {
-  expect(problemWith(nameField, typed)).toMatchObject({ rule: 'required' });
-});
+test.each(['', '   ', '\u200B', '\u200E \u2060', '\u3164', '\uFE0F', '\uFFA0', '\u2800'])(
+  '%j is no name',
+  (typed) => {
+    expect(problemWith(nameField, typed)).toMatchObject({ rule: 'required' });
+  },
+);
 
 test.each(['a\u0000b', 'a\uD83Db', 'a\u001Bb'])('%j is refused as unprintable', (typed) => {
   expect(problemWith(nameField, typed)).toMatchObject({ rule: 'control_characters' });
 });
 
 test('markup, line breaks and joined emoji are kept as typed', () => {
-  const typed = '<b>Вкусно</b> & "быстро"\n👨‍👩‍👧';
+  const typed = '<b>Вкусно</b> & "быстро"\n👨‍👩‍👧 ❤️ 👩🏽‍🍳';
   expect(commentField.parse(typed)).toBe(typed);
 });
+
+test.each([
+  'Горячий\u00A0Ключ',
+  'Горячии\u0306 Ключ',
+  ' Горя\u00ADчий  Ключ\uFE0F',
+  'Горячий\r\nКлюч',
+])('%j is the name that it looks like', (typed) => {
+  expect(nameField.parse(typed)).toBe('Горячий Ключ');
+});
+
+test('blank lines collapse to one', () => {
+  expect(reviewText.parse(`Вкусно${' \r\n'.repeat(990)}и быстро`)).toBe('Вкусно\n\nи быстро');
+});
+
+test.each([
+  ['кв. 8', '8'],
+  ['Кв8', '8'],
+  ['квартира № 8а', '8а'],
+  ['8', '8'],
+  ['офис 8', 'офис 8'],
+  ['квартал 8', 'квартал 8'],
+])('the flat %j is %j', (typed, flat) => expect(flatField.parse(typed)).toBe(flat));
 
 test('a pasted code loses its spaces and dashes', () => {
   expect(codeField.parse(' 123-456 ')).toBe('123456');

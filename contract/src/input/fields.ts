@@ -1,24 +1,22 @@
 import { z } from 'zod';
 import { limits } from './limits';
 import { refuse } from './problems';
+import { visibleLine, visibleText } from './visible-text';
 
 // PostgreSQL cannot store NUL or half of a surrogate pair; the rest would only garble a screen.
 const unprintable = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\u007F\uD800-\uDFFF]/u;
-// Spaces, and marks and fillers that take no room: a name made of these would show as nothing.
-const blank = /^[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164]*$/;
 
 export function countCodePoints(value: string): number {
   return Array.from(value).length;
 }
 
-/** Trimmed text, measured in code points. */
-export function text(min: number, max: number): z.ZodString {
+function tidied(tidy: (typed: string) => string, min: number, max: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(tidy)
     .superRefine((value, context) => {
       const length = countCodePoints(value);
-      if (min > 0 && blank.test(value)) refuse(context, 'required');
+      if (min > 0 && length === 0) refuse(context, 'required');
       else if (length < min) refuse(context, 'too_short', { limit: min });
       else if (length > max) refuse(context, 'too_long', { limit: max });
       else if (unprintable.test(value)) refuse(context, 'control_characters');
@@ -26,12 +24,29 @@ export function text(min: number, max: number): z.ZodString {
     .meta({ minLength: min, maxLength: max });
 }
 
+/** Text as it can be seen, measured in code points. */
+export function text(min: number, max: number): z.ZodString {
+  return tidied(visibleText, min, max);
+}
+
+/** The same, on one line. */
+export function line(min: number, max: number): z.ZodString {
+  return tidied(visibleLine, min, max);
+}
+
+/** «кв. 8» as `8`: an address is shown with its own word for the flat. */
+export function flatNumber(typed: string): string {
+  return visibleLine(typed).replace(/^(?:кв(?:артира)?|apt|flat)?[\s.:№#]*(?=\d)/i, '');
+}
+
 export function whole(min: number, max: number): z.ZodNumber {
   return z.number().min(min).max(max).int();
 }
 
 export const idField = z.guid().toLowerCase();
-export const nameField = text(1, limits.name);
+export const nameField = line(1, limits.name);
+export const flatField = tidied(flatNumber, 0, limits.name);
+export const idempotencyKeyField = line(1, 200);
 export const commentField = text(0, limits.comment);
 export const reasonField = text(1, limits.comment);
 export const priceField = whole(1, limits.price);

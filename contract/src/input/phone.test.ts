@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { normalisePhone, spellPhone } from './phone';
+import { normalisePhone, phoneField, spellPhone } from './phone';
+import { toFieldProblem } from './problems';
 
 test.each([
   '8 (900) 000-00-01',
@@ -10,6 +11,7 @@ test.each([
   ' +7 (900) 000–00–01\n',
   '\u202A+7\u00A0900\u00A0000\u201100\u201101\u202C',
   '8.900.000.00.01',
+  '+7\u2060900\u00AD000\uFE0F0001',
 ])('%j is the number +79000000001', (typed) => {
   expect(normalisePhone(typed)).toBe('+79000000001');
 });
@@ -22,6 +24,14 @@ test('ten digits that begin with 8 keep their 8', () => {
 test.each(['', '900000000', '+7900000000', '+790000000012', '+19000000001', '900000000l'])(
   '%j is not a Russian number',
   (typed) => expect(normalisePhone(typed)).toBeNull(),
+);
+
+test.each(['8 900 000-00-1', '8900000001', '7900000001', '8 (863) 000-00-1', '+7 900 000-00-1'])(
+  '%j lacks a digit, and is not taken for another number',
+  (typed) => {
+    const { error } = phoneField.safeParse(typed);
+    expect(toFieldProblem(error!.issues[0]!).rule).toBe('phone_short');
+  },
 );
 
 test('a number is spelled in groups, and reads back as itself', () => {

@@ -8,6 +8,9 @@ test.each([
   '1 250',
   '1\u00A0250',
   '1\u202F250',
+  '1,250',
+  '1,250.00',
+  '1\u2060250',
   '1250,00',
   '1250.0',
   '1250 ₽',
@@ -32,7 +35,12 @@ test('kopecks are named as the cause, and so is any other fraction', () => {
   expect(readTypedNumber('12,5', 'other')).toBe('not_whole');
 });
 
-test.each(['много', '₽', '1e3', '0x10', '1.000', '1,2,3', '1,5 кг'])(
+test.each(['199 50', '1 25 0', '1250 000', '0 350'])(
+  'the space in %j is named as the cause',
+  (typed) => expect(readTypedNumber(typed)).toBe('stray_space'),
+);
+
+test.each(['0,350', 'много', '₽', '1e3', '0x10', '1.000', '1,2,3', '1,5 кг'])(
   '%j is refused rather than guessed at',
   (typed) => expect(readTypedNumber(typed)).toBe('not_a_number'),
 );

@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import { refuse, type FieldRule } from './problems';
+import { visibleLine } from './visible-text';
 
 export type NumberUnit = 'roubles' | 'other';
 
-// A pasted number may carry invisible direction marks.
-const spacing = /[\s\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
-const unitSuffix = /(?:₽|%|руб[а-я]*|р|rub|гр?|g|мин[а-я]*|min|балл[а-я]*|б|points?)\.?$/i;
+const unitSuffix = / ?(?:₽|%|руб[а-я]*|р|rub|гр?|g|мин[а-я]*|min|балл[а-я]*|б|points?)\.?$/i;
+const thousands = /^-?[1-9]\d{0,2}(?:(?: \d{3})+(?=$|[.,])|(?:,\d{3})+(?=$|\.))/;
 
-/** Reads `1 250`, `1250,00` and `1250 ₽` alike, or names the rule that the text breaks. */
+/** Reads `1 250`, `1,250`, `1250,00` and `1250 ₽` alike, or names the rule that the text breaks. */
 export function readTypedNumber(typed: string, unit: NumberUnit = 'roubles'): number | FieldRule {
-  const bare = typed.replace(spacing, '').replace(unitSuffix, '').replace(/^₽/, '');
-  if (bare === '') return typed.trim() === '' ? 'required' : 'not_a_number';
-  // Three digits after the mark could be thousands or a fraction, so "1.000" is refused.
+  const seen = visibleLine(typed);
+  if (seen === '') return 'required';
+  const bare = seen
+    .replace(unitSuffix, '')
+    .replace(/^₽ ?/, '')
+    .replace(thousands, (grouped) => grouped.replace(/[ ,]/g, ''))
+    .replace(/([.,]) /, '$1');
+  if (/^\d+( \d+)+$/.test(bare)) return 'stray_space';
+  // Three digits after a dot could be thousands or a fraction, so "1.000" is refused.
   const [, integer, fraction = ''] = /^(-?\d+)(?:[.,](\d{0,2}))?$/.exec(bare) ?? [];
   if (integer === undefined) return 'not_a_number';
   if (Number(fraction) > 0) return unit === 'roubles' ? 'kopecks' : 'not_whole';
@@ -36,6 +42,6 @@ export function optionalTypedNumber(
 ): z.ZodType<number | null, string> {
   return z
     .string()
-    .transform((typed): string | null => typed.trim() || null)
+    .transform((typed): string | null => visibleLine(typed) || null)
     .pipe(typedNumber(field, unit).nullable());
 }
