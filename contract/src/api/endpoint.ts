@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField } from '../input/fields';
+import { idempotencyKeyField, idField } from '../input/fields';
 
 /** `operator` means an operator of any venue; the call itself checks which. */
 export type Access = 'public' | 'user' | 'operator' | 'admin';
@@ -27,6 +27,8 @@ export type EndpointInput<E extends Endpoint> = { [P in Part & keyof E]: z.outpu
 export type EndpointResult<E extends Endpoint> = z.output<E['response']>;
 
 export const byId = z.object({ id: idField });
+/** The headers of a staff call that creates a record. With a key, a retry creates no second one. */
+export const retryable = z.object({ 'idempotency-key': idempotencyKeyField.optional() });
 export const nothing = z.object({});
 
 export function listOf<Item extends z.ZodType>(

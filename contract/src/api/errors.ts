@@ -14,6 +14,7 @@ export const errorStatuses = {
   not_found: 404,
   /** `details` is the new quote. */
   quote_changed: 409,
+  /** The key was used with another request. After a staff call, `details.id` names what that made. */
   idempotency_conflict: 409,
   /** `details.status` is the order's status now. */
   illegal_move: 409,
