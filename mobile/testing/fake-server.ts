@@ -1,6 +1,6 @@
 import { errorStatuses, type ErrorCode } from '@yuzhny-stol/contract';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
-import { http } from '@/core/api/request';
+import { http } from '@/core/api/http';
 
 export interface Reply {
   status?: number;

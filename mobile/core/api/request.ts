@@ -2,15 +2,14 @@ import { onlineManager } from '@tanstack/react-query';
 import {
   errorBodySchema,
   errorStatuses,
-  SECOND,
   type Endpoint,
   type EndpointInput,
   type EndpointResult,
 } from '@yuzhny-stol/contract';
-import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
-import { API_URL } from '@/constants/server';
+import { AxiosError, isAxiosError, isCancel } from 'axios';
 import { ApiError } from './api-error';
 import { recheckConnection } from './connection';
+import { http } from './http';
 import { setClockByReply } from './server-clock';
 
 interface CallOptions {
@@ -27,14 +26,6 @@ interface CallParts extends CallOptions {
   headers?: Record<string, string>;
   body?: unknown;
 }
-
-export const http = axios.create({
-  baseURL: API_URL,
-  timeout: 15 * SECOND,
-  transitional: { clarifyTimeoutError: true },
-  paramsSerializer: { indexes: null },
-  validateStatus: null,
-});
 
 function failWithoutReply(error: unknown): never {
   if (isCancel(error) || !isAxiosError(error)) throw error;
