@@ -1,17 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { meQuery } from '@/presentation/auth/hooks/useMe';
 import { stackOptions } from '@/presentation/navigation/components/flow-stack';
 import { Watchers } from '@/presentation/navigation/components/watchers';
 import { QueryState } from '@/presentation/shared/components/query-state';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 /** Back from a screen that a link opened leads to the tabs, not out of the app. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement {
-  const query = useQuery(meQuery);
+  // The balance, the role and the city can all change elsewhere.
+  const query = useLiveQuery(meQuery);
   const me = query.data;
   if (!me) {
     return (

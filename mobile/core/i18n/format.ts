@@ -1,6 +1,7 @@
 import { DAY, moscowClock } from '@yuzhny-stol/contract';
 import 'dayjs/locale/ru';
 import type { TFunction } from 'i18next';
+import { serverNow } from '@/core/api/server-clock';
 
 /** Milliseconds, or an ISO 8601 time. Every one is shown as a clock in Moscow shows it. */
 type Instant = number | string;
@@ -43,17 +44,17 @@ export function groupDigits(value: number): string {
 const nearbyDays = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Takes `t` and reads no global language, so a memoised result cannot outlive a change of it. */
-export function createFormat(t: TFunction): Format {
+export function createFormat(t: TFunction, today = serverNow()): Format {
   const decimal = (figure: string): string => figure.replace('.', t('format.decimalMark'));
   const time: Format['time'] = (at) => moscowClock(at).format('HH:mm');
 
-  const date: Format['date'] = (at, now = Date.now()) => {
+  const date: Format['date'] = (at, now = today) => {
     const clock = moscowClock(at).locale(t('format.locale'));
     const pattern = clock.year() === moscowClock(now).year() ? 'D MMMM' : 'D MMMM YYYY';
     return clock.format(pattern).replaceAll(' ', NO_BREAK);
   };
 
-  const day: Format['day'] = (at, now = Date.now()) => {
+  const day: Format['day'] = (at, now = today) => {
     const dayNumber = (instant: Instant): number => Math.floor(+moscowClock(instant) / DAY);
     const word = nearbyDays[dayNumber(at) - dayNumber(now) + 1];
     return word ? t(word) : date(at, now);

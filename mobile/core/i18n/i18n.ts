@@ -6,7 +6,6 @@ import { declareLanguage } from '@/helpers/adapters/page-language';
 import { en } from '@/locales/en';
 import { ru } from '@/locales/ru';
 import { groupDigits } from './format';
-import { rememberWordings } from './remember-wordings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -31,7 +30,6 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 i18n.services.formatter?.add('grouped', groupDigits);
-rememberWordings(i18n);
 
 export function setLanguage(language: Language): void {
   if (language !== i18n.language) void i18n.changeLanguage(language);

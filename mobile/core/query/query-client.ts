@@ -30,8 +30,3 @@ export const savedQueries = saveQueries(queryClient, {
   entryLimit: 4_000_000,
   totalLimit: 8_000_000,
 });
-
-/** A tab stays mounted while it is hidden, so coming back to it would otherwise renew nothing. */
-export function renewStaleQueries(): void {
-  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-}

@@ -2,9 +2,9 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { renewStaleQueries } from '@/core/query/query-client';
 import { useMe } from '@/presentation/auth/hooks/useMe';
 import { useWorkTabBadge } from '@/presentation/incoming/hooks/useWorkTabBadge';
+import { screenLayout } from '@/presentation/navigation/components/screen-layout';
 import { tabBarOptions, tabOptions } from '@/presentation/navigation/components/tab-options';
 
 export default function TabsLayout(): ReactElement {
@@ -13,7 +13,7 @@ export default function TabsLayout(): ReactElement {
   const me = useMe();
   const workBadge = useWorkTabBadge();
   return (
-    <Tabs screenOptions={tabBarOptions(bottom)} screenListeners={{ focus: renewStaleQueries }}>
+    <Tabs screenOptions={tabBarOptions(bottom)} screenLayout={screenLayout}>
       <Tabs.Screen name="index" options={tabOptions(t('catalogue'), 'restaurant')} />
       <Tabs.Screen name="promotions" options={tabOptions(t('promotions'), 'pricetags')} />
       <Tabs.Screen name="orders" options={tabOptions(t('orders'), 'receipt')} />

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { palette } from '@/constants/theme';
+import { screenLayout } from './screen-layout';
 
 /** Each screen draws its own title and back button. */
 export const stackOptions = {
@@ -9,5 +10,5 @@ export const stackOptions = {
 } as const;
 
 export function FlowStack(): ReactElement {
-  return <Stack screenOptions={stackOptions} />;
+  return <Stack screenOptions={stackOptions} screenLayout={screenLayout} />;
 }

@@ -56,6 +56,8 @@ export function Button({
   return (
     <Tap
       aria-busy={loading}
+      // Android reads a busy control's state in place of the text inside it.
+      aria-label={loading ? [label, detail].join(' ').trim() : undefined}
       disabled={disabled || loading}
       style={[
         tw.style(

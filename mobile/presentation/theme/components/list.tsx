@@ -1,12 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { metrics, palette } from '@/constants/theme';
+import { View } from 'react-native';
+import { metrics } from '@/constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { tw } from '../lib/tailwind';
 import { Divider } from './divider';
+import { MoreToCome, type Paging } from './more-to-come';
 
 function Gap(): ReactElement {
   return <View style={tw`h-3`} />;
@@ -17,8 +17,8 @@ const separators = { gap: Gap, line: Divider, none: undefined };
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
   separator?: keyof typeof separators;
   onRefresh?: () => Promise<unknown>;
-  /** What `useInfiniteQuery` returns. The next page is fetched as the end comes near. */
-  paging?: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+  /** The next page is fetched as the end comes near. */
+  paging?: Paging;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -30,7 +30,6 @@ export function List<Item>({
   ListFooterComponent,
   ...list
 }: ListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const pull = usePullToRefresh(onRefresh);
   const bottomInset = useBottomInset();
   return (
@@ -39,11 +38,7 @@ export function List<Item>({
       ListHeaderComponentStyle={tw`gap-3 pb-3`}
       ListFooterComponentStyle={tw`gap-3 pt-3`}
       ListFooterComponent={
-        paging?.isFetchingNextPage ? (
-          <ActivityIndicator color={palette.muted} aria-label={t('loading')} />
-        ) : (
-          ListFooterComponent
-        )
+        paging?.hasNextPage ? <MoreToCome paging={paging} /> : ListFooterComponent
       }
       contentContainerStyle={{
         paddingHorizontal: metrics.gutter,

@@ -7,6 +7,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { admitTap } from '../lib/double-tap';
 import { tw } from '../lib/tailwind';
 import { AppText } from './app-text';
 import { RoundButton } from './round-button';
@@ -32,7 +33,9 @@ export function SheetScrim({
     <View
       aria-hidden
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
+      onResponderRelease={(event) => {
+        if (admitTap(event)) onPress();
+      }}
       style={tw.style('absolute inset-0', open && 'bg-scrim')}
     />
   );

@@ -38,6 +38,8 @@ export function Stepper({
         icon="remove"
         label={t('fewer', { name })}
         disabled={disabled || value <= min}
+        // At zero the stepper gives its place to something else.
+        repeatable={value > 1}
         onPress={() => step(-1)}
       />
       <AppText weight="medium" tabular centred aria-live="polite" style={tw`min-w-9`}>
@@ -47,6 +49,7 @@ export function Stepper({
         icon="add"
         label={t('more', { name })}
         disabled={disabled || value >= max}
+        repeatable
         onPress={() => step(1)}
       />
     </View>

@@ -1,17 +1,32 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { admitTap } from '../lib/double-tap';
 import { spaceKeyProps } from '../lib/space-key';
 import { tw } from '../lib/tailwind';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** For a control that stays in its place and is meant to be tapped in runs, such as +. */
+  repeatable?: boolean;
 }
 
-/** The base of every control: a button unless told otherwise, dimmed when pressed or disabled. */
-export function Tap({ style, role = 'button', ...pressable }: TapProps): ReactElement {
+/**
+ * The base of every control: a button unless told otherwise, dimmed when pressed or disabled.
+ * A double tap does what one tap does.
+ */
+export function Tap({
+  style,
+  role = 'button',
+  repeatable,
+  onPress,
+  ...pressable
+}: TapProps): ReactElement {
   return (
     <Pressable
       role={role}
+      onPress={(event) => {
+        if (repeatable || admitTap(event)) onPress?.(event);
+      }}
       style={({ pressed }) => [
         style,
         pressed && tw`opacity-60`,

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialogHost } from '../components/confirm-dialog';
 import { tw } from '../lib/tailwind';
 import { ScreenBannerContext } from './screen-banner';
-import { ToastLayer } from './toast-layer';
+import { TopLayer } from './top-layer';
 
 interface KitProviderProps {
   /** Shown under the status bar on every screen. */
@@ -24,7 +24,7 @@ export function KitProvider({ banner, children }: KitProviderProps): ReactElemen
           <PortalProvider>{children}</PortalProvider>
         </ScreenBannerContext>
         <ConfirmDialogHost />
-        <ToastLayer />
+        <TopLayer />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,0 +1,33 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DOUBLE_TAP, useLastTap } from '../lib/double-tap';
+
+const { ms, reach } = DOUBLE_TAP;
+
+/** Covers the place of the last tap for a moment, so that whatever has moved there is not hit. */
+export function DoubleTapShield(): ReactElement | null {
+  const point = useLastTap((state) => state.point);
+
+  // Counted from the drawing, not from the tap: a slow screen must not use the moment up.
+  useEffect(() => {
+    if (!point) return;
+    const timer = setTimeout(() => useLastTap.setState({ point: null }), ms);
+    return () => clearTimeout(timer);
+  }, [point]);
+
+  if (!point) return null;
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      style={{
+        position: 'absolute',
+        left: point.x - reach,
+        top: point.y - reach,
+        width: 2 * reach,
+        height: 2 * reach,
+        pointerEvents: 'auto',
+      }}
+    />
+  );
+}
