@@ -7,6 +7,7 @@ export * from './api/dish-search';
 export * from './api/endpoint';
 export * from './api/endpoints';
 export * from './api/errors';
+export * from './api/files';
 export * from './api/images';
 export * from './api/incoming-orders';
 export * from './api/legal';

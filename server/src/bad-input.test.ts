@@ -34,7 +34,7 @@ function* fieldsOf(whole: unknown): Generator<[path: string, replace: (bad: unkn
 }
 
 describe('bad input gets a 4xx that names the cause at', () => {
-  const withInput = routeTable.filter(({ name }) => name !== 'POST /images');
+  const withInput = routeTable.filter(({ name }) => !/^POST .*\/(images|menu-import)$/.test(name));
   test.for(withInput.map((row) => [row.name, row] as const))(
     '%s',
     async ([, { route, who, sample }]) => {

@@ -15,6 +15,8 @@ export interface Endpoint {
   query?: z.ZodObject;
   headers?: z.ZodObject;
   body?: z.ZodType;
+  /** In place of `body`: a multipart form with one file of at most this many bytes. */
+  uploadLimit?: number;
   response: z.ZodType;
   /** 200 unless it says otherwise. */
   status?: 201;

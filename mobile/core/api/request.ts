@@ -2,11 +2,13 @@ import { onlineManager } from '@tanstack/react-query';
 import {
   errorBodySchema,
   errorStatuses,
+  SPREADSHEET_TYPE,
+  spreadsheetFile,
   type Endpoint,
   type EndpointInput,
   type EndpointResult,
 } from '@yuzhny-stol/contract';
-import { AxiosError, isAxiosError, isCancel } from 'axios';
+import { AxiosError, isAxiosError, isCancel, type AxiosResponse } from 'axios';
 import { ApiError } from './api-error';
 import { recheckConnection } from './connection';
 import { http } from './http';
@@ -33,6 +35,13 @@ function failWithoutReply(error: unknown): never {
   throw new ApiError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
 }
 
+/** A download's reply comes as bytes, also when it holds an error in place of the file. */
+function fileOrError({ data, headers }: AxiosResponse<ArrayBuffer>): unknown {
+  const type = String(headers['content-type']);
+  if (type === SPREADSHEET_TYPE) return new Uint8Array(data);
+  return type.includes('json') ? JSON.parse(new TextDecoder().decode(data)) : undefined;
+}
+
 /** One HTTP exchange, with no thought for the session. Services call `send`. */
 export async function request<E extends Endpoint>(
   endpoint: E,
@@ -42,6 +51,7 @@ export async function request<E extends Endpoint>(
   if (!onlineManager.isOnline()) throw new ApiError('offline');
 
   const { params = {}, query, headers, body, signal, timeout } = input as CallParts;
+  const isDownload = endpoint.response === spreadsheetFile;
   const sentAt = Date.now();
   const reply = await http
     .request({
@@ -50,11 +60,13 @@ export async function request<E extends Endpoint>(
       params: query,
       headers: { ...headers, Authorization: accessToken && `Bearer ${accessToken}` },
       data: body,
+      responseType: isDownload ? 'arraybuffer' : undefined,
       signal,
       timeout,
     })
     .catch(failWithoutReply);
   setClockByReply(String(reply.headers.date), sentAt);
+  if (isDownload) reply.data = fileOrError(reply);
 
   if (reply.status < 300 && typeof reply.data === 'object') return reply.data;
 

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { SECOND } from '@yuzhny-stol/contract';
 import { hasErrorCode } from '@/core/api/api-error';
+import { answerUpgrades } from './answer-upgrades';
 import { queryKeys } from './query-keys';
 import { persisted, saveQueries } from './saved-queries';
 
@@ -22,8 +23,7 @@ export const queryClient = new QueryClient({
 queryClient.setQueryDefaults(queryKeys.me, persisted);
 
 export const savedQueries = saveQueries(queryClient, {
-  /** Raise it when a persisted answer changes shape. */
-  version: 1,
+  upgrades: answerUpgrades,
   // Android reads at most 2 MB in one value, and a character takes up to three bytes.
   partLength: 500_000,
   // All of it is parsed at start. A catalogue of 2,000 venues takes 2.3 million.

@@ -1,13 +1,24 @@
+import multipart from '@fastify/multipart';
 import {
   errorBodySchema,
+  SPREADSHEET_TYPE,
+  spreadsheetFile,
+  UPLOAD_FIELD,
   type Access,
   type Endpoint,
   type EndpointInput,
   type EndpointResult,
 } from '@yuzhny-stol/contract';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyRequest,
+  FastifySchema,
+  RouteOptions as FastifyRoute,
+} from 'fastify';
+import { z } from 'zod';
 import type { Caller } from './actor';
 import { encodeAnswer, type Answer } from './answers';
+import { readUpload } from './read-upload';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -22,7 +33,7 @@ declare module 'fastify' {
 type RouteInput<E extends Endpoint> = EndpointInput<E> & {
   ip: string;
   caller: E['access'] extends 'public' ? null : Caller;
-};
+} & (E extends { uploadLimit: number } ? { body: Buffer } : unknown);
 type RouteOutput<E extends Endpoint> =
   EndpointResult<E> extends Record<string, never>
     ? Promise<void>
@@ -40,6 +51,14 @@ export type Serve = <E extends Endpoint>(
   options?: RouteOptions,
 ) => void;
 
+const binary = z.string().meta({ format: 'binary' });
+const spreadsheetContent = { content: { [SPREADSHEET_TYPE]: { schema: binary } } };
+const spreadsheetHeaders = {
+  'content-type': SPREADSHEET_TYPE,
+  'content-disposition': 'attachment',
+  'cache-control': 'no-store',
+};
+
 function describe(endpoint: Endpoint): FastifySchema {
   const { summary, access, params, query, headers, body, response, status = 200 } = endpoint;
   return {
@@ -49,8 +68,25 @@ function describe(endpoint: Endpoint): FastifySchema {
     ...(query && { querystring: query }),
     ...(headers && { headers }),
     ...(body && { body }),
-    response: { [status]: response, default: errorBodySchema },
+    response: {
+      [status]: response === spreadsheetFile ? spreadsheetContent : response,
+      default: errorBodySchema,
+    },
   };
+}
+
+/** In a scope of its own, so that no other call takes multipart bodies. The file becomes `body`. */
+function mountUpload(api: FastifyInstance, route: FastifyRoute, limit: number): void {
+  api.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    await scope.register(multipart);
+    const body = z.object({ [UPLOAD_FIELD]: binary.optional() }).nullish();
+    scope.route({
+      ...route,
+      schema: { ...route.schema, consumes: ['multipart/form-data'], body },
+      preHandler: async (request) => void (request.body = await readUpload(request, limit)),
+    });
+  });
 }
 
 interface RouterParts {
@@ -72,7 +108,7 @@ export function createRouter(api: FastifyInstance, { admit, caughtUp }: RouterPa
   });
 
   return (endpoint, handle, { touchesNoCache = endpoint.method === 'GET' } = {}) => {
-    api.route({
+    const route: FastifyRoute = {
       method: endpoint.method,
       url: endpoint.path,
       config: { access: endpoint.access },
@@ -81,8 +117,12 @@ export function createRouter(api: FastifyInstance, { admit, caughtUp }: RouterPa
         // The schemas above have parsed these parts, and the guard has set the caller.
         const result: unknown = await handle(request as unknown as RouteInput<typeof endpoint>);
         if (!touchesNoCache) await caughtUp();
+        if (endpoint.response === spreadsheetFile)
+          return reply.headers(spreadsheetHeaders).send(result);
         return encodeAnswer(result ?? {}, request, reply.code(endpoint.status ?? 200));
       },
-    });
+    };
+    if (endpoint.uploadLimit) mountUpload(api, route, endpoint.uploadLimit);
+    else api.route(route);
   };
 }
