@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { commentField } from '../input/fields';
-import { incomingOrderSchema, orderPulseSchema } from '../records/order';
+import { incomingOrderSchema, orderProgressSchema } from '../records/order';
 import { orderStatuses } from '../rules/order-moves';
 import { byId, listOf, type Endpoint } from './endpoint';
 
@@ -12,7 +12,7 @@ export const incomingOrderEndpoints = {
     access: 'operator',
     response: listOf(incomingOrderSchema).extend({
       /** Orders cancelled, or rejected by the deadline, within the last quarter of an hour. */
-      withdrawn: z.array(orderPulseSchema),
+      withdrawn: z.array(orderProgressSchema),
     }),
   },
   moveOrder: {

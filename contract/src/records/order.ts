@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { commentField, nameField, text } from '../input/fields';
+import { commentField, flatField, nameField, text, whole } from '../input/fields';
 import { limits } from '../input/limits';
 import { orderStatuses } from '../rules/order-moves';
 import { cartSchema } from './quote';
 import { receiptLineSchema, totalsSchema } from './receipt';
-import { count, id, instant } from './shared';
+import { count, id, instant, roubles } from './shared';
 import { venueSchema } from './venue';
 
 export const orderChannels = ['online', 'phone'] as const;
@@ -14,7 +14,7 @@ export type PayMethod = (typeof payMethods)[number];
 export const addressSchema = z.object({
   street: nameField,
   house: nameField,
-  flat: text(0, limits.name).nullish(),
+  flat: flatField.nullish(),
   comment: commentField.nullish(),
 });
 export type Address = z.infer<typeof addressSchema>;
@@ -22,6 +22,8 @@ export type Address = z.infer<typeof addressSchema>;
 export const orderRequestSchema = cartSchema.extend({
   address: addressSchema,
   payMethod: z.enum(payMethods),
+  /** The cash that the customer will hand over, at least the total. Ignored with a card. */
+  changeFrom: whole(1, limits.amount).nullish(),
   quoteHash: text(1, 128),
 });
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
@@ -46,10 +48,14 @@ export const orderSchema = totalsSchema.extend({
   address: addressSchema.nullable(),
   scheduledAt: instant.nullable(),
   payMethod: z.enum(payMethods).nullable(),
+  /** The courier brings change from this sum. */
+  changeFrom: roubles.nullable(),
   /** Unless the venue answers before this, the order is rejected. Null for a phone stub. */
   respondBy: instant.nullable(),
-  /** The slot, or the time of the order plus the venue's delivery time. */
+  /** The slot, or the time of the order plus the venue's delivery time, until the venue moves it. */
   dueAt: instant.nullable(),
+  /** When the venue last moved `dueAt`. */
+  dueMovedAt: instant.nullable(),
   rejectReason: z.string().nullable(),
   reviewId: id.nullable(),
   lines: z.array(receiptLineSchema.extend({ id, orderId: id })),
@@ -66,8 +72,8 @@ export const incomingOrderSchema = orderSchema.extend({
 });
 export type IncomingOrder = z.infer<typeof incomingOrderSchema>;
 
-/** Enough of an order to notice, and announce, a change of its status. */
-export const orderPulseSchema = orderSchema
+/** Enough of an order to notice, and announce, a change of its status or its expected time. */
+export const orderProgressSchema = orderSchema
   .pick({
     id: true,
     number: true,
@@ -75,7 +81,11 @@ export const orderPulseSchema = orderSchema
     rejectReason: true,
     pointsSpent: true,
     pointsEarned: true,
+    dueAt: true,
+    dueMovedAt: true,
     updatedAt: true,
   })
   .extend({ venueName: z.string() });
-export type OrderPulse = z.infer<typeof orderPulseSchema>;
+export type OrderProgress = z.infer<typeof orderProgressSchema>;
+
+export { orderProgressSchema as orderPulseSchema, type OrderProgress as OrderPulse };

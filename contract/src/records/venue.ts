@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, nameField, pictureField, roublesField, whole } from '../input/fields';
+import { idField, line, nameField, pictureField, roublesField, whole } from '../input/fields';
 import { limits } from '../input/limits';
 import { phoneField } from '../input/phone';
 import { hoursSchema, scheduleSchema } from '../rules/opening-hours';
@@ -24,6 +24,22 @@ export const cuisines = [
 ] as const;
 export type Cuisine = (typeof cuisines)[number];
 
+/** A state register's number, which documents often print in groups. */
+const registerNumber = (digits: RegExp): z.ZodString =>
+  line(1, limits.name)
+    .overwrite((value) => value.replace(/[\s-]/g, ''))
+    .regex(digits);
+
+/** Who sells the food. Consumer law has an aggregator show this. */
+export const sellerSchema = z.object({
+  legalName: line(1, limits.comment),
+  address: line(1, limits.comment),
+  /** ОГРН of a company, or ОГРНИП of a sole trader. */
+  ogrn: registerNumber(/^(\d{13}|\d{15})$/),
+  inn: registerNumber(/^(\d{10}|\d{12})$/),
+});
+export type Seller = z.infer<typeof sellerSchema>;
+
 export const venueSchema = z.object({
   id,
   cityId: id,
@@ -40,6 +56,14 @@ export const venueSchema = z.object({
   active: z.boolean(),
 });
 export type Venue = z.infer<typeof venueSchema>;
+
+/** A venue as its operators and the administrator see it. */
+export const staffVenueSchema = venueSchema.extend({
+  seller: sellerSchema.nullable(),
+  /** `pausedUntil` was set by the service, because orders went unanswered. */
+  pausedAutomatically: z.boolean(),
+});
+export type StaffVenue = z.infer<typeof staffVenueSchema>;
 
 /** Enough of a venue to name it, and its terms, beside one of its offers. */
 export const venueBriefSchema = venueSchema
@@ -71,6 +95,7 @@ export const venueProfileSchema = venueListingSchema.extend({
 export type VenueProfile = z.infer<typeof venueProfileSchema>;
 
 export const venuePageSchema = venueProfileSchema.extend({
+  seller: sellerSchema.nullable(),
   categories: z.array(menuSectionSchema),
   refreshAt,
 });
@@ -91,6 +116,7 @@ export const venueDraftSchema = z.object({
   deliveryFee: roublesField,
   deliveryMinutes: deliveryMinutesField,
   hours: hoursSchema,
+  seller: sellerSchema.nullish(),
   active: z.boolean().optional(),
 });
 export type VenueDraft = z.infer<typeof venueDraftSchema>;

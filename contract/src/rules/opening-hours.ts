@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY, HOUR, MINUTE, MOSCOW_OFFSET } from './time';
+import { DAY, HOUR, MINUTE, MOSCOW_OFFSET, moscowDayNumber, nextMoscowMidnight } from './time';
 
 export const weekdays = ['0', '1', '2', '3', '4', '5', '6'] as const;
 export type Weekday = (typeof weekdays)[number];
@@ -33,7 +33,6 @@ const SLOT_STEP = 30 * MINUTE;
 const SLOT_HORIZON = 48 * HOUR;
 const EPOCH_WEEKDAY = 4;
 
-const moscowDayNumber = (at: number): number => Math.floor((at + MOSCOW_OFFSET) / DAY);
 const weekdayOfDay = (day: number): Weekday => String((day + EPOCH_WEEKDAY) % 7) as Weekday;
 const sinceMidnight = (time: string): number =>
   Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) * MINUTE;
@@ -42,49 +41,81 @@ export function weekdayAt(at: number): Weekday {
   return weekdayOfDay(moscowDayNumber(at));
 }
 
-/** The periods that open from `daysBack` days ago to `daysAhead`, with touching ones joined. */
-function periodsAround(
-  { hours }: Schedule,
-  at: number,
-  daysBack: number,
-  daysAhead: number,
-): OpeningPeriod[] {
+const closedDays = ({ closedDates }: Schedule): number[] =>
+  closedDates.map((date) => Date.parse(date) / DAY);
+const pauseEnd = ({ pausedUntil }: Schedule): number => (pausedUntil ? Date.parse(pausedUntil) : 0);
+
+/**
+ * When the venue works, over some Moscow days: its hours, less its closed dates and its pause, with
+ * touching periods joined. Every badge, filter, slot and deadline is read from this.
+ */
+function workingPeriods(venue: Schedule, firstDay: number, lastDay: number): OpeningPeriod[] {
   const periods: OpeningPeriod[] = [];
-  const today = moscowDayNumber(at);
-  for (let day = today - daysBack; day <= today + daysAhead; day += 1) {
-    const times = hours[weekdayOfDay(day)];
-    if (!times) continue;
+  const closed = closedDays(venue);
+  const resumes = pauseEnd(venue);
+  for (let day = firstDay; day <= lastDay; day += 1) {
+    const times = venue.hours[weekdayOfDay(day)];
+    if (!times || closed.includes(day)) continue;
     const midnight = day * DAY - MOSCOW_OFFSET;
-    const start = midnight + sinceMidnight(times[0]);
-    const close = midnight + sinceMidnight(times[1]);
-    const end = close <= start ? close + DAY : close;
-    const previous = periods[periods.length - 1];
+    const opens = midnight + sinceMidnight(times[0]);
+    const closes = midnight + sinceMidnight(times[1]);
+    const start = Math.max(opens, resumes);
+    const end = closes <= opens ? closes + DAY : closes;
+    if (end <= start) continue;
+    const previous = periods.at(-1);
     if (previous && start <= previous.end) previous.end = Math.max(previous.end, end);
     else periods.push({ start, end });
   }
   return periods;
 }
 
+/** Whether the kitchen works. A venue that takes orders only by phone can be open too. */
 export function isOpenAt(venue: Schedule, at: number): boolean {
-  return periodsAround(venue, at, 1, 0).some(({ start, end }) => start <= at && at < end);
+  const today = moscowDayNumber(at);
+  return workingPeriods(venue, today - 1, today).some(({ start, end }) => start <= at && at < end);
 }
 
-/** `closesAt` is null for a venue that never closes, `opensAt` for one that never opens. */
+/**
+ * `closesAt` is null for a venue that never closes, `opensAt` for one that never opens.
+ * `paused` means that only its pause keeps it closed.
+ */
 export type OpeningState =
-  { open: true; closesAt: number | null } | { open: false; opensAt: number | null };
+  | { open: true; closesAt: number | null }
+  | { open: false; opensAt: number | null; paused: boolean };
+
+/** Only a closed date stops a venue that works round the clock. */
+function firstBreak(venue: Schedule, today: number): number | null {
+  const day = Math.min(...closedDays(venue).filter((closed) => closed > today));
+  return day === Infinity ? null : (workingPeriods(venue, day - 1, day)[0]?.end ?? null);
+}
 
 export function openingState(venue: Schedule, at: number): OpeningState {
-  const period = periodsAround(venue, at, 1, 8).find(({ end }) => at < end);
-  if (!period || at < period.start) return { open: false, opensAt: period?.start ?? null };
-  return { open: true, closesAt: period.end - at > 7 * DAY ? null : period.end };
+  const from = moscowDayNumber(Math.max(at, pauseEnd(venue)));
+  // A venue that opens once a week loses a week to each closed date.
+  const lastDay = from + 8 + 7 * venue.closedDates.length;
+  const period = workingPeriods(venue, from - 1, lastDay).find(({ end }) => at < end);
+  if (!period || at < period.start) {
+    const paused = at < pauseEnd(venue) && isOpenAt({ ...venue, pausedUntil: null }, at);
+    return { open: false, opensAt: period?.start ?? null, paused };
+  }
+  const endless = moscowDayNumber(period.end) > lastDay;
+  return { open: true, closesAt: endless ? firstBreak(venue, from) : period.end };
 }
 
-export function deliverySlots(
-  venue: Schedule & { deliveryMinutes: number },
-  now: number,
-): number[] {
+/** The start of the period after the one under way. Midnight, for a venue that never closes. */
+export function nextOpening(venue: Schedule, at: number): number {
+  const state = openingState(venue, at);
+  if (!state.open) return state.opensAt ?? nextMoscowMidnight(at);
+  return state.closesAt === null ? nextMoscowMidnight(at) : nextOpening(venue, state.closesAt);
+}
+
+export type DeliverySchedule = Schedule & { deliveryMinutes: number };
+
+export function deliverySlots(venue: DeliverySchedule, now: number): number[] {
+  if (!venue.takesOrders) return [];
   const slots: number[] = [];
-  for (const { start, end } of periodsAround(venue, now, 2, 2)) {
+  const today = moscowDayNumber(now);
+  for (const { start, end } of workingPeriods(venue, today - 2, today + 2)) {
     const earliest = Math.max(now, start) + venue.deliveryMinutes * MINUTE;
     let slot = Math.ceil(earliest / SLOT_STEP) * SLOT_STEP;
     for (; slot < end && slot <= now + SLOT_HORIZON; slot += SLOT_STEP) slots.push(slot);
@@ -92,8 +123,31 @@ export function deliverySlots(
   return slots;
 }
 
-/** The operator's time runs only from the opening, or every pre-order would expire overnight. */
-export function responseDeadline(venue: Schedule, submittedAt: number): number {
+/**
+ * Whether a venue takes an online order: `now` or for a slot, `later` for a slot only, `closed`
+ * with no slot in reach, or `unavailable` whatever its hours.
+ */
+export type OrderTaking = 'now' | 'later' | 'closed' | 'unavailable';
+
+export function orderTaking(venue: DeliverySchedule, now: number): OrderTaking {
+  if (!venue.takesOrders) return 'unavailable';
+  if (isOpenAt(venue, now)) return 'now';
+  return deliverySlots(venue, now).length > 0 ? 'later' : 'closed';
+}
+
+/**
+ * The operator's time runs only from the opening, or every pre-order would expire overnight. So
+ * does that of an order for a later period which comes too near to closing.
+ */
+export function responseDeadline(
+  venue: Schedule,
+  submittedAt: number,
+  scheduledAt?: string | null,
+): number {
   const state = openingState(venue, submittedAt);
-  return (state.open ? submittedAt : (state.opensAt ?? submittedAt)) + RESPONSE_WINDOW;
+  if (!state.open) return (state.opensAt ?? submittedAt) + RESPONSE_WINDOW;
+  const deadline = submittedAt + RESPONSE_WINDOW;
+  const closesAt = state.closesAt ?? Infinity;
+  const waits = scheduledAt && deadline > closesAt && Date.parse(scheduledAt) >= closesAt;
+  return waits ? responseDeadline(venue, closesAt) : deadline;
 }

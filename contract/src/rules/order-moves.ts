@@ -35,6 +35,9 @@ export const liveStatuses: readonly OrderStatus[] = [
   ...new Set(orderMoves.map(({ from }) => from)),
 ];
 
+/** How an online order can end. */
+export const endedStatuses = ['delivered', 'rejected', 'cancelled'] as const;
+
 export function isLiveStatus(status: OrderStatus): boolean {
   return liveStatuses.includes(status);
 }

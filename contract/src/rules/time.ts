@@ -24,3 +24,17 @@ export function moscowClock(at: number | string): Dayjs {
 export function fromMoscowClock(shown: string): number {
   return dayjs.utc(shown).valueOf() - MOSCOW_OFFSET;
 }
+
+/** Days since 1 January 1970, as Moscow counts them. */
+export function moscowDayNumber(at: number): number {
+  return Math.floor((at + MOSCOW_OFFSET) / DAY);
+}
+
+/** The date in Moscow at that moment: `2027-03-09`. */
+export function moscowDate(at: number): string {
+  return toIso(at + MOSCOW_OFFSET).slice(0, 10);
+}
+
+export function nextMoscowMidnight(at: number): number {
+  return (moscowDayNumber(at) + 1) * DAY - MOSCOW_OFFSET;
+}

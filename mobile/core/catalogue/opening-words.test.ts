@@ -33,3 +33,15 @@ test.each([
 ])('the hours of %j on %s are "%s"', (hours, clock, words) => {
   expect(wordTodaysHours(t, keeping(hours), fromMoscowClock(clock))).toBe(words);
 });
+
+test.each([
+  [{ pausedUntil: '2027-03-05T16:30:00.000Z' }, 'Back at 19:30', '10:00–23:00'],
+  [{ pausedUntil: '2027-03-05T20:00:00.000Z' }, 'Back tomorrow at 10:00', '10:00–23:00'],
+  [{ closedDates: ['2027-03-05', '2027-03-06'] }, 'Opens 7\u00a0March at 10:00', 'day off'],
+  [{ takesOrders: false }, 'Orders by phone', '10:00–23:00'],
+])('with %j, Friday at 19:00 reads "%s"', (change, opening, hours) => {
+  const venue = { ...keeping(daily('10:00', '23:00')), ...change };
+  const now = fromMoscowClock('2027-03-05T19:00');
+  expect(wordOpening(t, venue, now)).toBe(opening);
+  expect(wordTodaysHours(t, venue, now)).toBe(hours);
+});

@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { endpoints, isLiveStatus, MINUTE, SECOND, type OrderPulse } from '@yuzhny-stol/contract';
+import { endpoints, isLiveStatus, MINUTE, SECOND, type OrderProgress } from '@yuzhny-stol/contract';
 import { Platform } from 'react-native';
 import { send } from '@/core/api/send';
 import { fetchOrderPulses } from '@/core/orders/services/orders.service';
@@ -12,7 +12,7 @@ const WHILE_LIVE = 4 * SECOND;
 /** Only an order from another device waits this long: placing one here renews every order query. */
 const WHILE_IDLE = 2 * MINUTE;
 
-function watchPulses(listener: (pulses: OrderPulse[]) => void): () => void {
+function watchProgress(listener: (progress: OrderProgress[]) => void): () => void {
   return new QueryObserver(queryClient, {
     queryKey: queryKeys.orders.pulses,
     queryFn: ({ signal }) => fetchOrderPulses(signal),
@@ -38,8 +38,8 @@ export function createPollingChannel(): PushChannel {
 
     onMessage(handler) {
       handlers.add(handler);
-      stopWatching ??= watchPulses((pulses) => {
-        for (const move of takeMoves(pulses)) handlers.forEach((handle) => handle(move));
+      stopWatching ??= watchProgress((progress) => {
+        for (const move of takeMoves(progress)) handlers.forEach((handle) => handle(move));
       });
       return () => {
         handlers.delete(handler);

@@ -1,7 +1,7 @@
-import type { OrderPulse } from '@yuzhny-stol/contract';
+import type { OrderProgress } from '@yuzhny-stol/contract';
 
 /** One of the user's orders has moved to `status`. */
-export type PushMessage = OrderPulse;
+export type PushMessage = OrderProgress;
 
 /** All that the app knows of push. A vendor's version would implement this and nothing more. */
 export interface PushChannel {

@@ -1,4 +1,4 @@
-import { comesAfter, type OrderPulse, type OrderStatus } from '@yuzhny-stol/contract';
+import { comesAfter, type OrderProgress, type OrderStatus } from '@yuzhny-stol/contract';
 import { deviceMemory, memoryKey } from '@/core/device/device-memory';
 
 type SeenStatuses = Record<string, OrderStatus | undefined>;
@@ -9,14 +9,14 @@ const KEY = memoryKey('personal', 'seen-statuses');
  * The orders that have moved since the last look, which may have been before a restart.
  * The first look on a device finds none: what happened before sign-in is not news.
  */
-export function takeMoves(pulses: readonly OrderPulse[]): OrderPulse[] {
+export function takeMoves(progress: readonly OrderProgress[]): OrderProgress[] {
   const stored = deviceMemory.read(KEY);
   const seen: SeenStatuses = JSON.parse(stored ?? '{}');
   const lastSeen = (id: string): OrderStatus => seen[id] ?? 'submitted';
-  const moved = pulses.filter(({ id, status }) => comesAfter(status, lastSeen(id)));
+  const moved = progress.filter(({ id, status }) => comesAfter(status, lastSeen(id)));
 
   if (stored === null || moved.length > 0) {
-    const kept = pulses.map(({ id }) => [id, lastSeen(id)]);
+    const kept = progress.map(({ id }) => [id, lastSeen(id)]);
     const reached = moved.map(({ id, status }) => [id, status]);
     deviceMemory.write(KEY, JSON.stringify(Object.fromEntries([...kept, ...reached])));
   }

@@ -13,7 +13,8 @@ import type { Database } from '../database/engine';
 import { onlyRow } from '../database/queries';
 import { isLive, orders } from '../database/tables/orders';
 import { orderQuery } from './order-query';
-import { incomingOrderJson, pulseJson } from './order-rows';
+import { incomingOrderJson } from './order-rows';
+import { progressJson } from './progress';
 
 const WITHDRAWAL_NEWS_LIFE = 15 * MINUTE;
 
@@ -27,7 +28,7 @@ const liveOrders = orderQuery({
 
 const withdrawnOrders = orderQuery({
   name: 'withdrawn',
-  item: pulseJson,
+  item: progressJson,
   where: sql`${ofVenues} and ${orders.status} in ('cancelled', 'rejected')
     and ${orders.updatedAt} > ${sql.placeholder('since')}
     and (${orders.status} = 'cancelled' or ${orders.rejectReason} = ${NO_RESPONSE_REASON})`,

@@ -1,10 +1,10 @@
-import type { Venue, VenueBrief } from '@yuzhny-stol/contract';
+import type { StaffVenue, Venue, VenueBrief } from '@yuzhny-stol/contract';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { jsonObject } from '../database/json';
 import { cities } from '../database/tables/cities';
 import { venueOperators, venues } from '../database/tables/venues';
 
-export type VenueRow = typeof venues.$inferSelect & Pick<Venue, 'takesOrders'>;
+export type VenueRow = Omit<StaffVenue, 'ratingAvg' | 'reviewCount'> & { starCounts: number[] };
 
 const cityOfVenue = eq(cities.id, venues.cityId);
 const linkToVenue = eq(venueOperators.venueId, venues.id);
@@ -15,7 +15,9 @@ export const isListed: SQL<boolean> = sql`(${venues.active} and (select ${cities
 /** Online orders also need someone to answer them. */
 export const takesOrders: SQL<boolean> = sql`(${isListed} and exists(select from ${venueOperators} where ${linkToVenue}))`;
 
-export const venueRowJson: SQL<VenueRow> = jsonObject({ ...getTableColumns(venues), takesOrders });
+const { lastAutomaticPauseAt, ...rowColumns } = getTableColumns(venues);
+
+export const venueRowJson: SQL<VenueRow> = jsonObject({ ...rowColumns, takesOrders });
 
 /** Rounded half up to one decimal, in integers: 87 stars over 20 reviews is 4.4. */
 function ratingOf(starCounts: number[]): Pick<Venue, 'ratingAvg' | 'reviewCount'> {
@@ -25,9 +27,13 @@ function ratingOf(starCounts: number[]): Pick<Venue, 'ratingAvg' | 'reviewCount'
   return { ratingAvg: reviewCount > 0 ? tenths / 10 : null, reviewCount };
 }
 
-export function toVenue({ starCounts, ...venue }: VenueRow): Venue {
+export function toVenue({ starCounts, seller, pausedAutomatically, ...venue }: VenueRow): Venue {
   const { ratingAvg, reviewCount } = ratingOf(starCounts);
   return { ratingAvg, reviewCount, ...venue };
+}
+
+export function toStaffVenue(row: VenueRow): StaffVenue {
+  return { seller: row.seller, pausedAutomatically: row.pausedAutomatically, ...toVenue(row) };
 }
 
 export function toVenueBrief(venue: VenueBrief): VenueBrief {

@@ -1,4 +1,4 @@
-import type { OrderPulse } from '@yuzhny-stol/contract';
+import type { OrderProgress } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/presentation/theme/components/notice';
@@ -6,7 +6,11 @@ import { wordWithdrawal } from '../lib/withdrawal-text';
 import { useReadWithdrawals } from '../store/useReadWithdrawals';
 
 /** Says why orders have left the list, until the operator has read it. */
-export function WithdrawalNotice({ withdrawn }: { withdrawn: OrderPulse[] }): ReactElement | null {
+export function WithdrawalNotice({
+  withdrawn,
+}: {
+  withdrawn: OrderProgress[];
+}): ReactElement | null {
   const { t } = useTranslation('incoming');
   const read = useReadWithdrawals(({ ids }) => ids);
   const unread = withdrawn.filter(({ id }) => !read.includes(id));

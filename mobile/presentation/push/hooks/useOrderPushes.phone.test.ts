@@ -4,7 +4,7 @@ import {
   MINUTE,
   NO_RESPONSE_REASON,
   SECOND,
-  type OrderPulse,
+  type OrderProgress,
 } from '@yuzhny-stol/contract';
 import * as Notifications from 'expo-notifications';
 import { router, usePathname } from 'expo-router';
@@ -15,7 +15,7 @@ import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
 import { showToast } from '@/presentation/theme/components/toast';
 import { fakeServer } from '@/testing/fake-server';
-import { pulseOf } from '@/testing/orders';
+import { progressOf } from '@/testing/orders';
 import { signedInAs } from '@/testing/signed-in';
 import { useNotificationPrompt } from './useNotificationPrompt';
 import { useOrderPushes } from './useOrderPushes';
@@ -39,22 +39,22 @@ const system = jest.mocked(Notifications);
 const raised = () => system.scheduleNotificationAsync.mock.calls.map(([request]) => request);
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-let pulses: OrderPulse[];
+let progress: OrderProgress[];
 let calls: ReturnType<typeof fakeServer>;
 
 function allowNotifications(granted: boolean) {
   system.getPermissionsAsync.mockResolvedValue({ granted } as never);
 }
 
-async function launch(...first: OrderPulse[]) {
-  pulses = first;
+async function launch(...first: OrderProgress[]) {
+  progress = first;
   const app = renderHook(useOrderPushes);
   await pass(0);
   return app;
 }
 
-async function moveTo(pulse: OrderPulse) {
-  pulses = [pulse];
+async function moveTo(pulse: OrderProgress) {
+  progress = [pulse];
   await pass(5 * SECOND);
 }
 
@@ -62,7 +62,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   await forgetSession();
   await beginSession(signedInAs('anna'));
-  calls = fakeServer(() => ({ data: { items: pulses } }));
+  calls = fakeServer(() => ({ data: { items: progress } }));
   allowNotifications(true);
   jest.mocked(usePathname).mockReturnValue('/');
   jest.useFakeTimers();
@@ -70,10 +70,10 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 test('a move raises one notification, and renews the balance', async () => {
-  await launch(pulseOf('on_way'));
+  await launch(progressOf('on_way'));
   expect(raised()).toEqual([]);
 
-  await moveTo(pulseOf('delivered'));
+  await moveTo(progressOf('delivered'));
   await pass(5 * MINUTE);
 
   expect(raised()).toEqual([
@@ -92,14 +92,14 @@ test('a move raises one notification, and renews the balance', async () => {
 });
 
 test('a restart repeats nothing, and tells of a move made while the app was closed', async () => {
-  let app = await launch(pulseOf('submitted'));
-  await moveTo(pulseOf('accepted'));
+  let app = await launch(progressOf('submitted'));
+  await moveTo(progressOf('accepted'));
 
   for (const status of ['accepted', 'on_way'] as const) {
     app.unmount();
     queryClient.clear();
     await restoreSession();
-    app = await launch(pulseOf(status));
+    app = await launch(progressOf(status));
   }
 
   const titles = raised().map(({ content }) => content.title);
@@ -107,16 +107,16 @@ test('a restart repeats nothing, and tells of a move made while the app was clos
 });
 
 test('a late reply is not news, and neither is the status that follows it again', async () => {
-  await launch(pulseOf('cooking'));
-  await moveTo(pulseOf('accepted'));
-  await moveTo(pulseOf('cooking'));
+  await launch(progressOf('cooking'));
+  await moveTo(progressOf('accepted'));
+  await moveTo(progressOf('cooking'));
   expect(raised()).toEqual([]);
 });
 
 test('with the permission denied, the move is shown inside the app', async () => {
   allowNotifications(false);
-  await launch(pulseOf('submitted'));
-  await moveTo(pulseOf('rejected', { rejectReason: NO_RESPONSE_REASON, pointsSpent: 600 }));
+  await launch(progressOf('submitted'));
+  await moveTo(progressOf('rejected', { rejectReason: NO_RESPONSE_REASON, pointsSpent: 600 }));
 
   expect(raised()).toEqual([]);
   expect(showToast).toHaveBeenCalledWith(
@@ -133,8 +133,8 @@ test.each([
 ])('on %s the button of the toast is %s', async (pathname, label) => {
   allowNotifications(false);
   jest.mocked(usePathname).mockReturnValue(pathname);
-  await launch(pulseOf('submitted'));
-  await moveTo(pulseOf('accepted'));
+  await launch(progressOf('submitted'));
+  await moveTo(progressOf('accepted'));
 
   expect(jest.mocked(showToast).mock.lastCall![1]!.action?.label).toBe(label);
 });
@@ -152,12 +152,12 @@ test('a tap opens the order, also when it is what launched the app', async () =>
 });
 
 test('the device registers, and with no live order it then leaves the server in peace', async () => {
-  await launch(pulseOf('delivered'));
+  await launch(progressOf('delivered'));
   await pass(MINUTE);
 
   expect(calls.map(({ url }) => url)).toEqual([
     endpoints.registerDevice.path,
-    endpoints.orderPulses.path,
+    endpoints.orderProgress.path,
   ]);
   expect(JSON.parse(calls[0]!.data)).toEqual({
     token: 'local:installation',

@@ -1,4 +1,4 @@
-import type { Cuisine, Hours } from '@yuzhny-stol/contract';
+import type { Cuisine, Hours, Seller } from '@yuzhny-stol/contract';
 import {
   boolean,
   index,
@@ -30,6 +30,10 @@ export const venues = pgTable(
     hours: jsonb().$type<Hours>().notNull(),
     closedDates: jsonb().$type<string[]>().notNull().default([]),
     pausedUntil: instant(),
+    pausedAutomatically: boolean().notNull().default(false),
+    /** Unanswered orders from before this have been paid for with a pause, and count no more. */
+    lastAutomaticPauseAt: instant(),
+    seller: jsonb().$type<Seller>(),
     /** Reviews with one star, two stars, and so on. The rating and the count follow from it. */
     starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
     active: boolean().notNull().default(true),
