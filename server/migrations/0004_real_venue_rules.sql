@@ -10,3 +10,21 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER announce_block AFTER UPDATE OF blocked ON users
   FOR EACH ROW EXECUTE FUNCTION announce_user();
+--> statement-breakpoint
+CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON option_groups
+  FOR EACH ROW EXECUTE FUNCTION announce_part_of_venue();
+--> statement-breakpoint
+CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON options
+  FOR EACH ROW EXECUTE FUNCTION announce_part_of_venue();
+--> statement-breakpoint
+
+-- Locks the customer's row, and says whether one more order may wait. It is a function because its
+-- count then sees the orders that committed while it waited for the lock, which a subquery would not.
+CREATE FUNCTION admit_order(customer uuid, most_waiting bigint, placed_at timestamptz)
+RETURNS boolean LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM users WHERE id = customer AND deleted_at IS NULL AND NOT blocked FOR NO KEY UPDATE;
+  IF NOT FOUND OR most_waiting IS NULL THEN RETURN FOUND; END IF;
+  RETURN most_waiting > (SELECT count(*) FROM orders
+    WHERE user_id = customer AND status = 'submitted' AND respond_by > placed_at);
+END $$;

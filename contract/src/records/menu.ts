@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { commentField, idField, nameField, pictureField, priceField, whole } from '../input/fields';
+import { idField, nameField, pictureField, priceField, text, whole } from '../input/fields';
 import { limits } from '../input/limits';
 import { count, id, pictureUrl, roubles } from './shared';
 
@@ -10,10 +10,14 @@ export const dishSchema = z.object({
   name: z.string(),
   description: z.string().nullable(),
   price: roubles,
+  /** The size as the venue writes it: «30 см», «8 шт», «0,5 л». */
+  portion: z.string().nullable(),
   weightG: count.nullable(),
   photoUrl: pictureUrl,
+  /** The operator's switch. `isSoldOut` also looks at the dish's required groups. */
   available: z.boolean(),
   pointsPrice: count.nullable(),
+  optionGroupIds: z.array(id),
 });
 export type Dish = z.infer<typeof dishSchema>;
 
@@ -26,16 +30,24 @@ export const menuSectionSchema = menuCategorySchema.extend({ dishes: z.array(dis
 export type MenuSection = z.infer<typeof menuSectionSchema>;
 
 export const weightField = whole(1, limits.weightG);
+export const portionField = text(0, limits.portion);
+export const descriptionField = text(0, limits.description);
+export const optionGroupIdsField = z
+  .array(idField)
+  .max(limits.groupsPerDish)
+  .overwrite((ids) => [...new Set(ids)]);
 
 export const dishDraftSchema = z.object({
   categoryId: idField,
   name: nameField,
   price: priceField,
-  description: commentField.nullish(),
+  description: descriptionField.nullish(),
+  portion: portionField.nullish(),
   weightG: weightField.nullish(),
   photoUrl: pictureField.nullish(),
   available: z.boolean().optional(),
   pointsPrice: priceField.nullish(),
+  optionGroupIds: optionGroupIdsField.optional(),
 });
 export type DishDraft = z.infer<typeof dishDraftSchema>;
 

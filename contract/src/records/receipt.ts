@@ -2,11 +2,19 @@ import { z } from 'zod';
 import { promotionTermsSchema } from './promotion';
 import { count, id, roubles } from './shared';
 
+export const lineOptionSchema = z.object({ name: z.string(), price: roubles });
+export type LineOption = z.infer<typeof lineOptionSchema>;
+
 export const receiptLineSchema = z.object({
   dishId: id,
   nameSnapshot: z.string(),
-  /** The menu price, also on a line that is not charged. */
+  portion: z.string().nullable(),
+  /** The menu price of the dish plus those of its options, also on a line that is not charged. */
   priceSnapshot: roubles,
+  /** In the menu's order. */
+  options: z.array(lineOptionSchema),
+  /** The ids of `options`, one for one. */
+  optionIds: z.array(id),
   /** Null unless the line is paid with points. */
   pointsPriceSnapshot: count.nullable(),
   qty: count,

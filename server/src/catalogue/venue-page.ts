@@ -1,11 +1,11 @@
-import type { VenuePage } from '@yuzhny-stol/contract';
+import type { MenuSection, VenuePage } from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
 import { createAnswerCache } from '../database/answer-cache';
 import type { Context } from '../database/context';
 import { jsonList, jsonObject } from '../database/json';
 import { dishes, menuCategories } from '../database/tables/menus';
 import { venues } from '../database/tables/venues';
-import { categoryFields, dishFields } from '../menus/menu-rows';
+import { categoryFields, dishFields, groupsOfVenue } from '../menus/menu-rows';
 import type { SharedAnswer } from '../platform/answers';
 import { jsonBytes } from '../platform/json-bytes';
 import { dishesOnMenu, venueReader } from '../quotes/stored-venue';
@@ -21,6 +21,7 @@ const loadVenue = venueReader(
         order by ${menuCategories.sort}, ${menuCategories.id}`,
     ),
     dishes: jsonList(dishFields, sql`from ${dishes} where ${dishesOnMenu} order by ${dishes.seq}`),
+    optionGroups: groupsOfVenue(),
   }),
 );
 
@@ -29,11 +30,16 @@ const cachedPage = createAnswerCache<VenuePage>();
 export function readVenuePage(context: Context, venueId: string): SharedAnswer<VenuePage> {
   return cachedPage(context, `venue:${venueId}`, '', async (now) => {
     const { venue, menu } = await loadVenue(context.db, venueId, now);
-    const categories = menu.categories.map((category) => ({
-      dishes: menu.dishes.filter((dish) => dish.categoryId === category.id),
-      ...category,
-    }));
-    const page = { refreshAt: refreshAtOf([venue], now), ...profileAt(venue, now), categories };
+    const sections = new Map<string, MenuSection>(
+      menu.categories.map((category) => [category.id, { dishes: [], ...category }]),
+    );
+    for (const dish of menu.dishes) sections.get(dish.categoryId)?.dishes.push(dish);
+    const page: VenuePage = {
+      refreshAt: refreshAtOf([venue], now),
+      ...profileAt(venue, now),
+      categories: [...sections.values()],
+      optionGroups: menu.optionGroups,
+    };
     return { json: jsonBytes(page), until: validUntil(venue, now) };
   });
 }

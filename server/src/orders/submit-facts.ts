@@ -2,13 +2,12 @@ import { toIso, type Cart } from '@yuzhny-stol/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/engine';
 import { jsonObject, jsonOne } from '../database/json';
-import { dishes } from '../database/tables/menus';
 import { orders } from '../database/tables/orders';
 import { users } from '../database/tables/users';
 import { venueOperators, venues } from '../database/tables/venues';
 import { oncePer } from '../platform/once-per';
 import { onlyRow } from '../database/queries';
-import { pricedDishes, withMenu, type PricedVenue } from '../quotes/priced-venue';
+import { menuOfCart, withMenu, type PricedVenue } from '../quotes/priced-venue';
 import type { Buyer } from '../quotes/quote-cart';
 import { storedVenueFields } from '../quotes/stored-venue';
 
@@ -35,7 +34,7 @@ const factsQuery = oncePer((db: Database) =>
         ),
         venue: jsonOne(
           {
-            menu: pricedDishes(sql`${dishes.id} = any(${placeholder('dishIds')})`),
+            menu: menuOfCart(placeholder('dishIds'), placeholder('optionIds')),
             ...storedVenueFields,
           },
           sql`from ${venues} where ${venues.id} = ${placeholder('venueId')}`,
@@ -54,7 +53,8 @@ export async function readSubmitFacts(
   now: number,
 ): Promise<SubmitFacts> {
   const dishIds = cart.lines.map((line) => line.dishId);
-  const values = { userId, key, venueId: cart.venueId, dishIds, now: toIso(now) };
+  const optionIds = cart.lines.flatMap((line) => line.optionIds ?? []);
+  const values = { userId, key, venueId: cart.venueId, dishIds, optionIds, now: toIso(now) };
   const { venue, earlier, ...buyer } = onlyRow(await factsQuery(db).execute(values)).facts;
   return { buyer, earlier, venue: venue && withMenu(venue, venue.menu) };
 }

@@ -5,17 +5,17 @@ interface Attempt {
   subtotal: number;
   scheduledAt?: string | null;
   ownVenue?: boolean;
-  dishBlockers?: Blocker[];
+  lineBlockers?: Blocker[];
   pointsMissing?: number;
 }
 
 /** All that stands in an order's way, the hardest to mend first. */
 export function findBlockers({ row }: StoredVenue, attempt: Attempt, now: number): Blocker[] {
-  const { subtotal, scheduledAt, ownVenue, dishBlockers = [], pointsMissing = 0 } = attempt;
+  const { subtotal, scheduledAt, ownVenue, lineBlockers = [], pointsMissing = 0 } = attempt;
   const blockers: Blocker[] = [];
   if (!row.takesOrders) blockers.push({ code: 'venue_unavailable' });
   if (ownVenue) blockers.push({ code: 'own_venue' });
-  blockers.push(...dishBlockers);
+  blockers.push(...lineBlockers);
   if (subtotal < row.minOrder)
     blockers.push({ code: 'below_min_order', missing: row.minOrder - subtotal });
   if (!scheduledAt) {

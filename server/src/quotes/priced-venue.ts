@@ -1,9 +1,10 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { createCache } from '../database/cache';
 import type { Context } from '../database/context';
-import { jsonList } from '../database/json';
-import { dishes } from '../database/tables/menus';
-import { PricedMenu, type PricedDish } from '../pricing/priced-menu';
+import { jsonList, jsonObject } from '../database/json';
+import { dishes, optionGroups, options } from '../database/tables/menus';
+import { groupsOfVenue } from '../menus/menu-rows';
+import { toPricedMenu, type MenuTerms, type PricedMenu } from '../pricing/priced-menu';
 import { dishesOnMenu, venueReader, weighVenue, type StoredVenue } from './stored-venue';
 
 export interface PricedVenue extends StoredVenue {
@@ -11,27 +12,44 @@ export interface PricedVenue extends StoredVenue {
   menu: PricedMenu;
 }
 
-/** The outer query's venue's dishes, or those of them that `which` selects. */
-export function pricedDishes(which: SQL = sql`true`): SQL<PricedDish[]> {
-  const { id, name, price, pointsPrice, available } = dishes;
-  return jsonList(
-    { id, name, price, pointsPrice, available },
-    sql`from ${dishes} where ${which} and ${dishesOnMenu} order by ${dishes.seq}`,
-  );
+/** Roughly what a dish or an option weighs in memory, for the cache's budget. */
+const ENTRY_BYTES = 400;
+
+function menuTerms(whichDishes: SQL, whichGroups: SQL): SQL<MenuTerms> {
+  const { id, name, portion, price, pointsPrice, available, optionGroupIds } = dishes;
+  return jsonObject({
+    dishes: jsonList(
+      { id, name, portion, price, pointsPrice, available, optionGroupIds },
+      sql`from ${dishes} where ${whichDishes} and ${dishesOnMenu} order by ${dishes.seq}`,
+    ),
+    optionGroups: groupsOfVenue(whichGroups),
+  });
 }
 
-export function withMenu({ row, promotions }: StoredVenue, menu: PricedDish[]): PricedVenue {
-  return { row, promotions, menu: new PricedMenu(menu) };
+/** As much of the outer query's venue's menu as a cart with these dishes and options needs. */
+export function menuOfCart(dishIds: Placeholder, optionIds: Placeholder): SQL<MenuTerms> {
+  const inCart = sql`${dishes.id} = any(${dishIds})`;
+  // A picked option's group may have been taken off its dish, and the refusal still names the option.
+  const groupIds = sql`array(select unnest(${dishes.optionGroupIds}) from ${dishes} where ${inCart}
+    union all select ${options.groupId} from ${options} where ${options.id} = any(${optionIds}))`;
+  return menuTerms(inCart, sql`${optionGroups.id} = any(${groupIds})`);
 }
 
-const loadVenue = venueReader('priced_venue', pricedDishes());
+export function withMenu({ row, promotions }: StoredVenue, menu: MenuTerms): PricedVenue {
+  return { row, promotions, menu: toPricedMenu(menu) };
+}
+
+const loadVenue = venueReader('priced_venue', menuTerms(sql`true`, sql`true`));
 const cachedVenue = createCache<PricedVenue>();
 
 /** From the cache. Placing an order reads the database instead. */
 export function readPricedVenue(context: Context, venueId: string): Promise<PricedVenue> {
   return cachedVenue(context, `venue:${venueId}`, '', async (now) => {
     const { venue, menu } = await loadVenue(context.db, venueId, now);
-    const value = withMenu(venue, menu);
-    return { value, bytes: weighVenue(venue) + value.menu.bytes };
+    const entries = menu.optionGroups.reduce(
+      (sum, group) => sum + group.options.length,
+      menu.dishes.length,
+    );
+    return { value: withMenu(venue, menu), bytes: weighVenue(venue) + ENTRY_BYTES * entries };
   });
 }

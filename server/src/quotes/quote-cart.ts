@@ -27,12 +27,12 @@ export interface Verdict {
 /** What a quote and a submit both decide: the price, and whether the order may be placed. */
 export function judgeCart(venue: PricedVenue, buyer: Buyer, cart: Cart, now: number): Verdict {
   const terms = termsAt(venue, now);
-  const { receipt, dishBlockers } = priceCart(terms, venue.menu, cart.lines, cart.declineGift);
+  const { receipt, lineBlockers } = priceCart(terms, venue.menu, cart.lines, cart.declineGift);
   const attempt = {
     subtotal: receipt.subtotal,
     scheduledAt: cart.scheduledAt,
     ownVenue: buyer.ownVenue,
-    dishBlockers,
+    lineBlockers,
     pointsMissing: receipt.pointsSpent - buyer.balance,
   };
   return {

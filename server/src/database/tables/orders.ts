@@ -4,6 +4,7 @@ import {
   orderStatuses,
   payMethods,
   type Address,
+  type LineOption,
   type PromotionTerms,
 } from '@yuzhny-stol/contract';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
@@ -78,6 +79,9 @@ export const orders = pgTable(
     index('orders_awaiting_answer')
       .on(order.respondBy)
       .where(sql`${order.status} = 'submitted'`),
+    index('orders_waiting_of_customer')
+      .on(order.userId, order.respondBy)
+      .where(sql`${order.status} = 'submitted'`),
     index('orders_withdrawn')
       .on(order.venueId, order.updatedAt)
       .where(sql`${order.status} in ('cancelled', 'rejected')`),
@@ -107,7 +111,13 @@ export const orderLines = pgTable(
       .notNull()
       .references(() => dishes.id),
     nameSnapshot: text().notNull(),
+    portion: text(),
     priceSnapshot: integer().notNull(),
+    options: jsonb().$type<LineOption[]>().notNull().default([]),
+    optionIds: uuid()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     pointsPriceSnapshot: integer(),
     qty: integer().notNull(),
     paidWithPoints: boolean().notNull(),
