@@ -1,1 +1,6 @@
-export {};
+export { likenesses, matchDish, type DishMatch, type Likeness } from './likeness';
+export type { DishFacts, DishReading, Meaning } from './meaning';
+export { splitPortion, type DishSize } from './measures';
+export { createMenuSearch } from './menu-search';
+export { readDish } from './read-dish';
+export { unitPriceOf, type UnitPrice } from './sizes';
