@@ -11,6 +11,7 @@ const untranspiled = [
 
 function project(platform, testMatch) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',

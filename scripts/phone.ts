@@ -29,7 +29,11 @@ console.log(
   `${demo.output}The phone must be able to open ${origin}/api/health. If it cannot, set HOST.\n`,
 );
 
-const expo = spawn(process.execPath, [expoCommand(), 'start', ...process.argv.slice(2)], {
+// `run:android` and `run:ios` build and install the app first, and then serve it as `start` does.
+const words = process.argv.slice(2);
+if (!words[0]?.startsWith('run:')) words.unshift('start');
+
+const expo = spawn(process.execPath, [expoCommand(), ...words], {
   cwd: appFolder,
   env: { ...process.env, EXPO_PUBLIC_API_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: HOST },
   stdio: 'inherit',

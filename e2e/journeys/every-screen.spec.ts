@@ -4,6 +4,7 @@ import { endpoints } from '@yuzhny-stol/contract';
 import type { Actor } from '../support/api';
 import * as arrange from '../support/arrange';
 import { expect, test } from '../support/fixtures';
+import { enlargeText, smallPhone } from '../support/layout-audit';
 import { auditScreens, type Language } from '../support/screen-audit';
 
 interface Stop {
@@ -154,11 +155,17 @@ test('every route file has a stop on a tour', () => {
   expect(new Set(visited)).toEqual(new Set(routes));
 });
 
-test.use({ viewport: { width: 360, height: 740 }, reducedMotion: 'reduce' });
+test.use({ viewport: smallPhone, reducedMotion: 'reduce' });
 
-for (const language of ['ru', 'en'] satisfies Language[]) {
+// Russian words are the longer, so they take the large text.
+const readers: { language: Language; largeText: boolean }[] = [
+  { language: 'ru', largeText: true },
+  { language: 'en', largeText: false },
+];
+
+for (const { language, largeText } of readers) {
   for (const [role, { user, stops }] of Object.entries(tours)) {
-    test(`the ${role}'s screens are whole and accessible in ${language}`, async ({
+    test(`the ${role}'s screens are whole and accessible in ${language}${largeText ? ', in large text' : ''}`, async ({
       signedInPage,
       context,
     }) => {
@@ -166,6 +173,7 @@ for (const language of ['ru', 'en'] satisfies Language[]) {
       const actor = await user(world);
       const page = actor ? await signedInPage(actor, 'about:blank') : await context.newPage();
       const listFaults = await auditScreens(page, language);
+      if (largeText) await enlargeText(page);
       await page.addInitScript(
         (saved) => localStorage.setItem('memory/device/preferences', saved),
         JSON.stringify({ version: 1, state: { language } }),

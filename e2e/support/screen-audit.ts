@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
+import { layoutFaults } from './layout-audit';
 
 export type Language = 'ru' | 'en';
 
@@ -86,6 +87,6 @@ export async function auditScreens(page: Page, language: Language) {
       const fault = faultOf(shown);
       return fault ? [`${fault}: ${shown.text}`] : [];
     });
-    return [...textFaults, ...(await barriersOn(page))];
+    return [...textFaults, ...(await layoutFaults(page)), ...(await barriersOn(page))];
   };
 }

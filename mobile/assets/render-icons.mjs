@@ -22,3 +22,10 @@ await render('icon', { side: 1024, cornerShare: 0 });
 await render('adaptive-icon', { side: 1024, markShare: 0.72 });
 await render('splash-icon', { side: 512, cornerShare: 0.28 });
 await render('favicon', { side: 96, cornerShare: 0.22 });
+
+// Android draws a notification's icon from its outline alone, and wants it white.
+const outline = await sharp(`${folder}/mark.svg`).trim().toBuffer();
+await sharp(outline)
+  .resize(96, 96, { fit: 'contain', background: '#0000' })
+  .linear([0, 0, 0], [255, 255, 255])
+  .toFile(`${folder}/images/notification-icon.png`);

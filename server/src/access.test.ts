@@ -102,7 +102,7 @@ test("lists hold only the caller's own records", async () => {
   const query = { cityId: venue.record.cityId };
   for (const list of [
     endpoints.orders,
-    endpoints.orderPulses,
+    endpoints.orderProgress,
     endpoints.orderedVenues,
     endpoints.recentAddresses,
   ]) {

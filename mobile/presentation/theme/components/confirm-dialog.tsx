@@ -18,9 +18,13 @@ type OpenQuestion = Question & { answer: (agreed: boolean) => void };
 
 const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
 
+export function withdrawQuestion(): void {
+  useQuestion.getState().question?.answer(false);
+}
+
 /** Resolves to false on Cancel, Back or Escape, and when another question takes its place. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().question?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     function answer(agreed: boolean): void {
       useQuestion.setState({ question: null });
