@@ -5,8 +5,10 @@ export const errorStatuses = {
   /** `details.problems` lists each refused field. */
   invalid_input: 400,
   not_a_picture: 400,
+  /** `details.needsNewCode` means that no code can work any more: it is used, old or out of tries. */
   wrong_code: 401,
   passkey_refused: 401,
+  /** `details.accountDeleted` means that the token's account has been deleted. */
   unauthorized: 401,
   forbidden: 403,
   /** The administrator has barred the account from ordering and reviewing. */
@@ -35,6 +37,8 @@ export const errorStatuses = {
   not_enough_points: 422,
   city_unavailable: 422,
   not_delivered: 422,
+  /** The code is right, and stays valid: send it again with the new user's `consent`. */
+  consent_required: 422,
   /** `details.cause` says why the file cannot be read as one. */
   not_a_menu: 422,
   /** `details.retryInSeconds` says how long to wait; `codeLength` means that a code was just sent. */
@@ -42,6 +46,7 @@ export const errorStatuses = {
   /** `details.limit` is how many unanswered orders a customer may have. */
   too_many_waiting_orders: 429,
   internal: 500,
+  /** `details.codeLength` means that the gateway was only slow, and the code may still arrive. */
   code_not_sent: 502,
   unavailable: 503,
 } as const;

@@ -10,6 +10,9 @@ export const limits = {
   portion: 40,
   comment: 500,
   description: 2500,
+  /** In Cyrillic this nearly fills a JSON body. */
+  legalText: 40_000,
+  passkeysPerUser: 20,
   groupsPerDish: 20,
   optionsPerGroup: 60,
   dishesPerVenue: 3000,
