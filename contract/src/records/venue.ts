@@ -4,6 +4,7 @@ import { limits } from '../input/limits';
 import { phoneField } from '../input/phone';
 import { hoursSchema, scheduleSchema } from '../rules/opening-hours';
 import { menuSectionSchema } from './menu';
+import { optionGroupSchema } from './options';
 import { promotionListingSchema } from './promotion';
 import { count, id, instant, pictureUrl, roubles } from './shared';
 
@@ -97,6 +98,7 @@ export type VenueProfile = z.infer<typeof venueProfileSchema>;
 export const venuePageSchema = venueProfileSchema.extend({
   seller: sellerSchema.nullable(),
   categories: z.array(menuSectionSchema),
+  optionGroups: z.array(optionGroupSchema),
   refreshAt,
 });
 export type VenuePage = z.infer<typeof venuePageSchema>;
