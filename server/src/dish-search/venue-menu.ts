@@ -1,0 +1,114 @@
+import {
+  matchDish,
+  readDish,
+  type DishMatch,
+  type DishReading,
+  type DishSize,
+  type FoundDish,
+  type Meaning,
+} from '@yuzhny-stol/contract';
+import { LRUCache } from 'lru-cache';
+import type { StoredVenue } from '../quotes/stored-venue';
+
+export type DishRow = Omit<
+  FoundDish,
+  'venueId' | 'available' | 'size' | 'unitPrice' | 'groupId' | 'venue'
+>;
+
+type Category = Pick<DishRow, 'categoryId' | 'categoryName'>;
+type PackedDish = [
+  id: string,
+  name: string,
+  portion: string | null,
+  weightG: number | null,
+  photoUrl: string | null,
+  pointsPrice: number | null,
+  category: number,
+];
+
+/** A city has few sizes and many dishes, so equal sizes are one object. */
+const sharedSizes = new LRUCache<string, DishSize, DishSize>({
+  max: 20_000,
+  memoMethod: (_key, _stale, { context }) => context,
+});
+
+/** Only what ranking needs is on the heap. The rest stays packed in its menu's buffer. */
+export class IndexedDish implements DishReading {
+  constructor(
+    readonly menu: VenueMenu,
+    private readonly packedAt: number,
+    readonly price: number,
+    public meaning: Meaning,
+    readonly size: DishSize,
+  ) {}
+
+  unpack(): DishRow {
+    return this.menu.unpack(this.packedAt, this.price);
+  }
+}
+
+export interface MenuMatch extends DishMatch {
+  dish: IndexedDish;
+}
+
+export type ReadRow = DishRow & DishReading;
+
+export function readRow(row: DishRow): ReadRow {
+  const { name, portion, weightG, categoryName: category } = row;
+  return Object.assign(row, readDish({ name, category, portion, weightG }));
+}
+
+/** The dishes that a venue has in stock, by what they are. */
+export class VenueMenu {
+  readonly dishes: readonly IndexedDish[];
+  private readonly categories: Category[] = [];
+  /** A line of JSON for each dish. */
+  private readonly packed: Buffer;
+
+  /** @param version The last change that had been announced when the rows were read. */
+  constructor(
+    readonly venue: StoredVenue,
+    readonly version: number,
+    rows: readonly ReadRow[],
+  ) {
+    const lines: string[] = [];
+    let bytes = 0;
+    this.dishes = rows.map((row) => {
+      const size = sharedSizes.memo(JSON.stringify(row.size), { context: row.size });
+      const dish = new IndexedDish(this, bytes, row.price, row.meaning, size);
+      const line = `${JSON.stringify(this.pack(row))}\n`;
+      lines.push(line);
+      bytes += Buffer.byteLength(line);
+      return dish;
+    });
+    this.packed = Buffer.alloc(bytes, lines.join(''));
+  }
+
+  /** What could stand in for `qty` of the asked dish: the nearest first, then the cheapest. */
+  matches(asked: DishReading, qty: number): MenuMatch[] {
+    const matches: MenuMatch[] = [];
+    for (const dish of this.dishes) {
+      const match = matchDish(asked, dish, qty);
+      if (match) matches.push({ dish, ...match });
+    }
+    return matches.sort(
+      (a, b) => a.distance - b.distance || a.dish.price * a.qty - b.dish.price * b.qty,
+    );
+  }
+
+  private pack(row: DishRow): PackedDish {
+    const { id, name, portion, weightG, photoUrl, pointsPrice, categoryId, categoryName } = row;
+    let category = this.categories.findLastIndex((known) => known.categoryId === categoryId);
+    if (category < 0) category = this.categories.push({ categoryId, categoryName }) - 1;
+    return [id, name, portion, weightG, photoUrl, pointsPrice, category];
+  }
+
+  unpack(at: number, price: number): DishRow {
+    const line = this.packed.toString('utf8', at, this.packed.indexOf(10, at));
+    const [id, name, portion, weightG, photoUrl, pointsPrice, category] = JSON.parse(
+      line,
+    ) as PackedDish;
+    const { categoryId, categoryName } = this.categories[category] as Category;
+    return { id, name, portion, price, weightG, photoUrl, pointsPrice, categoryId, categoryName };
+  }
+}
