@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField, text } from '../input/fields';
 import {
   addressSchema,
-  orderPulseSchema,
+  orderProgressSchema,
   orderRequestSchema,
   orderSchema,
   orderVenueSchema,
@@ -56,12 +56,12 @@ export const orderEndpoints = {
     query: paged.extend({ venueId: idField.optional() }),
     response: pageOf(orderSchema),
   },
-  orderPulses: {
+  orderProgress: {
     method: 'GET',
     path: '/orders/pulse',
     summary: "The statuses of the caller's live orders, and of those that ended within a day",
     access: 'user',
-    response: listOf(orderPulseSchema),
+    response: listOf(orderProgressSchema),
   },
   order: {
     method: 'GET',

@@ -36,6 +36,7 @@ export function readVenuePage(context: Context, venueId: string): SharedAnswer<V
     for (const dish of menu.dishes) sections.get(dish.categoryId)?.dishes.push(dish);
     const page: VenuePage = {
       refreshAt: refreshAtOf([venue], now),
+      seller: venue.row.seller,
       ...profileAt(venue, now),
       categories: [...sections.values()],
       optionGroups: menu.optionGroups,

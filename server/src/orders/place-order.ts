@@ -13,7 +13,7 @@ import { notSignedIn } from '../auth/users';
 import type { Context } from '../database/context';
 import { brokenRule } from '../database/queries';
 import { digest } from '../platform/digest';
-import { found, Refusal } from '../platform/refusal';
+import { found, invalidInput, Refusal } from '../platform/refusal';
 import { BALANCE_RULE } from '../points/ledger';
 import { buildQuote, judgeCart } from '../quotes/quote-cart';
 import type { VenueRow } from '../venues/venue-rows';
@@ -42,6 +42,13 @@ function hashRequest(request: OrderRequest): string {
   return digest(JSON.stringify(request, (_key, value: unknown) => value || undefined));
 }
 
+function changeFromOf({ payMethod, changeFrom }: OrderRequest, total: number): number | null {
+  if (payMethod !== 'cash' || !changeFrom) return null;
+  if (changeFrom < total)
+    throw invalidInput({ field: 'changeFrom', rule: 'too_small', limit: total });
+  return changeFrom;
+}
+
 function draftOrder(
   userId: string,
   venue: VenueRow,
@@ -62,9 +69,11 @@ function draftOrder(
     status: 'submitted',
     address: request.address,
     payMethod: request.payMethod,
+    changeFrom: changeFromOf(request, receipt.total),
     scheduledAt,
-    respondBy: toIso(responseDeadline(venue, now)),
+    respondBy: toIso(responseDeadline(venue, now, scheduledAt)),
     dueAt: scheduledAt ?? toIso(now + venue.deliveryMinutes * MINUTE),
+    dueMovedAt: null,
     rejectReason: null,
     reviewId: null,
     lines: receipt.lines.map((line) => ({ id: randomUUID(), orderId: id, ...line })),

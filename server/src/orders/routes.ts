@@ -6,12 +6,12 @@ import {
   readHistory,
   readOrder,
   readOrderedVenues,
-  readPulses,
   readRecentAddresses,
 } from './history';
 import { logPhoneOrder } from './log-phone-order';
 import { cancelOrder } from './move-order';
 import { placeOrder } from './place-order';
+import { readProgress } from './progress';
 
 const uncached = { touchesNoCache: true };
 
@@ -39,8 +39,8 @@ export function orderRoutes(serve: Serve, context: Context): void {
   serve(endpoints.orderByKey, async ({ caller, query }) => ({
     order: await findOrderByKey(db, caller.userId, query.key),
   }));
-  serve(endpoints.orderPulses, async ({ caller }) => ({
-    items: await readPulses(context, caller.userId),
+  serve(endpoints.orderProgress, async ({ caller }) => ({
+    items: await readProgress(context, caller.userId),
   }));
   serve(endpoints.orderedVenues, async ({ caller }) => ({
     items: await readOrderedVenues(db, caller.userId),

@@ -6,7 +6,7 @@ import { quoteCart } from './quote-cart';
 
 async function listSlots(context: Context, venueId: string): Promise<string[]> {
   const { row } = await readPricedVenue(context, venueId);
-  return row.takesOrders ? deliverySlots(row, context.clock()).map(toIso) : [];
+  return deliverySlots(row, context.clock()).map(toIso);
 }
 
 export function quoteRoutes(serve: Serve, context: Context): void {

@@ -1,4 +1,5 @@
 import {
+  endedStatuses,
   liveStatuses,
   orderChannels,
   orderStatuses,
@@ -33,9 +34,13 @@ export const orderChannel = pgEnum('order_channel', orderChannels);
 export const payMethod = pgEnum('pay_method', payMethods);
 
 /** Spelled out, not bound as parameters, so that the planner can match the partial index. */
-export function isLive(status: SQLWrapper): SQL {
-  return sql`${status} in (${sql.raw(liveStatuses.map((live) => `'${live}'`).join(', '))})`;
+function isAmong(statuses: readonly string[]): (status: SQLWrapper) => SQL {
+  return (status) => sql`${status} in (${sql.raw(statuses.map((one) => `'${one}'`).join(', '))})`;
 }
+
+export const isLive = isAmong(liveStatuses);
+/** An ended order's `updatedAt` is when it ended, and never changes again. */
+export const hasEnded = isAmong(endedStatuses);
 
 export const orders = pgTable(
   'orders',
@@ -53,6 +58,7 @@ export const orders = pgTable(
     address: jsonb().$type<Address>(),
     scheduledAt: instant(),
     payMethod: payMethod(),
+    changeFrom: integer(),
     subtotal: integer().notNull().default(0),
     discount: integer().notNull().default(0),
     deliveryFee: integer().notNull().default(0),
@@ -66,6 +72,7 @@ export const orders = pgTable(
     rejectReason: text(),
     respondBy: instant(),
     dueAt: instant(),
+    dueMovedAt: instant(),
     idempotencyKey: text(),
     /** Covers the address, so it is erased with it. */
     requestHash: text(),
@@ -82,9 +89,8 @@ export const orders = pgTable(
     index('orders_waiting_of_customer')
       .on(order.userId, order.respondBy)
       .where(sql`${order.status} = 'submitted'`),
-    index('orders_withdrawn')
-      .on(order.venueId, order.updatedAt)
-      .where(sql`${order.status} in ('cancelled', 'rejected')`),
+    index('orders_ended_by_time').on(order.venueId, order.updatedAt).where(hasEnded(order.status)),
+    index('orders_ended_by_number').on(order.venueId, order.number).where(hasEnded(order.status)),
     check(
       'orders_no_markup',
       sql`${order.total} = ${order.subtotal}::bigint - ${order.discount} + ${order.deliveryFee}
