@@ -33,11 +33,14 @@ CREATE TABLE "blocked_phones" (
 	"reason" text
 );
 --> statement-breakpoint
+DROP INDEX "orders_withdrawn";--> statement-breakpoint
 ALTER TABLE "dishes" ADD COLUMN "portion" text;--> statement-breakpoint
 ALTER TABLE "dishes" ADD COLUMN "option_group_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "portion" text;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "options" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "option_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "change_from" integer;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "due_moved_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "blocked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "block_reason" text;--> statement-breakpoint
 ALTER TABLE "venues" ADD COLUMN "closed_dates" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
@@ -52,4 +55,6 @@ ALTER TABLE "options" ADD CONSTRAINT "options_venue_id_venues_id_fk" FOREIGN KEY
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "option_groups_venue_id_index" ON "option_groups" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "options_group_id_position_index" ON "options" USING btree ("group_id","position");--> statement-breakpoint
-CREATE INDEX "orders_waiting_of_customer" ON "orders" USING btree ("user_id","respond_by") WHERE "orders"."status" = 'submitted';
+CREATE INDEX "orders_waiting_of_customer" ON "orders" USING btree ("user_id","respond_by") WHERE "orders"."status" = 'submitted';--> statement-breakpoint
+CREATE INDEX "orders_ended_by_time" ON "orders" USING btree ("venue_id","updated_at") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_ended_by_number" ON "orders" USING btree ("venue_id","number") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');
