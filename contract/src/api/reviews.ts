@@ -22,21 +22,44 @@ export const reviewEndpoints = {
     response: reviewSchema,
     status: 201,
   },
+  reportReview: {
+    method: 'POST',
+    path: '/reviews/:id/report',
+    summary: 'Ask the administrator to look at a review that breaks the law',
+    access: 'user',
+    params: byId,
+    body: z.object({ reason: reasonField }),
+    response: reviewSchema,
+  },
   allReviews: {
     method: 'GET',
     path: '/admin/reviews',
-    summary: 'Reviews of every venue, or of one, newest first',
+    summary: 'Reviews of every venue, or of one: the reported ones, then the rest, newest first',
     access: 'admin',
-    query: paged.extend({ venueId: idField.optional() }),
+    query: z.object({
+      venueId: idField.optional(),
+      cursor: z
+        .string()
+        .regex(/^r?\d{1,15}$/)
+        .optional(),
+    }),
     response: pageOf(moderatedReviewSchema),
   },
   hideReview: {
     method: 'POST',
     path: '/admin/reviews/:id/hide',
-    summary: "Replace a review's text with a reason. Its stars still count",
+    summary: "Replace a review's text and author with a reason. Its stars still count",
     access: 'admin',
     params: byId,
     body: z.object({ reason: reasonField }),
+    response: reviewSchema,
+  },
+  keepReview: {
+    method: 'POST',
+    path: '/admin/reviews/:id/keep',
+    summary: "Dismiss a review's reports, and leave it as it is",
+    access: 'admin',
+    params: byId,
     response: reviewSchema,
   },
 } as const satisfies Record<string, Endpoint>;

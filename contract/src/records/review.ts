@@ -7,8 +7,9 @@ export const reviewSchema = z.object({
   id,
   orderId: id,
   venueId: id,
-  /** Both are null once the author's account has been deleted. */
+  /** Null once the author's account has been deleted. */
   userId: id.nullable(),
+  /** Null then too, and for a hidden review. */
   authorName: z.string().nullable(),
   stars: count,
   /** Null for a hidden review. */
@@ -19,7 +20,12 @@ export const reviewSchema = z.object({
 });
 export type Review = z.infer<typeof reviewSchema>;
 
-export const moderatedReviewSchema = reviewSchema.extend({ venueName: z.string() });
+export const moderatedReviewSchema = reviewSchema.extend({
+  venueName: z.string(),
+  /** The reports that have not been ruled on, and the latest few of them. */
+  reportCount: count,
+  reports: z.array(z.object({ reason: z.string(), createdAt: instant })),
+});
 export type ModeratedReview = z.infer<typeof moderatedReviewSchema>;
 
 export const reviewDraftSchema = z.object({

@@ -1,4 +1,4 @@
-import type { ModeratedReview, Page, Review } from '@yuzhny-stol/contract';
+import type { Page, Review } from '@yuzhny-stol/contract';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { createAnswerCache } from '../database/answer-cache';
 import type { Context } from '../database/context';
@@ -7,55 +7,41 @@ import { jsonObject } from '../database/json';
 import { PAGE_SIZE, positionOf, toPage } from '../database/queries';
 import { reviews } from '../database/tables/reviews';
 import { users } from '../database/tables/users';
-import { venues } from '../database/tables/venues';
 import type { SharedAnswer } from '../platform/answers';
 import { jsonBytes } from '../platform/json-bytes';
 import { found } from '../platform/refusal';
 import { requireVenue } from '../venues/venues';
 
-const reviewFields = {
+const isShown = sql`${reviews.hiddenReason} is null`;
+
+export const reviewFields = {
   id: reviews.id,
   orderId: reviews.orderId,
   venueId: reviews.venueId,
   userId: sql<
     string | null
   >`(select ${users.id} from ${users} where ${users.id} = ${reviews.userId} and ${users.deletedAt} is null)`,
+  // Neither leaves the database once hidden: the name may be the insult.
   authorName: sql<
     string | null
-  >`(select ${users.name} from ${users} where ${users.id} = ${reviews.userId})`,
+  >`(select ${users.name} from ${users} where ${users.id} = ${reviews.userId} and ${isShown})`,
+  text: sql<string | null>`case when ${isShown} then ${reviews.text} end`,
   stars: reviews.stars,
-  // A hidden text never leaves the database.
-  text: sql<string | null>`case when ${reviews.hiddenReason} is null then ${reviews.text} end`,
   hidden: sql<boolean>`${reviews.hiddenReason} is not null`,
   hiddenReason: reviews.hiddenReason,
   createdAt: reviews.createdAt,
 };
 
 const reviewJson: SQL<Review> = jsonObject(reviewFields);
-const moderatedReviewJson: SQL<ModeratedReview> = jsonObject({
-  ...reviewFields,
-  venueName: sql<string>`(select ${venues.name} from ${venues} where ${venues.id} = ${reviews.venueId})`,
-});
 
-interface ReviewQuery {
-  venueId?: string;
-  cursor?: string;
-}
-
-async function readPage<Item>(
-  db: Database,
-  item: SQL<Item>,
-  { venueId, cursor }: ReviewQuery,
-): Promise<Page<Item>> {
+async function readPage(db: Database, venueId: string, cursor?: string): Promise<Page<Review>> {
   const rows = await db
-    .select({ cursor: reviews.seq, item })
+    .select({ cursor: reviews.seq, item: reviewJson })
     .from(reviews)
-    .where(
-      and(lt(reviews.seq, positionOf(cursor)), venueId ? eq(reviews.venueId, venueId) : undefined),
-    )
+    .where(and(lt(reviews.seq, positionOf(cursor)), eq(reviews.venueId, venueId)))
     .orderBy(desc(reviews.seq))
     .limit(PAGE_SIZE + 1);
-  return toPage(rows as { cursor: number; item: Item }[]);
+  return toPage(rows);
 }
 
 export async function readReview(db: Database, id: string): Promise<Review> {
@@ -71,12 +57,8 @@ export function readVenueReviews(
   cursor?: string,
 ): SharedAnswer<Page<Review>> {
   return cachedReviews(context, `venue:${venueId}`, cursor ?? '', async () => {
-    const page = await readPage(context.db, reviewJson, { venueId, cursor });
+    const page = await readPage(context.db, venueId, cursor);
     if (page.items.length === 0) await requireVenue(context.db, venueId);
     return { json: jsonBytes(page) };
   });
-}
-
-export function readAllReviews(db: Database, query: ReviewQuery): Promise<Page<ModeratedReview>> {
-  return readPage(db, moderatedReviewJson, query);
 }

@@ -6,6 +6,7 @@ import { orders } from '../database/tables/orders';
 import { reviews } from '../database/tables/reviews';
 import { venues } from '../database/tables/venues';
 import { found, Refusal } from '../platform/refusal';
+import { settleReports } from './moderation';
 import { readReview } from './read-reviews';
 
 export function postReview(
@@ -36,7 +37,9 @@ export function postReview(
 }
 
 /** The stars stay in the rating. */
-export async function hideReview(db: Database, id: string, hiddenReason: string): Promise<Review> {
-  await db.update(reviews).set({ hiddenReason }).where(eq(reviews.id, id));
-  return readReview(db, id);
+export function hideReview(db: Database, id: string, hiddenReason: string): Promise<Review> {
+  return db.transaction(async (tx) => {
+    await tx.update(reviews).set({ hiddenReason }).where(eq(reviews.id, id));
+    return settleReports(tx, id);
+  });
 }
