@@ -1,5 +1,5 @@
 import { cityDraftSchema, citySchema } from '../records/city';
-import { byId, listOf, type Endpoint } from './endpoint';
+import { byId, listOf, retryable, type Endpoint } from './endpoint';
 
 export const cityEndpoints = {
   cities: {
@@ -21,6 +21,7 @@ export const cityEndpoints = {
     path: '/admin/cities',
     summary: 'Add a city in one of the three regions',
     access: 'admin',
+    headers: retryable,
     body: cityDraftSchema,
     response: citySchema,
     status: 201,

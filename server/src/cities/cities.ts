@@ -1,4 +1,4 @@
-import type { City, CityDraft } from '@yuzhny-stol/contract';
+import { foldForSearch, visibleLine, type City, type CityDraft } from '@yuzhny-stol/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../database/engine';
 import { brokenRule, changesTo, onlyRow } from '../database/queries';
@@ -12,9 +12,21 @@ const cityFields = {
   active: cities.active,
 };
 
+const namesakeRefusal = (): Refusal =>
+  new Refusal('already_exists', 'The region already has a city of this name');
+
 function refuseNamesake(error: unknown): never {
-  if (brokenRule(error) !== 'cities_one_name_per_region') throw error;
-  throw new Refusal('already_exists', 'The region already has a city of this name');
+  throw brokenRule(error) === 'cities_one_name_per_region' ? namesakeRefusal() : error;
+}
+
+const nameKey = (name: string): string => foldForSearch(visibleLine(name));
+
+/** The unique index settles a race, but misses a stored name that has odd spaces or marks in it. */
+function requireNoNamesake(others: readonly City[], { name, region }: CityDraft): void {
+  const key = nameKey(name);
+  if (others.some((city) => city.region === region && nameKey(city.name) === key)) {
+    throw namesakeRefusal();
+  }
 }
 
 /** In the order of adding, which for the initial ones is largest first within a region. */
@@ -33,6 +45,7 @@ export async function requireActiveCity(db: Database, cityId: string): Promise<v
 }
 
 export async function addCity(db: Database, draft: CityDraft): Promise<City> {
+  requireNoNamesake(await listCities(db, 'all'), draft);
   return onlyRow(await db.insert(cities).values(draft).returning(cityFields).catch(refuseNamesake));
 }
 
@@ -41,6 +54,18 @@ export async function editCity(
   id: string,
   changes: Partial<CityDraft>,
 ): Promise<City> {
+  const all = await listCities(db, 'all');
+  const stored = found(
+    all.find((city) => city.id === id),
+    'city',
+  );
+  const changed = { ...stored, ...changes };
+  if (changed.name !== stored.name || changed.region !== stored.region) {
+    requireNoNamesake(
+      all.filter((city) => city !== stored),
+      changed,
+    );
+  }
   const [city] = await db
     .update(cities)
     .set(changesTo(id, changes))
