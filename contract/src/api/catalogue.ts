@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { amountField, idField } from '../input/fields';
+import { amountField, idField, whole } from '../input/fields';
+import { limits } from '../input/limits';
 import { pointsDishSchema } from '../records/menu';
 import { offerSchema } from '../records/offer';
-import { promotionListingSchema, promotionTypes } from '../records/promotion';
-import { instant } from '../records/shared';
+import { ofAnyKind, promotionListingShape, promotionTypes } from '../records/promotion';
+import { count, instant } from '../records/shared';
 import {
   cuisines,
   refreshAt,
@@ -12,10 +13,12 @@ import {
   venuePageSchema,
 } from '../records/venue';
 import { catalogueSorts } from '../rules/catalogue-filters';
+import { offerSorts } from '../rules/offer-ranking';
 import { byId, listInQuery, listOf, numberInQuery, pageOf, type Endpoint } from './endpoint';
 
 /** The fields of an offer are there when the feed was asked for an `amount`. */
-export const feedPromotionSchema = promotionListingSchema.extend({
+export const feedPromotionSchema = ofAnyKind({
+  ...promotionListingShape,
   venue: venueBriefSchema,
   ...offerSchema.partial().shape,
 });
@@ -35,7 +38,7 @@ export const catalogueEndpoints = {
   venues: {
     method: 'GET',
     path: '/venues',
-    summary: "A city's venues, filtered and sorted",
+    summary: "A city's venues, filtered and sorted; with no sort, the open ones first",
     access: 'public',
     query: z.object({
       cityId: idField,
@@ -68,14 +71,23 @@ export const catalogueEndpoints = {
   promotions: {
     method: 'GET',
     path: '/promotions',
-    summary: 'Every live promotion in a city, and with an amount what each would save',
+    summary:
+      "A city's live promotions whose gift, if any, is in stock; with an amount, what each saves",
     access: 'public',
     query: z.object({
       cityId: idField,
       type: z.enum(promotionTypes).optional(),
       amount: numberInQuery(amountField).optional(),
+      sort: z.enum(offerSorts).optional(),
+      /** Only the first so many. A list that is scrolled asks for more, and stays one answer. */
+      limit: numberInQuery(whole(1, 100_000)).optional(),
+      ids: listInQuery(z.array(idField).min(1).max(limits.comparedOffers)).optional(),
     }),
-    response: listOf(feedPromotionSchema).extend({ refreshAt }),
+    response: listOf(feedPromotionSchema).extend({
+      /** How many the city has of each type, whatever was asked for. */
+      counts: z.record(z.enum(promotionTypes), count),
+      refreshAt,
+    }),
   },
   pointsShelf: {
     method: 'GET',

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { idField } from '../input/fields';
 import {
+  editedPromotionSchema,
   promotionDraftSchema,
   promotionFieldsSchema,
   promotionListingSchema,
 } from '../records/promotion';
 import { offerSchema } from '../records/offer';
 import { roubles } from '../records/shared';
-import { byId, listOf, type Endpoint } from './endpoint';
+import { byId, paged, pageOf, retryable, type Endpoint } from './endpoint';
 
 /** Why a promotion would never be applied, as the venue's menu, fee and other offers stand. */
 export const promotionWarningSchema = z.discriminatedUnion('code', [
@@ -29,10 +30,19 @@ export const promotionEndpoints = {
   venuePromotions: {
     method: 'GET',
     path: '/operator/venues/:id/promotions',
-    summary: "A venue's upcoming, live and ended promotions, latest end first",
+    summary: "All of a venue's live and planned promotions, then its ended ones in pages",
     access: 'operator',
     params: byId,
-    response: listOf(promotionListingSchema),
+    query: paged,
+    response: pageOf(editedPromotionSchema),
+  },
+  promotion: {
+    method: 'GET',
+    path: '/operator/promotions/:id',
+    summary: 'One promotion, whether planned, live or ended',
+    access: 'operator',
+    params: byId,
+    response: editedPromotionSchema,
   },
   addPromotion: {
     method: 'POST',
@@ -40,8 +50,9 @@ export const promotionEndpoints = {
     summary: 'Create a promotion',
     access: 'operator',
     params: byId,
+    headers: retryable,
     body: promotionDraftSchema,
-    response: promotionListingSchema,
+    response: editedPromotionSchema,
     status: 201,
   },
   previewPromotion: {
@@ -61,6 +72,6 @@ export const promotionEndpoints = {
     access: 'operator',
     params: byId,
     body: promotionFieldsSchema.partial(),
-    response: promotionListingSchema,
+    response: editedPromotionSchema,
   },
 } as const satisfies Record<string, Endpoint>;

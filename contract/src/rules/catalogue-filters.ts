@@ -1,4 +1,6 @@
+import type { PromotionListing } from '../records/promotion';
 import type { Cuisine, VenueListing } from '../records/venue';
+import { isGiftSoldOut } from './offer-ranking';
 import { isOpenAt } from './opening-hours';
 import { isPromotionLive } from './promotion-life';
 
@@ -14,6 +16,7 @@ export interface CatalogueFilters {
   freeDelivery?: boolean;
   openNow?: boolean;
   hasPromotion?: boolean;
+  /** Without one, open venues come before closed ones, and each by rating. */
   sort?: CatalogueSort;
 }
 
@@ -34,11 +37,13 @@ function matches(venue: VenueListing, filters: CatalogueFilters, now: number): b
   if (minRating && (venue.ratingAvg ?? 0) < minRating) return false;
   if (maxMinOrder !== undefined && venue.minOrder > maxMinOrder) return false;
   if (openNow && !isOpenAt(venue, now)) return false;
-  if (hasPromotion && !venue.promotions.some((offer) => isPromotionLive(offer, now))) return false;
+  const isOffered = (offer: PromotionListing): boolean =>
+    !isGiftSoldOut(offer) && isPromotionLive(offer, now);
+  if (hasPromotion && !venue.promotions.some(isOffered)) return false;
   return (
     !freeDelivery ||
     venue.deliveryFee === 0 ||
-    venue.promotions.some((offer) => offer.type === 'free_delivery' && isPromotionLive(offer, now))
+    venue.promotions.some((offer) => offer.type === 'free_delivery' && isOffered(offer))
   );
 }
 
@@ -48,7 +53,10 @@ export function filterCatalogue<Listed extends VenueListing>(
   filters: CatalogueFilters,
   now: number,
 ): Listed[] {
-  return venues
+  const sorted = venues
     .filter((venue) => matches(venue, filters, now))
     .sort(venueOrders[filters.sort ?? 'rating']);
+  if (filters.sort) return sorted;
+  const open = new Set(sorted.filter((venue) => isOpenAt(venue, now)));
+  return [...open, ...sorted.filter((venue) => !open.has(venue))];
 }

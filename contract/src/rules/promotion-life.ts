@@ -1,6 +1,6 @@
-import type { Promotion } from '../records/promotion';
+import type { PromotionListing } from '../records/promotion';
 
-type Timed = Pick<Promotion, 'active' | 'startsAt' | 'endsAt'>;
+type Timed = Pick<PromotionListing, 'active' | 'startsAt' | 'endsAt'>;
 
 export type PromotionPhase = 'upcoming' | 'live' | 'ended';
 
@@ -23,3 +23,4 @@ export function nextPromotionChange(promotions: readonly Timed[], now: number): 
   }
   return next === Infinity ? null : next;
 }
+export * from './offer-ranking';

@@ -1,6 +1,12 @@
-import { DAY, fromMoscowClock, moscowClock, toIso, type Promotion } from '@yuzhny-stol/contract';
+import {
+  DAY,
+  fromMoscowClock,
+  moscowClock,
+  toIso,
+  type PromotionListing,
+} from '@yuzhny-stol/contract';
 
-export type LifeEdge = keyof Pick<Promotion, 'startsAt' | 'endsAt'>;
+export type LifeEdge = keyof Pick<PromotionListing, 'startsAt' | 'endsAt'>;
 
 /** A day in Moscow as a date field holds it, such as `2027-03-08`. */
 export const dayPattern = /^2\d{3}-\d{2}-\d{2}$/;

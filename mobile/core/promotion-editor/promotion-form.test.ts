@@ -1,4 +1,4 @@
-import { fromMoscowClock, toFieldProblem, type Promotion } from '@yuzhny-stol/contract';
+import { fromMoscowClock, toFieldProblem, type PromotionListing } from '@yuzhny-stol/contract';
 import {
   blankPromotion,
   promotionFormSchema,
@@ -23,7 +23,7 @@ test("a new promotion starts on Moscow's today, and «until 8 March» ends as th
 
 test('a stored time stays until its own day is changed', () => {
   const life = { startsAt: '2027-03-01T22:15:30.000Z', endsAt: '2027-03-08T15:30:00.000Z' };
-  const stored = { ...promotionFormSchema().parse(filled), ...life } as Promotion;
+  const stored = { ...promotionFormSchema().parse(filled), ...life } as PromotionListing;
   const typed = typedPromotion(stored);
   const schema = promotionFormSchema(stored);
 

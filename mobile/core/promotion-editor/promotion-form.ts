@@ -9,7 +9,7 @@ import {
   text,
   toIso,
   typedNumber,
-  type Promotion,
+  type PromotionListing,
   type PromotionDraft,
   type PromotionType,
 } from '@yuzhny-stol/contract';
@@ -43,7 +43,7 @@ export function blankPromotion(now: number): TypedPromotion {
   };
 }
 
-export function typedPromotion(stored: Promotion): TypedPromotion {
+export function typedPromotion(stored: PromotionListing): TypedPromotion {
   return {
     type: stored.type,
     title: stored.title,
@@ -56,7 +56,7 @@ export function typedPromotion(stored: Promotion): TypedPromotion {
 }
 
 export function promotionFormSchema(
-  stored?: Pick<Promotion, LifeEdge>,
+  stored?: Pick<PromotionListing, LifeEdge>,
 ): z.ZodType<PromotionDraft, TypedPromotion> {
   const edgeField = (edge: LifeEdge): z.ZodType<string, string> =>
     z.string().transform((day, context) => {

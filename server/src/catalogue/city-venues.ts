@@ -1,4 +1,5 @@
 import {
+  isGiftSoldOut,
   toIso,
   type FeedPromotion,
   type PromotionListing,
@@ -13,21 +14,31 @@ import { alphabetically } from '../database/queries';
 import { venues } from '../database/tables/venues';
 import { jsonBytes, type JsonBytes } from '../platform/json-bytes';
 import { oncePer } from '../platform/once-per';
+import type { Terms } from '../pricing/best-deal';
 import { storedVenueFields, weighVenue, type StoredVenue } from '../quotes/stored-venue';
 import { listingAt, refreshAtOf, validUntil } from '../quotes/venue-at';
 import { isListed, toVenueBrief } from '../venues/venue-rows';
 
+export interface FeedCard {
+  promotion: PromotionListing;
+  /** Its venue's. */
+  terms: Terms;
+  card: JsonBytes<FeedPromotion>;
+}
+
 /** A venue with its catalogue card and its feed cards already serialised. */
 export interface CityVenue extends VenueListing {
   card: JsonBytes<VenueListing>;
-  feedCards: { promotion: PromotionListing; card: JsonBytes<FeedPromotion> }[];
+  feedCards: FeedCard[];
   stored: StoredVenue;
   until: number;
 }
 
 export interface CityVenues {
-  /** Those that take orders, by name. None for an unknown or retired city. */
+  /** Those that customers see, by name. None for an unknown or retired city. */
   venues: CityVenue[];
+  /** Their live promotions, but for those whose gift is sold out. */
+  feed: FeedCard[];
   refreshAt: string | null;
   /** They hold from `from` to `until`. A caller's own, earlier reading of the clock may lie outside. */
   from: number;
@@ -53,10 +64,13 @@ const cityQuery = oncePer((db: Database) =>
 function withCards(stored: StoredVenue, now: number): CityVenue {
   const listing = listingAt(stored, now);
   const venue = toVenueBrief(listing);
-  const feedCards = listing.promotions.map((promotion) => ({
-    promotion,
-    card: jsonBytes({ venue, ...promotion }),
-  }));
+  const feedCards = listing.promotions
+    .filter((promotion) => !isGiftSoldOut(promotion))
+    .map((promotion) => ({
+      promotion,
+      terms: listing,
+      card: jsonBytes({ venue, ...promotion }),
+    }));
   return {
     card: jsonBytes(listing),
     feedCards,
@@ -93,7 +107,14 @@ async function loadCity(
   const records = listed.map(({ stored }) => stored);
   const until = listed.reduce((soonest, venue) => Math.min(soonest, venue.until), Infinity);
   return {
-    value: { venues: listed, refreshAt: refreshAtOf(records, now), from: now, until, version },
+    value: {
+      venues: listed,
+      feed: listed.flatMap(({ feedCards }) => feedCards),
+      refreshAt: refreshAtOf(records, now),
+      from: now,
+      until,
+      version,
+    },
     // The cards weigh about as much again as the records.
     bytes: records.reduce((sum, venue) => sum + 2 * weighVenue(venue), 1000),
     until,

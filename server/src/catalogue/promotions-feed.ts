@@ -1,61 +1,56 @@
-import type {
-  EndpointInput,
-  EndpointResult,
-  endpoints,
-  FeedPromotion,
-  Offer,
-  PromotionListing,
+import {
+  countByType,
+  offerOrders,
+  type EndpointInput,
+  type EndpointResult,
+  type endpoints,
+  type RankedOffer,
 } from '@yuzhny-stol/contract';
 import { createAnswerCache } from '../database/answer-cache';
 import { cityListsBudget } from '../database/cache';
 import type { Context } from '../database/context';
 import type { SharedAnswer } from '../platform/answers';
-import { listJsonPieces, type JsonBytes, type JsonPieces } from '../platform/json-bytes';
-import { offerOf } from '../pricing/offers';
-import { readCityVenues, type CityVenue, type CityVenues } from './city-venues';
+import { listJson, listJsonPieces, type Json } from '../platform/json-bytes';
+import { offerOf, worthOf } from '../pricing/offers';
+import { readCityVenues, type CityVenues, type FeedCard } from './city-venues';
+import { firstInOrder } from './first-in-order';
 
 type FeedQuery = EndpointInput<typeof endpoints.promotions>['query'];
 type Feed = EndpointResult<typeof endpoints.promotions>;
+type RankedCard = FeedCard & Pick<RankedOffer, 'worth'>;
 
-interface FeedEntry {
-  promotion: PromotionListing;
-  card: JsonBytes<FeedPromotion>;
-  offer?: Offer;
-}
+/** So few are compressed at once sooner than a stream is set up for them. */
+const SHORT_LIST = 64;
 
 const cachedFeed = createAnswerCache<Feed>(cityListsBudget);
 
-function entriesOf(venue: CityVenue, { type, amount }: FeedQuery): FeedEntry[] {
-  const entries = venue.feedCards.filter(({ promotion }) => !type || promotion.type === type);
-  if (amount === undefined) return entries;
-  return entries.map(({ promotion, card }) => ({
-    promotion,
-    card,
-    offer: offerOf(venue, promotion, amount),
-  }));
+/** Ranking needs only each offer's own worth. Its rivals are weighed for those that are sent. */
+function* wantedCards(feed: readonly FeedCard[], query: FeedQuery): Generator<RankedCard> {
+  const { type, ids, amount } = query;
+  for (const { promotion, terms, card } of feed) {
+    if ((type && promotion.type !== type) || (ids && !ids.includes(promotion.id))) continue;
+    const worth = amount === undefined ? undefined : worthOf(terms, promotion, amount);
+    yield { promotion, terms, card, worth };
+  }
 }
 
-const soldOut = ({ promotion }: FeedEntry): number => Number(promotion.gift?.available === false);
-const saving = ({ offer }: FeedEntry): number => offer?.saving ?? 0;
-
-/** The greatest saving first, then the lowest threshold; a sold-out gift goes last. */
-function byWorth(a: FeedEntry, b: FeedEntry): number {
-  return (
-    soldOut(a) - soldOut(b) ||
-    saving(b) - saving(a) ||
-    a.promotion.threshold - b.promotion.threshold
+function feedJson({ feed, refreshAt }: CityVenues, query: FeedQuery): Json<Feed> {
+  const { amount, sort = 'saving', limit = Infinity } = query;
+  const cards = firstInOrder(wantedCards(feed, query), offerOrders[sort], limit).map(
+    ({ promotion, terms, card }) => ({
+      ready: card,
+      more: amount === undefined ? undefined : offerOf(terms, promotion, amount),
+    }),
   );
-}
-
-function* feedJson({ venues, refreshAt }: CityVenues, query: FeedQuery): JsonPieces<Feed> {
-  const entries = venues.flatMap((venue) => entriesOf(venue, query)).sort(byWorth);
-  const cards = entries.map(({ card, offer }) => ({ ready: card, more: offer }));
-  yield* listJsonPieces(cards, { refreshAt });
+  const rest = { counts: countByType(feed.map(({ promotion }) => promotion)), refreshAt };
+  return cards.length <= SHORT_LIST ? listJson(cards, rest) : listJsonPieces(cards, rest);
 }
 
 export function readPromotionsFeed(context: Context, query: FeedQuery): SharedAnswer<Feed> {
-  return cachedFeed(context, `city:${query.cityId}`, `${query.type}:${query.amount}`, async () => {
-    const city = await readCityVenues(context, query.cityId);
+  const { cityId, type, amount, sort, limit, ids } = query;
+  const variant = [type, amount, sort, limit, ids].join(':');
+  return cachedFeed(context, `city:${cityId}`, variant, async () => {
+    const city = await readCityVenues(context, cityId);
     return { json: feedJson(city, query), until: city.until };
   });
 }

@@ -1,5 +1,12 @@
-import { EARN_PERCENT, type Gift, type PromotionListing, type Totals } from '@yuzhny-stol/contract';
-import { percentOf, promotionKinds, type Benefit } from './promotion-kinds';
+import {
+  byOutcome,
+  bySeniority,
+  EARN_PERCENT,
+  type Gift,
+  type PromotionListing,
+  type Totals,
+} from '@yuzhny-stol/contract';
+import { benefitOf, percentOf, type Benefit } from './promotion-kinds';
 
 /** What a venue charges at one moment. */
 export interface Terms {
@@ -23,7 +30,7 @@ export interface Deal {
 /** The one place where a total is made. It ignores the promotion's threshold. */
 export function dealWith(terms: Terms, subtotal: number, promotion: PromotionListing | null): Deal {
   const benefit: Benefit = promotion
-    ? promotionKinds[promotion.type](promotion, subtotal, terms.deliveryFee)
+    ? benefitOf(promotion, subtotal, terms.deliveryFee)
     : { saving: 0 };
   const discount = benefit.discount ?? 0;
   const deliveryFee = benefit.waivesDelivery ? 0 : terms.deliveryFee;
@@ -38,15 +45,11 @@ export function dealWith(terms: Terms, subtotal: number, promotion: PromotionLis
   };
 }
 
-function beats(deal: Deal, best: Deal): boolean {
-  if (deal.saving !== best.saving) return deal.saving > best.saving;
-  // Only the deal without a promotion is left here, and a saving of 0 never replaces it.
-  if (!deal.promotion || !best.promotion) return false;
-  if (deal.total !== best.total) return deal.total < best.total;
-  if (deal.promotion.startsAt !== best.promotion.startsAt) {
-    return deal.promotion.startsAt < best.promotion.startsAt;
-  }
-  return deal.promotion.id < best.promotion.id;
+/** Whether checkout prefers `deal`. A promotion that saves 0 does not replace having none. */
+export function beats(deal: Deal, other: Deal): boolean {
+  const order = byOutcome(deal, other);
+  if (order !== 0 || !deal.promotion || !other.promotion) return order < 0;
+  return bySeniority(deal.promotion, other.promotion) < 0;
 }
 
 export function bestDeal(terms: Terms, subtotal: number, declineGift = false): Deal {

@@ -1,43 +1,52 @@
-import { limits, type Hint, type ReceiptLine } from '@yuzhny-stol/contract';
+import {
+  isSameLine,
+  limits,
+  type Addition,
+  type Hint,
+  type ReceiptLine,
+} from '@yuzhny-stol/contract';
 import { bestDeal, type Deal, type Terms } from './best-deal';
-import type { PricedMenu } from './priced-menu';
+import type { PricedDish, PricedMenu } from './priced-menu';
 
 const MOST_ADDITIONS = 3;
 /** Nobody wants eleven sauces to reach a discount. */
 const MOST_PORTIONS = 3;
 
 /** The deal at the lowest threshold ahead where a promotion not yet reached takes over. */
-function nextBetterDeal(terms: Terms, subtotal: number, declineGift: boolean): Deal | undefined {
-  const { saving } = bestDeal(terms, subtotal, declineGift);
-  return terms.promotions
+function nextBetterDeal(terms: Terms, now: Deal, declineGift: boolean): Deal | undefined {
+  const thresholds = terms.promotions
     .map(({ threshold }) => threshold)
-    .filter((threshold) => threshold > subtotal)
-    .sort((a, b) => a - b)
-    .map((threshold) => bestDeal(terms, threshold, declineGift))
-    .find((deal) => deal.promotion?.threshold === deal.subtotal && deal.saving > saving);
+    .filter((threshold) => threshold > now.subtotal)
+    .sort((a, b) => a - b);
+  for (const threshold of thresholds) {
+    const deal = bestDeal(terms, threshold, declineGift);
+    if (deal.promotion?.threshold === threshold && deal.saving > now.saving) return deal;
+  }
+  return undefined;
 }
 
-interface Closer {
-  dishId: string;
+interface Portions {
+  dish: PricedDish;
   qty: number;
-  cost: number;
 }
 
-/** Single dishes that close the gap, cheapest first; then a few portions of one. */
-function closers(menu: PricedMenu, lines: readonly ReceiptLine[], missing: number): Closer[] {
-  const cartIsFull = lines.filter((line) => !line.isGift).length >= limits.cartLines;
-  const fits = ({ dishId, qty }: Closer): boolean => {
-    const paid = lines.find((line) => line.dishId === dishId && line.amount > 0);
-    return paid ? paid.qty + qty <= limits.quantity : !cartIsFull;
+/** Single dishes that make up what is missing, cheapest first; then a few portions of one. */
+function dishesToAdd(menu: PricedMenu, lines: readonly ReceiptLine[], missing: number): Portions[] {
+  const ordered = lines.filter((line) => !line.isGift);
+  const fitsInCart = ({ dish, qty }: Portions): boolean => {
+    const same = ordered.find((line) =>
+      isSameLine(line, { dishId: dish.id, paidWithPoints: false }),
+    );
+    return same ? same.qty + qty <= limits.quantity : ordered.length < limits.cartLines;
   };
 
-  const found: Closer[] = [];
+  const found: Portions[] = [];
   for (let qty = 1; qty <= MOST_PORTIONS; qty += 1) {
-    for (const { id, price } of menu.availableFrom(missing / qty)) {
-      const fewerWouldDo = price * (qty - 1) >= missing;
+    for (const dish of menu.orderablePlain) {
+      if (dish.price * qty < missing) continue;
+      const fewerWouldDo = dish.price * (qty - 1) >= missing;
       if (fewerWouldDo) break;
-      const closer = { dishId: id, qty, cost: price * qty };
-      if (fits(closer)) found.push(closer);
+      if (fitsInCart({ dish, qty })) found.push({ dish, qty });
       if (found.length === MOST_ADDITIONS) return found;
     }
   }
@@ -50,17 +59,22 @@ export function findHint(
   { lines, subtotal }: { lines: readonly ReceiptLine[]; subtotal: number },
   declineGift = false,
 ): Hint | null {
-  const deal = nextBetterDeal(terms, subtotal, declineGift);
-  if (!deal?.promotion) return null;
-  const missing = deal.subtotal - subtotal;
+  const now = bestDeal(terms, subtotal, declineGift);
+  const better = nextBetterDeal(terms, now, declineGift);
+  if (!better?.promotion) return null;
+
+  const missing = better.subtotal - subtotal;
+  const priceAddition = ({ dish: { id, name, portion, price }, qty }: Portions): Addition => {
+    const { promotion, saving, total } = bestDeal(terms, subtotal + price * qty, declineGift);
+    const promotionId = promotion?.id ?? null;
+    return { dishId: id, name, portion, price, qty, promotionId, saving, total };
+  };
   return {
-    promotionId: deal.promotion.id,
+    promotionId: better.promotion.id,
     missing,
-    saving: deal.saving,
-    total: deal.total,
-    additions: closers(menu, lines, missing).map(({ dishId, qty, cost }) => {
-      const { saving, total } = bestDeal(terms, subtotal + cost, declineGift);
-      return { dishId, qty, saving, total };
-    }),
+    saving: better.saving,
+    gain: better.saving - now.saving,
+    total: better.total,
+    additions: dishesToAdd(menu, lines, missing).map(priceAddition),
   };
 }

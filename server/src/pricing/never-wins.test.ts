@@ -16,7 +16,7 @@ const venue = { minOrder: 0, deliveryFee: 150 };
 /** `worth` is the percent or the gift's price. Days count from now, which is 0. */
 function offer(type: PromotionType, worth: number, threshold: number, from = 0, to = 7) {
   const id = `${type} ${worth} from ${threshold}`;
-  const gift = { id, name: 'Морс', price: worth, photoUrl: null, available: true };
+  const gift = { id, name: 'Морс', portion: null, price: worth, photoUrl: null, available: true };
   return {
     id,
     venueId: 'venue',
@@ -30,7 +30,7 @@ function offer(type: PromotionType, worth: number, threshold: number, from = 0, 
     startsAt: toIso(from * DAY),
     endsAt: toIso(to * DAY),
     active: true,
-  } satisfies PromotionListing;
+  } as PromotionListing;
 }
 
 const tenPercent = offer('percent', 10, 1000);

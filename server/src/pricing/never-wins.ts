@@ -1,20 +1,33 @@
 import {
-  isPromotionLive,
+  isGiftSoldOut,
   limits,
+  promotionPhase,
   type PromotionListing,
   type PromotionWarning,
 } from '@yuzhny-stol/contract';
-import { bestDeal, dealWith, type Terms } from './best-deal';
+import { beats, dealWith, type Terms } from './best-deal';
 
-/** A rival's start never helps, so the best moments are the first one and each rival's end. */
-function bestMoments(
-  promotion: PromotionListing,
-  rivals: readonly PromotionListing[],
-  now: number,
-): number[] {
-  const first = Math.max(now, Date.parse(promotion.startsAt));
-  const ends = rivals.map(({ endsAt }) => Date.parse(endsAt)).filter((end) => end > first);
-  return [...new Set([first, ...ends])].filter((moment) => isPromotionLive(promotion, moment));
+interface Run {
+  promotion: PromotionListing;
+  from: number;
+  to: number;
+}
+
+function runOf(promotion: PromotionListing): Run {
+  return { promotion, from: Date.parse(promotion.startsAt), to: Date.parse(promotion.endsAt) };
+}
+
+/** Runs that follow one another with no gap from `from` to `to`, or null. Takes them by start. */
+function unbrokenChain(runs: readonly Run[], from: number, to: number): Run[] | null {
+  const chain: Run[] = [];
+  let reached = from;
+  for (const run of runs) {
+    if (reached >= to || run.from > reached) break;
+    if (run.to <= reached) continue;
+    chain.push(run);
+    reached = run.to;
+  }
+  return reached >= to ? chain : null;
 }
 
 /**
@@ -35,23 +48,28 @@ export function whyNeverWins(
   rivals: readonly PromotionListing[],
   now: number,
 ): PromotionWarning | null {
-  const moments = bestMoments(promotion, rivals, now);
-  if (moments.length === 0) return { code: 'already_over' };
-  const isGift = promotion.type === 'gift_dish';
-  if (dealWith({ ...venue, promotions: [] }, limits.amount, promotion).saving === 0) {
-    return { code: isGift ? 'gift_sold_out' : 'delivery_is_free' };
-  }
+  const terms = { ...venue, promotions: [] };
+  if (promotionPhase(promotion, now) === 'ended') return { code: 'already_over' };
+  if (isGiftSoldOut(promotion)) return { code: 'gift_sold_out' };
+  if (dealWith(terms, limits.amount, promotion).saving === 0) return { code: 'delivery_is_free' };
 
+  const life = runOf(promotion);
+  const runs = rivals
+    // An offer that loses only to a gift still wins for a customer who declines it.
+    .filter((rival) => rival.active && (promotion.gift !== null || rival.gift === null))
+    .map(runOf)
+    .sort((a, b) => a.from - b.from);
   const winners = new Set<PromotionListing>();
-  for (const moment of moments) {
-    const live = rivals.filter((rival) => isPromotionLive(rival, moment));
-    const terms = { ...venue, promotions: [promotion, ...live] };
-    for (const subtotal of bestSubtotals(promotion, live)) {
-      // An offer that loses only to a gift still wins for a customer who declines it.
-      const winner = bestDeal(terms, subtotal, !isGift).promotion;
-      if (winner === promotion) return null;
-      if (winner) winners.add(winner);
-    }
+  for (const subtotal of bestSubtotals(promotion, rivals)) {
+    const own = dealWith(terms, subtotal, promotion);
+    if (own.saving === 0) continue;
+    const better = runs.filter(
+      ({ promotion: rival }) =>
+        rival.threshold <= subtotal && beats(dealWith(terms, subtotal, rival), own),
+    );
+    const chain = unbrokenChain(better, Math.max(now, life.from), life.to);
+    if (!chain) return null;
+    for (const run of chain) winners.add(run.promotion);
   }
   return { code: 'always_beaten', rivalTitles: [...winners].map(({ title }) => title) };
 }

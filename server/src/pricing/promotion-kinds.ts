@@ -1,4 +1,4 @@
-import type { Gift, PromotionListing, PromotionType } from '@yuzhny-stol/contract';
+import type { Gift, PromotionKind } from '@yuzhny-stol/contract';
 
 /** What a promotion does to an order, and what that is worth in roubles. */
 export interface Benefit {
@@ -8,25 +8,20 @@ export interface Benefit {
   gift?: Gift;
 }
 
-type PromotionKind = (
-  promotion: PromotionListing,
-  subtotal: number,
-  deliveryFee: number,
-) => Benefit;
-
 /** Rounded down. Multiplying first keeps it exact: 700 × 0.35 is 244.99… in floating point. */
 export function percentOf(amount: number, percent: number): number {
   return Math.floor((amount * percent) / 100);
 }
 
-export const promotionKinds: Record<PromotionType, PromotionKind> = {
-  percent: ({ value }, subtotal) => {
-    const discount = percentOf(subtotal, value ?? 0);
-    return { saving: discount, discount };
-  },
-  free_delivery: (_promotion, _subtotal, deliveryFee) => ({
-    saving: deliveryFee,
-    waivesDelivery: true,
-  }),
-  gift_dish: ({ gift }) => (gift?.available ? { saving: gift.price, gift } : { saving: 0 }),
-};
+export function benefitOf(kind: PromotionKind, subtotal: number, deliveryFee: number): Benefit {
+  switch (kind.type) {
+    case 'percent': {
+      const discount = percentOf(subtotal, kind.value);
+      return { saving: discount, discount };
+    }
+    case 'free_delivery':
+      return { saving: deliveryFee, waivesDelivery: true };
+    case 'gift_dish':
+      return kind.gift.available ? { saving: kind.gift.price, gift: kind.gift } : { saving: 0 };
+  }
+}

@@ -1,5 +1,5 @@
 import {
-  promotionPhase,
+  toIso,
   type EndpointInput,
   type endpoints,
   type Gift,
@@ -7,17 +7,18 @@ import {
   type PromotionPreview,
 } from '@yuzhny-stol/contract';
 import { and, eq } from 'drizzle-orm';
+import { requireOperatorOf } from '../auth/caller';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
+import { jsonObject } from '../database/json';
 import { onlyRow } from '../database/queries';
 import { dishes } from '../database/tables/menus';
 import { venues } from '../database/tables/venues';
 import { invalidInput } from '../platform/refusal';
 import { whyNeverWins } from '../pricing/never-wins';
 import { offerOf } from '../pricing/offers';
-import { giftFields } from './promotion-rows';
-import { listVenuePromotions, ownFieldsOnly } from './promotions';
+import { giftFields, promotionsAhead } from './promotion-rows';
 
 /** The greatest id there is, so that an exact copy of another promotion loses the tie to it. */
 const UNSAVED_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -38,29 +39,27 @@ export async function previewPromotion(
   actor: Actor,
   { params, query, body }: EndpointInput<typeof endpoints.previewPromotion>,
 ): Promise<PromotionPreview> {
+  requireOperatorOf(actor, params.id);
   const now = clock();
-  const rivals = (await listVenuePromotions(db, actor, params.id)).filter(
-    (other) => other.id !== query.replaces && promotionPhase(other, now) !== 'ended',
-  );
-  const venue = onlyRow(
+  const { minOrder, deliveryFee } = venues;
+  const { venue } = onlyRow(
     await db
-      .select({ minOrder: venues.minOrder, deliveryFee: venues.deliveryFee })
+      .select({
+        venue: jsonObject({ minOrder, deliveryFee, promotions: promotionsAhead(toIso(now)) }),
+      })
       .from(venues)
       .where(eq(venues.id, params.id)),
   );
+  const rivals = venue.promotions.filter(({ id }) => id !== query.replaces);
 
-  const { value = null, giftDishId = null, minOrder = 0, ...draft } = ownFieldsOnly(body);
-  const promotion: PromotionListing = {
+  const draft = { minOrder: 0, active: true, ...body };
+  const promotion = {
     ...draft,
     id: query.replaces ?? UNSAVED_ID,
     venueId: params.id,
-    value,
-    giftDishId,
-    minOrder,
-    active: draft.active ?? true,
-    threshold: Math.max(minOrder, venue.minOrder),
-    gift: giftDishId ? await readGift(db, params.id, giftDishId) : null,
-  };
+    threshold: Math.max(draft.minOrder, venue.minOrder),
+    gift: draft.giftDishId ? await readGift(db, params.id, draft.giftDishId) : null,
+  } as PromotionListing;
   const amount = Math.max(promotion.threshold, TYPICAL_ORDER);
   return {
     promotion,

@@ -1,7 +1,7 @@
-import type { PromotionListing } from '@yuzhny-stol/contract';
+import type { EditedPromotion, PromotionListing } from '@yuzhny-stol/contract';
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { jsonList, jsonOne } from '../database/json';
-import { dishes } from '../database/tables/menus';
+import { jsonList, jsonObject, jsonOne } from '../database/json';
+import { dishes, inStock } from '../database/tables/menus';
 import { promotions } from '../database/tables/promotions';
 import { venues } from '../database/tables/venues';
 
@@ -10,24 +10,38 @@ const threshold = sql<number>`greatest(${promotions.minOrder}, ${venues.minOrder
 export const giftFields = {
   id: dishes.id,
   name: dishes.name,
+  portion: dishes.portion,
   price: dishes.price,
   photoUrl: dishes.photoUrl,
-  available: sql<boolean>`${dishes.available} and ${dishes.archivedAt} is null`,
+  available: sql<boolean>`${inStock} and ${dishes.archivedAt} is null`,
 };
 
-/** For a query that has the promotion's venue at hand. */
-export const listingFields = {
-  ...getTableColumns(promotions),
+const { endedAt, ...termColumns } = getTableColumns(promotions);
+
+const listingFields = {
+  ...termColumns,
   threshold,
   gift: jsonOne(giftFields, sql`from ${dishes} where ${dishes.id} = ${promotions.giftDishId}`),
 };
 
-/** The live and upcoming promotions of the outer query's venue, lowest threshold first. */
-export function promotionsAhead(now: Placeholder): SQL<PromotionListing[]> {
+// Every row is written from `promotionDraftSchema`, so it has the fields of its kind and no others.
+
+/** For a query that has the promotion's venue at hand. */
+export const editedPromotionJson = jsonObject({
+  ...listingFields,
+  endedAt,
+}) as SQL<EditedPromotion>;
+
+/** Live or planned. */
+export function isAhead(now: Placeholder | string): SQL<boolean> {
+  return sql`(${promotions.active} and ${promotions.endsAt} > ${now})`;
+}
+
+/** The live and planned promotions of the outer query's venue, lowest threshold first. */
+export function promotionsAhead(now: Placeholder | string): SQL<PromotionListing[]> {
   return jsonList(
     listingFields,
-    sql`from ${promotions}
-      where ${promotions.venueId} = ${venues.id} and ${promotions.active} and ${promotions.endsAt} > ${now}
+    sql`from ${promotions} where ${promotions.venueId} = ${venues.id} and ${isAhead(now)}
       order by ${threshold}, ${promotions.startsAt}, ${promotions.id}`,
-  );
+  ) as SQL<PromotionListing[]>;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { anyone, inCity, theVenue, type Rows } from './row';
 
 export const catalogue: Rows = {
@@ -17,6 +18,9 @@ export const catalogue: Rows = {
   ],
   'GET /venues/:id': [anyone, theVenue],
   'GET /venues/:id/slots': [anyone, theVenue],
-  'GET /promotions': [anyone, inCity({ type: 'percent', amount: 1200 })],
+  'GET /promotions': [
+    anyone,
+    inCity({ type: 'percent', amount: 1200, sort: 'ending', limit: 20, ids: randomUUID() }),
+  ],
   'GET /points-dishes': [anyone, inCity({ cursor: '1-1' })],
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, toIso } from '@yuzhny-stol/contract';
 import { type Cast } from '../cast';
-import { at, operator, theVenue, type Rows } from './row';
+import { at, cursor, operator, type Rows } from './row';
 
 const promotionFields = async ({ venue, server }: Cast) => ({
   title: 'Весна',
@@ -15,7 +15,14 @@ const promotionFields = async ({ venue, server }: Cast) => ({
 });
 
 export const promotions: Rows = {
-  'GET /operator/venues/:id/promotions': [operator, theVenue],
+  'GET /operator/venues/:id/promotions': [
+    operator,
+    ({ venue }) => ({ ...at(venue), query: { cursor } }),
+  ],
+  'GET /operator/promotions/:id': [
+    operator,
+    async ({ venue }) => at(await venue.promotion({ type: 'free_delivery' })),
+  ],
   'POST /operator/venues/:id/promotions': [
     operator,
     async (cast) => at(cast.venue, await promotionFields(cast)),

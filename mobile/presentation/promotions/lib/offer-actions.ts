@@ -1,4 +1,4 @@
-import { limits, type Promotion } from '@yuzhny-stol/contract';
+import { limits, type PromotionListing } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import { routes } from '@/constants/routes';
 import { i18n } from '@/core/i18n/i18n';
@@ -27,6 +27,6 @@ export function untickOffers(...ids: string[]): void {
 }
 
 /** The venue's page makes it the chosen offer. */
-export function openOffer({ id, venueId }: Pick<Promotion, 'id' | 'venueId'>): void {
+export function openOffer({ id, venueId }: Pick<PromotionListing, 'id' | 'venueId'>): void {
   router.navigate(routes.venue(venueId, { promotion: id }));
 }

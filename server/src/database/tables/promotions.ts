@@ -22,6 +22,8 @@ export const promotions = pgTable(
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
     active: boolean().notNull().default(true),
+    /** When an operator ended it ahead of `endsAt`. */
+    endedAt: instant(),
   },
   (promotion) => [
     index().on(promotion.venueId, promotion.endsAt),
