@@ -28,6 +28,15 @@ CREATE TABLE "options" (
 	CONSTRAINT "options_price_not_negative" CHECK ("options"."price" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "review_reports" (
+	"review_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"settled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "review_reports_review_id_user_id_pk" PRIMARY KEY("review_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "blocked_phones" (
 	"phone_hash" text PRIMARY KEY NOT NULL,
 	"reason" text
@@ -41,6 +50,8 @@ ALTER TABLE "order_lines" ADD COLUMN "options" jsonb DEFAULT '[]'::jsonb NOT NUL
 ALTER TABLE "order_lines" ADD COLUMN "option_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "change_from" integer;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "due_moved_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "promotions" ADD COLUMN "ended_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "reviews" ADD COLUMN "reported" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "blocked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "block_reason" text;--> statement-breakpoint
 ALTER TABLE "venues" ADD COLUMN "closed_dates" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
@@ -52,9 +63,13 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 ALTER TABLE "option_groups" ADD CONSTRAINT "option_groups_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "options" ADD CONSTRAINT "options_group_id_option_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."option_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "options" ADD CONSTRAINT "options_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "option_groups_venue_id_index" ON "option_groups" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "options_group_id_position_index" ON "options" USING btree ("group_id","position");--> statement-breakpoint
 CREATE INDEX "orders_waiting_of_customer" ON "orders" USING btree ("user_id","respond_by") WHERE "orders"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "orders_ended_by_time" ON "orders" USING btree ("venue_id","updated_at") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');--> statement-breakpoint
-CREATE INDEX "orders_ended_by_number" ON "orders" USING btree ("venue_id","number") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');
+CREATE INDEX "orders_ended_by_number" ON "orders" USING btree ("venue_id","number") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');--> statement-breakpoint
+CREATE INDEX "reviews_reported_seq_index" ON "reviews" USING btree ("reported","seq");--> statement-breakpoint
+CREATE INDEX "reviews_venue_id_reported_seq_index" ON "reviews" USING btree ("venue_id","reported","seq");
