@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { idempotencyKeyField, idField } from '../input/fields';
 
-/** `operator` means an operator of any venue; the call itself checks which. */
-export type Access = 'public' | 'user' | 'operator' | 'admin';
+/**
+ * `optional` needs no token, but reads one that is sent. `operator` means an operator of any
+ * venue; the call itself checks which.
+ */
+export type Access = 'public' | 'optional' | 'user' | 'operator' | 'admin';
 
 /** One HTTP call. The server mounts it, the app calls it, and OpenAPI describes it. */
 export interface Endpoint {

@@ -16,12 +16,15 @@ export const limits = {
   groupsPerDish: 20,
   optionsPerGroup: 60,
   dishesPerVenue: 3000,
+  groupsPerVenue: 1000,
   /** Live and planned together. */
   promotionsPerVenue: 200,
   reviewMin: 10,
   reviewMax: 1000,
   comparedVenues: 3,
   comparedOffers: 3,
+  /** Dinners in one answer, besides those that the request names. */
+  dinners: 20,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 64_000_000,
   photoSide: 16_384,

@@ -32,7 +32,7 @@ declare module 'fastify' {
 
 type RouteInput<E extends Endpoint> = EndpointInput<E> & {
   ip: string;
-  caller: E['access'] extends 'public' ? null : Caller;
+  caller: E['access'] extends 'public' | 'optional' ? Caller | null : Caller;
 } & (E extends { uploadLimit: number } ? { body: Buffer } : unknown);
 type RouteOutput<E extends Endpoint> =
   EndpointResult<E> extends Record<string, never>
@@ -63,7 +63,7 @@ function describe(endpoint: Endpoint): FastifySchema {
   const { summary, access, params, query, headers, body, response, status = 200 } = endpoint;
   return {
     summary,
-    security: access === 'public' ? [] : [{ bearer: [] }],
+    security: access === 'public' ? [] : [{ bearer: [] }, ...(access === 'optional' ? [{}] : [])],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(headers && { headers }),
@@ -102,6 +102,7 @@ export function createRouter(api: FastifyInstance, { admit, caughtUp }: RouterPa
     const access = route.config?.access ?? 'user';
     if (access === 'public') return;
     const guard = async (request: FastifyRequest): Promise<void> => {
+      if (access === 'optional' && !request.headers.authorization) return;
       request.caller = await admit(request.headers.authorization, access);
     };
     route.onRequest = [guard, route.onRequest ?? []].flat();
