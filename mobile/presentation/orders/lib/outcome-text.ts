@@ -1,7 +1,7 @@
-import { NO_RESPONSE_REASON, type OrderPulse } from '@yuzhny-stol/contract';
+import { NO_RESPONSE_REASON, type OrderProgress } from '@yuzhny-stol/contract';
 import type { TFunction } from 'i18next';
 
-type Outcome = Pick<OrderPulse, 'status' | 'rejectReason' | 'pointsSpent' | 'pointsEarned'>;
+type Outcome = Pick<OrderProgress, 'status' | 'rejectReason' | 'pointsSpent' | 'pointsEarned'>;
 
 /** How an order ended for the customer, a line each: why it was rejected, and what the points did. */
 export function wordOutcome(order: Outcome, t: TFunction<['orders', 'common']>): string[] {
