@@ -6,9 +6,14 @@ import {
   weekdays,
   type Cart,
   type Dish,
+  type DishOption,
+  type OptionDraft,
   type DishDraft,
   type Hours,
   type IncomingOrder,
+  type MenuCategory,
+  type OptionGroup,
+  type OptionGroupDraft,
   type Order,
   type OrderRequest,
   type OrderStatus,
@@ -28,6 +33,7 @@ export interface TestLine {
   dishId: string;
   qty: number;
   paidWithPoints?: boolean;
+  optionIds?: string[];
 }
 export interface Submission {
   headers: { 'idempotency-key': string };
@@ -35,9 +41,13 @@ export interface Submission {
 }
 type CartOptions = Pick<Cart, 'scheduledAt' | 'declineGift'>;
 
-export const line = (dish: Dish, qty = 1): TestLine => ({ dishId: dish.id, qty });
-export const pointsLine = (dish: Dish, qty = 1): TestLine => ({
-  ...line(dish, qty),
+export const line = (dish: Dish, qty = 1, options?: DishOption[]): TestLine => ({
+  dishId: dish.id,
+  qty,
+  ...(options && { optionIds: options.map(({ id }) => id) }),
+});
+export const pointsLine = (dish: Dish, qty = 1, options?: DishOption[]): TestLine => ({
+  ...line(dish, qty, options),
   paidWithPoints: true,
 });
 
@@ -79,9 +89,36 @@ export class TestVenue {
     return this.record.id;
   }
 
+  category(name: string): Promise<MenuCategory> {
+    return this.operator.call(endpoints.addCategory, { params: { id: this.id }, body: { name } });
+  }
+
   dish(price: number, fields: Partial<DishDraft> = {}): Promise<Dish> {
     const body = { categoryId: this.categoryId, name: `Блюдо за ${price}`, price, ...fields };
     return this.operator.call(endpoints.addDish, { params: { id: this.id }, body });
+  }
+
+  /** Takes the options' prices by name, and gives the options by name too. By default, any or none. */
+  async group<Name extends string>(
+    prices: Record<Name, number>,
+    fields: Partial<OptionGroupDraft> = {},
+  ): Promise<OptionGroup & { named: Record<Name, DishOption> }> {
+    const options = Object.entries<number>(prices).map(([name, price]) => ({ name, price }));
+    const body = { name: 'Добавки', min: 0, max: options.length, options, ...fields };
+    const group = await this.operator.call(endpoints.addOptionGroup, {
+      params: { id: this.id },
+      body,
+    });
+    const named = Object.fromEntries(group.options.map((option) => [option.name, option]));
+    return { ...group, named: named as Record<Name, DishOption> };
+  }
+
+  editGroup({ id }: { id: string }, body: Partial<OptionGroupDraft>): Promise<OptionGroup> {
+    return this.operator.call(endpoints.editOptionGroup, { params: { id }, body });
+  }
+
+  editOption({ id }: DishOption, body: Partial<OptionDraft>): Promise<DishOption> {
+    return this.operator.call(endpoints.editOption, { params: { id }, body });
   }
 
   edit(body: Partial<VenueDraft>): Promise<Venue> {

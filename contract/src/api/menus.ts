@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { idField } from '../input/fields';
+import { limits } from '../input/limits';
 import {
   categoryDraftSchema,
+  dishCardDraftSchema,
   dishDraftSchema,
   dishSchema,
   menuCategorySchema,
 } from '../records/menu';
-import { byId, listOf, type Endpoint } from './endpoint';
+import {
+  optionDraftSchema,
+  optionGroupDraftSchema,
+  optionGroupFieldsSchema,
+  optionGroupSchema,
+  optionSchema,
+} from '../records/options';
+import { byId, listInQuery, listOf, retryable, type Endpoint } from './endpoint';
 
 export const menuEndpoints = {
   addCategory: {
@@ -15,6 +24,7 @@ export const menuEndpoints = {
     summary: 'Add a menu category',
     access: 'operator',
     params: byId,
+    headers: retryable,
     body: categoryDraftSchema,
     response: menuCategorySchema,
     status: 201,
@@ -51,6 +61,7 @@ export const menuEndpoints = {
     summary: 'Add a dish',
     access: 'operator',
     params: byId,
+    headers: retryable,
     body: dishDraftSchema,
     response: dishSchema,
     status: 201,
@@ -71,5 +82,60 @@ export const menuEndpoints = {
     access: 'operator',
     params: byId,
     response: dishSchema,
+  },
+  saveDishCard: {
+    method: 'PUT',
+    path: '/operator/venues/:id/dish-card',
+    summary: 'Store all the sizes of a dish in one write. Safe to repeat',
+    access: 'operator',
+    params: byId,
+    body: dishCardDraftSchema,
+    response: listOf(dishSchema),
+  },
+  removeDishCard: {
+    method: 'DELETE',
+    path: '/operator/venues/:id/dish-card',
+    summary: 'Archive several sizes of a dish in one write',
+    access: 'operator',
+    params: byId,
+    query: z.object({ dishIds: listInQuery(z.array(idField).min(1).max(limits.dishesPerVenue)) }),
+    response: listOf(dishSchema),
+  },
+  addOptionGroup: {
+    method: 'POST',
+    path: '/operator/venues/:id/option-groups',
+    summary: 'Add a group of options, and put it on dishes or whole categories',
+    access: 'operator',
+    params: byId,
+    headers: retryable,
+    body: optionGroupDraftSchema,
+    response: optionGroupSchema,
+    status: 201,
+  },
+  editOptionGroup: {
+    method: 'PATCH',
+    path: '/operator/option-groups/:id',
+    summary: 'Change a group, its options or its dishes. Existing orders keep their snapshots',
+    access: 'operator',
+    params: byId,
+    body: optionGroupFieldsSchema.partial(),
+    response: optionGroupSchema,
+  },
+  removeOptionGroup: {
+    method: 'DELETE',
+    path: '/operator/option-groups/:id',
+    summary: 'Delete a group, and take it off its dishes',
+    access: 'operator',
+    params: byId,
+    response: optionGroupSchema,
+  },
+  editOption: {
+    method: 'PATCH',
+    path: '/operator/options/:id',
+    summary: 'Rename, reprice or sell out one option',
+    access: 'operator',
+    params: byId,
+    body: optionDraftSchema.partial(),
+    response: optionSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, nameField, pictureField, priceField, text, whole } from '../input/fields';
+import { idField, line, nameField, pictureField, priceField, text, whole } from '../input/fields';
 import { limits } from '../input/limits';
 import { count, id, pictureUrl, roubles } from './shared';
 
@@ -30,7 +30,8 @@ export const menuSectionSchema = menuCategorySchema.extend({ dishes: z.array(dis
 export type MenuSection = z.infer<typeof menuSectionSchema>;
 
 export const weightField = whole(1, limits.weightG);
-export const portionField = text(0, limits.portion);
+/** An empty one is none. */
+export const portionField = line(0, limits.portion).transform((portion) => portion || null);
 export const descriptionField = text(0, limits.description);
 export const optionGroupIdsField = z
   .array(idField)
@@ -50,6 +51,20 @@ export const dishDraftSchema = z.object({
   optionGroupIds: optionGroupIdsField.optional(),
 });
 export type DishDraft = z.infer<typeof dishDraftSchema>;
+
+const sharedBySizes = { categoryId: true, name: true, description: true, photoUrl: true } as const;
+
+/** A dish with all its sizes. It replaces what was stored, so a field left out is cleared. */
+export const dishCardDraftSchema = dishDraftSchema.pick(sharedBySizes).extend({
+  sizes: z
+    // The sender makes up the id of a new size, so that a repeated call adds it once.
+    .array(dishDraftSchema.omit(sharedBySizes).extend({ id: idField }))
+    .min(1)
+    .max(limits.dishesPerVenue),
+  /** Sizes to take off the menu. */
+  removedIds: z.array(idField).max(limits.dishesPerVenue).optional(),
+});
+export type DishCardDraft = z.infer<typeof dishCardDraftSchema>;
 
 export const categoryDraftSchema = z.object({
   name: nameField,

@@ -1,9 +1,10 @@
+import { visibleLine } from '../input/visible-text';
 import type { Dish } from '../records/menu';
 import type { DishOption, OptionGroup } from '../records/options';
 
 /** Equal for two names of dishes, categories or options that a reader takes for one. */
 export function menuNameKey(name: string): string {
-  return name.normalize('NFC').toLowerCase().replaceAll('ё', 'е').replace(/\s+/g, ' ').trim();
+  return visibleLine(name).toLowerCase().replaceAll('ё', 'е');
 }
 
 type Size = Pick<Dish, 'categoryId' | 'name' | 'price'>;

@@ -1,66 +1,83 @@
-import { toIso, type CategoryDraft, type MenuCategory } from '@yuzhny-stol/contract';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { menuNameKey, toIso, type CategoryDraft, type MenuCategory } from '@yuzhny-stol/contract';
+import { and, eq, sql } from 'drizzle-orm';
 import { requireOperatorOf } from '../auth/caller';
 import type { Actor } from '../platform/actor';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { changesTo, onlyRow } from '../database/queries';
 import { dishes, menuCategories } from '../database/tables/menus';
-import { found, invalidInput } from '../platform/refusal';
+import { found, invalidInput, Refusal } from '../platform/refusal';
+import { lockMenu, lockMenuOf } from './lock-menu';
+import { categoriesOf, dishesOf } from './menu-checks';
 import { categoryFields } from './menu-rows';
 
-function onMenuOf(venueId: string): SQL | undefined {
-  return and(eq(menuCategories.venueId, venueId), isNull(menuCategories.archivedAt));
+function readCategories(tx: Database, venueId: string): Promise<MenuCategory[]> {
+  return tx
+    .select(categoryFields)
+    .from(menuCategories)
+    .where(categoriesOf(venueId))
+    .orderBy(menuCategories.sort, menuCategories.id);
 }
 
-/** Keeps the category from being removed until the transaction ends. */
-export async function holdCategory(
+/** Namesakes that were stored before this rule may keep their name. */
+async function requireFreeName(
   tx: Database,
   venueId: string,
-  categoryId: string,
+  { id, name }: { id?: string; name: string },
 ): Promise<void> {
-  const [category] = await tx
-    .select({ id: menuCategories.id })
-    .from(menuCategories)
-    .where(and(onMenuOf(venueId), eq(menuCategories.id, categoryId)))
-    .for('share');
-  if (!category) throw invalidInput({ field: 'categoryId', rule: 'other_venue' });
+  const key = menuNameKey(name);
+  const all = await readCategories(tx, venueId);
+  const namesakes = all.filter((category) => menuNameKey(category.name) === key);
+  if (namesakes.length > 0 && !namesakes.some((category) => category.id === id)) {
+    throw new Refusal('already_exists', 'The menu already has a category of this name');
+  }
 }
 
-export async function addCategory(
+async function updateCategory(
+  tx: Database,
+  venueId: string,
+  id: string,
+  changes: Partial<typeof menuCategories.$inferInsert>,
+): Promise<MenuCategory> {
+  const [category] = await tx
+    .update(menuCategories)
+    .set(changesTo(id, changes))
+    .where(and(eq(menuCategories.id, id), categoriesOf(venueId)))
+    .returning(categoryFields);
+  return found(category, 'category');
+}
+
+export function addCategory(
   db: Database,
   actor: Actor,
   venueId: string,
   { name, sort }: CategoryDraft,
 ): Promise<MenuCategory> {
   requireOperatorOf(actor, venueId);
-  const last = sql`(select coalesce(max(sort) + 1, 0) from ${menuCategories} where ${onMenuOf(venueId)})`;
-  return onlyRow(
-    await db
-      .insert(menuCategories)
-      .values({ venueId, name, sort: sort ?? last })
-      .returning(categoryFields),
-  );
+  const last = sql`(select coalesce(max(sort) + 1, 0) from ${menuCategories} where ${categoriesOf(venueId)})`;
+  return db.transaction(async (tx) => {
+    await lockMenu(tx, venueId);
+    await requireFreeName(tx, venueId, { name });
+    return onlyRow(
+      await tx
+        .insert(menuCategories)
+        .values({ venueId, name, sort: sort ?? last })
+        .returning(categoryFields),
+    );
+  });
 }
 
-export async function editCategory(
+export function editCategory(
   db: Database,
   actor: Actor,
   id: string,
-  changes: Partial<CategoryDraft & { archivedAt: string }>,
+  changes: Partial<CategoryDraft>,
 ): Promise<MenuCategory> {
-  const [category] = await db
-    .update(menuCategories)
-    .set(changesTo(id, changes))
-    .where(
-      and(
-        eq(menuCategories.id, id),
-        inArray(menuCategories.venueId, actor.operatedVenueIds),
-        isNull(menuCategories.archivedAt),
-      ),
-    )
-    .returning(categoryFields);
-  return found(category, 'category');
+  return db.transaction(async (tx) => {
+    const venueId = await lockMenuOf(tx, actor, menuCategories, { id, what: 'category' });
+    if (changes.name) await requireFreeName(tx, venueId, { id, name: changes.name });
+    return updateCategory(tx, venueId, id, changes);
+  });
 }
 
 export function removeCategory(
@@ -70,18 +87,12 @@ export function removeCategory(
 ): Promise<MenuCategory> {
   const archivedAt = toIso(clock());
   return db.transaction(async (tx) => {
-    const category = await editCategory(tx, actor, id, { archivedAt });
+    const venueId = await lockMenuOf(tx, actor, menuCategories, { id, what: 'category' });
     await tx
       .update(dishes)
       .set({ archivedAt })
-      .where(
-        and(
-          eq(dishes.venueId, category.venueId),
-          eq(dishes.categoryId, id),
-          isNull(dishes.archivedAt),
-        ),
-      );
-    return category;
+      .where(and(dishesOf(venueId), eq(dishes.categoryId, id)));
+    return updateCategory(tx, venueId, id, { archivedAt });
   });
 }
 
@@ -94,20 +105,14 @@ export function reorderCategories(
 ): Promise<MenuCategory[]> {
   requireOperatorOf(actor, venueId);
   return db.transaction(async (tx) => {
-    // Locked by id: two reorderings that each locked in the order they saw could deadlock.
-    const current = await tx
-      .select({ id: menuCategories.id, sort: menuCategories.sort })
-      .from(menuCategories)
-      .where(onMenuOf(venueId))
-      .orderBy(menuCategories.id)
-      .for('no key update');
-    current.sort((a, b) => a.sort - b.sort);
+    await lockMenu(tx, venueId);
+    const current = await readCategories(tx, venueId);
     const ids = new Set([...categoryIds, ...current.map(({ id }) => id)]);
     if (ids.size > current.length)
       throw invalidInput({ field: 'categoryIds', rule: 'other_venue' });
     const reordered: MenuCategory[] = [];
     for (const id of ids)
-      reordered.push(await editCategory(tx, actor, id, { sort: reordered.length }));
+      reordered.push(await updateCategory(tx, venueId, id, { sort: reordered.length }));
     return reordered;
   });
 }

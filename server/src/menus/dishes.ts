@@ -7,7 +7,8 @@ import type { Database } from '../database/engine';
 import { changesTo, onlyRow } from '../database/queries';
 import { dishes } from '../database/tables/menus';
 import { found } from '../platform/refusal';
-import { holdCategory } from './categories';
+import { lockMenu, lockMenuOf } from './lock-menu';
+import { requireDishesWithinLimit, requireOwnParts } from './menu-checks';
 import { dishFields } from './menu-rows';
 
 export function addDish(
@@ -18,41 +19,51 @@ export function addDish(
 ): Promise<Dish> {
   requireOperatorOf(actor, venueId);
   return db.transaction(async (tx) => {
-    await holdCategory(tx, venueId, draft.categoryId);
-    return onlyRow(
-      await tx
-        .insert(dishes)
-        .values({ ...draft, venueId })
-        .returning(dishFields),
-    );
+    await lockMenu(tx, venueId);
+    await requireOwnParts(tx, venueId, draft);
+    const added = await tx
+      .insert(dishes)
+      .values({ ...draft, venueId })
+      .returning(dishFields);
+    await requireDishesWithinLimit(tx, venueId);
+    return onlyRow(added);
   });
+}
+
+async function updateDish(
+  db: Database,
+  actor: Actor,
+  id: string,
+  changes: Partial<typeof dishes.$inferInsert>,
+): Promise<Dish> {
+  const [dish] = await db
+    .update(dishes)
+    .set(changesTo(id, changes))
+    .where(
+      and(
+        eq(dishes.id, id),
+        inArray(dishes.venueId, actor.operatedVenueIds),
+        isNull(dishes.archivedAt),
+      ),
+    )
+    .returning(dishFields);
+  return found(dish, 'dish');
 }
 
 export function editDish(
   db: Database,
   actor: Actor,
   id: string,
-  changes: Partial<DishDraft & { archivedAt: string }>,
+  changes: Partial<DishDraft>,
 ): Promise<Dish> {
-  const theDish = and(
-    eq(dishes.id, id),
-    inArray(dishes.venueId, actor.operatedVenueIds),
-    isNull(dishes.archivedAt),
-  );
+  if (!changes.categoryId && !changes.optionGroupIds) return updateDish(db, actor, id, changes);
   return db.transaction(async (tx) => {
-    if (changes.categoryId) {
-      const [dish] = await tx.select({ venueId: dishes.venueId }).from(dishes).where(theDish);
-      await holdCategory(tx, found(dish, 'dish').venueId, changes.categoryId);
-    }
-    const [dish] = await tx
-      .update(dishes)
-      .set(changesTo(id, changes))
-      .where(theDish)
-      .returning(dishFields);
-    return found(dish, 'dish');
+    const venueId = await lockMenuOf(tx, actor, dishes, { id, what: 'dish' });
+    await requireOwnParts(tx, venueId, changes);
+    return updateDish(tx, actor, id, changes);
   });
 }
 
 export function removeDish({ db, clock }: Context, actor: Actor, id: string): Promise<Dish> {
-  return editDish(db, actor, id, { archivedAt: toIso(clock()) });
+  return updateDish(db, actor, id, { archivedAt: toIso(clock()) });
 }

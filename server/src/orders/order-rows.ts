@@ -1,5 +1,5 @@
 import type { IncomingOrder, Order, OrderPulse } from '@yuzhny-stol/contract';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { jsonList, jsonObject, jsonOne } from '../database/json';
 import { orderEvents, orderLines, orders } from '../database/tables/orders';
 import { reviews } from '../database/tables/reviews';
@@ -8,8 +8,22 @@ import { venues } from '../database/tables/venues';
 
 // Each of these is for a query that joins `orders` to `venues`.
 
-const { idempotencyKey, requestHash, ...shownOrderColumns } = getTableColumns(orders);
-const { position, ...shownLineColumns } = getTableColumns(orderLines);
+const lineFields = {
+  id: orderLines.id,
+  orderId: orderLines.orderId,
+  dishId: orderLines.dishId,
+  nameSnapshot: orderLines.nameSnapshot,
+  portion: orderLines.portion,
+  priceSnapshot: orderLines.priceSnapshot,
+  options: orderLines.options,
+  optionIds: orderLines.optionIds,
+  pointsPriceSnapshot: orderLines.pointsPriceSnapshot,
+  qty: orderLines.qty,
+  paidWithPoints: orderLines.paidWithPoints,
+  isGift: orderLines.isGift,
+  amount: orderLines.amount,
+  points: orderLines.points,
+};
 
 export const orderVenueFields = {
   id: venues.id,
@@ -19,14 +33,39 @@ export const orderVenueFields = {
 };
 
 const orderFields = {
-  ...shownOrderColumns,
+  id: orders.id,
+  number: orders.number,
+  userId: orders.userId,
+  venueId: orders.venueId,
+  channel: orders.channel,
+  status: orders.status,
+  address: orders.address,
+  scheduledAt: orders.scheduledAt,
+  payMethod: orders.payMethod,
+  changeFrom: orders.changeFrom,
+  subtotal: orders.subtotal,
+  discount: orders.discount,
+  deliveryFee: orders.deliveryFee,
+  total: orders.total,
+  pointsSpent: orders.pointsSpent,
+  pointsEarned: orders.pointsEarned,
+  venueDeliveryFee: orders.venueDeliveryFee,
+  saving: orders.saving,
+  promotionId: orders.promotionId,
+  promotion: orders.promotion,
+  rejectReason: orders.rejectReason,
+  respondBy: orders.respondBy,
+  dueAt: orders.dueAt,
+  dueMovedAt: orders.dueMovedAt,
+  createdAt: orders.createdAt,
+  updatedAt: orders.updatedAt,
   venue: jsonObject(orderVenueFields),
   reviewId: sql<
     string | null
   >`(select ${reviews.id} from ${reviews} where ${reviews.orderId} = ${orders.id})`,
   lines: jsonList(
-    shownLineColumns,
-    sql`from ${orderLines} where ${orderLines.orderId} = ${orders.id} order by ${position}`,
+    lineFields,
+    sql`from ${orderLines} where ${orderLines.orderId} = ${orders.id} order by ${orderLines.position}`,
   ),
   // The statuses are declared in the order in which an order can pass through them.
   events: jsonList(

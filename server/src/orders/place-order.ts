@@ -1,24 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import {
-  MINUTE,
-  responseDeadline,
-  toIso,
-  type Blocker,
-  type Order,
-  type OrderRequest,
-  type Receipt,
-} from '@yuzhny-stol/contract';
-import { v7 as timeOrderedUuid } from 'uuid';
+import { optionSet, type Blocker, type Order, type OrderRequest } from '@yuzhny-stol/contract';
+import { requireNotBlocked } from '../auth/caller';
 import { notSignedIn } from '../auth/users';
 import type { Context } from '../database/context';
 import { brokenRule } from '../database/queries';
 import { digest } from '../platform/digest';
-import { found, invalidInput, Refusal } from '../platform/refusal';
+import { found, Refusal } from '../platform/refusal';
 import { BALANCE_RULE } from '../points/ledger';
 import { buildQuote, judgeCart } from '../quotes/quote-cart';
-import type { VenueRow } from '../venues/venue-rows';
+import { draftOrder } from './draft-order';
 import { readOrder } from './history';
-import { storeOrder, type NewOrder } from './store-order';
+import { storeOrder } from './store-order';
 import { readSubmitFacts } from './submit-facts';
 
 const blockerMessages: Record<Blocker['code'], string> = {
@@ -37,71 +28,37 @@ const blockerMessages: Record<Blocker['code'], string> = {
 /** Another submit committed between our read and our write: it had this key, or took the points. */
 const lostRaces: (string | undefined)[] = ['orders_one_per_key', BALANCE_RULE];
 
-/** A key that is absent and one that is null or false ask for the same order. */
+/** A field that is absent, and one that is null, false or empty, ask for the same order. */
 function hashRequest(request: OrderRequest): string {
-  return digest(JSON.stringify(request, (_key, value: unknown) => value || undefined));
+  const lines = request.lines.map(({ dishId, qty, paidWithPoints, optionIds }) => ({
+    dishId,
+    qty,
+    paidWithPoints,
+    optionIds: optionSet(optionIds).join(),
+  }));
+  return digest(
+    JSON.stringify({ ...request, lines }, (_key, value: unknown) => value || undefined),
+  );
 }
 
-function changeFromOf({ payMethod, changeFrom }: OrderRequest, total: number): number | null {
-  if (payMethod !== 'cash' || !changeFrom) return null;
-  if (changeFrom < total)
-    throw invalidInput({ field: 'changeFrom', rule: 'too_small', limit: total });
-  return changeFrom;
-}
-
-function draftOrder(
-  userId: string,
-  venue: VenueRow,
-  request: OrderRequest,
-  receipt: Receipt,
-  now: number,
-): NewOrder {
-  const id = timeOrderedUuid();
-  const at = toIso(now);
-  const scheduledAt = request.scheduledAt ?? null;
-  return {
-    id,
-    ...receipt,
-    userId,
-    venueId: venue.id,
-    venue: { id: venue.id, name: venue.name, logoUrl: venue.logoUrl, phone: venue.phone },
-    channel: 'online',
-    status: 'submitted',
-    address: request.address,
-    payMethod: request.payMethod,
-    changeFrom: changeFromOf(request, receipt.total),
-    scheduledAt,
-    respondBy: toIso(responseDeadline(venue, now, scheduledAt)),
-    dueAt: scheduledAt ?? toIso(now + venue.deliveryMinutes * MINUTE),
-    dueMovedAt: null,
-    rejectReason: null,
-    reviewId: null,
-    lines: receipt.lines.map((line) => ({ id: randomUUID(), orderId: id, ...line })),
-    events: [{ status: 'submitted', at }],
-    createdAt: at,
-    updatedAt: at,
-  };
-}
-
-/** Places the order at the price that the customer saw, or writes nothing. Safe to repeat. */
-export async function placeOrder(
+/** Null when the database would not admit one more order of this customer. */
+async function submit(
   context: Context,
   userId: string,
   key: string,
   request: OrderRequest,
-): Promise<Order> {
-  const { db, clock } = context;
+): Promise<Order | null> {
+  const { db, clock, settings } = context;
   const now = clock();
   const requestHash = hashRequest(request);
-  const { earlier, buyer, ...facts } = await readSubmitFacts(
-    db,
-    { userId, key, cart: request },
-    now,
-  );
+  const facts = await readSubmitFacts(db, { userId, key, cart: request }, now);
+  const { earlier, account, buyer } = facts;
+  if (account.deleted) throw notSignedIn();
   if (earlier) {
     if (earlier.requestHash === requestHash) return readOrder(db, userId, earlier.id);
     throw new Refusal('idempotency_conflict', 'This Idempotency-Key was used for another order');
   }
+  requireNotBlocked(account);
 
   const venue = found(facts.venue, 'venue');
   const { receipt, blockers, quoteHash } = judgeCart(venue, buyer, request, now);
@@ -117,12 +74,29 @@ export async function placeOrder(
   }
 
   const order = draftOrder(userId, venue.row, request, receipt, now);
+  const terms = { idempotencyKey: key, requestHash, mostWaiting: settings.waitingOrderLimit };
   try {
-    const number = await storeOrder(db, order, { idempotencyKey: key, requestHash });
-    if (number === null) throw notSignedIn();
-    return { number, ...order };
+    const number = await storeOrder(db, order, terms);
+    return number === null ? null : { number, ...order };
   } catch (error) {
     if (!lostRaces.includes(brokenRule(error))) throw error;
-    return placeOrder(context, userId, key, request);
+    return submit(context, userId, key, request);
   }
+}
+
+/** Places the order at the price that the customer saw, or writes nothing. Safe to repeat. */
+export async function placeOrder(
+  context: Context,
+  userId: string,
+  key: string,
+  request: OrderRequest,
+): Promise<Order> {
+  const attempt = (): Promise<Order | null> => submit(context, userId, key, request);
+  // The second reads what got in the way: this key's own order, a deletion or a block.
+  const order = (await attempt()) ?? (await attempt());
+  if (order) return order;
+  const limit = context.settings.waitingOrderLimit;
+  throw new Refusal('too_many_waiting_orders', `At most ${limit} orders may await an answer`, {
+    limit,
+  });
 }

@@ -1,4 +1,5 @@
 import { endpoints } from '@yuzhny-stol/contract';
+import { requireNotBlocked } from '../auth/caller';
 import type { Serve } from '../platform/router';
 import type { Context } from '../database/context';
 import {
@@ -25,7 +26,10 @@ export function orderRoutes(serve: Serve, context: Context): void {
   );
   serve(
     endpoints.logPhoneOrder,
-    ({ caller, body }) => logPhoneOrder(context, caller.userId, body.venueId),
+    ({ caller, body }) => {
+      requireNotBlocked(caller);
+      return logPhoneOrder(context, caller.userId, body.venueId);
+    },
     uncached,
   );
   serve(

@@ -4,7 +4,6 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/engine';
 import { orderLines, orders } from '../database/tables/orders';
-import { users } from '../database/tables/users';
 import { oncePer } from '../platform/once-per';
 import { spendPointsOf } from '../points/ledger';
 import { alongside, statusRecords } from './status-records';
@@ -26,8 +25,7 @@ function insertFromJson(table: PgTable, placeholder: string): SQL {
 const storeStatement = oncePer((db: Database) => {
   const placed = db.$with('placed', { number: orders.number }).as(
     sql`${insertFromJson(orders, 'order')}
-      where exists (select from ${users}
-        where ${users.id} = given."userId" and ${users.deletedAt} is null for no key update)
+      where admit_order(given."userId", ${sql.placeholder('mostWaiting')}, given."createdAt")
       returning *`,
   );
   return db
@@ -42,13 +40,21 @@ const storeStatement = oncePer((db: Database) => {
     .prepare('store_order');
 });
 
-/** The order's number, or null when its customer has just been deleted. */
+interface Submit {
+  idempotencyKey: string;
+  requestHash: string;
+  /** How many unanswered orders the customer may have. Null is any number. */
+  mostWaiting: number | null;
+}
+
+/** The order's number, or null if its customer is at that limit, or was just deleted or blocked. */
 export async function storeOrder(
   db: Database,
   { lines, ...order }: NewOrder,
-  { idempotencyKey, requestHash }: { idempotencyKey: string; requestHash: string },
+  { idempotencyKey, requestHash, mostWaiting }: Submit,
 ): Promise<number | null> {
   const [stored] = await storeStatement(db).execute({
+    mostWaiting,
     order: JSON.stringify([{ idempotencyKey, requestHash, ...order }]),
     lines: JSON.stringify(lines.map((line, position) => ({ position, ...line }))),
   });

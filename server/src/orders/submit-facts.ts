@@ -13,6 +13,7 @@ import { storedVenueFields } from '../quotes/stored-venue';
 
 export interface SubmitFacts {
   buyer: Buyer;
+  account: { blocked: boolean; deleted: boolean };
   venue: PricedVenue | null;
   /** The order that this key has already made. */
   earlier: { id: string; requestHash: string | null } | null;
@@ -25,6 +26,8 @@ const factsQuery = oncePer((db: Database) =>
     .select({
       facts: jsonObject({
         balance: users.pointsBalance,
+        blocked: users.blocked,
+        deleted: sql<boolean>`${users.deletedAt} is not null`,
         ownVenue: sql<boolean>`exists(select from ${venueOperators}
           where ${venueOperators.userId} = ${users.id} and ${venueOperators.venueId} = ${placeholder('venueId')})`,
         earlier: jsonOne(
@@ -55,6 +58,13 @@ export async function readSubmitFacts(
   const dishIds = cart.lines.map((line) => line.dishId);
   const optionIds = cart.lines.flatMap((line) => line.optionIds ?? []);
   const values = { userId, key, venueId: cart.venueId, dishIds, optionIds, now: toIso(now) };
-  const { venue, earlier, ...buyer } = onlyRow(await factsQuery(db).execute(values)).facts;
-  return { buyer, earlier, venue: venue && withMenu(venue, venue.menu) };
+  const { venue, earlier, blocked, deleted, ...buyer } = onlyRow(
+    await factsQuery(db).execute(values),
+  ).facts;
+  return {
+    buyer,
+    account: { blocked, deleted },
+    earlier,
+    venue: venue && withMenu(venue, venue.menu),
+  };
 }

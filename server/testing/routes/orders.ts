@@ -3,11 +3,14 @@ import { type Cast } from '../cast';
 import { line } from '../test-venue';
 import { at, cursor, inCity, owner, signedIn, type Rows } from './row';
 
-const submission = async ({ venue, customer, server }: Cast) =>
-  venue.submission(customer, [{ ...line(await venue.dish(450)), paidWithPoints: false }], {
+async function submission({ venue, customer, server }: Cast) {
+  const dish = await venue.dish(450);
+  const { options } = await venue.group({ Сыр: 50 }, { dishIds: [dish.id] });
+  return venue.submission(customer, [{ ...line(dish, 1, options), paidWithPoints: false }], {
     scheduledAt: toIso(server.now + DAY),
     declineGift: false,
   });
+}
 
 export const orders: Rows = {
   'GET /me/venues': [signedIn],
