@@ -1,11 +1,11 @@
 import { endpoints } from '@yuzhny-stol/contract';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../database/context';
 import type { Serve } from '../platform/router';
+import { checkDatabase } from './check-database';
 
 export function healthRoutes(serve: Serve, context: Context): void {
   serve(endpoints.health, async () => {
-    await context.db.execute(sql`select`);
+    await checkDatabase(context);
     return { demo: context.settings.demo };
   });
 }
