@@ -5,9 +5,9 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { SECOND } from '@yuzhny-stol/contract';
+import { MINUTE } from '@yuzhny-stol/contract';
 import type { FastifyBaseLogger } from 'fastify';
-import { writeBackup } from '../database/backup/write-backup';
+import { writeLiveBackup } from '../database/backup/write-live-backup';
 import type { Database } from '../database/engine';
 import { digest, randomToken } from '../platform/digest';
 import { OWNER_ONLY } from '../platform/durable-files';
@@ -28,9 +28,9 @@ export async function offerBackups(
   const path = `/${randomToken()}`;
   const server = createServer((request, response) => {
     if (digest(request.url ?? '') !== digest(path)) return void response.writeHead(404).end();
-    // Every other query waits for the backup, so a reader that has stalled is dropped.
-    response.setTimeout(10 * SECOND, () => response.destroy());
-    writeBackup(db, response.setHeader('content-type', BACKUP_TYPE)).catch((err: unknown) => {
+    // A backup holds copies of the tables on the disk, so a reader that has stalled is dropped.
+    response.setTimeout(10 * MINUTE, () => response.destroy());
+    writeLiveBackup(db, response.setHeader('content-type', BACKUP_TYPE)).catch((err: unknown) => {
       log.error({ err }, 'backup failed');
       response.destroy();
     });
@@ -41,7 +41,7 @@ export async function offerBackups(
     mode: OWNER_ONLY.file,
   });
   return async () => {
-    server.close();
+    server.close().closeAllConnections();
     await rm(addressFile(dataFolder), { force: true });
   };
 }
