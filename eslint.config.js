@@ -140,5 +140,24 @@ export default defineConfig(
       'no-restricted-imports': ['error', { name: 'react', message: 'core/ holds no React.' }],
     },
   },
+  {
+    // One import from elsewhere would bring these into the web's first download.
+    files: ['mobile/{app,presentation}/**'],
+    ignores: [...tests, '**/theme/motion/**', '**/theme/**/{app-frame,bare-input}.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex:
+                '^(react-native-(reanimated|gesture-handler)|sonner-native|@gorhom/bottom-sheet)',
+              message: 'Use it in theme/motion/, through useChunk(motion).',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: tests, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 );

@@ -15,6 +15,21 @@ jest.mock(
   'expo-secure-store/build/ExpoSecureStore',
   () => jest.requireActual('./keychain').keychainModule,
 );
+// The libraries' source, as Metro takes it. Worklets cannot run from their CommonJS builds.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  // Jest lays nothing out for a list to measure.
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(740),
+    measureFirstChildLayout: box(740),
+    measureItemLayout: box(100),
+  };
+});
 
 beforeEach(async () => {
   keychain.clear();

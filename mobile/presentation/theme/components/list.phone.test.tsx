@@ -5,10 +5,6 @@ import '@/core/i18n/i18n';
 import { List } from './list';
 import type { Paging } from './more-to-come';
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
-  jest.requireActual('@/testing/list-layout'),
-);
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
   act(() => onlineManager.setOnline(true));
@@ -31,7 +27,8 @@ const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 test('a row that reports its layout after the list has shrunk throws nothing', async () => {
   render(<Rows count={8} />);
   await settle();
-  const lastRow = screen.UNSAFE_getAllByProps({ index: 7 }).find(({ props }) => props.onLayout)!;
+  let lastRow = screen.getByText('row 7');
+  while (!lastRow.props.onLayout) lastRow = lastRow.parent!;
   const reportLayout = lastRow.props.onLayout;
 
   screen.rerender(<Rows count={2} />);

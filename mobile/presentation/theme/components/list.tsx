@@ -6,6 +6,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { tw } from '../lib/tailwind';
 import { Divider } from './divider';
+import { ListCell } from './list-cell';
 import { MoreToCome, type Paging } from './more-to-come';
 
 function Gap(): ReactElement {
@@ -34,6 +35,7 @@ export function List<Item>({
   const bottomInset = useBottomInset();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={separators[separator]}
       ListHeaderComponentStyle={tw`gap-3 pb-3`}
       ListFooterComponentStyle={tw`gap-3 pt-3`}

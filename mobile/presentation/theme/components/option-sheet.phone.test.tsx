@@ -5,9 +5,6 @@ import '@/core/i18n/i18n';
 import { KitProvider } from '../layout/kit-provider';
 import { OptionSheet } from './option-sheet';
 
-// The library's source, as Metro takes it. Worklets cannot run from its CommonJS build.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

@@ -7,9 +7,6 @@ import { confirm } from './confirm-dialog';
 import { Field } from './field';
 import { Sheet } from './sheet';
 
-// The library's source, as Metro takes it. Worklets cannot run from its CommonJS build.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

@@ -1,12 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Platform, View, type DimensionValue } from 'react-native';
 import { metrics, palette } from '@/constants/theme';
 import { tw } from '../lib/tailwind';
 
@@ -19,9 +13,14 @@ interface SkeletonProps {
 
 export function Skeleton({ height, width, count = 1 }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0.7);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.3, { duration: 800 }), -1, true)), [opacity]);
+  const [opacity] = useState(() => new Animated.Value(0.7));
+  useEffect(() => {
+    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+      Animated.timing(opacity, { toValue, duration: 800, useNativeDriver: Platform.OS !== 'web' });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.3), fadeTo(0.7)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity]);
 
   const block = { height, borderRadius: metrics.radius, backgroundColor: palette.line };
   return (
@@ -29,7 +28,7 @@ export function Skeleton({ height, width, count = 1 }: SkeletonProps): ReactElem
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[{ width }, pulse]}
+      style={{ width, opacity }}
     >
       <View style={tw`gap-4`}>
         {Array.from({ length: count }, (_, index) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { floatingShadow, type Tint } from '@/constants/theme';
+import { motion } from '../lib/motion';
 import { tw } from '../lib/tailwind';
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -14,6 +14,11 @@ interface ToastOptions {
   action?: Action;
   /** Above the main button instead, where `action` must not land under a finger that taps again. */
   low?: boolean;
+}
+
+/** The one with this message, or else all. */
+export function dismissToasts(message?: string): void {
+  motion.state.getState().code?.toast.dismiss(message);
 }
 
 function ToastCard({
@@ -50,7 +55,7 @@ function ToastCard({
             size="small"
             style={tw`-mr-2`}
             onPress={() => {
-              toast.dismiss(message);
+              dismissToasts(message);
               action.onPress();
             }}
           />
@@ -63,8 +68,10 @@ function ToastCard({
 /** The same message twice shows once. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
-  toast.custom(<ToastCard message={message} {...options} />, {
-    id: message,
-    position: options.low ? 'bottom-center' : 'top-center',
-  });
+  void motion.load().then((parts) =>
+    parts?.toast.custom(<ToastCard message={message} {...options} />, {
+      id: message,
+      position: options.low ? 'bottom-center' : 'top-center',
+    }),
+  );
 }

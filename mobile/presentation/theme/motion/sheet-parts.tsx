@@ -9,8 +9,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { admitTap } from '../lib/double-tap';
 import { tw } from '../lib/tailwind';
-import { AppText } from './app-text';
-import { RoundButton } from './round-button';
+import { AppText } from '../components/app-text';
+import { RoundButton } from '../components/round-button';
 
 interface SheetContent {
   title: string;

@@ -1,0 +1,3 @@
+import { downloadedChunk } from './chunk';
+
+export const motion = downloadedChunk(() => import('../motion'));
