@@ -45,6 +45,7 @@ export * from './rules/cart-lines';
 export * from './rules/catalogue-filters';
 export * from './rules/cheapest';
 export * from './rules/dish-choices';
+export * from './rules/offer-ranking';
 export * from './rules/opening-hours';
 export * from './rules/order-moves';
 export * from './rules/promotion-life';
