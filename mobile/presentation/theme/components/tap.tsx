@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { admitTap } from '../lib/double-tap';
+import { admitTap, noteTouch } from '../lib/double-tap';
 import { spaceKeyProps } from '../lib/space-key';
 import { tw } from '../lib/tailwind';
 
@@ -24,6 +24,7 @@ export function Tap({
   return (
     <Pressable
       role={role}
+      onPressIn={noteTouch}
       onPress={(event) => {
         if (repeatable || admitTap(event)) onPress?.(event);
       }}

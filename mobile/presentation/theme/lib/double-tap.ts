@@ -8,11 +8,21 @@ export const useLastTap = create<{ point: { x: number; y: number } | null }>(() 
   point: null,
 }));
 
-/** Notes a tap, and says whether it is one of its own, not the second half of a double tap. */
+let touchedAtY: number | undefined;
+
+export function noteTouch(event: GestureResponderEvent | undefined): void {
+  touchedAtY = event?.nativeEvent?.pageY;
+}
+
+/** Notes a tap, and says whether it counts: not the second of a double tap, nor the end of a drag. */
 export function admitTap(event: GestureResponderEvent | undefined): boolean {
   const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
   // A keyboard or a screen reader presses a control, not a place.
   if (x === 0 && y === 0) return true;
+  // A row of a sheet that is pulled stays under the finger, and a browser ends that with a click.
+  const dragged = Math.abs(y - (touchedAtY ?? y)) > DOUBLE_TAP.reach;
+  touchedAtY = undefined;
+  if (dragged) return false;
   const last = useLastTap.getState().point;
   if (last && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.reach) return false;
   useLastTap.setState({ point: { x, y } });

@@ -7,7 +7,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { admitTap } from '../lib/double-tap';
+import { admitTap, noteTouch } from '../lib/double-tap';
 import { tw } from '../lib/tailwind';
 import { AppText } from '../components/app-text';
 import { RoundButton } from '../components/round-button';
@@ -33,6 +33,7 @@ export function SheetScrim({
     <View
       aria-hidden
       onStartShouldSetResponder={() => true}
+      onResponderGrant={noteTouch}
       onResponderRelease={(event) => {
         if (admitTap(event)) onPress();
       }}
