@@ -20,7 +20,14 @@ interface CallOptions {
   timeout?: number;
 }
 
-export type CallInput<E extends Endpoint> = EndpointInput<E> & CallOptions;
+interface Conditional<Answer> {
+  /** An earlier answer whose `version` is its ETag. It is returned again while it holds. */
+  known?: Answer & { version: string };
+}
+
+export type CallInput<E extends Endpoint> = EndpointInput<E> &
+  CallOptions &
+  Conditional<EndpointResult<E>>;
 
 interface CallParts extends CallOptions {
   params?: Record<string, string>;
@@ -58,7 +65,11 @@ export async function request<E extends Endpoint>(
       method: endpoint.method,
       url: endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name] ?? '')),
       params: query,
-      headers: { ...headers, Authorization: accessToken && `Bearer ${accessToken}` },
+      headers: {
+        ...headers,
+        'If-None-Match': input.known?.version,
+        Authorization: accessToken && `Bearer ${accessToken}`,
+      },
       data: body,
       responseType: isDownload ? 'arraybuffer' : undefined,
       signal,
@@ -66,6 +77,7 @@ export async function request<E extends Endpoint>(
     })
     .catch(failWithoutReply);
   setClockByReply(String(reply.headers.date), sentAt);
+  if (reply.status === 304 && input.known) return input.known;
   if (isDownload) reply.data = fileOrError(reply);
 
   if (reply.status < 300 && typeof reply.data === 'object') return reply.data;

@@ -55,7 +55,15 @@ export class SharedAnswer<Value> {
   constructor(readonly renditionIn: (gzipped: boolean) => Promise<Rendition>) {}
 }
 
-export type Answer<Value> = Value | JsonBytes<Value> | SharedAnswer<Value>;
+/** A caller's own answer, whose ETag is cheap to know. It is loaded only for a caller who lacks it. */
+export class VersionedAnswer<Value> {
+  constructor(
+    readonly etag: string,
+    readonly load: () => Promise<Value>,
+  ) {}
+}
+
+export type Answer<Value> = Value | JsonBytes<Value> | SharedAnswer<Value> | VersionedAnswer<Value>;
 
 /** Sets the reply's headers, and returns its body. */
 export async function encodeAnswer(
@@ -63,6 +71,14 @@ export async function encodeAnswer(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<Buffer | string> {
+  if (answer instanceof VersionedAnswer) {
+    reply.header('etag', answer.etag);
+    if (!request.headers['if-none-match']?.includes(answer.etag))
+      return encodeAnswer(await answer.load(), request, reply);
+    reply.code(304);
+    return '';
+  }
+
   if (answer instanceof SharedAnswer) {
     const { bytes, headers } = await answer.renditionIn(takesGzip(request));
     reply.headers(headers);
