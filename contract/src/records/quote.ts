@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField, instantField, whole } from '../input/fields';
 import { limits } from '../input/limits';
-import { hintSchema, offerSchema } from './offer';
+import { hintSchema, quotedOfferSchema } from './offer';
 import { receiptSchema, totalsSchema } from './receipt';
 import { count, id, roubles } from './shared';
 import { refreshAt } from './venue';
@@ -71,7 +71,7 @@ export type Estimate = z.infer<typeof estimateSchema>;
 export const quoteSchema = receiptSchema.extend({
   ...estimateSchema.shape,
   minOrder: roubles,
-  offers: z.array(offerSchema),
+  offers: z.array(quotedOfferSchema),
   hint: hintSchema.nullable(),
   quoteHash: z.string(),
   refreshAt,

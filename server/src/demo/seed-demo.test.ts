@@ -1,5 +1,6 @@
 import {
   demoSignIn,
+  dishCards,
   endpoints,
   HOUR,
   isOpenAt,
@@ -60,7 +61,7 @@ test('every venue has an unreal phone, a logo of its own and a full menu', () =>
 test('every picture is served', async () => {
   const urls = venues.flatMap((venue) => [
     venue.logoUrl,
-    ...dishesOf(venue).map(({ photoUrl }) => photoUrl),
+    ...dishesOf(venue).flatMap(({ photoUrl }) => photoUrl ?? []),
   ]);
   for (const url of new Set(urls)) {
     expect((await server.app.inject(`${url}?size=small`)).statusCode).toBe(200);
@@ -92,6 +93,22 @@ test('the unusual cases are there to be tried', async () => {
   const all = (await Promise.all(lists)).flatMap(({ items }) => items);
   expect(all.filter(({ startsAt }) => startsAt > toIso(server.now))).toHaveLength(1);
   expect(all.filter(({ endsAt }) => endsAt <= toIso(server.now))).toHaveLength(1);
+});
+
+test('menus have sizes, pieces, litres, choices and extras, and one has no photos', async () => {
+  for (const inCity of Object.values(byCity)) {
+    const dishes = inCity.flatMap(dishesOf);
+    for (const unit of [/ см$/, / шт$/, / л$/]) {
+      expect(dishes.some(({ portion }) => unit.test(portion ?? ''))).toBe(true);
+    }
+    const margheritas = dishCards(dishes).filter(([{ name }]) => name.includes('Маргарита'));
+    expect(margheritas.every((sizes) => sizes.length > 1)).toBe(true);
+    const groups = inCity.flatMap(({ optionGroups }) => optionGroups);
+    expect(new Set(groups.map(({ min }) => min))).toEqual(new Set([0, 1]));
+  }
+  expect(venues.filter((venue) => dishesOf(venue).every((dish) => !dish.photoUrl))).toHaveLength(1);
+  const { items } = await customer.call(endpoints.orders);
+  expect(items.flatMap(({ lines }) => lines).some(({ options }) => options.length > 0)).toBe(true);
 });
 
 test('reviews are good and bad, newest first, and fill more than a page', async () => {

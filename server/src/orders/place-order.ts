@@ -1,14 +1,14 @@
-import { optionSet, type Blocker, type Order, type OrderRequest } from '@yuzhny-stol/contract';
+import type { Blocker, Order, OrderRequest } from '@yuzhny-stol/contract';
 import { requireNotBlocked } from '../auth/caller';
 import { notSignedIn } from '../auth/users';
 import type { Context } from '../database/context';
 import { brokenRule } from '../database/queries';
-import { digest } from '../platform/digest';
 import { found, Refusal } from '../platform/refusal';
 import { BALANCE_RULE } from '../points/ledger';
 import { buildQuote, judgeCart } from '../quotes/quote-cart';
 import { draftOrder } from './draft-order';
 import { readOrder } from './history';
+import { hashRequest, madeOrder } from './request-hash';
 import { storeOrder } from './store-order';
 import { readSubmitFacts } from './submit-facts';
 
@@ -28,19 +28,6 @@ const blockerMessages: Record<Blocker['code'], string> = {
 /** Another submit committed between our read and our write: it had this key, or took the points. */
 const lostRaces: (string | undefined)[] = ['orders_one_per_key', BALANCE_RULE];
 
-/** A field that is absent, and one that is null, false or empty, ask for the same order. */
-function hashRequest(request: OrderRequest): string {
-  const lines = request.lines.map(({ dishId, qty, paidWithPoints, optionIds }) => ({
-    dishId,
-    qty,
-    paidWithPoints,
-    optionIds: optionSet(optionIds).join(),
-  }));
-  return digest(
-    JSON.stringify({ ...request, lines }, (_key, value: unknown) => value || undefined),
-  );
-}
-
 /** Null when the database would not admit one more order of this customer. */
 async function submit(
   context: Context,
@@ -50,12 +37,11 @@ async function submit(
 ): Promise<Order | null> {
   const { db, clock, settings } = context;
   const now = clock();
-  const requestHash = hashRequest(request);
   const facts = await readSubmitFacts(db, { userId, key, cart: request }, now);
   const { earlier, account, buyer } = facts;
   if (account.deleted) throw notSignedIn();
   if (earlier) {
-    if (earlier.requestHash === requestHash) return readOrder(db, userId, earlier.id);
+    if (madeOrder(request, earlier)) return readOrder(db, userId, earlier.id);
     throw new Refusal('idempotency_conflict', 'This Idempotency-Key was used for another order');
   }
   requireNotBlocked(account);
@@ -74,7 +60,11 @@ async function submit(
   }
 
   const order = draftOrder(userId, venue.row, request, receipt, now);
-  const terms = { idempotencyKey: key, requestHash, mostWaiting: settings.waitingOrderLimit };
+  const terms = {
+    idempotencyKey: key,
+    requestHash: hashRequest(request),
+    mostWaiting: settings.waitingOrderLimit,
+  };
   try {
     const number = await storeOrder(db, order, terms);
     return number === null ? null : { number, ...order };

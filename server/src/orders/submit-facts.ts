@@ -1,4 +1,4 @@
-import { toIso, type Cart } from '@yuzhny-stol/contract';
+import { toIso, type Address, type Cart } from '@yuzhny-stol/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/engine';
 import { jsonObject, jsonOne } from '../database/json';
@@ -16,7 +16,7 @@ export interface SubmitFacts {
   account: { blocked: boolean; deleted: boolean };
   venue: PricedVenue | null;
   /** The order that this key has already made. */
-  earlier: { id: string; requestHash: string | null } | null;
+  earlier: { id: string; requestHash: string | null; address: Address | null } | null;
 }
 
 const { placeholder } = sql;
@@ -31,7 +31,7 @@ const factsQuery = oncePer((db: Database) =>
         ownVenue: sql<boolean>`exists(select from ${venueOperators}
           where ${venueOperators.userId} = ${users.id} and ${venueOperators.venueId} = ${placeholder('venueId')})`,
         earlier: jsonOne(
-          { id: orders.id, requestHash: orders.requestHash },
+          { id: orders.id, requestHash: orders.requestHash, address: orders.address },
           sql`from ${orders}
             where ${orders.userId} = ${users.id} and ${orders.idempotencyKey} = ${placeholder('key')}`,
         ),

@@ -4,7 +4,7 @@ import type { Context } from '../database/context';
 import { readBalance } from '../points/read-points';
 import { bestDeal, totalsOf, type Terms } from '../pricing/best-deal';
 import { findHint } from '../pricing/hint';
-import { offerOf } from '../pricing/offers';
+import { quotedOffers } from '../pricing/offers';
 import { priceCart } from '../pricing/price-cart';
 import { hashReceipt } from '../pricing/receipt-hash';
 import { findBlockers } from './blockers';
@@ -48,9 +48,7 @@ export function buildQuote(venue: PricedVenue, buyer: Buyer, cart: Cart, now: nu
   return {
     minOrder: terms.minOrder,
     totalWithoutGift: bestDeal(terms, receipt.subtotal, true).total,
-    offers: terms.promotions.map((offer) =>
-      offerOf(terms, offer, receipt.subtotal, cart.declineGift),
-    ),
+    offers: quotedOffers(terms, receipt.subtotal, cart.declineGift),
     hint: findHint(terms, venue.menu, receipt, cart.declineGift),
     blockers,
     quoteHash,
