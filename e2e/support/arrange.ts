@@ -10,6 +10,8 @@ import {
   type CityDraft,
   type Dish,
   type DishDraft,
+  type OptionGroup,
+  type OptionGroupDraft,
   type Order,
   type PromotionDraft,
   type PromotionListing,
@@ -86,6 +88,10 @@ export async function newVenue<Key extends string = never>(
     dishes[key] = await operator.call(endpoints.addDish, { params, body: { ...dish, categoryId } });
   }
   return { ...venue, operator, dishes };
+}
+
+export function newGroup(venue: ArrangedVenue, body: OptionGroupDraft): Promise<OptionGroup> {
+  return venue.operator.call(endpoints.addOptionGroup, { params: { id: venue.id }, body });
 }
 
 /** Live since an hour ago and for a week, unless told otherwise. */
