@@ -8,15 +8,19 @@ import { keyedDigest } from '../platform/digest';
 /** The constraint that refuses a spend beyond the balance. */
 export const BALANCE_RULE = 'users_balance_not_negative';
 
+/** What is kept of a phone once its account is deleted. */
+export async function lastingPhoneHash(db: Database, phone: string): Promise<string> {
+  return keyedDigest(onlyRow(await db.select().from(bonusKey)).key, phone);
+}
+
 export async function grantSignupBonus(
   tx: Database,
   user: { id: string; phone: string },
   createdAt: string,
 ): Promise<void> {
-  const { key } = onlyRow(await tx.select().from(bonusKey));
   const firstTime = await tx
     .insert(signupBonuses)
-    .values({ phoneHash: keyedDigest(key, user.phone) })
+    .values({ phoneHash: await lastingPhoneHash(tx, user.phone) })
     .onConflictDoNothing()
     .returning();
   if (firstTime.length === 0) return;

@@ -81,6 +81,7 @@ export const orders = pgTable(
   },
   (order) => [
     index().on(order.userId, order.number),
+    index().on(order.number),
     uniqueIndex('orders_one_per_key').on(order.userId, order.idempotencyKey),
     index('orders_live').on(order.venueId).where(isLive(order.status)),
     index('orders_awaiting_answer')

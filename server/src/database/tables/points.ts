@@ -33,6 +33,9 @@ export const pointsEntries = pgTable(
   },
   (entry) => [
     index().on(entry.userId, entry.seq),
+    index('points_earned')
+      .on(entry.createdAt)
+      .where(sql`${entry.reason} = 'earn'`),
     uniqueIndex('points_once_per_order_and_reason').on(entry.orderId, entry.reason),
     uniqueIndex('points_one_signup')
       .on(entry.userId)
