@@ -68,8 +68,10 @@ ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_user_id_users_id_fk"
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "option_groups_venue_id_index" ON "option_groups" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "options_group_id_position_index" ON "options" USING btree ("group_id","position");--> statement-breakpoint
+CREATE INDEX "orders_number_index" ON "orders" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "orders_waiting_of_customer" ON "orders" USING btree ("user_id","respond_by") WHERE "orders"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "orders_ended_by_time" ON "orders" USING btree ("venue_id","updated_at") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_ended_by_number" ON "orders" USING btree ("venue_id","number") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');--> statement-breakpoint
+CREATE INDEX "points_earned" ON "points_entries" USING btree ("created_at") WHERE "points_entries"."reason" = 'earn';--> statement-breakpoint
 CREATE INDEX "reviews_reported_seq_index" ON "reviews" USING btree ("reported","seq");--> statement-breakpoint
 CREATE INDEX "reviews_venue_id_reported_seq_index" ON "reviews" USING btree ("venue_id","reported","seq");
