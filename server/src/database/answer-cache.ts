@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { render, SharedAnswer, type Rendition } from '../platform/answers';
+import { render, SharedAnswer, type EncodedAnswer } from '../platform/answers';
 import type { Json } from '../platform/json-bytes';
 import { createCache, type Budget } from './cache';
 import type { Topic } from './change-feed';
@@ -19,7 +19,7 @@ type CachedAnswer<Value> = (
 
 /** A cache of whole answers. It keeps only the encodings asked for, which is mostly the small one. */
 export function createAnswerCache<Value>(budget?: Budget): CachedAnswer<Value> {
-  const cached = createCache<Rendition>(budget);
+  const cached = createCache<EncodedAnswer>(budget);
   const inTurn = pLimit(RENDERS_AT_ONCE);
   return (context, topic, variant, load) =>
     new SharedAnswer((gzipped) =>

@@ -22,7 +22,7 @@ function takesGzip({ headers }: FastifyRequest): boolean {
 }
 
 /** A shared answer as it goes on the wire, in one encoding. */
-export interface Rendition {
+export interface EncodedAnswer {
   bytes: Buffer;
   headers: Record<string, string> & { etag: string };
 }
@@ -33,7 +33,7 @@ async function encode(json: Json<unknown>, gzipped: boolean): Promise<Buffer[]> 
   return Readable.from(json, { highWaterMark: 1 }).compose(createGzip(FAST)).toArray();
 }
 
-export async function render(json: Json<unknown>, gzipped: boolean): Promise<Rendition> {
+export async function render(json: Json<unknown>, gzipped: boolean): Promise<EncodedAnswer> {
   // Always a copy: zlib returns a part of a larger buffer, which a cache would keep alive.
   const bytes = Buffer.concat(await encode(json, gzipped));
   return {
@@ -52,7 +52,7 @@ export async function render(json: Json<unknown>, gzipped: boolean): Promise<Ren
 export class SharedAnswer<Value> {
   declare readonly holds: Value;
 
-  constructor(readonly renditionIn: (gzipped: boolean) => Promise<Rendition>) {}
+  constructor(readonly encoded: (gzipped: boolean) => Promise<EncodedAnswer>) {}
 }
 
 /** A caller's own answer, whose ETag is cheap to know. It is loaded only for a caller who lacks it. */
@@ -80,7 +80,7 @@ export async function encodeAnswer(
   }
 
   if (answer instanceof SharedAnswer) {
-    const { bytes, headers } = await answer.renditionIn(takesGzip(request));
+    const { bytes, headers } = await answer.encoded(takesGzip(request));
     reply.headers(headers);
     if (!request.headers['if-none-match']?.includes(headers.etag)) return bytes;
     reply.code(304);
