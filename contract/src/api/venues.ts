@@ -1,8 +1,14 @@
 import { z } from 'zod';
-import { idField } from '../input/fields';
+import { idField, line } from '../input/fields';
+import { limits } from '../input/limits';
 import { phoneField } from '../input/phone';
-import { linkedOperatorSchema, venueDraftSchema, venueSchema } from '../records/venue';
-import { byId, listOf, nothing, type Endpoint } from './endpoint';
+import {
+  linkedOperatorSchema,
+  scheduleChangeSchema,
+  venueDraftSchema,
+  staffVenueSchema,
+} from '../records/venue';
+import { byId, listOf, nothing, paged, pageOf, retryable, type Endpoint } from './endpoint';
 
 export const venueEndpoints = {
   operatedVenues: {
@@ -10,23 +16,41 @@ export const venueEndpoints = {
     path: '/operator/venues',
     summary: 'The venues that the caller operates',
     access: 'operator',
-    response: listOf(venueSchema),
+    response: listOf(staffVenueSchema),
+  },
+  changeSchedule: {
+    method: 'PATCH',
+    path: '/operator/venues/:id',
+    summary: 'Pause or resume a venue, or change its hours, closed dates or delivery time',
+    access: 'operator',
+    params: byId,
+    body: scheduleChangeSchema,
+    response: staffVenueSchema,
   },
   allVenues: {
     method: 'GET',
     path: '/admin/venues',
-    summary: 'Every venue, inactive ones too, by name',
+    summary: 'Every venue, inactive ones too, by name. `q` searches its name and its city',
     access: 'admin',
-    query: z.object({ cityId: idField.optional() }),
-    response: listOf(venueSchema),
+    query: paged.extend({ cityId: idField.optional(), q: line(0, limits.name).optional() }),
+    response: pageOf(staffVenueSchema),
+  },
+  administeredVenue: {
+    method: 'GET',
+    path: '/admin/venues/:id',
+    summary: 'One venue, also an inactive one',
+    access: 'admin',
+    params: byId,
+    response: staffVenueSchema,
   },
   addVenue: {
     method: 'POST',
     path: '/admin/venues',
     summary: 'Create a venue',
     access: 'admin',
+    headers: retryable,
     body: venueDraftSchema,
-    response: venueSchema,
+    response: staffVenueSchema,
     status: 201,
   },
   editVenue: {
@@ -36,7 +60,7 @@ export const venueEndpoints = {
     access: 'admin',
     params: byId,
     body: venueDraftSchema.partial(),
-    response: venueSchema,
+    response: staffVenueSchema,
   },
   venueOperators: {
     method: 'GET',
@@ -52,6 +76,7 @@ export const venueEndpoints = {
     summary: 'Make a phone an operator of the venue, whether or not it has registered',
     access: 'admin',
     params: byId,
+    headers: retryable,
     body: z.object({ phone: phoneField }),
     response: linkedOperatorSchema,
     status: 201,

@@ -1,8 +1,18 @@
 import { z } from 'zod';
-import { idField, line, nameField, pictureField, roublesField, whole } from '../input/fields';
+import {
+  idField,
+  instantField,
+  line,
+  nameField,
+  pictureField,
+  roublesField,
+  whole,
+} from '../input/fields';
 import { limits } from '../input/limits';
 import { phoneField } from '../input/phone';
+import { refuse } from '../input/problems';
 import { hoursSchema, scheduleSchema } from '../rules/opening-hours';
+import { dateField } from '../rules/time';
 import { menuSectionSchema } from './menu';
 import { optionGroupSchema } from './options';
 import { promotionListingSchema } from './promotion';
@@ -26,18 +36,20 @@ export const cuisines = [
 export type Cuisine = (typeof cuisines)[number];
 
 /** A state register's number, which documents often print in groups. */
-const registerNumber = (digits: RegExp): z.ZodString =>
+const registerNumber = (rule: 'ogrn' | 'inn', digits: RegExp): z.ZodString =>
   line(1, limits.name)
     .overwrite((value) => value.replace(/[\s-]/g, ''))
-    .regex(digits);
+    .superRefine((value, context) => {
+      if (!digits.test(value)) refuse(context, rule);
+    });
 
 /** Who sells the food. Consumer law has an aggregator show this. */
 export const sellerSchema = z.object({
   legalName: line(1, limits.comment),
   address: line(1, limits.comment),
   /** ОГРН of a company, or ОГРНИП of a sole trader. */
-  ogrn: registerNumber(/^(\d{13}|\d{15})$/),
-  inn: registerNumber(/^(\d{10}|\d{12})$/),
+  ogrn: registerNumber('ogrn', /^(\d{13}|\d{15})$/),
+  inn: registerNumber('inn', /^(\d{10}|\d{12})$/),
 });
 export type Seller = z.infer<typeof sellerSchema>;
 
@@ -122,6 +134,23 @@ export const venueDraftSchema = z.object({
   active: z.boolean().optional(),
 });
 export type VenueDraft = z.infer<typeof venueDraftSchema>;
+
+export const MOST_CLOSED_DATES = 100;
+
+/** What an operator may change of a venue. */
+export const scheduleChangeSchema = z
+  .object({
+    /** Null ends a pause. */
+    pausedUntil: instantField.nullable(),
+    closedDates: z
+      .array(dateField)
+      .max(MOST_CLOSED_DATES)
+      .overwrite((dates) => [...new Set(dates)].sort()),
+    hours: hoursSchema,
+    deliveryMinutes: deliveryMinutesField,
+  })
+  .partial();
+export type ScheduleChange = z.infer<typeof scheduleChangeSchema>;
 
 /** `name` is null until the linked phone signs in for the first time. */
 export const linkedOperatorSchema = z.object({

@@ -29,6 +29,8 @@ export interface OpeningPeriod {
 }
 
 export const RESPONSE_WINDOW = 10 * MINUTE;
+/** This many orders in a row that run out of time pause their venue. */
+export const UNANSWERED_TO_PAUSE = 3;
 const SLOT_STEP = 30 * MINUTE;
 const SLOT_HORIZON = 48 * HOUR;
 const EPOCH_WEEKDAY = 4;

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { z } from 'zod';
 
 dayjs.extend(utc);
 
@@ -10,6 +11,9 @@ export const DAY = 24 * HOUR;
 
 /** All three regions keep UTC+3 all year. */
 export const MOSCOW_OFFSET = 3 * HOUR;
+
+/** A day of Moscow's calendar: `2027-03-09`. */
+export const dateField = z.iso.date({ abort: true }).regex(/^[1-9]/, { abort: true });
 
 export function toIso(at: number): string {
   return new Date(at).toISOString();

@@ -7,6 +7,8 @@ import { invalidInput, Refusal } from '../platform/refusal';
 import { applyMove, expiry, type Move, type MoveTarget } from './apply-move';
 import { readOrder } from './history';
 import { readIncomingOrder } from './incoming';
+import { operatedBy } from './operated-order';
+import { pauseIfSilent } from './pause-silent-venue';
 
 async function moveOrRefuse({ db, clock }: Context, target: MoveTarget, move: Move): Promise<void> {
   const { made, status } = await applyMove(db, target, move, clock());
@@ -33,20 +35,19 @@ export async function moveOrder(
     if (!reason) throw invalidInput({ field: 'reason', rule: 'required' });
     move.reason = reason;
   }
-  const target: MoveTarget = {
-    id,
-    isMine: ({ venueId }) => operator.operatedVenueIds.includes(venueId),
-  };
-  await moveOrRefuse(context, target, move);
+  await moveOrRefuse(context, { id, isMine: operatedBy(operator) }, move);
   return readIncomingOrder(context.db, id);
 }
 
 /** Rejects every order whose deadline has passed. Any number of processes may run it at once. */
-export async function rejectOverdueOrders({ db, clock }: Context): Promise<void> {
+export async function rejectOverdueOrders(context: Context): Promise<void> {
+  const { db, clock } = context;
   const overdue = await db
-    .select({ id: orders.id })
+    .select({ id: orders.id, venueId: orders.venueId })
     .from(orders)
     .where(sql`${orders.status} = 'submitted' and ${orders.respondBy} <= ${toIso(clock())}`)
     .orderBy(orders.respondBy);
   for (const order of overdue) await applyMove(db, order, expiry, clock());
+  for (const venueId of new Set(overdue.map((order) => order.venueId)))
+    await pauseIfSilent(context, venueId);
 }

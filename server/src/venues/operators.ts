@@ -5,8 +5,11 @@ import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { users } from '../database/tables/users';
 import { venueOperators } from '../database/tables/venues';
-import { found } from '../platform/refusal';
+import { found, invalidInput } from '../platform/refusal';
 import { requireVenue } from './venues';
+
+const MOST_OPERATORS_OF_A_VENUE = 100;
+const MOST_VENUES_OF_AN_OPERATOR = 500;
 
 export async function listOperators(db: Database, venueId: string): Promise<LinkedOperator[]> {
   await requireVenue(db, venueId);
@@ -32,6 +35,13 @@ export function linkOperator(
     await requireVenue(tx, venueId);
     const { id: userId, name } = await reserveUser(tx, phone, toIso(clock()));
     await tx.insert(venueOperators).values({ venueId, userId }).onConflictDoNothing();
+    for (const [field, links, limit] of [
+      ['operators', eq(venueOperators.venueId, venueId), MOST_OPERATORS_OF_A_VENUE],
+      ['venues', eq(venueOperators.userId, userId), MOST_VENUES_OF_AN_OPERATOR],
+    ] as const) {
+      if ((await tx.$count(venueOperators, links)) > limit)
+        throw invalidInput({ field, rule: 'too_many', limit });
+    }
     return { venueId, userId, phone, name };
   });
 }
