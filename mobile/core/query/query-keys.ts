@@ -23,6 +23,7 @@ export const queryKeys = {
     all: ['cities'],
     active: ['cities', 'active'],
     administered: ['cities', 'administered'],
+    retired: (id: string | null) => ['cities', 'retired', { id }] as const,
   },
 
   venues: {
@@ -32,8 +33,8 @@ export const queryKeys = {
     slots: (id: string) => ['venues', 'slots', id] as const,
     reviews: (id: string) => ['venues', 'reviews', id] as const,
     promotionFeed: (cityId: string) => ['venues', 'promotion-feed', cityId] as const,
-    pricedFeed: (cityId: string, amount: number | null) =>
-      ['venues', 'priced-feed', cityId, { amount }] as const,
+    promotionFeedPart: (cityId: string, request: object) =>
+      ['venues', 'promotion-feed-part', cityId, request] as const,
     comparison: (ids: readonly string[], amount?: number) =>
       ['venues', 'comparison', ids, { amount }] as const,
     dishSearch: (request: object) => ['venues', 'dish-search', request] as const,
@@ -41,6 +42,7 @@ export const queryKeys = {
     pointsShelf: (cityId: string) => ['venues', 'points-shelf', cityId] as const,
     operated: ['venues', 'operated'],
     editedPromotions: (id: string) => ['venues', 'edited-promotions', id] as const,
+    editedPromotion: (id?: string) => ['venues', 'edited-promotion', { id }] as const,
     promotionPreview: (request: object | null) => ['venues', 'promotion-preview', request] as const,
     administered: (cityId?: string) => ['venues', 'administered', { cityId }] as const,
     operators: (id: string) => ['venues', 'operators', id] as const,
