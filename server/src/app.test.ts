@@ -43,7 +43,7 @@ test('a customer registers, orders, earns points and reviews', async () => {
   expect((await customer.call(endpoints.ledger)).items.map(({ amount }) => amount)).toEqual([
     61, -600, 1000,
   ]);
-  expect((await customer.call(endpoints.orderPulses)).items).toMatchObject([
+  expect((await customer.call(endpoints.orderProgress)).items).toMatchObject([
     { status: 'delivered' },
   ]);
   expect((await customer.call(endpoints.recentAddresses, { query: { cityId } })).items).toEqual([
