@@ -2,8 +2,8 @@ import { limits, MINUTE } from '@yuzhny-stol/contract';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { accountRoutes } from './account/routes';
 import { admitCaller } from './auth/caller';
-import type { CodeSender } from './auth/codes';
 import { authRoutes } from './auth/routes';
+import type { SignInCodes } from './auth/sign-in';
 import { catalogueRoutes } from './catalogue/routes';
 import { cityRoutes } from './cities/routes';
 import { compareRoutes } from './compare/routes';
@@ -29,7 +29,7 @@ import { venueRoutes } from './venues/routes';
 
 export interface AppParts {
   context: Context;
-  sendCode: CodeSender;
+  codes: SignInCodes;
   logger?: FastifyBaseLogger;
   /** The folder of the app's web build. */
   webBuild?: string;
@@ -54,13 +54,13 @@ const subjects = [
   venueRoutes,
 ];
 
-async function api(scope: FastifyInstance, { context, sendCode }: AppParts): Promise<void> {
+async function api(scope: FastifyInstance, { context, codes }: AppParts): Promise<void> {
   await installApiPlumbing(scope, context.settings);
   const serve = createRouter(scope, {
     admit: (authorization, access) => admitCaller(context, authorization, access),
     caughtUp: context.changes.caughtUp,
   });
-  authRoutes(serve, context, sendCode);
+  authRoutes(serve, context, codes);
   for (const mount of subjects) mount(serve, context);
   await scope.register(imageRoutes, { context });
   scope.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
@@ -70,7 +70,7 @@ async function api(scope: FastifyInstance, { context, sendCode }: AppParts): Pro
 
 /** Builds the app without listening, so that tests can call it directly. */
 export function buildApp(parts: AppParts): FastifyInstance {
-  const { trustedProxies, publicUrl } = parts.context.settings;
+  const { trustedProxies = ['loopback'], publicUrl } = parts.context.settings;
   const app = Fastify({
     loggerInstance: parts.logger,
     logController: new RequestLog(),

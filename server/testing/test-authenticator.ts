@@ -1,11 +1,13 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
-import type {
-  PasskeyAssertion,
-  PasskeyAttestation,
-  PasskeyCreationOptions,
-  PasskeyRequestOptions,
+import {
+  endpoints,
+  type PasskeyAssertion,
+  type PasskeyAttestation,
+  type PasskeyCreationOptions,
+  type PasskeyRequestOptions,
 } from '@yuzhny-stol/contract';
+import type { TestClient } from './test-client';
 
 const sha256 = (value: string | Buffer) => createHash('sha256').update(value).digest();
 const encode = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64url');
@@ -20,6 +22,11 @@ export class TestAuthenticator {
     public origin = 'http://localhost:3000',
     readonly id = randomBytes(16),
   ) {}
+
+  async enrol(owner: TestClient): Promise<void> {
+    const body = this.create(await owner.call(endpoints.beginAddingPasskey));
+    await owner.call(endpoints.addPasskey, { body });
+  }
 
   create({ challenge, rp }: PasskeyCreationOptions): PasskeyAttestation {
     const { x, y } = this.keys.publicKey.export({ format: 'jwk' });

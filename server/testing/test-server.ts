@@ -2,10 +2,12 @@ import { endpoints, fromMoscowClock, type User } from '@yuzhny-stol/contract';
 import type { SQL } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { buildApp } from '../src/app';
 import { readAccessToken, signAccessToken } from '../src/auth/access-tokens';
+import type { CodeSender } from '../src/auth/code-senders';
 import { startSession } from '../src/auth/sessions';
+import { textedCodes } from '../src/auth/texted-codes';
 import { registerUser } from '../src/auth/users';
 import type { Context } from '../src/database/context';
 import type { Engine } from '../src/database/engine';
@@ -26,6 +28,7 @@ export class TestServer {
   readonly stranger = new TestClient(() => this.app);
   /** The last code sent to each phone. */
   readonly codes = new Map<string, string>();
+  sendCode: CodeSender = async (phone, code) => void this.codes.set(phone, code);
 
   /** Every route that Fastify has registered, as `GET /api/venues/:id`. */
   readonly routes: string[] = [];
@@ -41,15 +44,16 @@ export class TestServer {
     const settings = {
       demo: false,
       secret: 'a secret for tests, long enough to be real',
-      adminPhone: ADMIN_PHONE,
+      adminPhones: [ADMIN_PHONE],
       rateLimit: 1e9,
+      codesPerHour: 1e9,
       waitingOrderLimit: null,
       ...overrides,
     };
     this.context = { db: engine.db, changes: engine.changes, clock: () => this.now, settings };
     this.app = buildApp({
       context: this.context,
-      sendCode: async (phone, code) => void this.codes.set(phone, code),
+      codes: textedCodes((phone, code) => this.sendCode(phone, code)),
       logger: pino({ level: 'error' }),
     });
     this.app.addHook('onRoute', ({ method, url }) => {
@@ -62,6 +66,14 @@ export class TestServer {
   async stop(): Promise<void> {
     await this.app.close();
     await this.engine.close();
+  }
+
+  /** Until the end of the running test. */
+  changeSettings(changes: Partial<Settings>): void {
+    const { settings } = this.context;
+    const before = { ...settings };
+    Object.assign(settings, changes);
+    onTestFinished(() => void Object.assign(settings, before));
   }
 
   newPhone(): string {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { id, instant } from '../records/shared';
 import { signedInSchema } from '../records/user';
-import { nothing, type Endpoint } from './endpoint';
+import { byId, listOf, nothing, type Endpoint } from './endpoint';
 
 const encoded = z
   .string()
@@ -40,6 +41,9 @@ const assertionSchema = z.object({
 });
 export type PasskeyAssertion = z.infer<typeof assertionSchema>;
 
+const passkeySchema = z.object({ id, createdAt: instant, lastUsedAt: instant.nullable() });
+export type Passkey = z.infer<typeof passkeySchema>;
+
 export const passkeyEndpoints = {
   passkeyDomain: {
     method: 'GET',
@@ -78,5 +82,20 @@ export const passkeyEndpoints = {
     body: attestationSchema,
     response: nothing,
     status: 201,
+  },
+  passkeys: {
+    method: 'GET',
+    path: '/me/passkeys',
+    summary: "The user's passkeys, oldest first",
+    access: 'user',
+    response: listOf(passkeySchema),
+  },
+  removePasskey: {
+    method: 'DELETE',
+    path: '/me/passkeys/:id',
+    summary: 'Stop accepting a passkey',
+    access: 'user',
+    params: byId,
+    response: passkeySchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -20,6 +20,13 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** A deleted account has neither phone nor name. A linked operator has no name until sign-in. */
+export const administeredUserSchema = userSchema.extend({
+  phone: z.string().nullable(),
+  name: z.string().nullable(),
+});
+export type AdministeredUser = z.infer<typeof administeredUserSchema>;
+
 export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.infer<typeof tokenPairSchema>;
 

@@ -1,6 +1,7 @@
 import { DAY, toIso, type User } from '@yuzhny-stol/contract';
 import { and, eq, exists, isNotNull, lte, not } from 'drizzle-orm';
-import { forgetCodes } from '../auth/codes';
+import { leaveBlockWithPhone } from '../auth/blocked-phones';
+import { forgetCodes } from '../auth/stored-codes';
 import { lockUser, readUser } from '../auth/users';
 import type { Context } from '../database/context';
 import { passkeyChallenges, passkeys, sessions } from '../database/tables/auth';
@@ -33,9 +34,10 @@ export function deleteAccount(context: Context, userId: string): Promise<User> {
       await tx.delete(table).where(eq(table.userId, userId));
     }
     await forgetCodes(tx, context.settings, phone);
+    if (lastSeen.blocked) await leaveBlockWithPhone(tx, phone, lastSeen.blockReason);
     await tx
       .update(users)
-      .set({ name: null, phone: null, cityId: null, deletedAt: toIso(now) })
+      .set({ name: null, phone: null, cityId: null, blockReason: null, deletedAt: toIso(now) })
       .where(eq(users.id, userId));
     return lastSeen;
   });

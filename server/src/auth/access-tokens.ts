@@ -33,13 +33,16 @@ export function signAccessToken({ settings, clock }: Context, session: SessionRe
   return codecFor(settings).sign({ sub: session.userId, sid: session.sessionId, exp });
 }
 
-export function readAccessToken({ settings, clock }: Context, token: string): SessionRef {
+/** Refuses a token that we did not sign. An expired one still says whose it was. */
+export function readAccessToken(
+  { settings, clock }: Context,
+  token: string,
+): SessionRef & { expired: boolean } {
   let claims: Claims;
   try {
     claims = codecFor(settings).verified.memo(token);
   } catch {
     throw notSignedIn();
   }
-  if (claims.exp * SECOND <= clock()) throw notSignedIn();
-  return { userId: claims.sub, sessionId: claims.sid };
+  return { userId: claims.sub, sessionId: claims.sid, expired: claims.exp * SECOND <= clock() };
 }

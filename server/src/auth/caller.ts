@@ -1,5 +1,5 @@
 import type { Access } from '@yuzhny-stol/contract';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { createCache, type Loaded } from '../database/cache';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
@@ -20,12 +20,21 @@ const callerQuery = oncePer((db: Database) =>
     .prepare('caller'),
 );
 
-async function loadCaller({ db, settings }: Context, session: SessionRef): Promise<Loaded<Caller>> {
-  const [row] = await callerQuery(db).execute({ sessionId: session.sessionId });
-  if (!row) throw notSignedIn();
+/** A device that missed the reply to a deletion learns of it from this. */
+async function refusalOfOldToken(db: Database, userId: string): Promise<Refusal> {
+  const deleted = await db.$count(users, and(eq(users.id, userId), isNotNull(users.deletedAt)));
+  return notSignedIn(deleted > 0 ? { accountDeleted: true } : undefined);
+}
+
+async function loadCaller(
+  { db, settings }: Context,
+  { userId, sessionId }: SessionRef,
+): Promise<Loaded<Caller>> {
+  const [row] = await callerQuery(db).execute({ sessionId });
+  if (!row) throw await refusalOfOldToken(db, userId);
   const role = roleOf(settings, row.phone, row.venueIds.length);
   return {
-    value: { role, operatedVenueIds: row.venueIds, blocked: row.blocked, ...session },
+    value: { userId, sessionId, role, operatedVenueIds: row.venueIds, blocked: row.blocked },
     bytes: 600 + 64 * row.venueIds.length,
   };
 }
@@ -41,6 +50,7 @@ export async function admitCaller(
   const token = /^bearer (\S+)$/i.exec(authorization ?? '')?.[1];
   if (!token) throw notSignedIn();
   const session = readAccessToken(context, token);
+  if (session.expired) throw await refusalOfOldToken(context.db, session.userId);
   const caller = await cachedCaller(context, `user:${session.userId}`, session.sessionId, () =>
     loadCaller(context, session),
   );
@@ -59,6 +69,6 @@ export function requireOperatorOf(actor: Actor, venueId: string): void {
   }
 }
 
-export function requireNotBlocked(actor: Actor): void {
+export function requireNotBlocked(actor: Pick<Actor, 'blocked'>): void {
   if (actor.blocked) throw new Refusal('account_blocked', 'This account may not order or review');
 }

@@ -2,87 +2,96 @@ import { HOUR, MINUTE, toIso } from '@yuzhny-stol/contract';
 import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/engine';
 import { signInCodes, signInFailures } from '../database/tables/auth';
-import { tooManyRequests } from '../platform/refusal';
+import { tooManyRequests, type Refusal } from '../platform/refusal';
 import type { Settings } from '../platform/settings';
+import type { Claimant } from './stored-codes';
 
-export const CODE_LENGTH = 6;
 export const RESEND_WAIT = MINUTE;
 /** The longest span over which anything is counted. Older rows can go. */
 export const LIMIT_WINDOW = HOUR;
 
-const CODES_PER_PHONE = 5;
-const FAILURES_PER_PHONE = 10;
+// One address can use up only a part of a phone's allowance, so the owner always has some left.
+const codesAnHour = { fromOneAddress: 5, inAll: 10 };
+const missesAnHour = { fromOneAddress: 10, inAll: 30 };
 /** An address gets one code an hour for every so many requests a minute that it may make. */
 const REQUESTS_PER_CODE = 60;
 
 interface Limit {
   what: string;
-  table: typeof signInCodes | typeof signInFailures;
   rows: SQL | undefined;
   most: number;
-  window: number;
-  details?: object;
+  window?: number;
 }
 
-async function enforce(tx: Database, now: number, limit: Limit): Promise<void> {
-  const { what, table, rows, most, window, details } = limit;
-  const [oldestThatCounts] = await tx
-    .select({ at: table.createdAt })
-    .from(table)
-    .where(and(rows, gt(table.createdAt, toIso(now - window))))
-    .orderBy(desc(table.createdAt))
-    .offset(most - 1)
-    .limit(1);
-  if (oldestThatCounts)
-    throw tooManyRequests(what, Date.parse(oldestThatCounts.at) + window - now, details);
-}
-
-/** Makes requests for one phone, or from one address, take turns across all processes. */
-export async function takeTurn(tx: Database, hash: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${hash}, 0))`);
-}
-
-export async function enforceSendLimits(
+/** Of the limits that are reached, the refusal with the longest wait. */
+async function refusalBy(
   tx: Database,
-  settings: Settings,
-  { phoneHash, addressHash }: { phoneHash: string; addressHash: string },
+  table: typeof signInCodes | typeof signInFailures,
+  limits: Limit[],
   now: number,
-): Promise<void> {
-  const hourly = { table: signInCodes, window: LIMIT_WINDOW };
-  await takeTurn(tx, addressHash);
-  await enforce(tx, now, {
-    ...hourly,
-    what: 'codes from this address',
-    rows: eq(signInCodes.addressHash, addressHash),
-    most: Math.max(CODES_PER_PHONE, Math.ceil(settings.rateLimit / REQUESTS_PER_CODE)),
-  });
-  if (settings.demo) return;
+): Promise<Refusal | undefined> {
+  let longest = { what: '', wait: 0 };
+  for (const { what, rows, most, window = LIMIT_WINDOW } of limits) {
+    const [oldestThatCounts] = await tx
+      .select({ at: table.createdAt })
+      .from(table)
+      .where(and(rows, gt(table.createdAt, toIso(now - window))))
+      .orderBy(desc(table.createdAt))
+      .offset(most - 1)
+      .limit(1);
+    const wait = oldestThatCounts ? Date.parse(oldestThatCounts.at) + window - now : 0;
+    if (wait > longest.wait) longest = { what, wait };
+  }
+  return longest.wait > 0 ? tooManyRequests(longest.what, longest.wait) : undefined;
+}
 
-  await takeTurn(tx, phoneHash);
-  const toPhone = eq(signInCodes.phoneHash, phoneHash);
+/** Makes the requests that share a limit take turns across all processes. */
+async function takeTurn(tx: Database, key: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+}
+
+/** Why no code may be sent now, if so. The answer holds until the transaction ends. */
+export async function refusalToSend(
+  tx: Database,
+  { rateLimit, codesPerHour }: Settings,
+  { phoneHash, addressHash, toNewcomer }: Claimant & { toNewcomer: boolean },
+  now: number,
+): Promise<Refusal | undefined> {
+  const fromAddress = eq(signInCodes.addressHash, addressHash);
+  const toPhone = and(eq(signInCodes.phoneHash, phoneHash), eq(signInCodes.sent, true));
   const what = 'codes for this phone';
-  await enforce(tx, now, { ...hourly, what, rows: toPhone, most: CODES_PER_PHONE });
-  await enforce(tx, now, {
-    what,
-    table: signInCodes,
-    rows: and(toPhone, eq(signInCodes.sent, true)),
-    most: 1,
-    window: RESEND_WAIT,
-    // Tells a client whose first reply was lost that a code is on its way.
-    details: { codeLength: CODE_LENGTH },
-  });
+  const limits: Limit[] = [
+    { what, rows: and(toPhone, fromAddress), most: 1, window: RESEND_WAIT },
+    { what, rows: and(toPhone, fromAddress), most: codesAnHour.fromOneAddress },
+    { what, rows: toPhone, most: codesAnHour.inAll },
+    {
+      what: 'codes from this address',
+      rows: fromAddress,
+      most: Math.max(codesAnHour.fromOneAddress, Math.ceil(rateLimit / REQUESTS_PER_CODE)),
+    },
+  ];
+  await takeTurn(tx, addressHash);
+  await takeTurn(tx, phoneHash);
+  if (toNewcomer) {
+    await takeTurn(tx, 'newcomers');
+    limits.push({ what: 'sign-ups', rows: sql`${signInCodes.toNewcomer}`, most: codesPerHour });
+  }
+  return refusalBy(tx, signInCodes, limits, now);
 }
 
-export async function enforceGuessLimit(
+/** Why no code may be tried now, if so. The answer holds until the transaction ends. */
+export async function refusalToTry(
   tx: Database,
-  phoneHash: string,
+  { phoneHash, addressHash }: Claimant,
   now: number,
-): Promise<void> {
-  await enforce(tx, now, {
-    what: 'wrong codes',
-    table: signInFailures,
-    rows: eq(signInFailures.phoneHash, phoneHash),
-    most: FAILURES_PER_PHONE,
-    window: LIMIT_WINDOW,
-  });
+): Promise<Refusal | undefined> {
+  const atPhone = eq(signInFailures.phoneHash, phoneHash);
+  const fromAddress = eq(signInFailures.addressHash, addressHash);
+  const what = 'wrong codes';
+  const limits = [
+    { what, rows: and(atPhone, fromAddress), most: missesAnHour.fromOneAddress },
+    { what, rows: atPhone, most: missesAnHour.inAll },
+  ];
+  await takeTurn(tx, phoneHash);
+  return refusalBy(tx, signInFailures, limits, now);
 }

@@ -3,38 +3,71 @@ import { unescape } from 'node:querystring';
 import { SECOND, toIso } from '@yuzhny-stol/contract';
 import type { Clock } from '../platform/clock';
 import { OWNER_ONLY } from '../platform/durable-files';
+import { isGatewayTemplate } from '../platform/environment';
 import { Refusal } from '../platform/refusal';
-import type { CodeSender } from './codes';
+
+export type CodeSender = (phone: string, code: string) => Promise<void>;
+
+/** The gateway did not answer in time, so the message may still arrive. */
+export class UnconfirmedSend extends Refusal {
+  override readonly cause = new Error('The code gateway timed out');
+
+  constructor() {
+    super('code_not_sent', 'The code is late; enter it if it arrives, or try again');
+  }
+}
 
 function notSent(why: string): Refusal {
   const refusal = new Refusal('code_not_sent', 'The code could not be sent; try again');
   return Object.assign(refusal, { cause: new Error(`The code gateway ${why}`) });
 }
 
-/** Posts `{phone, code}` to the deployer's gateway. A login in its address becomes Basic auth. */
-export function gatewaySender(address: string, timeoutMs = 5 * SECOND): CodeSender {
-  const url = new URL(address);
-  const headers = new Headers({ 'content-type': 'application/json' });
+function failWithoutAnswer({ name, cause }: Error & { cause?: { code?: string } }): never {
+  if (name === 'TimeoutError') throw new UnconfirmedSend();
+  throw notSent(`is out of reach (${cause?.code ?? name})`);
+}
+
+type Message = Record<'phone' | 'code' | 'text', string>;
+
+function fillIn(template: string, message: Message): string {
+  return template.replace(/\{(phone|code|text)\}/g, (_, field: keyof Message) =>
+    encodeURIComponent(message[field]),
+  );
+}
+
+function requestTo(address: string, message: Message): Request {
+  const url = new URL(fillIn(address, message));
+  const headers = new Headers();
   if (url.username) {
     const login = Buffer.from(unescape(`${url.username}:${url.password}`));
     headers.set('authorization', `Basic ${login.toString('base64')}`);
     url.username = url.password = '';
   }
+  if (isGatewayTemplate(address)) return new Request(url, { headers });
+  headers.set('content-type', 'application/json');
+  return new Request(url, { method: 'POST', headers, body: JSON.stringify(message) });
+}
+
+interface Gateway {
+  /** A template is filled in and fetched; any other gets a POST. A login becomes Basic auth. */
+  address: string;
+  /** What the answer matches when the message is sent. */
+  ok?: RegExp;
+  timeoutMs?: number;
+}
+
+export function gatewaySender({ address, ok, timeoutMs = 5 * SECOND }: Gateway): CodeSender {
   return async (phone, code) => {
-    const response = await fetch(url, {
-      method: 'POST',
-      headers,
-      body: JSON.stringify({ phone, code }),
+    // Within 70 characters, which is one SMS in Cyrillic.
+    const text = `Код для входа в «Южный стол»: ${code}. Никому его не сообщайте.`;
+    const response = await fetch(requestTo(address, { phone, code, text }), {
       // A code goes to the configured address and nowhere else.
       redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
-    }).catch(({ name, cause }: Error & { cause?: { code?: string } }) => {
-      throw notSent(
-        name === 'TimeoutError' ? 'timed out' : `is out of reach (${cause?.code ?? name})`,
-      );
-    });
-    await response.body?.cancel();
+    }).catch(failWithoutAnswer);
+    const answer = await response.text().catch(failWithoutAnswer);
     if (!response.ok) throw notSent(`answered ${response.status}`);
+    if (ok && !ok.test(answer)) throw notSent('gave an answer that CODE_GATEWAY_OK does not match');
   };
 }
 

@@ -1,4 +1,4 @@
-import { endpoints, MINUTE } from '@yuzhny-stol/contract';
+import { endpoints, limits, MINUTE, toIso } from '@yuzhny-stol/contract';
 import { expect, test } from 'vitest';
 import { TestAuthenticator } from '../../testing/test-authenticator';
 import { useTestServer } from '../../testing/test-server';
@@ -13,9 +13,7 @@ const { stranger } = server;
 
 async function enrol(device = new TestAuthenticator(SITE)) {
   const owner = await server.person();
-  await owner.call(endpoints.addPasskey, {
-    body: device.create(await owner.call(endpoints.beginAddingPasskey)),
-  });
+  await device.enrol(owner);
   return { owner, device };
 }
 
@@ -64,4 +62,33 @@ test("a deleted account's passkey is refused", async () => {
   const { owner, device } = await enrol();
   await owner.call(endpoints.deleteMe);
   expect(await refusalOf(await answer(device))).toBe('passkey_refused');
+});
+
+test('passkeys are listed with their last use, and a removed one signs in no more', async () => {
+  const { owner, device: lost } = await enrol(new TestAuthenticator(SITE, Buffer.alloc(200, 1)));
+  const added = toIso(server.now);
+  server.now += MINUTE;
+  const kept = new TestAuthenticator(SITE);
+  await kept.enrol(owner);
+  await stranger.call(endpoints.verifyPasskey, await answer(lost));
+  const { items } = await owner.call(endpoints.passkeys);
+  expect(items).toMatchObject([
+    { createdAt: added, lastUsedAt: toIso(server.now) },
+    { lastUsedAt: null },
+  ]);
+
+  await owner.call(endpoints.removePasskey, { params: items[0] });
+  expect((await owner.call(endpoints.passkeys)).items).toEqual([items[1]]);
+  expect(await refusalOf(await answer(lost))).toBe('passkey_refused');
+  await stranger.call(endpoints.verifyPasskey, await answer(kept));
+});
+
+test('one passkey past the limit is refused, naming it', async () => {
+  const owner = await server.person();
+  for (let count = 0; count < limits.passkeysPerUser; count += 1)
+    await new TestAuthenticator(SITE).enrol(owner);
+  const body = new TestAuthenticator(SITE).create(await owner.call(endpoints.beginAddingPasskey));
+  expect((await owner.refusal(endpoints.addPasskey, { body })).message).toBe(
+    'passkeys must have at most 20 items',
+  );
 });

@@ -1,16 +1,20 @@
 import { verifyAuthenticationResponse, verifyRegistrationResponse } from '@simplewebauthn/server';
 import {
+  limits,
   spellPhone,
   toIso,
+  type Passkey,
   type PasskeyAssertion,
   type PasskeyAttestation,
   type PasskeyCreationOptions,
   type PasskeyRequestOptions,
   type SignedIn,
 } from '@yuzhny-stol/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../database/context';
+import type { Database } from '../database/engine';
 import { passkeys } from '../database/tables/auth';
+import { found, invalidInput } from '../platform/refusal';
 import {
   issueChallenge,
   passkeyDomain,
@@ -23,6 +27,12 @@ import { lockUser, readUser } from './users';
 const type = 'public-key';
 /** ES256 and RS256, in COSE's numbers. Between them they cover every platform. */
 const algorithms = [-7, -257];
+
+const listed = {
+  id: passkeys.handle,
+  createdAt: passkeys.createdAt,
+  lastUsedAt: passkeys.lastUsedAt,
+};
 
 function asCredential<Answer extends { id: string }>(answer: Answer) {
   return { ...answer, rawId: answer.id, type, clientExtensionResults: {} } as const;
@@ -65,6 +75,9 @@ export async function addPasskey(
 
   await context.db.transaction(async (tx) => {
     await lockUser(tx, userId);
+    if ((await tx.$count(passkeys, eq(passkeys.userId, userId))) >= limits.passkeysPerUser) {
+      throw invalidInput({ field: 'passkeys', rule: 'too_many', limit: limits.passkeysPerUser });
+    }
     const added = await tx
       .insert(passkeys)
       .values({
@@ -78,6 +91,22 @@ export async function addPasskey(
       .returning({ id: passkeys.id });
     if (added.length === 0) passkeyRefused();
   });
+}
+
+export function listPasskeys(db: Database, userId: string): Promise<Passkey[]> {
+  return db
+    .select(listed)
+    .from(passkeys)
+    .where(eq(passkeys.userId, userId))
+    .orderBy(passkeys.createdAt, passkeys.handle);
+}
+
+export async function removePasskey(db: Database, userId: string, id: string): Promise<Passkey> {
+  const [removed] = await db
+    .delete(passkeys)
+    .where(and(eq(passkeys.userId, userId), eq(passkeys.handle, id)))
+    .returning(listed);
+  return found(removed, 'passkey');
 }
 
 export async function beginPasskeySignIn(context: Context): Promise<PasskeyRequestOptions> {
@@ -100,7 +129,7 @@ export async function verifyPasskey(context: Context, signed: PasskeyAssertion):
 
   await context.db
     .update(passkeys)
-    .set({ counter: authenticationInfo.newCounter })
+    .set({ counter: authenticationInfo.newCounter, lastUsedAt: toIso(context.clock()) })
     .where(thePasskey);
   return startSession(context, userId);
 }

@@ -1,5 +1,5 @@
 import { DAY, toIso, type SignedIn, type TokenPair } from '@yuzhny-stol/contract';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, ne } from 'drizzle-orm';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { onlyRow } from '../database/queries';
@@ -43,6 +43,17 @@ export function startSession(context: Context, userId: string): Promise<SignedIn
 
 export async function endSession(db: Database, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function endOtherSessions(
+  db: Database,
+  { userId, sessionId }: SessionRef,
+): Promise<{ ended: number }> {
+  const ended = await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.id, sessionId)))
+    .returning({ id: sessions.id });
+  return { ended: ended.length };
 }
 
 /**

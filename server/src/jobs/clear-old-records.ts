@@ -13,6 +13,7 @@ import {
   signInCodes,
   signInFailures,
 } from '../database/tables/auth';
+import { idempotencyKeys } from '../database/tables/idempotency';
 import { outbox } from '../database/tables/notifications';
 
 const OUTBOX_LIFE = 7 * DAY;
@@ -32,6 +33,7 @@ export async function clearOldRecords({ db, clock }: Context): Promise<void> {
   await clear(db, signInCodes, lt(signInCodes.createdAt, ago(LIMIT_WINDOW)));
   await clear(db, signInFailures, lt(signInFailures.createdAt, ago(LIMIT_WINDOW)));
   await clear(db, passkeyChallenges, lt(passkeyChallenges.createdAt, ago(HOUR)));
+  await clear(db, idempotencyKeys, lt(idempotencyKeys.createdAt, ago(DAY)));
   await clear(db, outbox, lt(outbox.createdAt, ago(OUTBOX_LIFE)));
   await clear(db, sessions, lt(sessions.refreshedAt, ago(SESSION_IDLE_LIFE)));
 

@@ -10,6 +10,7 @@ import { readBodiesAsJson } from './json-bodies';
 import { parseInput } from './parse-input';
 import { Refusal, tooManyRequests } from './refusal';
 import type { Settings } from './settings';
+import { warnOfUntrustedProxy } from './untrusted-proxy';
 
 const noLimitHeaders = {
   'x-ratelimit-limit': false,
@@ -19,6 +20,7 @@ const noLimitHeaders = {
 
 /** What every call under `/api` has in common. */
 export async function installApiPlumbing(api: FastifyInstance, settings: Settings): Promise<void> {
+  warnOfUntrustedProxy(api);
   // Any origin may call: a token travels in a header, never in a cookie.
   await api.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -1,12 +1,17 @@
 import { isAbsolute, resolve } from 'node:path';
 import { expect, test } from 'vitest';
-import { readEnvironment } from './environment';
+import { readEnvironment, settingsFrom } from './environment';
 
 test('the defaults are private, and hold no secret', () => {
   const environment = readEnvironment({ SECRET: '', PORT: ' ' });
   expect(environment).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
   expect(environment.SECRET).toBeUndefined();
   expect(environment.TRUST_PROXY).toBeUndefined();
+  expect(settingsFrom(environment, 'secret')).toMatchObject({
+    adminPhones: [],
+    codesPerHour: 500,
+    waitingOrderLimit: 5,
+  });
   expect(isAbsolute(environment.DATA_DIR)).toBe(true);
   const elsewhere = { npm_package_name: 'yuzhny-stol', INIT_CWD: '/elsewhere' };
   expect(readEnvironment(elsewhere).DATA_DIR).toBe(environment.DATA_DIR);
@@ -42,6 +47,9 @@ test.each([
   ['SECRET', 'hunter2'],
   ['ADMIN_PHONE', '555'],
   ['CODE_GATEWAY_URL', 'gateway.example'],
+  ['CODE_GATEWAY_OK', '(unclosed'],
+  ['CODES_PER_HOUR', 'many'],
+  ['WAITING_ORDER_LIMIT', '2.5'],
   ['PUBLIC_URL', 'stol.example'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '0.0.0.0/0'],

@@ -1,4 +1,4 @@
-import { phoneField } from '@yuzhny-stol/contract';
+import { phoneField, refuse } from '@yuzhny-stol/contract';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { CommandError } from './command-error';
@@ -12,6 +12,18 @@ const positiveWhole = z.coerce.number().int().min(1);
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
 // A range of every address would let any client name its own.
 const proxies = z.array(proxy.refine((range) => !range.endsWith('/0')));
+
+function toPattern(source: string, context: z.RefinementCtx): RegExp {
+  try {
+    return new RegExp(source);
+  } catch {
+    return refuse(context, 'invalid');
+  }
+}
+
+export function isGatewayTemplate(address: string): boolean {
+  return /\{(phone|code|text)\}/.test(address);
+}
 
 /** Each description completes "X must be …". */
 const environmentSchema = z.object({
@@ -43,6 +55,12 @@ const environmentSchema = z.object({
     .describe(`at least ${SHORTEST_SECRET} random characters; try: openssl rand -hex 32`),
   ADMIN_PHONE: phoneField.optional().describe('a Russian phone number, like +79001234567'),
   CODE_GATEWAY_URL: webAddress.optional().describe('an http:// or https:// address'),
+  CODE_GATEWAY_OK: z
+    .string()
+    .transform(toPattern)
+    .optional()
+    .describe("a regular expression that the gateway's answer matches when a code is sent"),
+  CODES_PER_HOUR: positiveWhole.default(500).describe('a whole number from 1 up'),
   PUBLIC_URL: webAddress
     .transform((address) => new URL(address).origin)
     .optional()
@@ -54,10 +72,10 @@ const environmentSchema = z.object({
     .describe('a SHA-256 fingerprint as keytool prints it, like 14:6D:E9:…'),
   TRUST_PROXY: z
     .string()
-    .transform((list) => list.split(/[\s,]+/))
+    .transform((list) => (list === 'none' ? [] : list.split(/[\s,]+/)))
     .pipe(proxies)
     .optional()
-    .describe('the addresses of your proxies, with commas, like 127.0.0.1,10.0.0.0/8'),
+    .describe('the addresses of your proxies, with commas, like 127.0.0.1,10.0.0.0/8, or none'),
   RATE_LIMIT: positiveWhole.default(6000).describe('a whole number from 1 up'),
   WAITING_ORDER_LIMIT: positiveWhole.optional().describe('a whole number from 1 up'),
   LOG_LEVEL: z
@@ -85,8 +103,9 @@ export function settingsFrom(environment: Environment, secret: string): Settings
   return {
     demo: false,
     secret,
-    adminPhone: environment.ADMIN_PHONE ?? null,
+    adminPhones: environment.ADMIN_PHONE ? [environment.ADMIN_PHONE] : [],
     rateLimit: environment.RATE_LIMIT,
+    codesPerHour: environment.CODES_PER_HOUR,
     waitingOrderLimit: environment.WAITING_ORDER_LIMIT ?? 5,
     publicUrl: environment.PUBLIC_URL,
     androidCertificate: environment.ANDROID_CERT_SHA256,

@@ -1,7 +1,7 @@
 import { endpoints } from '@yuzhny-stol/contract';
 import { startSession } from '../../src/auth/sessions';
 import { TestAuthenticator } from '../test-authenticator';
-import { anyone, cursor, signedIn, type Rows } from './row';
+import { admin, anyone, at, cursor, owner, signedIn, type Rows } from './row';
 
 export const accounts: Rows = {
   'POST /auth/request-code': [
@@ -13,7 +13,7 @@ export const accounts: Rows = {
     async ({ server }) => {
       const phone = server.newPhone();
       await server.stranger.call(endpoints.requestCode, { body: { phone, name: 'Вера' } });
-      return { body: { phone, code: server.codes.get(phone) } };
+      return { body: { phone, code: server.codes.get(phone), name: 'Вера', consent: true } };
     },
   ],
   'POST /auth/refresh': [
@@ -23,14 +23,14 @@ export const accounts: Rows = {
     }),
   ],
   'POST /auth/sign-out': [signedIn],
+  'POST /auth/sign-out-others': [signedIn],
   'GET /auth/passkey': [anyone],
   'POST /auth/passkey/options': [anyone],
   'POST /auth/passkey/verify': [
     anyone,
     async ({ server, customer }) => {
       const device = new TestAuthenticator();
-      const body = device.create(await customer.call(endpoints.beginAddingPasskey));
-      await customer.call(endpoints.addPasskey, { body });
+      await device.enrol(customer);
       return { body: device.get(await server.stranger.call(endpoints.beginPasskeySignIn)) };
     },
   ],
@@ -43,9 +43,35 @@ export const accounts: Rows = {
     }),
     'passkey_refused',
   ],
+  'GET /me/passkeys': [signedIn],
+  'DELETE /me/passkeys/:id': [
+    owner,
+    async ({ customer }) => {
+      await new TestAuthenticator().enrol(customer);
+      return at((await customer.call(endpoints.passkeys)).items[0]!);
+    },
+  ],
   'GET /me': [signedIn],
   'PATCH /me': [signedIn, ({ venue }) => ({ body: { name: 'Вера', cityId: venue.record.cityId } })],
   'DELETE /me': [signedIn],
   'GET /me/ledger': [signedIn, () => ({ query: { cursor } })],
   'POST /me/devices': [signedIn, () => ({ body: { token: 'token', platform: 'ios' } })],
+
+  'GET /admin/users': [admin, ({ customer }) => ({ query: { q: customer.user.phone } })],
+  'GET /admin/top-earners': [admin],
+  'GET /admin/users/:id': [admin, ({ customer }) => at(customer.user)],
+  'GET /admin/users/:id/ledger': [
+    admin,
+    ({ customer }) => ({ ...at(customer.user), query: { cursor } }),
+  ],
+  'PATCH /admin/users/:id': [
+    admin,
+    async ({ server }) =>
+      at((await server.person()).user, { blocked: true, reason: 'Ложные заказы' }),
+  ],
+
+  'GET /legal': [anyone],
+  'GET /legal/:page': [anyone, () => ({ params: { page: 'terms' } })],
+  // The long texts stay out: the test's overlong value is within their limit.
+  'PATCH /admin/legal': [admin, () => ({ body: { support: 'help@stol.example' } })],
 };

@@ -17,6 +17,8 @@ export const users = pgTable(
     pointsBalance: bigint({ mode: 'number' }).notNull().default(0),
     blocked: boolean().notNull().default(false),
     blockReason: text(),
+    /** When the user consented to the privacy policy. Null if there was none at registration. */
+    consentedAt: instant(),
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },
