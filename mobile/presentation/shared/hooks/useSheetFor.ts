@@ -15,11 +15,11 @@ interface SheetFor<Subject> {
 }
 
 /** The state of a sheet that is opened for one row of a list, or for a new one. */
-export function useSheetFor<Subject = never>(): SheetFor<Subject> {
+export function useSheetFor<Subject = never>(openAtFirstFor?: Subject): SheetFor<Subject> {
   const [state, setState] = useState({
-    open: false,
+    open: openAtFirstFor !== undefined,
     opening: 0,
-    subject: undefined as Subject | undefined,
+    subject: openAtFirstFor,
   });
   return {
     subject: state.subject,

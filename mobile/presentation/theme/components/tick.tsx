@@ -6,6 +6,19 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Tap, type TapProps } from './tap';
 
+export function TickBox({ checked }: { checked: boolean }): ReactElement {
+  return (
+    <View
+      style={tw.style(
+        'h-5.5 w-5.5 items-center justify-center rounded-md border-[1.5px]',
+        checked ? 'border-primary bg-primary' : 'border-outline bg-canvas',
+      )}
+    >
+      {checked && <Icon name="checkmark" size={16} tone="inverse" />}
+    </View>
+  );
+}
+
 interface TickProps extends Omit<TapProps, 'children' | 'onPress'> {
   label: string;
   hideLabel?: boolean;
@@ -39,14 +52,7 @@ export function Tick({
       ]}
       {...tap}
     >
-      <View
-        style={tw.style(
-          'h-5.5 w-5.5 items-center justify-center rounded-md border-[1.5px]',
-          checked ? 'border-primary bg-primary' : 'border-outline bg-canvas',
-        )}
-      >
-        {checked && <Icon name="checkmark" size={16} tone="inverse" />}
-      </View>
+      <TickBox checked={checked} />
       {!hideLabel && (
         <AppText variant="detail" weight="medium" style={tw`shrink`}>
           {label}

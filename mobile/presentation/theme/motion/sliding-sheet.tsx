@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { metrics } from '@/constants/theme';
@@ -15,6 +15,7 @@ export interface SheetProps {
   title: string;
   /** Pinned under the body, in a row: give each button `flex-1`. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -42,6 +43,7 @@ export function SlidingSheet({
   onClose,
   title,
   footer,
+  scrollRef,
   children,
 }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
@@ -83,7 +85,7 @@ export function SlidingSheet({
             footerComponent={footer ? SheetFooter : undefined}
             onClose={handleSlidOut}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
               <View
                 style={[
                   tw`gap-4 px-4 pt-1`,
