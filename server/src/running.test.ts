@@ -6,6 +6,7 @@ import { useTestServer } from '../testing/test-server';
 import { line, TestVenue } from '../testing/test-venue';
 import { buildApp } from './app';
 import { startSession } from './auth/sessions';
+import { textedCodes } from './auth/texted-codes';
 import { passkeyChallenges } from './database/tables/auth';
 import { clearOldRecords } from './jobs/clear-old-records';
 import { tendEmbeddedDatabase } from './jobs/tend-embedded-database';
@@ -16,7 +17,7 @@ const server = useTestServer();
 const appWith = (settings, parts = {}) =>
   buildApp({
     context: { ...server.context, settings: { ...server.context.settings, ...settings } },
-    sendCode: async () => undefined,
+    codes: textedCodes(server.sendCode),
     ...parts,
   });
 const count = async (table) => (await server.rows(sql`select from ${sql.raw(table)}`)).length;
@@ -26,7 +27,7 @@ test('the log has a line for each request, and no values even when the database 
   const logger = createLogger('info', { write: (text) => (log += text) });
   const sendCode = (phone, code) =>
     server.rows(sql`insert into users (phone, name) values (${phone}, ${`Красная ${code}`})`);
-  const app = appWith({}, { logger, sendCode });
+  const app = appWith({}, { logger, codes: textedCodes(sendCode) });
   const headers = { authorization: `Bearer ${server.admin.accessToken}` };
   await app.inject({ url: '/api/me?street=Красная', headers });
   const body = { phone: '+79005554433', name: 'Вера' };
