@@ -30,6 +30,7 @@ const venues = [
     minOrder: 500,
     deliveryMinutes: 30,
     deliveryFee: 0,
+    promotions: [{ ...forAnHour, type: 'gift_dish', gift: { available: false } }],
   },
   {
     name: 'best',
@@ -66,7 +67,7 @@ test.each([
   [{ cuisine: ['sushi'] }, 'best new'],
   [{ cuisine: ['sushi', 'pizza'] }, 'best poor new'],
   [{ minRating: 4.5 }, 'best good'],
-  [{ maxMinOrder: 500 }, 'late poor new'],
+  [{ maxMinOrder: 500 }, 'poor new late'],
   [{ maxMinOrder: 0 }, 'new'],
   [{ freeDelivery: true }, 'best poor'],
   [{ openNow: true }, 'best good poor new'],
@@ -74,12 +75,13 @@ test.each([
   [{ cuisine: ['grill'], openNow: true }, 'good'],
   [{ cuisine: ['bakery'] }, ''],
   [{ sort: 'deliveryMinutes' }, 'poor good new best late'],
+  [{ sort: 'rating' }, 'best good late poor new'],
   [{ sort: 'minOrder' }, 'new late poor good best'],
 ])('%j shows "%s"', (filters, names) => expect(shown(filters as CatalogueFilters)).toBe(names));
 
-test('a filter that is false or empty is off, and a venue without reviews sorts last', () => {
+test('a filter that is false or empty is off, and with no sort a closed venue is last', () => {
   expect(shown({ cuisine: [], freeDelivery: false, openNow: false, hasPromotion: false })).toBe(
-    'best good late poor new',
+    'best good poor new late',
   );
 });
 

@@ -23,4 +23,3 @@ export function nextPromotionChange(promotions: readonly Timed[], now: number): 
   }
   return next === Infinity ? null : next;
 }
-export * from './offer-ranking';

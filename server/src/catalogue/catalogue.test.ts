@@ -1,4 +1,12 @@
-import { DAY, endpoints, HOUR, SECOND, toIso, type Endpoint } from '@yuzhny-stol/contract';
+import {
+  DAY,
+  endpoints,
+  HOUR,
+  moscowDate,
+  SECOND,
+  toIso,
+  type Endpoint,
+} from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { OPENING_SCENE, useTestServer } from '../../testing/test-server';
@@ -52,14 +60,10 @@ test('the filters and sorts of the catalogue are read from the query', async () 
   ]);
 });
 
-test('the feed filters by type and ranks a sold-out gift last; compare keeps the order asked', async () => {
+test('the feed filters by type; compare keeps the order asked', async () => {
   const venue = await TestVenue.open(server, { deliveryFee: 150 });
   const { cityId } = venue.record;
   const other = await TestVenue.open(server, { cityId, minOrder: 1500 });
-  await venue.promotion({
-    type: 'gift_dish',
-    giftDishId: (await venue.dish(900, { available: false })).id,
-  });
   await other.promotion({ type: 'percent', value: 20 });
   await venue.promotion({ type: 'free_delivery' });
   const feed = async (query: object) =>
@@ -67,7 +71,6 @@ test('the feed filters by type and ranks a sold-out gift last; compare keeps the
   expect(await feed({ amount: 1200 })).toMatchObject([
     { type: 'free_delivery', missing: 0, saving: 150, totalWhenReached: 1200 },
     { type: 'percent', missing: 300, saving: 0, savingWhenReached: 300, totalWhenReached: 1200 },
-    { type: 'gift_dish', saving: 0, gift: { available: false } },
   ]);
   expect(await feed({ type: 'percent' })).toMatchObject([{ venue: { id: other.id } }]);
   const query = { venueIds: [other.id, venue.id], amount: 1200 };
@@ -232,6 +235,30 @@ test.each(offerReads)(
   },
 );
 
+test('the catalogue lists open venues first, and follows a pause and a closed date to their end', async () => {
+  const hours = daily('10:00', '22:00');
+  const first = await TestVenue.open(server, { name: 'А', hours });
+  const { cityId } = first.record;
+  await TestVenue.open(server, { cityId, name: 'Б' });
+  const shown = async (query: object = {}) =>
+    (await stranger.call(endpoints.venues, { query: { cityId, ...query } })).items
+      .map(({ name }) => name)
+      .join('');
+  const change = (body: object) =>
+    first.operator.call(endpoints.changeSchedule, { params: first.record, body });
+
+  expect(await shown()).toBe('АБ');
+  await change({ pausedUntil: toIso(server.now + HOUR) });
+  expect([await shown(), await shown({ sort: 'rating' })]).toEqual(['БА', 'АБ']);
+  server.now += HOUR;
+  expect(await shown()).toBe('АБ');
+
+  await change({ closedDates: [moscowDate(server.now)] });
+  expect([await shown(), await shown({ openNow: true })]).toEqual(['БА', 'Б']);
+  server.now += DAY;
+  expect([await shown(), await shown({ openNow: true })]).toEqual(['АБ', 'АБ']);
+});
+
 test('a retired city cannot be picked, and shows no venues', async () => {
   const { venue, customer, read } = await scene();
   const { cityId } = venue.record;
@@ -279,9 +306,9 @@ test('a venue that opens while the list of open venues is being made is in that 
   const query = { cityId: record.cityId, openNow: true };
   server.now += HOUR - 1;
   const ticking = { ...server.context, clock: () => server.now++ };
-  await readCatalogue(ticking, query).renditionIn(false);
+  await readCatalogue(ticking, query).encoded(false);
 
   server.now += HOUR;
-  const { bytes } = await readCatalogue(server.context, query).renditionIn(false);
+  const { bytes } = await readCatalogue(server.context, query).encoded(false);
   expect(JSON.parse(String(bytes)).items).toMatchObject([{ id: record.id }]);
 });

@@ -81,7 +81,7 @@ test('87 stars over 20 reviews is 4.4, and reviews come in pages, newest first',
   expect(rest.nextCursor).toBeNull();
 });
 
-test('a hidden review keeps its stars and its place, with the reason in place of the text', async () => {
+test('a hidden review keeps its stars and its place, with the reason in place of its text and author', async () => {
   const { venue, customer, deliveredOrder, review } = await assembleCast(server);
   const params = venue.record;
   const rude = await review();
@@ -94,7 +94,10 @@ test('a hidden review keeps its stars and its place, with the reason in place of
   expect(blank.message).toBe('reason is required');
 
   await server.admin.call(endpoints.hideReview, { params: rude, body: { reason: 'Оскорбление' } });
-  const shown = [kind, { ...rude, text: null, hidden: true, hiddenReason: 'Оскорбление' }];
+  const shown = [
+    kind,
+    { ...rude, text: null, authorName: null, hidden: true, hiddenReason: 'Оскорбление' },
+  ];
   expect((await stranger.call(endpoints.venueReviews, { params })).items).toEqual(shown);
   expect(
     (await server.admin.call(endpoints.allReviews, { query: { venueId: venue.id } })).items,
