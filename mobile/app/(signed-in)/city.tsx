@@ -5,6 +5,7 @@ import { useMe } from '@/presentation/auth/hooks/useMe';
 import { CityList } from '@/presentation/cities/components/city-list';
 import { useCities } from '@/presentation/cities/hooks/useCities';
 import { useCityChoice } from '@/presentation/cities/hooks/useCityChoice';
+import { useIsCityRetired } from '@/presentation/cities/hooks/useIsCityRetired';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { Button } from '@/presentation/theme/components/button';
 import { SearchField } from '@/presentation/theme/components/search-field';
@@ -13,7 +14,9 @@ import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function CityRoute(): ReactElement {
   const { t } = useTranslation(['cities', 'auth']);
-  const hasCity = useMe().cityId !== null;
+  const { cityId } = useMe();
+  const retired = useIsCityRetired(cityId);
+  const hasCity = cityId !== null && !retired;
   const cities = useCities();
   const { city, pick, save, saving } = useCityChoice(cities.data);
   const [search, setSearch] = useState('');
@@ -40,7 +43,15 @@ export default function CityRoute(): ReactElement {
       }
     >
       <QueryState query={cities} padded skeleton={<Skeleton height={44} count={8} />}>
-        {(all) => <CityList cities={all} search={search} selectedId={city?.id} onPick={pick} />}
+        {(all) => (
+          <CityList
+            retired={retired}
+            cities={all}
+            search={search}
+            selectedId={city?.id}
+            onPick={pick}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -5,10 +5,10 @@ export async function fetchAllCities(signal: AbortSignal): Promise<City[]> {
   return (await send(endpoints.allCities, { signal })).items;
 }
 
-export function addCity(draft: CityDraft): Promise<City> {
-  return send(endpoints.addCity, { body: draft });
+export function addCity(body: CityDraft, headers: { 'idempotency-key': string }): Promise<City> {
+  return send(endpoints.addCity, { body, headers });
 }
 
-export function setCityActive(id: string, active: boolean): Promise<City> {
-  return send(endpoints.editCity, { params: { id }, body: { active } });
+export function editCity(id: string, body: Partial<CityDraft>): Promise<City> {
+  return send(endpoints.editCity, { params: { id }, body });
 }

@@ -12,3 +12,7 @@ export function fetchVenueReviews(
 export function postReview(draft: ReviewDraft): Promise<Review> {
   return send(endpoints.postReview, { body: draft });
 }
+
+export function reportReview(id: string, reason: string): Promise<Review> {
+  return send(endpoints.reportReview, { params: { id }, body: { reason } });
+}

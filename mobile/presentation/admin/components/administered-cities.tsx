@@ -1,7 +1,8 @@
 import type { City } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setCityActive } from '@/core/admin/services/cities.service';
+import { View } from 'react-native';
+import { editCity } from '@/core/admin/services/cities.service';
 import { cityRows } from '@/core/cities/city-choice';
 import { showError } from '@/presentation/shared/lib/errors';
 import { useConfirmedWrite } from '@/presentation/staff/hooks/useConfirmedWrite';
@@ -9,47 +10,67 @@ import { useStaffWrite } from '@/presentation/staff/hooks/useStaffWrite';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
+import { Icon } from '@/presentation/theme/components/icon';
 import { List } from '@/presentation/theme/components/list';
-import { ListRow } from '@/presentation/theme/components/list-row';
+import { Tap } from '@/presentation/theme/components/tap';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
-function AdministeredCity({ city: { id, name, active } }: { city: City }): ReactElement {
-  const { t } = useTranslation('admin');
-  const restore = useStaffWrite(() => setCityActive(id, true));
+interface AdministeredCityProps {
+  city: City;
+  onRename: (city: City) => void;
+}
+
+function AdministeredCity({ city, onRename }: AdministeredCityProps): ReactElement {
+  const { t } = useTranslation(['admin', 'cities']);
+  const { id, name, active } = city;
+  const restore = useStaffWrite(() => editCity(id, { active: true }));
   const retire = useConfirmedWrite({
     title: t('cities.retireTitle', { name }),
     message: t('cities.retireMessage'),
     confirmLabel: t('cities.retireConfirm'),
-    write: () => setCityActive(id, false),
+    write: () => editCity(id, { active: false }),
   });
   const action = t(active ? 'cities.retire' : 'cities.restore');
   return (
-    <ListRow
-      label={name}
-      hint={active ? undefined : t('cities.retired')}
-      trailing={
-        <Button
-          label={action}
-          aria-label={`${action}: ${name}`}
-          variant={active ? 'secondary' : 'primary'}
-          size="small"
-          loading={retire.isPending || restore.isPending}
-          onPress={active ? retire.ask : () => restore.mutate(undefined, { onError: showError })}
-        />
-      }
-    />
+    <View style={tw`flex-row flex-wrap items-center justify-end gap-x-2 py-1`}>
+      <Tap
+        aria-label={t('cities:renameNamed', { name })}
+        onPress={() => onRename(city)}
+        style={tw`min-h-11 max-w-full grow flex-row items-center gap-2 rounded-lg`}
+      >
+        <View style={tw`shrink`}>
+          <AppText>{name}</AppText>
+          {!active && (
+            <AppText variant="detail" tone="muted">
+              {t('cities.retired')}
+            </AppText>
+          )}
+        </View>
+        <Icon name="pencil-outline" size={16} tone="muted" />
+      </Tap>
+      <Button
+        label={action}
+        aria-label={`${action}: ${name}`}
+        variant={active ? 'secondary' : 'primary'}
+        size="small"
+        loading={retire.isPending || restore.isPending}
+        onPress={active ? retire.ask : () => restore.mutate(undefined, { onError: showError })}
+      />
+    </View>
   );
 }
 
 interface AdministeredCitiesProps {
   cities: City[];
   search: string;
+  onRename: (city: City) => void;
   onRefresh: () => Promise<unknown>;
 }
 
 export function AdministeredCities({
   cities,
   search,
+  onRename,
   onRefresh,
 }: AdministeredCitiesProps): ReactElement {
   const { t } = useTranslation(['cities', 'common']);
@@ -67,7 +88,7 @@ export function AdministeredCities({
             {t(`common:region.${row}`)}
           </AppText>
         ) : (
-          <AdministeredCity city={row} />
+          <AdministeredCity city={row} onRename={onRename} />
         )
       }
     />

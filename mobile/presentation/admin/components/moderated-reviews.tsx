@@ -1,53 +1,20 @@
 import { reasonField, type ModeratedReview } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { hideReview } from '@/core/admin/services/moderation.service';
 import { ReviewCard } from '@/presentation/reviews/components/review-card';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { PromptSheet } from '@/presentation/staff/components/prompt-sheet';
 import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
-import { AppText } from '@/presentation/theme/components/app-text';
-import { Button } from '@/presentation/theme/components/button';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
 import { Notice } from '@/presentation/theme/components/notice';
-import { tw } from '@/presentation/theme/lib/tailwind';
-import { useAllReviews } from '../hooks/useAdministered';
+import { useModeratedReviews } from '../hooks/useModeratedReviews';
+import { ModeratedCard } from './moderated-card';
 
-interface ModeratedCardProps {
-  review: ModeratedReview;
-  onHide: (review: ModeratedReview) => void;
-}
-
-function ModeratedCard({ review, onHide }: ModeratedCardProps): ReactElement {
+export function ModeratedReviews({ venueId }: { venueId?: string }): ReactElement {
   const { t } = useTranslation('admin');
-  return (
-    <ReviewCard
-      review={review}
-      footer={
-        <View style={tw`flex-row items-center gap-3`}>
-          <AppText variant="detail" tone="muted" numberOfLines={2} style={tw`flex-1`}>
-            {review.venueName}
-          </AppText>
-          {!review.hidden && (
-            <Button
-              label={t('reviews.hide')}
-              icon="eye-off-outline"
-              variant="secondary"
-              size="small"
-              onPress={() => onHide(review)}
-            />
-          )}
-        </View>
-      }
-    />
-  );
-}
-
-export function ModeratedReviews(): ReactElement {
-  const { t } = useTranslation('admin');
-  const query = useAllReviews();
+  const query = useModeratedReviews(venueId);
   const { subject, opening, controls, show } = useSheetFor<ModeratedReview>();
   return (
     <>

@@ -6,18 +6,27 @@ import { cityRows } from '@/core/cities/city-choice';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
+import { Notice } from '@/presentation/theme/components/notice';
 import { OptionRow } from '@/presentation/theme/components/option-row';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { SignupBonus } from './signup-bonus';
 
 interface CityListProps {
   cities: City[];
+  /** The user is here because the service has left their city. */
+  retired: boolean;
   search: string;
   selectedId: string | undefined;
   onPick: (city: City) => void;
 }
 
-export function CityList({ cities, search, selectedId, onPick }: CityListProps): ReactElement {
+export function CityList({
+  cities,
+  retired,
+  search,
+  selectedId,
+  onPick,
+}: CityListProps): ReactElement {
   const { t } = useTranslation(['cities', 'common']);
   return (
     <View role="radiogroup" aria-label={t('title')} style={tw`flex-1`}>
@@ -33,6 +42,9 @@ export function CityList({ cities, search, selectedId, onPick }: CityListProps):
         ListHeaderComponent={
           search ? null : (
             <>
+              {retired && (
+                <Notice tone="warning" title={t('retired.title')} message={t('retired.message')} />
+              )}
               <SignupBonus />
               <AppText variant="detail" tone="muted">
                 {t('regionsNote')}

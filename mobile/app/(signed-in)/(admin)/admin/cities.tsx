@@ -1,7 +1,8 @@
+import type { City } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdministeredCities } from '@/presentation/admin/components/administered-cities';
-import { NewCitySheet } from '@/presentation/admin/components/new-city-sheet';
+import { CitySheet } from '@/presentation/admin/components/city-sheet';
 import { useAllCities } from '@/presentation/admin/hooks/useAdministered';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { WriteButton } from '@/presentation/staff/components/write-button';
@@ -14,7 +15,7 @@ export default function CitiesRoute(): ReactElement {
   const { t } = useTranslation(['admin', 'cities']);
   const cities = useAllCities();
   const [search, setSearch] = useState('');
-  const sheet = useSheetFor();
+  const sheet = useSheetFor<City>();
 
   return (
     <Screen
@@ -30,15 +31,17 @@ export default function CitiesRoute(): ReactElement {
             key={search}
             cities={all}
             search={search}
+            onRename={sheet.show}
             onRefresh={cities.refetch}
           />
         )}
       </QueryState>
-      {/* A new city goes to the end of its region, out of sight unless it is searched for. */}
-      <NewCitySheet
+      {/* A new or renamed city may be out of sight unless it is searched for. */}
+      <CitySheet
         key={sheet.opening}
         {...sheet.controls}
-        onAdded={({ name }) => setSearch(name)}
+        city={sheet.subject}
+        onSaved={({ name }) => setSearch(name)}
       />
     </Screen>
   );
