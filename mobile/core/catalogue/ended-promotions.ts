@@ -1,10 +1,10 @@
-import { promotionPhase, type VenueListing } from '@yuzhny-stol/contract';
+import type { PromotionListing, VenueListing } from '@yuzhny-stol/contract';
 
-/** A cached answer may be older than the end of a promotion that it lists. */
+/** The same venue where none has ended, so that its card is not drawn again. */
 export function withoutEndedPromotions<Listed extends Pick<VenueListing, 'promotions'>>(
   venue: Listed,
-  now: number,
+  hasEnded: (promotion: PromotionListing) => boolean,
 ): Listed {
-  const promotions = venue.promotions.filter((offer) => promotionPhase(offer, now) !== 'ended');
+  const promotions = venue.promotions.filter((promotion) => !hasEnded(promotion));
   return promotions.length === venue.promotions.length ? venue : { ...venue, promotions };
 }

@@ -1,4 +1,4 @@
-import { countFilters, cuisinesServed, toggleCuisine } from './filter-choices';
+import { countFilters, cuisinesToOffer, toggleCuisine } from './filter-choices';
 
 test('a filter that is off is not counted, but "no minimum" is', () => {
   expect(countFilters({ cuisine: [], openNow: false, minRating: undefined })).toBe(0);
@@ -11,9 +11,14 @@ test('a cuisine comes and goes, and leaves the other filters alone', () => {
 });
 
 test('each cuisine of the city is offered once, in a fixed order', () => {
-  const served = cuisinesServed([
-    { cuisines: ['grill', 'pizza'] },
-    { cuisines: ['pizza', 'sushi'] },
+  const venues = [{ cuisines: ['grill', 'pizza'] }, { cuisines: ['pizza', 'sushi'] }] as const;
+  const served = venues.map(({ cuisines }) => ({ cuisines: [...cuisines] }));
+  expect(cuisinesToOffer(served, {})).toEqual(['sushi', 'pizza', 'grill']);
+});
+
+test('a cuisine that was chosen in another city can still be unchosen', () => {
+  expect(cuisinesToOffer([{ cuisines: ['pizza'] }], { cuisine: ['sushi'] })).toEqual([
+    'sushi',
+    'pizza',
   ]);
-  expect(served).toEqual(['sushi', 'pizza', 'grill']);
 });

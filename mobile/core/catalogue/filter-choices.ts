@@ -23,7 +23,12 @@ export function toggleCuisine(filters: VenueFilters, id: Cuisine): VenueFilters 
   return { ...filters, cuisine };
 }
 
-/** Only these are offered, since any other would find nothing. */
-export function cuisinesServed(venues: readonly Pick<VenueListing, 'cuisines'>[]): Cuisine[] {
-  return cuisines.filter((id) => venues.some((venue) => venue.cuisines.includes(id)));
+/** Those served in the city, as any other would find nothing; and any chosen, so it can be unchosen. */
+export function cuisinesToOffer(
+  venues: readonly Pick<VenueListing, 'cuisines'>[],
+  { cuisine: chosen = [] }: VenueFilters,
+): Cuisine[] {
+  return cuisines.filter(
+    (id) => chosen.includes(id) || venues.some((venue) => venue.cuisines.includes(id)),
+  );
 }

@@ -6,18 +6,18 @@ import {
   type PromotionListing,
 } from '@yuzhny-stol/contract';
 
-export type LifeEdge = keyof Pick<PromotionListing, 'startsAt' | 'endsAt'>;
+export type StartOrEnd = keyof Pick<PromotionListing, 'startsAt' | 'endsAt'>;
 
 /** A day in Moscow as a date field holds it, such as `2027-03-08`. */
 export const dayPattern = /^2\d{3}-\d{2}-\d{2}$/;
 
 /** The first or the last day on which a promotion runs. Its end is exclusive. */
-export function dayOfEdge(edge: LifeEdge, at: string): string {
-  return moscowClock(Date.parse(at) - (edge === 'endsAt' ? 1 : 0)).format('YYYY-MM-DD');
+export function promotionDay(which: StartOrEnd, at: string): string {
+  return moscowClock(Date.parse(at) - (which === 'endsAt' ? 1 : 0)).format('YYYY-MM-DD');
 }
 
 /** The midnight that opens the first day or closes the last. A stored time stays while its day does. */
-export function instantOfEdge(edge: LifeEdge, day: string, stored?: string): string {
-  if (stored && dayOfEdge(edge, stored) === day) return stored;
-  return toIso(fromMoscowClock(day) + (edge === 'endsAt' ? DAY : 0));
+export function promotionInstant(which: StartOrEnd, day: string, stored?: string): string {
+  if (stored && promotionDay(which, stored) === day) return stored;
+  return toIso(fromMoscowClock(day) + (which === 'endsAt' ? DAY : 0));
 }

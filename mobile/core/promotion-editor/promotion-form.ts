@@ -14,7 +14,7 @@ import {
   type PromotionType,
 } from '@yuzhny-stol/contract';
 import { z } from 'zod';
-import { dayOfEdge, dayPattern, instantOfEdge, type LifeEdge } from './promotion-days';
+import { promotionDay, dayPattern, promotionInstant, type StartOrEnd } from './promotion-days';
 
 /** The form as typed. It keeps the fields of every type, so switching the type loses nothing. */
 export interface TypedPromotion {
@@ -38,8 +38,8 @@ export function blankPromotion(now: number): TypedPromotion {
     value: '',
     giftDishId: '',
     minOrder: '',
-    startsAt: dayOfEdge('startsAt', toIso(now)),
-    endsAt: dayOfEdge('startsAt', toIso(now + (USUAL_DAYS - 1) * DAY)),
+    startsAt: promotionDay('startsAt', toIso(now)),
+    endsAt: promotionDay('startsAt', toIso(now + (USUAL_DAYS - 1) * DAY)),
   };
 }
 
@@ -50,17 +50,17 @@ export function typedPromotion(stored: PromotionListing): TypedPromotion {
     value: String(stored.value ?? ''),
     giftDishId: stored.giftDishId ?? '',
     minOrder: stored.minOrder > 0 ? String(stored.minOrder) : '',
-    startsAt: dayOfEdge('startsAt', stored.startsAt),
-    endsAt: dayOfEdge('endsAt', stored.endsAt),
+    startsAt: promotionDay('startsAt', stored.startsAt),
+    endsAt: promotionDay('endsAt', stored.endsAt),
   };
 }
 
 export function promotionFormSchema(
-  stored?: Pick<PromotionListing, LifeEdge>,
+  stored?: Pick<PromotionListing, StartOrEnd>,
 ): z.ZodType<PromotionDraft, TypedPromotion> {
-  const edgeField = (edge: LifeEdge): z.ZodType<string, string> =>
+  const dayField = (which: StartOrEnd): z.ZodType<string, string> =>
     z.string().transform((day, context) => {
-      if (dayPattern.test(day)) return instantOfEdge(edge, day, stored?.[edge]);
+      if (dayPattern.test(day)) return promotionInstant(which, day, stored?.[which]);
       return refuse(context, day === '' ? 'required' : 'invalid');
     });
   const unused = z.string().transform(() => null);
@@ -69,8 +69,8 @@ export function promotionFormSchema(
     value: unused,
     giftDishId: unused,
     minOrder: optionalTypedNumber(roublesField).transform((amount) => amount ?? 0),
-    startsAt: edgeField('startsAt'),
-    endsAt: edgeField('endsAt'),
+    startsAt: dayField('startsAt'),
+    endsAt: dayField('endsAt'),
   });
 
   return z

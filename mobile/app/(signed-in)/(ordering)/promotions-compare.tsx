@@ -1,6 +1,6 @@
 import { limits } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { OfferAmount } from '@/presentation/promotions/components/offer-amount';
@@ -9,34 +9,34 @@ import {
   OfferTableChoices,
   OfferTableHeads,
 } from '@/presentation/promotions/components/offer-table-ends';
-import { usePromotionFeed } from '@/presentation/promotions/hooks/usePromotionFeed';
 import { useTickedOffers } from '@/presentation/promotions/hooks/useTickedOffers';
-import { useOfferShortlist } from '@/presentation/promotions/store/useOfferShortlist';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
+import { Notice } from '@/presentation/theme/components/notice';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function PromotionsCompareRoute(): ReactElement {
   const { t } = useTranslation('promotions');
-  // With no amount, each offer is valued at its own threshold.
-  const feed = usePromotionFeed(useOfferShortlist(({ amount }) => amount ?? 0));
-  const ticked = useTickedOffers(feed.data);
+  const [oneHasGone, setOneHasGone] = useState(false);
+  const feed = useTickedOffers(() => setOneHasGone(true));
+  const ticked = feed.data ?? [];
   const hasColumns = ticked.length > 0;
 
   return (
     <Screen
       title={t('compare.title')}
       back
-      onRefresh={feed.refetch}
+      onRefresh={hasColumns ? feed.refetch : undefined}
       toolbar={hasColumns && <OfferTableHeads ticked={ticked} />}
       footer={hasColumns && <OfferTableChoices ticked={ticked} />}
     >
+      {oneHasGone && <Notice tone="warning" message={t('compare.gone')} />}
       <QueryState query={feed}>
-        {(all) =>
+        {() =>
           hasColumns ? (
             <>
               <OfferAmount feed={feed} />
-              <OfferTable ticked={ticked} feed={all} updating={feed.worth === 'updating'} />
+              <OfferTable ticked={ticked} updating={feed.worth === 'updating'} />
             </>
           ) : (
             <EmptyState

@@ -1,7 +1,8 @@
 import {
   endpoints,
+  type EditedPromotion,
+  type Page,
   type PromotionDraft,
-  type PromotionListing,
   type PromotionPreview,
 } from '@yuzhny-stol/contract';
 import { send } from '@/core/api/send';
@@ -13,11 +14,16 @@ export interface PreviewRequest {
   replaces?: string;
 }
 
-export async function fetchEditedPromotions(
+export function fetchEditedPromotions(
   venueId: string,
+  cursor: string | undefined,
   signal: AbortSignal,
-): Promise<PromotionListing[]> {
-  return (await send(endpoints.venuePromotions, { params: { id: venueId }, signal })).items;
+): Promise<Page<EditedPromotion>> {
+  return send(endpoints.venuePromotions, { params: { id: venueId }, query: { cursor }, signal });
+}
+
+export function fetchEditedPromotion(id: string, signal: AbortSignal): Promise<EditedPromotion> {
+  return send(endpoints.promotion, { params: { id }, signal });
 }
 
 export function fetchPromotionPreview(
@@ -28,13 +34,14 @@ export function fetchPromotionPreview(
   return send(endpoints.previewPromotion, input);
 }
 
-export function addPromotion(venueId: string, body: PromotionDraft): Promise<PromotionListing> {
-  return send(endpoints.addPromotion, { params: { id: venueId }, body });
+export function addPromotion(
+  venueId: string,
+  body: PromotionDraft,
+  headers: { 'idempotency-key': string },
+): Promise<EditedPromotion> {
+  return send(endpoints.addPromotion, { params: { id: venueId }, body, headers });
 }
 
-export function editPromotion(
-  id: string,
-  body: Partial<PromotionDraft>,
-): Promise<PromotionListing> {
+export function editPromotion(id: string, body: Partial<PromotionDraft>): Promise<EditedPromotion> {
   return send(endpoints.editPromotion, { params: { id }, body });
 }

@@ -1,7 +1,9 @@
-import type { PromotionListing, Quote } from '@yuzhny-stol/contract';
+import type { Quote } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { quotedOffer } from '@/core/promotions/quoted-offer';
+import { whyOutranked } from '@/core/promotions/rivalry';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
@@ -9,25 +11,15 @@ import { useOfferText } from '@/presentation/promotions/hooks/useOfferText';
 import { useChosenOffer } from '@/presentation/promotions/store/useChosenOffer';
 import { OfferPicture } from '@/presentation/promotions/components/offer-picture';
 
-export interface QuotedOffersProps {
-  quote: Quote;
-  promotions: readonly PromotionListing[];
-}
-
-export function AppliedOffer({ quote, promotions }: QuotedOffersProps): ReactElement | null {
+export function AppliedOffer({ quote }: { quote: Quote }): ReactElement | null {
   const { t } = useTranslation('promotions');
   const format = useFormat();
   const text = useOfferText();
   const chosenId = useChosenOffer(({ id }) => id);
-  if (!quote.promotion) return null;
+  const applied = quotedOffer(quote, quote.promotionId)?.promotion;
+  if (!applied) return null;
 
-  const gift = promotions.find(({ id }) => id === quote.promotionId)?.gift ?? null;
-  const applied = { ...quote.promotion, gift };
-  const chosen = promotions.find(({ id }) => id === chosenId);
-  const beaten = quote.offers.some(
-    ({ promotionId, standing }) => promotionId === chosenId && standing === 'saves_less',
-  );
-
+  const chosen = quotedOffer(quote, chosenId);
   return (
     <View role="status" aria-live="polite" style={tw`gap-2`}>
       <View style={tw`flex-row items-center gap-3`}>
@@ -40,9 +32,11 @@ export function AppliedOffer({ quote, promotions }: QuotedOffersProps): ReactEle
           </AppText>
         </View>
       </View>
-      {chosen && beaten && (
+      {chosen?.standing === 'saves_less' && (
         <AppText variant="detail" tone="muted">
-          {t('cart.chosenLost', { title: chosen.title })}
+          {t(whyOutranked(chosen) === 'equal' ? 'cart.chosenTied' : 'cart.chosenLost', {
+            title: chosen.promotion.title,
+          })}
         </AppText>
       )}
     </View>

@@ -14,10 +14,10 @@ export function GiftChoice({ quote }: { quote: Quote }): ReactElement | null {
   const online = useOnline();
   const declined = useCart((cart) => cart.declineGift);
   const giftCostsMore = quote.totalWithoutGift < quote.total;
-  if (!giftCostsMore && !quote.offers.some(({ standing }) => standing === 'gift_declined')) {
-    return null;
-  }
+  const refused = quote.offers.filter(({ standing }) => standing === 'gift_declined');
+  if (!giftCostsMore && refused.length === 0) return null;
 
+  const undo = refused.some(({ missing }) => missing === 0) ? 'cart.giftBack' : 'cart.giftLater';
   const trade = {
     without: format.roubles(quote.totalWithoutGift),
     total: format.roubles(quote.total),
@@ -25,7 +25,7 @@ export function GiftChoice({ quote }: { quote: Quote }): ReactElement | null {
   return (
     <Toggle
       label={t('cart.declineGift')}
-      hint={giftCostsMore ? t('cart.giftTrade', trade) : t('cart.giftBack')}
+      hint={giftCostsMore ? t('cart.giftTrade', trade) : t(undo)}
       checked={declined}
       disabled={!online}
       onChange={setGiftDeclined}

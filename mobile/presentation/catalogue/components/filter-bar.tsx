@@ -1,7 +1,7 @@
 import type { VenueListing } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countFilters, cuisinesServed, type VenueFilters } from '@/core/catalogue/filter-choices';
+import { countFilters, cuisinesToOffer, type VenueFilters } from '@/core/catalogue/filter-choices';
 import { Button } from '@/presentation/theme/components/button';
 import { Chip } from '@/presentation/theme/components/chip';
 import { ChipRow } from '@/presentation/theme/components/chip-row';
@@ -23,7 +23,7 @@ export function FilterBar({ venues, value, onChange }: FilterBarProps): ReactEle
   const [filters, choose] = useQuickChoice(value, onChange);
   const [open, setOpen] = useState(false);
   const [draft, setDraft] = useState(filters);
-  const cuisines = cuisinesServed(venues);
+  const cuisines = cuisinesToOffer(venues, filters);
   const count = countFilters(filters);
 
   function apply(chosen: VenueFilters): void {

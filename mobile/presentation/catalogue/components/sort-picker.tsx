@@ -5,14 +5,18 @@ import { Button } from '@/presentation/theme/components/button';
 import { OptionSheet } from '@/presentation/theme/components/option-sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
+const OPEN_FIRST = 'openFirst';
+const choices = [OPEN_FIRST, ...catalogueSorts] as const;
+
 interface SortPickerProps {
-  value: CatalogueSort;
-  onChange: (sort: CatalogueSort) => void;
+  value: CatalogueSort | null;
+  onChange: (sort: CatalogueSort | null) => void;
 }
 
-export function SortPicker({ value, onChange }: SortPickerProps): ReactElement {
+export function SortPicker({ value: sort, onChange }: SortPickerProps): ReactElement {
   const { t } = useTranslation('catalogue');
   const [open, setOpen] = useState(false);
+  const value = sort ?? OPEN_FIRST;
   return (
     <>
       <Button
@@ -28,9 +32,9 @@ export function SortPicker({ value, onChange }: SortPickerProps): ReactElement {
         open={open}
         onClose={() => setOpen(false)}
         title={t('sort.title')}
-        options={catalogueSorts.map((id) => ({ value: id, label: t(`sort.${id}`) }))}
+        options={choices.map((id) => ({ value: id, label: t(`sort.${id}`) }))}
         value={value}
-        onChange={onChange}
+        onChange={(choice) => onChange(choice === OPEN_FIRST ? null : choice)}
       />
     </>
   );

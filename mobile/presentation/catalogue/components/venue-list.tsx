@@ -1,21 +1,16 @@
-import {
-  filterCatalogue,
-  SECOND,
-  type CatalogueSort,
-  type VenueListing,
-} from '@yuzhny-stol/contract';
+import type { VenueListing } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
-import type { VenueFilters } from '@/core/catalogue/filter-choices';
-import { useFromNow } from '@/presentation/clock/hooks/useNow';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
-import { useArrangedList } from '@/presentation/theme/hooks/useArrangedList';
+import { useTopOnChange } from '@/presentation/theme/hooks/useTopOnChange';
 import { tw } from '@/presentation/theme/lib/tailwind';
+import { useShownVenues } from '../hooks/useShownVenues';
+import { setFilters, setSort, useCatalogueFilters } from '../store/useCatalogueFilters';
 import { FilterBar } from './filter-bar';
 import { SortPicker } from './sort-picker';
 import { VenueCard } from './venue-card';
@@ -25,17 +20,11 @@ interface VenueListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Filters and sorts on the device, so both answer at once and work offline. */
 export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
   const { t } = useTranslation(['catalogue', 'common']);
-  const [filters, setFilters] = useState<VenueFilters>({});
-  const [sort, setSort] = useState<CatalogueSort>('rating');
-
-  // Without a filter that reads the clock, its ticks would sort the city again for nothing.
-  const timed = filters.openNow || filters.freeDelivery || filters.hasPromotion;
-  const now = useFromNow(10 * SECOND, (time) => (timed ? time : 0));
-  const shown = filterCatalogue(venues, { ...filters, sort }, now);
-  const list = useArrangedList(shown, JSON.stringify([filters, sort]));
+  const { filters, sort } = useCatalogueFilters();
+  const shown = useShownVenues(venues);
+  const list = useTopOnChange<VenueListing>(JSON.stringify([filters, sort]));
   const wantsFreeDelivery = filters.freeDelivery ?? false;
 
   if (venues.length === 0) {
@@ -54,7 +43,8 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
         <FilterBar venues={venues} value={filters} onChange={setFilters} />
       </View>
       <List
-        {...list}
+        ref={list}
+        data={shown}
         keyExtractor={(venue) => venue.id}
         renderItem={({ item }) => <VenueCard venue={item} wantsFreeDelivery={wantsFreeDelivery} />}
         onRefresh={onRefresh}

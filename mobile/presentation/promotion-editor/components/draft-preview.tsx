@@ -14,8 +14,13 @@ import { usePromotionPreview } from '../hooks/usePromotionPreview';
 import { useWarningText } from '../hooks/useWarningText';
 import type { FormPartProps } from './form-part';
 
+interface DraftPreviewProps extends FormPartProps {
+  /** False once the draft may be stored, as the server would then take it for its own rival. */
+  warns: boolean;
+}
+
 /** The customer's card for what is typed so far, and the server's warning if it can never win. */
-export function DraftPreview({ control, venue, stored }: FormPartProps): ReactElement {
+export function DraftPreview({ control, venue, stored, warns }: DraftPreviewProps): ReactElement {
   const { t } = useTranslation('promotionEditor');
   const format = useFormat();
   const wordWarning = useWarningText();
@@ -33,7 +38,7 @@ export function DraftPreview({ control, venue, stored }: FormPartProps): ReactEl
         <QueryState query={preview} skeleton={<Skeleton height={180} />}>
           {({ promotion, offer, amount, warning }) => (
             <>
-              {warning && <Notice tone="warning" {...wordWarning(warning)} />}
+              {warns && warning && <Notice tone="warning" {...wordWarning(warning)} />}
               <OfferCard promotion={{ ...promotion, ...offer, venue }} />
               <AppText variant="small">
                 {t('preview.amount', { amount: format.roubles(amount) })}

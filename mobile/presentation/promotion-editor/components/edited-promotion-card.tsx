@@ -1,11 +1,10 @@
-import type { PromotionListing } from '@yuzhny-stol/contract';
+import { isGiftSoldOut, type EditedPromotion } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import { editPromotion } from '@/core/promotion-editor/services/promotion-editor.service';
-import { isGiftSoldOut } from '@/core/promotions/offer-order';
 import { OfferPicture } from '@/presentation/promotions/components/offer-picture';
 import { useOfferText } from '@/presentation/promotions/hooks/useOfferText';
 import { useConfirmedWrite } from '@/presentation/staff/hooks/useConfirmedWrite';
@@ -18,7 +17,7 @@ import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
 interface EditedPromotionCardProps {
-  promotion: PromotionListing;
+  promotion: EditedPromotion;
   ended: boolean;
 }
 
@@ -26,7 +25,10 @@ export function EditedPromotionCard({ promotion, ended }: EditedPromotionCardPro
   const { t } = useTranslation(['promotionEditor', 'promotions', 'common']);
   const format = useFormat();
   const text = useOfferText();
-  const { id, venueId, title, startsAt, endsAt } = promotion;
+  const { id, venueId, title, startsAt } = promotion;
+  const lastMoment = promotion.active ? promotion.endsAt : promotion.endedAt;
+  const neverBegan = lastMoment !== null && lastMoment <= startsAt;
+  const start = format.date(startsAt);
   const end = useConfirmedWrite({
     title: t('end.title', { title }),
     message: t('end.message'),
@@ -45,12 +47,16 @@ export function EditedPromotionCard({ promotion, ended }: EditedPromotionCardPro
         <View style={tw`flex-1 gap-0.5`}>
           <AppText weight="medium">{title}</AppText>
           <AppText variant="detail">{text.summary(promotion)}</AppText>
-          <AppText variant="small">
-            {t('span', { start: format.date(startsAt), until: format.until(endsAt) })}
-          </AppText>
+          {!neverBegan && (
+            <AppText variant="small">
+              {lastMoment
+                ? t('span', { start, until: format.until(lastMoment) })
+                : t('since', { start })}
+            </AppText>
+          )}
         </View>
       </View>
-      {!promotion.active && <Tag label={t('stopped')} />}
+      {!promotion.active && <Tag label={t(neverBegan ? 'cancelled' : 'stopped')} />}
       {!ended && isGiftSoldOut(promotion) && (
         <Tag
           label={t('promotions:standing.gift_sold_out')}
@@ -58,14 +64,14 @@ export function EditedPromotionCard({ promotion, ended }: EditedPromotionCardPro
           icon="alert-circle-outline"
         />
       )}
-      <View style={tw`flex-row gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <Button
           label={t('common:edit')}
           aria-label={t('edit', { title })}
           variant="secondary"
           size="small"
           onPress={() => router.push(routes.operatorPromotion({ venueId, promotionId: id }))}
-          style={tw`flex-1`}
+          style={tw`grow`}
         />
         {!ended && (
           <Button
@@ -76,7 +82,7 @@ export function EditedPromotionCard({ promotion, ended }: EditedPromotionCardPro
             destructive
             loading={end.isPending}
             onPress={end.ask}
-            style={tw`flex-1`}
+            style={tw`grow`}
           />
         )}
       </View>

@@ -1,7 +1,8 @@
 import {
+  limits,
   promotionPhase,
   SECOND,
-  type PromotionListing,
+  type EditedPromotion,
   type PromotionPhase,
 } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
@@ -10,6 +11,8 @@ import { View } from 'react-native';
 import { useNow } from '@/presentation/clock/hooks/useNow';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
+import type { Paging } from '@/presentation/theme/components/more-to-come';
+import { Notice } from '@/presentation/theme/components/notice';
 import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useShownPhase } from '../store/useShownPhase';
@@ -18,17 +21,25 @@ import { EditedPromotionCard } from './edited-promotion-card';
 const phases: PromotionPhase[] = ['live', 'upcoming', 'ended'];
 
 interface EditedPromotionsProps {
-  promotions: readonly PromotionListing[];
+  promotions: readonly EditedPromotion[];
+  /** Of the ended ones. */
+  paging: Paging;
   onRefresh: () => Promise<unknown>;
 }
 
 /** A promotion moves from tab to tab by the clock. */
-export function EditedPromotions({ promotions, onRefresh }: EditedPromotionsProps): ReactElement {
+export function EditedPromotions({
+  promotions,
+  paging,
+  onRefresh,
+}: EditedPromotionsProps): ReactElement {
   const { t } = useTranslation('promotionEditor');
   const now = useNow(10 * SECOND);
   const shown = useShownPhase(({ phase }) => phase);
-  const inPhase = (phase: PromotionPhase): PromotionListing[] =>
+  const inPhase = (phase: PromotionPhase): EditedPromotion[] =>
     promotions.filter((promotion) => promotionPhase(promotion, now) === phase);
+  const limit = limits.promotionsPerVenue;
+  const isFull = promotions.length - inPhase('ended').length >= limit;
 
   return (
     <>
@@ -38,7 +49,7 @@ export function EditedPromotions({ promotions, onRefresh }: EditedPromotionsProp
           options={phases.map((value) => ({
             value,
             label: t(`phase.${value}`),
-            count: inPhase(value).length,
+            count: value === 'ended' && paging.hasNextPage ? undefined : inPhase(value).length,
           }))}
           value={shown}
           onChange={(phase) => useShownPhase.setState({ phase })}
@@ -51,7 +62,11 @@ export function EditedPromotions({ promotions, onRefresh }: EditedPromotionsProp
         renderItem={({ item }) => (
           <EditedPromotionCard promotion={item} ended={shown === 'ended'} />
         )}
+        paging={shown === 'ended' ? paging : undefined}
         onRefresh={onRefresh}
+        ListHeaderComponent={
+          isFull ? <Notice tone="warning" message={t('full', { limit })} /> : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon="pricetags-outline"

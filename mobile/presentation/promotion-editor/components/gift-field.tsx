@@ -1,7 +1,10 @@
+import { groupsById, groupsOf, isSoldOut } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { dishTitle } from '@/core/promotions/gift-title';
 import { ChoiceField } from '@/presentation/shared/components/choice-field';
+import { AppText } from '@/presentation/theme/components/app-text';
 import { Notice } from '@/presentation/theme/components/notice';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import type { FormPartProps } from './form-part';
@@ -11,31 +14,43 @@ export function GiftField({ control, venue, stored }: FormPartProps): ReactEleme
   const format = useFormat();
   const { field, fieldState } = useController({ control, name: 'giftDishId' });
 
+  const groups = groupsById(venue.optionGroups);
   const onMenu = venue.categories.flatMap((category) =>
-    category.dishes.map(({ id, name, price, available, photoUrl }) => ({
-      id,
-      name,
-      picture: photoUrl,
-      hint: `${format.roubles(price)} · ${available ? category.name : t('form.soldOut')}`,
-    })),
+    category.dishes.map((dish) => {
+      const note = isSoldOut(dish, groupsOf(dish, groups)) ? t('form.soldOut') : category.name;
+      return {
+        id: dish.id,
+        name: dishTitle(dish.name, dish.portion),
+        picture: dish.photoUrl,
+        hint: `${format.roubles(dish.price)} · ${note}`,
+      };
+    }),
   );
   const gift = stored?.gift;
   const choices =
     gift && !onMenu.some(({ id }) => id === gift.id)
       ? [
-          { id: gift.id, name: gift.name, picture: gift.photoUrl, hint: t('form.offMenu') },
+          {
+            id: gift.id,
+            name: dishTitle(gift.name, gift.portion),
+            picture: gift.photoUrl,
+            hint: t('form.offMenu'),
+          },
           ...onMenu,
         ]
       : onMenu;
 
   if (choices.length === 0) return <Notice tone="warning" message={t('form.noDishes')} />;
   return (
-    <ChoiceField
-      label={t('form.gift')}
-      choices={choices}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
+    <>
+      <ChoiceField
+        label={t('form.gift')}
+        choices={choices}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      <AppText variant="small">{t('form.giftHint')}</AppText>
+    </>
   );
 }

@@ -1,7 +1,13 @@
-import { promotionPhase, type PromotionListing, type VenuePage } from '@yuzhny-stol/contract';
+import {
+  limits,
+  promotionPhase,
+  type PromotionListing,
+  type VenuePage,
+} from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '@/core/api/api-error';
 import { serverNow } from '@/core/api/server-clock';
 import { formResolver } from '@/core/i18n/form-resolver';
 import {
@@ -34,7 +40,9 @@ export function PromotionEditor({ venue, stored }: PromotionEditorProps): ReactE
   });
   const { control } = form;
   const leave = useLeaveGuard(useFormState({ control }).isDirty);
-  const write = useSavePromotion(venue.id, stored);
+  const { write, mayBeStored } = useSavePromotion(venue.id, stored);
+
+  const isFull = write.error instanceof ApiError && write.error.problems[0]?.field === 'promotions';
 
   const save = form.handleSubmit((draft) =>
     write.mutate(draft, {
@@ -53,11 +61,27 @@ export function PromotionEditor({ venue, stored }: PromotionEditorProps): ReactE
       title={t(stored ? 'form.edit' : 'form.new')}
       subtitle={venue.name}
       back
-      footer={<SaveBar control={control} write={write} onSave={save} />}
+      footer={
+        <>
+          {isFull && (
+            <Notice tone="danger" message={t('full', { limit: limits.promotionsPerVenue })} />
+          )}
+          <SaveBar
+            control={control}
+            write={isFull ? { ...write, error: null } : write}
+            onSave={save}
+          />
+        </>
+      }
     >
       {stored?.active === false && <Notice message={t('form.resumes')} />}
       <PromotionFields control={control} venue={venue} stored={stored} />
-      <DraftPreview control={control} venue={venue} stored={stored} />
+      <DraftPreview
+        control={control}
+        venue={venue}
+        stored={stored}
+        warns={!mayBeStored && !write.isPending && !write.data}
+      />
     </Screen>
   );
 }

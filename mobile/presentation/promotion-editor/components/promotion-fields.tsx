@@ -7,7 +7,7 @@ import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import type { FormPartProps } from './form-part';
 import { GiftField } from './gift-field';
-import { LifeEdgeField } from './life-edge-field';
+import { PromotionDayField } from './promotion-day-field';
 
 export function PromotionFields(part: FormPartProps): ReactElement {
   const { t } = useTranslation(['promotionEditor', 'promotions']);
@@ -54,8 +54,8 @@ export function PromotionFields(part: FormPartProps): ReactElement {
         trailing="₽"
         inputMode="numeric"
       />
-      <LifeEdgeField {...part} edge="startsAt" />
-      <LifeEdgeField {...part} edge="endsAt" />
+      <PromotionDayField {...part} which="startsAt" />
+      <PromotionDayField {...part} which="endsAt" />
     </>
   );
 }

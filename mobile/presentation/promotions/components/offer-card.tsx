@@ -1,11 +1,10 @@
-import type { FeedPromotion, Offer } from '@yuzhny-stol/contract';
+import { isGiftSoldOut, type FeedPromotion, type Offer } from '@yuzhny-stol/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isPriced } from '@/core/promotions/feed-offers';
-import { isGiftSoldOut } from '@/core/promotions/offer-order';
 import { useOpeningText } from '@/presentation/venue-facts/hooks/useOpeningText';
-import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { VenueLogo } from '@/presentation/shared/components/venue-logo';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
 import { Tag } from '@/presentation/theme/components/tag';
@@ -16,8 +15,6 @@ import { OfferPicture } from './offer-picture';
 
 interface OfferCardProps {
   promotion: FeedPromotion;
-  /** The venue's offer that would be applied in place of this one. */
-  rival?: FeedPromotion;
   /** Dims a saving that was worked out for another amount. */
   updating?: boolean;
   onPress?: () => void;
@@ -25,17 +22,18 @@ interface OfferCardProps {
 }
 
 /** One promotion with its full terms, as the feed lists it and the editor previews it. */
-export function OfferCard({ promotion, rival, updating, ...card }: OfferCardProps): ReactElement {
+export function OfferCard({ promotion, updating, ...card }: OfferCardProps): ReactElement {
   const { t } = useTranslation('promotions');
   const text = useOfferText();
   const { venue } = promotion;
   const opening = useOpeningText(venue);
   const price = text.price(promotion, venue.deliveryFee);
+  const rival = isPriced(promotion) && text.rival(promotion);
 
   return (
     <Card {...card}>
       <View style={tw`flex-row items-center gap-2.5 pr-9`}>
-        <ServerPicture path={venue.logoUrl} size={32} round icon="storefront-outline" />
+        <VenueLogo path={venue.logoUrl} size={36} />
         <View style={tw`flex-1`}>
           <AppText variant="detail" weight="medium" numberOfLines={2}>
             {venue.name}
@@ -52,15 +50,9 @@ export function OfferCard({ promotion, rival, updating, ...card }: OfferCardProp
           </AppText>
           <AppText variant="detail">{text.terms(promotion)}</AppText>
           <AppText variant="small">{promotion.title}</AppText>
+          {price ? <AppText variant="small">{price}</AppText> : null}
         </View>
-        <View style={tw`w-16 items-center gap-1`}>
-          <OfferPicture promotion={promotion} size={64} />
-          {price ? (
-            <AppText variant="small" centred>
-              {price}
-            </AppText>
-          ) : null}
-        </View>
+        <OfferPicture promotion={promotion} size={56} />
       </View>
       {isGiftSoldOut(promotion) ? (
         <Tag label={t('standing.gift_sold_out')} icon="close-circle-outline" />
@@ -68,9 +60,7 @@ export function OfferCard({ promotion, rival, updating, ...card }: OfferCardProp
         isPriced(promotion) && (
           <View style={tw.style('gap-1.5', updating && 'opacity-40')}>
             <Worth offer={promotion} />
-            {rival ? (
-              <AppText variant="small">{t('outdone', { benefit: text.benefit(rival) })}</AppText>
-            ) : null}
+            {rival ? <AppText variant="small">{rival}</AppText> : null}
           </View>
         )
       )}
@@ -86,8 +76,8 @@ function Worth({ offer }: { offer: Offer }): ReactElement {
     return (
       <Tag
         label={t('standing.applied', { saving: format.roubles(offer.saving) })}
-        tone="success"
-        icon="checkmark-circle-outline"
+        tone={offer.rival ? 'muted' : 'success'}
+        icon={offer.rival ? undefined : 'checkmark-circle-outline'}
       />
     );
   }

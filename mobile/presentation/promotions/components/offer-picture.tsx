@@ -1,7 +1,6 @@
-import type { PromotionListing, PromotionType } from '@yuzhny-stol/contract';
+import { isGiftSoldOut, type PromotionKind, type PromotionType } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { isGiftSoldOut } from '@/core/promotions/offer-order';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon, type IconName } from '@/presentation/theme/components/icon';
@@ -14,7 +13,7 @@ export const offerIcons: Record<PromotionType, IconName> = {
 };
 
 interface OfferPictureProps {
-  promotion: Pick<PromotionListing, 'type' | 'value' | 'gift'>;
+  promotion: PromotionKind;
   size: number;
 }
 

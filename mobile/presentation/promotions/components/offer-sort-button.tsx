@@ -1,22 +1,18 @@
+import { offerSorts, type OfferSort } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { offerSorts, type OfferSort } from '@/core/promotions/offer-order';
 import { Button } from '@/presentation/theme/components/button';
 import { OptionSheet } from '@/presentation/theme/components/option-sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
+import { setOfferSort } from '../lib/offer-actions';
 
 interface OfferSortButtonProps {
   sort: OfferSort;
   /** False while there are no savings to sort by. */
   hasSavings: boolean;
-  onChange: (sort: OfferSort) => void;
 }
 
-export function OfferSortButton({
-  sort,
-  hasSavings,
-  onChange,
-}: OfferSortButtonProps): ReactElement {
+export function OfferSortButton({ sort, hasSavings }: OfferSortButtonProps): ReactElement {
   const { t } = useTranslation('promotions');
   const [open, setOpen] = useState(false);
   return (
@@ -38,7 +34,7 @@ export function OfferSortButton({
           .filter((id) => hasSavings || id !== 'saving')
           .map((id) => ({ value: id, label: t(`feed.sort.${id}`) }))}
         value={sort}
-        onChange={onChange}
+        onChange={setOfferSort}
       />
     </>
   );

@@ -1,12 +1,12 @@
-import type { PromotionListing } from '@yuzhny-stol/contract';
+import { isGiftSoldOut, type PromotionListing } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isGiftSoldOut, sortOffers } from '@/core/promotions/offer-order';
 import { Tag } from '@/presentation/theme/components/tag';
 import { useOfferText } from '../hooks/useOfferText';
 import { offerIcons } from './offer-picture';
 
 interface OfferTagProps {
+  /** A venue's, which come lowest threshold first. */
   promotions: readonly PromotionListing[];
 }
 
@@ -14,15 +14,14 @@ interface OfferTagProps {
 export function OfferTag({ promotions }: OfferTagProps): ReactElement | null {
   const { t } = useTranslation('promotions');
   const text = useOfferText();
-  const [easiest, ...others] = sortOffers(promotions, 'threshold');
+  const [easiest, ...others] = promotions.filter((promotion) => !isGiftSoldOut(promotion));
   if (!easiest) return null;
 
-  const soldOut = isGiftSoldOut(easiest);
   // Without the gift's name, which would not fit on a line.
-  const offer = soldOut ? t('standing.gift_sold_out') : text.summary({ ...easiest, gift: null });
+  const offer = text.summary({ ...easiest, gift: null });
   return (
     <Tag
-      tone={soldOut ? 'muted' : 'success'}
+      tone="success"
       icon={offerIcons[easiest.type]}
       label={others.length > 0 ? `${offer} · ${t('andMore', { count: others.length })}` : offer}
     />

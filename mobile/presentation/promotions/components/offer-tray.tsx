@@ -1,4 +1,3 @@
-import type { FeedPromotion } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import { SideBySideTray } from '@/presentation/shared/components/side-by-side-tr
 import { useTickedOffers } from '../hooks/useTickedOffers';
 import { untickOffers } from '../lib/offer-actions';
 
-export function OfferTray({ feed }: { feed: FeedPromotion[] | undefined }): ReactElement {
+export function OfferTray(): ReactElement {
   const { t } = useTranslation('promotions');
-  const ticked = useTickedOffers(feed);
+  const ticked = useTickedOffers().data ?? [];
   return (
     <SideBySideTray
       oneMore={t('compare.oneMore')}

@@ -1,27 +1,23 @@
-import { promotionTypes, type FeedPromotion, type PromotionType } from '@yuzhny-stol/contract';
+import { promotionTypes } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/presentation/theme/components/chip-row';
 import { useQuickChoice } from '@/presentation/theme/hooks/useQuickChoice';
+import type { BrowsedFeed } from '../hooks/useBrowsedFeed';
+import { setOfferType } from '../lib/offer-actions';
 
-interface OfferTypeChipsProps {
-  offers: readonly FeedPromotion[];
-  value: PromotionType | null;
-  onChange: (type: PromotionType | null) => void;
-}
-
-export function OfferTypeChips({ offers, value, onChange }: OfferTypeChipsProps): ReactElement {
+export function OfferTypeChips({ feed }: { feed: BrowsedFeed }): ReactElement {
   const { t } = useTranslation(['promotions', 'common']);
-  const [chosen, choose] = useQuickChoice(value, onChange);
+  const [chosen, choose] = useQuickChoice(feed.type, setOfferType);
   return (
     <ChipRow
       label={t('feed.types')}
       options={[
-        { value: null, label: t('common:all'), count: offers.length },
+        { value: null, label: t('common:all'), count: feed.total },
         ...promotionTypes.map((type) => ({
           value: type,
           label: t(`type.${type}`),
-          count: offers.filter((offer) => offer.type === type).length,
+          count: feed.counts[type],
         })),
       ]}
       value={chosen}

@@ -2,7 +2,8 @@ import type { FeedPromotion, Offer } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isPriced, markBest, rivalFinder } from '@/core/promotions/feed-offers';
+import { isPriced, markBest } from '@/core/promotions/feed-offers';
+import { whyOutranked } from '@/core/promotions/rivalry';
 import { SideBySideRow, type SideBySideCell } from '@/presentation/shared/components/side-by-side';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
@@ -11,19 +12,16 @@ import { notedCell } from './noted-cell';
 
 export interface ComparedOffers {
   ticked: readonly FeedPromotion[];
-  /** The whole feed, where a ticked offer's rival is found. */
-  feed: readonly FeedPromotion[];
   updating: boolean;
 }
 
 /** What each offer saves and costs at the amount, or at its threshold where that is higher. */
-export function OfferWorthRows({ ticked, feed, updating }: ComparedOffers): ReactElement | null {
+export function OfferWorthRows({ ticked, updating }: ComparedOffers): ReactElement | null {
   const { t } = useTranslation('promotions');
   const format = useFormat();
   const text = useOfferText();
   if (!ticked.every(isPriced)) return null;
 
-  const rivalOf = rivalFinder(feed);
   const savesMost = markBest(ticked, ({ saving }) => saving);
   const costsLeast = markBest(ticked, ({ totalWhenReached }) => -totalWhenReached);
 
@@ -41,9 +39,12 @@ export function OfferWorthRows({ ticked, feed, updating }: ComparedOffers): Reac
     return notedCell(total, basis);
   }
 
-  function winnerCell(offer: FeedPromotion): SideBySideCell {
-    const rival = rivalOf(offer);
-    if (rival) return notedCell(t('compare.another'), text.benefit(rival), 'warning');
+  function winnerCell(offer: FeedPromotion & Offer): SideBySideCell {
+    const why = whyOutranked(offer);
+    if (why && offer.rival) {
+      const tone = why === 'equal' ? 'default' : 'warning';
+      return notedCell(t(`compare.rival.${why}`), text.benefit(offer.rival), tone);
+    }
     if (offer.winnerWhenReached !== offer.id) return { text: t('compare.none'), tone: 'muted' };
     return { text: t(offer.missing ? 'compare.onceReached' : 'compare.thisOne') };
   }

@@ -1,12 +1,21 @@
-import type { Gift, Offer, PromotionListing } from '@yuzhny-stol/contract';
+import type {
+  Gift,
+  Offer,
+  PromotionKind,
+  PromotionListing,
+  PromotionTerms,
+} from '@yuzhny-stol/contract';
 import { useTranslation } from 'react-i18next';
+import { whyOutranked } from '@/core/promotions/rivalry';
+import { dishTitle } from '@/core/promotions/gift-title';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 
-type Benefit = Pick<PromotionListing, 'type' | 'value'> & { gift?: Pick<Gift, 'name'> | null };
+/** A receipt's terms do not name the gift, which has a line of its own there. */
+type Benefit = Pick<PromotionTerms, 'type' | 'value'> & { gift?: Gift | null };
 type Threshold = Pick<PromotionListing, 'threshold'>;
 
 export interface OfferText {
-  /** Скидка 10%, Бесплатная доставка, Морс в подарок */
+  /** Скидка 10%, Бесплатная доставка, Морс, 0,5 л в подарок */
   benefit: (promotion: Benefit) => string;
   /** от 1 000 ₽, на любой заказ */
   threshold: (promotion: Threshold) => string;
@@ -15,9 +24,11 @@ export interface OfferText {
   /** от 1 000 ₽ · до 8 марта */
   terms: (promotion: Threshold & Pick<PromotionListing, 'endsAt'>) => string;
   /** What the gift or the delivery costs otherwise. A percent has no price of its own. */
-  price: (promotion: Pick<PromotionListing, 'type' | 'gift'>, deliveryFee: number) => string | null;
-  /** Выгода 120 ₽, Нужно ещё 300 ₽. `appliedSaving` tells a tie from a loss. */
-  standing: (offer: Offer, appliedSaving?: number) => string;
+  price: (promotion: PromotionKind, deliveryFee: number) => string | null;
+  /** Выгода 120 ₽, Нужно ещё 300 ₽ */
+  standing: (offer: Offer) => string;
+  /** Which offer checkout applies in this one's place, and why. */
+  rival: (offer: Offer) => string | null;
 }
 
 export function useOfferText(): OfferText {
@@ -25,30 +36,44 @@ export function useOfferText(): OfferText {
   const format = useFormat();
 
   const benefit: OfferText['benefit'] = ({ type, value, gift }) =>
-    gift ? t('benefit.namedGift', { name: gift.name }) : t(`benefit.${type}`, { value });
+    gift
+      ? t('benefit.namedGift', { name: dishTitle(gift.name, gift.portion) })
+      : t(`benefit.${type}`, { value });
 
   const threshold: OfferText['threshold'] = (promotion) =>
     promotion.threshold > 0
       ? t('from', { amount: format.roubles(promotion.threshold) })
       : t('anyOrder');
 
+  const price: OfferText['price'] = (promotion, deliveryFee) => {
+    switch (promotion.type) {
+      case 'percent':
+        return null;
+      case 'free_delivery':
+        return deliveryFee > 0
+          ? t('worth.fee', { price: format.roubles(deliveryFee) })
+          : t('worth.noFee');
+      case 'gift_dish':
+        return t('worth.gift', { price: format.roubles(promotion.gift.price) });
+    }
+  };
+
   return {
     benefit,
     threshold,
+    price,
     summary: (promotion) => `${benefit(promotion)} ${threshold(promotion)}`,
     terms: (promotion) => `${threshold(promotion)} · ${format.until(promotion.endsAt)}`,
-    price: ({ type, gift }, deliveryFee) => {
-      if (gift) return t('worth.gift', { price: format.roubles(gift.price) });
-      if (type !== 'free_delivery') return null;
-      if (deliveryFee === 0) return t('worth.noFee');
-      return t('worth.fee', { price: format.roubles(deliveryFee) });
-    },
-    standing: ({ standing, saving, missing }, appliedSaving) => {
-      const isTie = standing === 'saves_less' && saving === appliedSaving;
-      return t(`standing.${isTie ? 'savesSame' : standing}`, {
-        saving: format.roubles(saving),
-        missing: format.roubles(missing),
+    standing: (offer) => {
+      const isTie = offer.standing === 'saves_less' && whyOutranked(offer) === 'equal';
+      return t(`standing.${isTie ? 'savesSame' : offer.standing}`, {
+        saving: format.roubles(offer.saving),
+        missing: format.roubles(offer.missing),
       });
+    },
+    rival: (offer) => {
+      const why = whyOutranked(offer);
+      return why && offer.rival && t(`rival.${why}`, { benefit: benefit(offer.rival) });
     },
   };
 }

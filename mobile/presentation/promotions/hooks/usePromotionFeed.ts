@@ -1,52 +1,63 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { MINUTE, promotionPhase, type FeedPromotion } from '@yuzhny-stol/contract';
+import { skipToken } from '@tanstack/react-query';
+import { countByType, type FeedPromotion, type PromotionType } from '@yuzhny-stol/contract';
+import { arrangeOffers, type FeedRequest } from '@/core/promotions/feed-offers';
 import { fetchPromotionFeed } from '@/core/promotions/services/promotion-feed.service';
 import { queryKeys } from '@/core/query/query-keys';
-import { untilRefreshAt } from '@/core/query/refresh-at';
-import { persisted } from '@/core/query/saved-queries';
 import { useCityId } from '@/presentation/auth/hooks/useMe';
-import type { Loadable } from '@/presentation/shared/components/query-state';
-import { useLastEnd } from '@/presentation/shared/hooks/useLastEnd';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
+import type { Loadable } from '@/presentation/shared/components/query-state';
+import { useHasEnded } from '@/presentation/shared/hooks/useHasEnded';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
+import { useSavedFeed } from './useSavedFeed';
 
 export interface PromotionFeed extends Loadable<FeedPromotion[]> {
+  /** Of the whole city. */
+  counts: Record<PromotionType, number>;
+  /** False while `data` is made from an earlier answer, or from the saved copy. */
+  isAnswer: boolean;
+  /** The request's limit left some out. */
+  hasMore: boolean;
   /** `updating` while `data` has no savings yet, or those of the previous amount. */
   worth: 'current' | 'updating' | 'offline' | 'failed';
 }
 
-/** Drops what has ended since the answer was cached. The clock redraws nothing until one has. */
-function useNotEnded(promotions: FeedPromotion[] | undefined): FeedPromotion[] | undefined {
-  const lastEnd = useLastEnd(promotions);
-  return promotions?.filter((promotion) => promotionPhase(promotion, lastEnd) !== 'ended');
-}
-
-/** The city's live promotions. Only their terms are kept on the device, not what an amount saves. */
-export function usePromotionFeed(amount: number | null): PromotionFeed {
+/** One answer of the server. Until it comes, the last answer or the saved copy stands in. */
+export function usePromotionFeed(asked: FeedRequest | null): PromotionFeed {
+  const request = asked ?? { ids: [] };
   const cityId = useCityId();
   const online = useOnline();
-  const terms = useQuery({
-    ...persisted,
-    queryKey: queryKeys.venues.promotionFeed(cityId),
-    queryFn: ({ signal }) => fetchPromotionFeed({ cityId }, signal),
-    refetchInterval: untilRefreshAt,
-  });
-  const priced = useQuery({
-    queryKey: queryKeys.venues.pricedFeed(cityId, amount),
+  const saved = useSavedFeed();
+  const { data, isPlaceholderData, error, isFetching, refetch } = useLiveQuery({
+    queryKey: queryKeys.venues.promotionFeedPart(cityId, request),
     queryFn:
-      amount === null ? skipToken : ({ signal }) => fetchPromotionFeed({ cityId, amount }, signal),
-    refetchInterval: untilRefreshAt,
+      request.ids?.length === 0
+        ? skipToken
+        : async ({ signal }) => ({
+            request,
+            ...(await fetchPromotionFeed({ cityId, ...request }, signal)),
+          }),
     placeholderData: (last, query) => (query?.queryKey.includes(cityId) ? last : undefined),
-    gcTime: MINUTE,
+    // Going back to a filter would otherwise bring back offers that have since been ended.
+    gcTime: 0,
   });
 
-  const isCurrent = amount === null || (priced.data !== undefined && !priced.isPlaceholderData);
-  const showsPriced = amount !== null && (isCurrent || online);
-  const data = useNotEnded(((showsPriced && priced.data) || terms.data)?.items);
+  const isAnswer = data !== undefined && !isPlaceholderData;
+  const canStandIn = (items: FeedPromotion[]): boolean =>
+    online && arrangeOffers(items, request).length >= (request.ids?.length ?? 1);
+  const answer = data && (isAnswer || canStandIn(data.items)) ? data : undefined;
+  const source = answer?.items ?? saved;
+  const hasEnded = useHasEnded(source);
+  const running = source?.filter((offer) => !hasEnded(offer));
+  const isPriced = request.amount === undefined || answer?.request.amount === request.amount;
+
   return {
-    data,
-    error: terms.error,
-    isFetching: terms.isFetching,
-    refetch: () => Promise.all([terms.refetch(), amount !== null && priced.refetch()]),
-    worth: isCurrent ? 'current' : !online ? 'offline' : priced.isError ? 'failed' : 'updating',
+    data: running && arrangeOffers(running, request),
+    counts: answer?.counts ?? countByType(running ?? []),
+    isAnswer,
+    hasMore: answer !== undefined && answer.items.length === answer.request.limit,
+    worth: isPriced ? 'current' : !online ? 'offline' : error ? 'failed' : 'updating',
+    error,
+    isFetching,
+    refetch,
   };
 }

@@ -1,4 +1,9 @@
-import { limits, type PromotionListing } from '@yuzhny-stol/contract';
+import {
+  limits,
+  type OfferSort,
+  type PromotionListing,
+  type PromotionType,
+} from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import { routes } from '@/constants/routes';
 import { i18n } from '@/core/i18n/i18n';
@@ -8,6 +13,14 @@ import { useOfferShortlist } from '../store/useOfferShortlist';
 
 export function setOfferAmount(amount: number | null): void {
   useOfferShortlist.setState({ amount });
+}
+
+export function setOfferType(type: PromotionType | null): void {
+  useOfferShortlist.setState({ type });
+}
+
+export function setOfferSort(sort: OfferSort): void {
+  useOfferShortlist.setState({ sort });
 }
 
 export function tickOffer(id: string): void {

@@ -2,7 +2,7 @@ import type { Venue } from '@yuzhny-stol/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { VenueLogo } from '@/presentation/shared/components/venue-logo';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { Rating } from './rating';
@@ -17,7 +17,7 @@ export function VenueIdentity({ venue, children }: VenueIdentityProps): ReactEle
   const { t } = useTranslation();
   return (
     <View style={tw`flex-row gap-3`}>
-      <ServerPicture path={venue.logoUrl} size={68} icon="storefront-outline" />
+      <VenueLogo path={venue.logoUrl} size={68} />
       <View style={tw`flex-1 justify-center gap-0.5`}>
         {children}
         <AppText variant="detail" tone="muted" numberOfLines={2}>

@@ -3,9 +3,9 @@ import type { VenuePage } from '@yuzhny-stol/contract';
 import { withoutEndedPromotions } from '@/core/catalogue/ended-promotions';
 import { fetchVenuePage } from '@/core/catalogue/services/catalogue.service';
 import { queryKeys } from '@/core/query/query-keys';
-import { untilRefreshAt } from '@/core/query/refresh-at';
 import { persisted } from '@/core/query/saved-queries';
-import { useLastEnd } from '@/presentation/shared/hooks/useLastEnd';
+import { useHasEnded } from '@/presentation/shared/hooks/useHasEnded';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 
 /** A venue with its live promotions and its menu. Without an id it asks for nothing. */
 export function useVenuePage(id: string | null | undefined): UseQueryResult<VenuePage> {
@@ -15,10 +15,9 @@ export function useVenuePage(id: string | null | undefined): UseQueryResult<Venu
     queryFn: id ? ({ signal }) => fetchVenuePage(id, signal) : skipToken,
   });
   const { data: promotions } = useQuery({ ...page, select: (venue) => venue.promotions });
-  const lastEnd = useLastEnd(promotions);
-  return useQuery({
+  const hasEnded = useHasEnded(promotions);
+  return useLiveQuery({
     ...page,
-    refetchInterval: untilRefreshAt,
-    select: (venue) => withoutEndedPromotions(venue, lastEnd),
+    select: (venue) => withoutEndedPromotions(venue, hasEnded),
   });
 }

@@ -1,8 +1,8 @@
-import type { PromotionListing } from '@yuzhny-stol/contract';
+import { isGiftSoldOut, type PromotionListing } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isGiftSoldOut } from '@/core/promotions/offer-order';
+import { quotedOffer } from '@/core/promotions/quoted-offer';
 import { useCartQuote } from '@/presentation/cart/hooks/useQuote';
 import { useTrailingCart } from '@/presentation/cart/hooks/useTrailingCart';
 import { AppText } from '@/presentation/theme/components/app-text';
@@ -11,20 +11,14 @@ import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useOfferText } from '@/presentation/promotions/hooks/useOfferText';
 
-interface OfferProgressProps {
-  promotion: PromotionListing;
-  /** All of the venue's offers. */
-  among: readonly PromotionListing[];
-}
-
 /** How far the cart is from the chosen offer. Another venue's cart counts as an empty one. */
-export function OfferProgress({ promotion, among }: OfferProgressProps): ReactElement {
+export function OfferProgress({ promotion }: { promotion: PromotionListing }): ReactElement {
   const { t } = useTranslation('promotions');
   const format = useFormat();
   const text = useOfferText();
   const quote = useCartQuote(useTrailingCart()).data;
-  const offer = quote?.offers.find(({ promotionId }) => promotionId === promotion.id);
-  const rival = among.find(({ id }) => id === offer?.winnerWhenReached && id !== promotion.id);
+  const offer = quote && quotedOffer(quote, promotion.id);
+  const rival = offer && text.rival(offer);
   const applied = offer?.standing === 'applied';
 
   function describe(): string {
@@ -33,7 +27,7 @@ export function OfferProgress({ promotion, among }: OfferProgressProps): ReactEl
       const saving = format.roubles(offer.savingWhenReached);
       return `${text.standing(offer)}, ${t('thenSaves', { saving })}`;
     }
-    if (offer) return text.standing(offer, quote?.saving);
+    if (offer) return text.standing(offer);
     if (isGiftSoldOut(promotion)) return t('standing.gift_sold_out');
     if (promotion.threshold === 0) return t('venue.startAny');
     return t('venue.start', { amount: format.roubles(promotion.threshold) });
@@ -44,16 +38,14 @@ export function OfferProgress({ promotion, among }: OfferProgressProps): ReactEl
       <Meter
         label={t('venue.progress', { title: promotion.title })}
         value={offer && quote ? quote.subtotal : 0}
-        max={Math.max(1, promotion.threshold)}
+        max={Math.max(1, (offer?.promotion ?? promotion).threshold)}
         tone={applied ? 'success' : 'default'}
       />
       <View role="status" aria-live="polite">
         <AppText variant="detail" weight="medium" tone={applied ? 'success' : 'default'}>
           {describe()}
         </AppText>
-        {rival && (
-          <AppText variant="small">{t('outdone', { benefit: text.benefit(rival) })}</AppText>
-        )}
+        {rival ? <AppText variant="small">{rival}</AppText> : null}
       </View>
     </View>
   );

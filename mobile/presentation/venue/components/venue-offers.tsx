@@ -1,8 +1,7 @@
-import type { PromotionListing, VenueListing } from '@yuzhny-stol/contract';
+import { isGiftSoldOut, type PromotionListing, type VenueListing } from '@yuzhny-stol/contract';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { isGiftSoldOut, sortOffers } from '@/core/promotions/offer-order';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Tap } from '@/presentation/theme/components/tap';
 import { tw } from '@/presentation/theme/lib/tailwind';
@@ -24,8 +23,10 @@ const TILE_GAP = 8;
 export function VenueOffers({ venue, chosenId }: VenueOffersProps): ReactElement | null {
   const { t } = useTranslation('promotions');
   const strip = useRef<ScrollView>(null);
-  const offers = sortOffers(venue.promotions, 'threshold');
-  const place = useChosenOffer(({ id }) => offers.findIndex((offer) => offer.id === id));
+  const aimedAt = useChosenOffer(({ id }) => id);
+  // A sold-out gift stays only for the customer who came for it, to say so.
+  const offers = venue.promotions.filter((offer) => offer.id === aimedAt || !isGiftSoldOut(offer));
+  const place = offers.findIndex((offer) => offer.id === aimedAt);
   const chosen = offers[place];
 
   useEffect(() => {
@@ -57,7 +58,7 @@ export function VenueOffers({ venue, chosenId }: VenueOffersProps): ReactElement
           />
         ))}
       </ScrollView>
-      {chosen && <OfferProgress promotion={chosen} among={offers} />}
+      {chosen && <OfferProgress promotion={chosen} />}
     </View>
   );
 }
@@ -88,7 +89,7 @@ function OfferTile({ promotion, deliveryFee, chosen }: OfferTileProps): ReactEle
     >
       <OfferPicture promotion={promotion} size={44} />
       <View style={tw`flex-1`}>
-        <AppText variant="detail" weight="semibold" numberOfLines={2}>
+        <AppText variant="detail" weight="semibold" numberOfLines={4}>
           {text.benefit(promotion)}
         </AppText>
         <AppText variant="small">{text.terms(promotion)}</AppText>

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/core/api/api-error';
 import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { PromotionEditor } from '@/presentation/promotion-editor/components/promotion-editor';
-import { useEditedPromotions } from '@/presentation/promotion-editor/hooks/useEditedPromotions';
+import { useEditedPromotion } from '@/presentation/promotion-editor/hooks/useEditedPromotions';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { useFirstSeen } from '@/presentation/staff/hooks/useFirstSeen';
 import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
@@ -16,17 +17,19 @@ export default function PromotionEditorRoute(): ReactElement {
   const operated = useOperatedVenue();
   const venueId = params.venueId ?? operated.venueId;
   const page = useVenuePage(venueId);
-  const promotions = useEditedPromotions(venueId);
-  const stored = useFirstSeen(promotions.data?.find(({ id }) => id === params.promotionId));
+  const promotion = useEditedPromotion(params.promotionId);
+  const stored = useFirstSeen(promotion.data);
 
   if (page.data && (stored || !params.promotionId)) {
     return <PromotionEditor venue={page.data} stored={stored} />;
   }
   return (
     <Screen title={t('form.edit')} back>
-      <QueryState<unknown> query={page.data ? promotions : page}>
-        {() => <EmptyState icon="pricetags-outline" title={t('form.gone')} />}
-      </QueryState>
+      {hasErrorCode(promotion.error, 'not_found') ? (
+        <EmptyState icon="pricetags-outline" title={t('form.gone')} />
+      ) : (
+        <QueryState<unknown> query={page.data ? promotion : page}>{() => null}</QueryState>
+      )}
     </Screen>
   );
 }

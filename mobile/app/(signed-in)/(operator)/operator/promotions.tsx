@@ -29,7 +29,9 @@ export default function PromotionsEditorRoute(): ReactElement {
       }
     >
       <QueryState query={query} padded>
-        {(promotions) => <EditedPromotions promotions={promotions} onRefresh={query.refetch} />}
+        {(promotions) => (
+          <EditedPromotions promotions={promotions} paging={query} onRefresh={query.refetch} />
+        )}
       </QueryState>
     </Screen>
   );
