@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { meQuery } from '@/presentation/auth/hooks/useMe';
+import { useIsCityRetired } from '@/presentation/cities/hooks/useIsCityRetired';
 import { stackOptions } from '@/presentation/navigation/components/flow-stack';
 import { Watchers } from '@/presentation/navigation/components/watchers';
 import { QueryState } from '@/presentation/shared/components/query-state';
@@ -14,6 +15,7 @@ export default function SignedInLayout(): ReactElement {
   // The balance, the role and the city can all change elsewhere.
   const query = useLiveQuery(meQuery);
   const me = query.data;
+  const cityRetired = useIsCityRetired(me?.cityId ?? null);
   if (!me) {
     return (
       <Screen>
@@ -25,7 +27,7 @@ export default function SignedInLayout(): ReactElement {
   return (
     <>
       <Stack screenOptions={stackOptions}>
-        <Stack.Protected guard={me.cityId !== null}>
+        <Stack.Protected guard={me.cityId !== null && !cityRetired}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="(ordering)" />
           <Stack.Protected guard={me.operatedVenueIds.length > 0}>

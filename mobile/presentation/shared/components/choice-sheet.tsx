@@ -6,13 +6,16 @@ import { SearchField } from '@/presentation/theme/components/search-field';
 import { Sheet } from '@/presentation/theme/components/sheet';
 import { PagedRows } from './paged-rows';
 import { ServerPicture } from './server-picture';
+import { VenueLogo } from './venue-logo';
 
 export interface SheetChoice<Id extends string = string> {
   id: Id;
   name: string;
   hint?: string;
-  /** A `photoUrl` or `logoUrl`. Null draws the blank picture, which keeps the rows aligned. */
+  /** A `photoUrl`. Null draws the blank picture, which keeps the rows aligned. */
   picture?: string | null;
+  /** The same for a `logoUrl`. */
+  logo?: string | null;
 }
 
 interface ChoicesProps<Id extends string> {
@@ -39,12 +42,18 @@ function Choices<Id extends string>({
         <SearchField label={t('search')} value={search} onChangeText={setSearch} />
       )}
       <PagedRows key={search} items={found} role="radiogroup" aria-label={title}>
-        {({ id, name, hint, picture }) => (
+        {({ id, name, hint, picture, logo }) => (
           <OptionRow
             key={id}
             label={name}
             hint={hint}
-            leading={picture !== undefined && <ServerPicture path={picture} size={44} />}
+            leading={
+              logo !== undefined ? (
+                <VenueLogo path={logo} size={44} />
+              ) : (
+                picture !== undefined && <ServerPicture path={picture} size={44} />
+              )
+            }
             selected={id === selectedId}
             onPress={() => onPick(id)}
           />
