@@ -4,7 +4,7 @@ import { wordFieldProblem } from '@/core/i18n/form-resolver';
 import { i18n } from '@/core/i18n/i18n';
 import { showToast } from '@/presentation/theme/components/toast';
 
-function wordWait(seconds: number): string {
+export function wordWait(seconds: number): string {
   return seconds < 60
     ? i18n.t('seconds', { count: seconds })
     : i18n.t('format.minutes', { amount: Math.ceil(seconds / 60) });
