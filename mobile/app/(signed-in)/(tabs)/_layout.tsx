@@ -1,8 +1,9 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '@/presentation/auth/hooks/useMe';
+import { StationWarnings } from '@/presentation/incoming/components/station-warnings';
 import { useWorkTabBadge } from '@/presentation/incoming/hooks/useWorkTabBadge';
 import { screenLayout } from '@/presentation/navigation/components/screen-layout';
 import { tabBarOptions, tabOptions } from '@/presentation/navigation/components/tab-options';
@@ -13,7 +14,16 @@ export default function TabsLayout(): ReactElement {
   const me = useMe();
   const workBadge = useWorkTabBadge();
   return (
-    <Tabs screenOptions={tabBarOptions(bottom)} screenLayout={screenLayout}>
+    <Tabs
+      screenOptions={tabBarOptions(bottom)}
+      screenLayout={screenLayout}
+      tabBar={(bar) => (
+        <>
+          {me.operatedVenueIds.length > 0 && <StationWarnings />}
+          <BottomTabBar {...bar} />
+        </>
+      )}
+    >
       <Tabs.Screen name="index" options={tabOptions(t('catalogue'), 'restaurant')} />
       <Tabs.Screen name="promotions" options={tabOptions(t('promotions'), 'pricetags')} />
       <Tabs.Screen name="orders" options={tabOptions(t('orders'), 'receipt')} />
