@@ -1,4 +1,4 @@
-import type { Dish, MenuSection } from '@yuzhny-stol/contract';
+import type { Dish, MenuSection, OptionGroup } from '@yuzhny-stol/contract';
 
 type DishSketch = string | (Partial<Dish> & Pick<Dish, 'name'>);
 
@@ -17,11 +17,28 @@ export function menuOf(sections: Record<string, DishSketch[]>): MenuSection[] {
         venueId: 'venue',
         description: null,
         price: 100,
+        portion: null,
         weightG: null,
         photoUrl: null,
         available: true,
         pointsPrice: null,
+        optionGroupIds: [],
         ...sketch,
       })),
   }));
+}
+
+/** A group from its options' names and prices. An option's id is `<group>/<option>`. */
+export function groupOf(
+  name: string,
+  [min, max]: [number, number],
+  prices: Record<string, number>,
+): OptionGroup {
+  const options = Object.entries(prices).map(([option, price]) => ({
+    id: `${name}/${option}`,
+    name: option,
+    price,
+    available: true,
+  }));
+  return { id: name, venueId: 'venue', name, min, max, options };
 }

@@ -4,7 +4,10 @@ export function receiptLine(line: Partial<ReceiptLine> = {}): ReceiptLine {
   return {
     dishId: 'borscht',
     nameSnapshot: 'Борщ',
+    portion: null,
     priceSnapshot: 450,
+    options: [],
+    optionIds: [],
     pointsPriceSnapshot: null,
     qty: 1,
     paidWithPoints: false,

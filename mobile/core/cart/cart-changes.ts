@@ -1,14 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Quote, Receipt } from '@yuzhny-stol/contract';
-import {
-  dishChanges,
-  feeChanges,
-  findReceiptLine,
-  promotionChanges,
-  type Change,
-  type SeenLine,
-} from '@/core/receipt/changes';
-import { linesSignature, type CartItem } from './cart-items';
+import { feeChanges, findReceiptLine, promotionChanges, type Change } from '@/core/receipt/changes';
+import { dishChanges } from '@/core/receipt/dish-changes';
+import { itemOfLine, linesSignature, type CartItem } from './cart-items';
 
 /** The quote that the customer last took in, and the choices that it priced. */
 export interface SeenQuote {
@@ -32,16 +26,6 @@ export function lastSeenQuote(cart: RememberedCart): Quote | undefined {
   return cart.seen?.choices === choicesOf(cart) ? cart.seen.quote : undefined;
 }
 
-function toSeenLine({ dishId, paidWithPoints, name, price, pointsPrice }: CartItem): SeenLine {
-  return {
-    dishId,
-    paidWithPoints,
-    nameSnapshot: name,
-    priceSnapshot: price,
-    pointsPriceSnapshot: paidWithPoints ? pointsPrice : null,
-  };
-}
-
 /** An edit can win or lose a promotion, but cannot end one, sell out its gift or alter its terms. */
 function venueAlteredPromotion({ promotionId }: Receipt, quote: Quote): boolean {
   if (!promotionId) return false;
@@ -52,7 +36,7 @@ function venueAlteredPromotion({ promotionId }: Receipt, quote: Quote): boolean 
 /** What the venue has changed since the customer last looked. Their own edits never appear. */
 export function cartChanges(cart: RememberedCart, quote: Quote): Change[] {
   const was = cart.seen?.quote;
-  const dishes = dishChanges(cart.items.map(toSeenLine), was?.blockers, quote);
+  const dishes = dishChanges(cart.items, was?.blockers ?? [], quote);
   if (!was) return dishes;
   const venuesDoing = lastSeenQuote(cart) !== undefined || venueAlteredPromotion(was, quote);
   return [
@@ -68,7 +52,7 @@ export function afterSeeing(cart: RememberedCart, quote: Quote): RememberedCart 
     const line = findReceiptLine(quote, item);
     if (!line) return item;
     const pointsPrice = line.pointsPriceSnapshot ?? item.pointsPrice;
-    return { ...item, name: line.nameSnapshot, price: line.priceSnapshot, pointsPrice };
+    return { ...itemOfLine(line), pointsPrice };
   });
   return {
     // Lines that the quote leaves as they were are not drawn again.

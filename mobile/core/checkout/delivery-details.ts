@@ -1,4 +1,4 @@
-import { foldForSearch, orderRequestSchema, type Address } from '@yuzhny-stol/contract';
+import { flatNumber, foldForSearch, orderRequestSchema, type Address } from '@yuzhny-stol/contract';
 import type { z } from 'zod';
 
 /** What Checkout asks for, besides the time. */
@@ -10,7 +10,7 @@ export function toTypedAddress(address?: Address | null): Record<keyof Address, 
   return {
     street: address?.street ?? '',
     house: address?.house ?? '',
-    flat: address?.flat ?? '',
+    flat: flatNumber(address?.flat ?? ''),
     comment: address?.comment ?? '',
   };
 }
@@ -20,8 +20,8 @@ export function withoutBlanks({ flat, comment, ...place }: Address): Address {
 }
 
 function agreeIn(a: Address, b: Address, fields: (keyof Address)[]): boolean {
-  const fold = (typed?: string | null): string => foldForSearch((typed ?? '').trim());
-  return fields.every((field) => fold(a[field]) === fold(b[field]));
+  const [first, second] = [toTypedAddress(a), toTypedAddress(b)];
+  return fields.every((field) => foldForSearch(first[field]) === foldForSearch(second[field]));
 }
 
 export function isSamePlace(a: Address, b: Address): boolean {

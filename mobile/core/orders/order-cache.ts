@@ -10,6 +10,13 @@ function laterOf(known: Order | undefined, arrived: Order): Order {
   return isLate ? known : arrived;
 }
 
+/** The orders of two lists that were read at different times, newest first, each at its later state. */
+export function joinHistories(a: readonly Order[], b: readonly Order[]): Order[] {
+  const joined = new Map(a.map((order) => [order.id, order]));
+  for (const order of b) joined.set(order.id, laterOf(joined.get(order.id), order));
+  return [...joined.values()].sort((first, second) => second.number - first.number);
+}
+
 function openedOrder(id: string): Order | undefined {
   return queryClient.getQueryData<Order>(queryKeys.orders.one(id));
 }

@@ -1,11 +1,10 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { isLiveStatus, SECOND, type Order, type Page } from '@yuzhny-stol/contract';
+import { isLiveStatus, type Order, type Page } from '@yuzhny-stol/contract';
 import { queryKeys } from '@/core/query/query-keys';
+import { POLL_EVERY } from '@/core/query/refresh-at';
 import { persisted } from '@/core/query/saved-queries';
 import { listedOrder, shareOrder, unlessLate } from './order-cache';
 import { fetchOrder, fetchOrders } from './services/orders.service';
-
-const REFRESH_EVERY = 20 * SECOND;
 
 /** Keeps itself current while the order is live, whatever becomes of notifications. */
 export function orderQuery(id: string): UseQueryOptions<Order> {
@@ -16,7 +15,7 @@ export function orderQuery(id: string): UseQueryOptions<Order> {
     initialData: () => listedOrder(id),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) =>
-      state.data && isLiveStatus(state.data.status) ? REFRESH_EVERY : false,
+      state.data && isLiveStatus(state.data.status) ? POLL_EVERY : false,
   };
 }
 

@@ -1,24 +1,73 @@
-import type { Dish } from '@yuzhny-stol/contract';
-import { itemsOnMenu } from './reorder';
+import { lineKey, type Cart, type Quote } from '@yuzhny-stol/contract';
+import { beginSession } from '@/core/auth/session';
+import { fakeServer } from '@/testing/fake-server';
+import { orderIn } from '@/testing/orders';
+import { quoteWith, receiptLine } from '@/testing/quotes';
+import { signedInAs } from '@/testing/signed-in';
+import { planReorder } from './reorder';
 
-function dish(id: string, fields: Partial<Dish> = {}) {
-  return { id, name: id, price: 490, pointsPrice: null, available: true, ...fields } as Dish;
+const orderOf = (lines = [receiptLine()]) =>
+  orderIn('delivered', {
+    ...quoteWith(),
+    venueId: 'venue',
+    createdAt: '2027-01-05T12:00:00.000Z',
+    lines: lines.map((line) => ({ ...line, id: 'line', orderId: 'order' })),
+  });
+
+function serveQuotes(price: (cart: Cart) => Partial<Quote>, giftStartsAt = '') {
+  const venue = { takesOrders: true, promotions: [{ id: 'gift', startsAt: giftStartsAt }] };
+  fakeServer(({ url, data }) => ({
+    data: url === '/orders/quote' ? quoteWith(price(JSON.parse(data))) : venue,
+  }));
 }
-const line = (dishId: string, qty: number, paidWithPoints = false) => ({
-  dishId,
-  qty,
-  paidWithPoints,
+
+beforeEach(() => beginSession(signedInAs('anna')));
+
+test.each([
+  ['was on offer then', '2027-01-01', 600, true],
+  ['is new, and would raise the total', '2027-01-08', 450, true],
+  ['is new, and costs nothing', '2027-01-08', 600, false],
+])('a gift that the order lacks and that %s', async (_, startsAt, totalWithoutGift, declined) => {
+  const lines = [receiptLine(), receiptLine({ dishId: 'pie', isGift: true })];
+  serveQuotes(
+    ({ declineGift }) => (declineGift ? {} : { lines, promotionId: 'gift', totalWithoutGift }),
+    startsAt,
+  );
+  const { cart, changes } = await planReorder(orderOf());
+  expect(cart?.declineGift).toBe(declined);
+  expect(changes.map(({ kind }) => kind)).toEqual(declined ? [] : ['promotion', 'gift']);
 });
 
-test("dishes come at today's prices, without those that are sold out or gone", () => {
-  const menu = [dish('soup'), dish('pie', { available: false })];
-  expect(itemsOnMenu([line('soup', 2), line('pie', 1), line('gone', 1)], menu)).toMatchObject([
-    { dishId: 'soup', qty: 2, price: 490 },
+test('a deleted option is named with the new price of its dish, and the choice is asked again', async () => {
+  const dishId = 'borscht';
+  const ordered = receiptLine({ options: [{ name: 'Сметана', price: 0 }], optionIds: ['cream'] });
+  const gone = { dishId, lineKey: lineKey(ordered), optionId: 'cream', name: null };
+  serveQuotes(({ lines: [line] }) =>
+    line?.optionIds
+      ? { lines: [], blockers: [{ code: 'option_unavailable', reason: 'removed', ...gone }] }
+      : {
+          lines: [receiptLine({ priceSnapshot: 490 })],
+          blockers: [
+            { code: 'choice_needed', dishId, lineKey: dishId, groupId: 'g', name: 'Соус' },
+          ],
+        },
+  );
+
+  const { cart, changes } = await planReorder(orderOf([ordered]));
+  expect(changes).toMatchObject([
+    { kind: 'price', name: 'Борщ', was: 450, now: 490 },
+    { kind: 'availability', name: 'Сметана (Борщ)', now: 'removed' },
+    { kind: 'choice', name: 'Борщ', group: 'Соус' },
   ]);
+  expect(cart?.quote.lines).toMatchObject([{ dishId, optionIds: [] }]);
 });
 
-test('a points line stays one while points buy the dish, and otherwise joins the paid line', () => {
-  const lines = [line('soup', 2), line('soup', 1, true)];
-  expect(itemsOnMenu(lines, [dish('soup', { pointsPrice: 600 })])).toMatchObject(lines);
-  expect(itemsOnMenu(lines, [dish('soup')])).toMatchObject([line('soup', 3)]);
+test('an order of which nothing is left makes no cart', async () => {
+  serveQuotes(() => ({
+    blockers: [{ code: 'dish_unavailable', dishId: 'borscht', name: 'Борщ', reason: 'sold_out' }],
+  }));
+  expect(await planReorder(orderOf())).toMatchObject({
+    cart: null,
+    changes: [{ now: 'sold_out' }],
+  });
 });

@@ -1,4 +1,4 @@
-import { matchesSearch, type Dish, type MenuSection } from '@yuzhny-stol/contract';
+import { dishCards, type Dish, type DishSizes, type MenuSection } from '@yuzhny-stol/contract';
 
 /** The section that repeats, after the venue's own categories, the dishes that points can buy. */
 export const POINTS_SECTION = 'points';
@@ -12,7 +12,7 @@ export interface HeadingRow {
 export interface DishRow {
   kind: 'dish';
   key: string;
-  dish: Dish;
+  sizes: DishSizes;
   forPoints: boolean;
 }
 
@@ -32,15 +32,26 @@ export interface MenuLayout {
 
 type Section = Pick<MenuSection, 'id' | 'name' | 'dishes'>;
 
-function layOut(sections: readonly Section[]): MenuLayout {
+interface CardSection {
+  id: string;
+  name: string;
+  cards: DishSizes[];
+}
+
+function toCards({ id, name, dishes }: Section): CardSection {
+  return { id, name, cards: dishCards(dishes) };
+}
+
+function layOut(sections: readonly CardSection[]): MenuLayout {
   const rows: MenuRow[] = [];
   const stops: MenuStop[] = [];
-  for (const { id, name, dishes } of sections) {
-    if (dishes.length === 0) continue;
+  for (const { id, name, cards } of sections) {
+    if (cards.length === 0) continue;
     stops.push({ id, name, index: rows.length });
     rows.push({ kind: 'heading', key: id, name });
-    for (const dish of dishes) {
-      rows.push({ kind: 'dish', key: `${id}/${dish.id}`, dish, forPoints: id === POINTS_SECTION });
+    for (const sizes of cards) {
+      const key = `${id}/${sizes[0].id}`;
+      rows.push({ kind: 'dish', key, sizes, forPoints: id === POINTS_SECTION });
     }
   }
   return { rows, stops };
@@ -50,20 +61,29 @@ export function wholeMenu(categories: readonly Section[], pointsTitle: string): 
   const dishes = categories.flatMap((category) =>
     category.dishes.filter((dish) => dish.pointsPrice !== null),
   );
-  return layOut([...categories, { id: POINTS_SECTION, name: pointsTitle, dishes }]);
+  return layOut([...categories, { id: POINTS_SECTION, name: pointsTitle, dishes }].map(toCards));
 }
 
-/** The category's name counts too: "пицца маргарита" finds a dish named just «Маргарита». */
-export function searchMenu(categories: readonly Section[], search: string): MenuRow[] {
-  const found = categories.map((category) => ({
-    ...category,
-    dishes: category.dishes.filter(({ name, description }) =>
-      matchesSearch(`${category.name} ${name} ${description ?? ''}`, search),
-    ),
-  }));
-  return layOut(found).rows;
+/** The cards of the dishes that a search found. Cards and categories stand by their best find. */
+export function foundRows(categories: readonly Section[], found: readonly Dish[]): MenuRow[] {
+  const places = new Map(found.map(({ id }, place) => [id, place]));
+  const placeOf = (sizes: readonly Dish[] = []): number =>
+    Math.min(...sizes.map(({ id }) => places.get(id) ?? Infinity));
+  const sections = categories
+    .filter(({ dishes }) => dishes.some(({ id }) => places.has(id)))
+    .map(toCards)
+    .map(({ cards, ...category }) => ({
+      ...category,
+      cards: cards
+        .filter((sizes) => placeOf(sizes) < Infinity)
+        .sort((a, b) => placeOf(a) - placeOf(b)),
+    }));
+  return layOut(sections.sort((a, b) => placeOf(a.cards[0]) - placeOf(b.cards[0]))).rows;
 }
 
-export function findDish(categories: readonly Section[], id: string): Dish | undefined {
-  return categories.flatMap(({ dishes }) => dishes).find((dish) => dish.id === id);
+/** Every size of the dish, itself among them. */
+export function findSizes(categories: readonly Section[], dishId: string): DishSizes | undefined {
+  const isSought = ({ id }: Dish): boolean => id === dishId;
+  const category = categories.find(({ dishes }) => dishes.some(isSought));
+  return dishCards(category?.dishes ?? []).find((sizes) => sizes.some(isSought));
 }

@@ -1,22 +1,19 @@
 import {
-  DAY,
+  flatNumber,
   foldForSearch,
-  toIso,
   type Address,
   type Order,
-  type OrderPulse,
   type OrderVenue,
   type Page,
 } from '@yuzhny-stol/contract';
 import { desc, eq, max, sql } from 'drizzle-orm';
-import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { PAGE_SIZE, positionOf, toPage } from '../database/queries';
-import { isLive, orders } from '../database/tables/orders';
+import { orders } from '../database/tables/orders';
 import { venues } from '../database/tables/venues';
 import { found } from '../platform/refusal';
 import { orderQuery } from './order-query';
-import { orderJson, orderVenueFields, pulseJson } from './order-rows';
+import { orderJson, orderVenueFields } from './order-rows';
 
 const { placeholder } = sql;
 const ofUser = eq(orders.userId, placeholder('userId'));
@@ -70,18 +67,6 @@ export async function readHistory(
   return toPage(items.map((item) => ({ cursor: item.number, item })));
 }
 
-const pulses = orderQuery({
-  name: 'pulses',
-  item: pulseJson,
-  where: sql`${ofUser} and ${orders.channel} = 'online'
-    and (${isLive(orders.status)} or ${orders.updatedAt} > ${placeholder('since')})`,
-  orderBy: newestFirst,
-});
-
-export function readPulses({ db, clock }: Context, userId: string): Promise<OrderPulse[]> {
-  return pulses(db, { userId, since: toIso(clock() - DAY) });
-}
-
 export function readOrderedVenues(db: Database, userId: string): Promise<OrderVenue[]> {
   return db
     .select(orderVenueFields)
@@ -108,7 +93,9 @@ export async function readRecentAddresses(
   cityId: string,
 ): Promise<Address[]> {
   const distinct = new Map<string, Address>();
-  for (const address of await latestAddresses(db, { userId, cityId })) {
+  for (const stored of await latestAddresses(db, { userId, cityId })) {
+    // An older order may hold the customer's own «кв.».
+    const address = stored.flat ? { ...stored, flat: flatNumber(stored.flat) } : stored;
     const place = foldForSearch([address.street, address.house, address.flat].join('|'));
     if (!distinct.has(place)) distinct.set(place, address);
   }

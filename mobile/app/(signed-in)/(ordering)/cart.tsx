@@ -1,13 +1,17 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCart } from '@/presentation/cart/components/empty-cart';
 import { FilledCart } from '@/presentation/cart/components/filled-cart';
 import { useCart } from '@/presentation/cart/store/useCart';
+import { forgetRemovedLine } from '@/presentation/cart/store/useRemovedLine';
 import { LostReplyNotice } from '@/presentation/checkout/components/lost-reply-notice';
 
 export default function CartRoute(): ReactElement {
   const { t } = useTranslation('cart');
   const venue = useCart((cart) => cart.venue);
-  if (!venue) return <EmptyCart title={t('title')} />;
-  return <FilledCart venue={venue} notice={<LostReplyNotice />} />;
+  useFocusEffect(useCallback(() => forgetRemovedLine, []));
+  const notice = <LostReplyNotice />;
+  if (!venue) return <EmptyCart title={t('title')} notice={notice} />;
+  return <FilledCart venue={venue} notice={notice} />;
 }

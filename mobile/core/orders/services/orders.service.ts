@@ -1,10 +1,4 @@
-import {
-  endpoints,
-  type Order,
-  type OrderPulse,
-  type OrderVenue,
-  type Page,
-} from '@yuzhny-stol/contract';
+import { endpoints, type Order, type OrderVenue, type Page } from '@yuzhny-stol/contract';
 import { send } from '@/core/api/send';
 
 export function fetchOrders(
@@ -20,10 +14,6 @@ export function fetchOrder(id: string, signal: AbortSignal): Promise<Order> {
 
 export async function fetchOrderedVenues(signal: AbortSignal): Promise<OrderVenue[]> {
   return (await send(endpoints.orderedVenues, { signal })).items;
-}
-
-export async function fetchOrderPulses(signal: AbortSignal): Promise<OrderPulse[]> {
-  return (await send(endpoints.orderPulses, { signal })).items;
 }
 
 export function cancelOrder(id: string): Promise<Order> {

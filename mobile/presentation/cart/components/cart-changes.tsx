@@ -4,16 +4,13 @@ import { ChangeList } from '@/presentation/receipt/components/change-list';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { Card } from '@/presentation/theme/components/card';
-import type { PricedCart } from '../hooks/usePricedCart';
+import { useChangedTotal } from '../hooks/useChangedTotal';
+import { gistOfChanges, type PricedCart } from '../hooks/usePricedCart';
 
 interface CartChangesProps {
   priced: PricedCart;
-  /** Going on to Checkout takes the changes as read, so the screen must bring them into sight. */
+  /** The total has moved by itself, so the screen must bring the reason into sight. */
   onAppear: () => void;
-}
-
-function gist({ current, changes }: PricedCart): string {
-  return `${current?.quoteHash} ${JSON.stringify(changes)}`;
 }
 
 /** What the venue has changed since the customer last saw this cart. */
@@ -21,10 +18,11 @@ export function CartChanges({ priced, onAppear }: CartChangesProps): ReactElemen
   const { t } = useTranslation('cart');
   // Kept while an edit is being priced, or the lines below would jump under the thumb.
   const [held, setHeld] = useState(priced);
-  if (priced.current && gist(priced) !== gist(held)) setHeld(priced);
+  if (priced.current && gistOfChanges(priced) !== gistOfChanges(held)) setHeld(priced);
   const { current: quote, changes, totalWas } = held;
 
   const visible = changes.length > 0;
+  const { orderable, rest } = useChangedTotal(visible ? quote : undefined);
   const appear = useEffectEvent(onAppear);
   useEffect(() => {
     if (visible) appear();
@@ -34,7 +32,10 @@ export function CartChanges({ priced, onAppear }: CartChangesProps): ReactElemen
   return (
     <Card variant="selected" role="status" aria-live="polite">
       <AppText weight="semibold">{t('changed')}</AppText>
-      <ChangeList changes={changes} total={{ was: totalWas, now: quote.total }} />
+      <ChangeList
+        changes={changes}
+        total={orderable && { was: totalWas, now: orderable.total, ofRest: !!rest }}
+      />
       <Button
         label={t('understood')}
         variant="secondary"

@@ -2,17 +2,20 @@ import type { Dish, ReceiptLine } from '@yuzhny-stol/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { CartItem } from '@/core/cart/cart-items';
-import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { itemOfLine, type CartItem } from '@/core/cart/cart-items';
+import { dishTitle, listOptions, titleWithOptions } from '@/core/receipt/line-words';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
+import { ServerPicture } from '@/presentation/shared/components/server-picture';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
 import { Icon } from '@/presentation/theme/components/icon';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Stepper } from '@/presentation/theme/components/stepper';
+import { Tap } from '@/presentation/theme/components/tap';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useCartQuantity } from '../hooks/useCartQuantity';
+import { useTextRoom } from '../hooks/useTextRoom';
 import { removeFromCart, setCartQuantity } from '../lib/cart-actions';
 import { PaymentSwitch } from './payment-switch';
 
@@ -42,7 +45,7 @@ interface LineStepperProps {
 
 /** Reads the quantity by itself, since the list around it trails the cart. */
 function LineStepper({ item, ...stepper }: LineStepperProps): ReactElement {
-  const held = useCartQuantity(item.dishId, item.paidWithPoints);
+  const held = useCartQuantity(item);
   return (
     <Stepper
       {...stepper}
@@ -61,6 +64,7 @@ interface CartLineCardProps {
   updating: boolean;
   /** Why the line cannot be ordered. */
   notice?: ReactNode;
+  onEdit: () => void;
 }
 
 export function CartLineCard({
@@ -69,17 +73,20 @@ export function CartLineCard({
   line,
   updating,
   notice,
+  onEdit,
 }: CartLineCardProps): ReactElement {
   const { t } = useTranslation('cart');
   const format = useFormat();
   const online = useOnline();
-  const name = line?.nameSnapshot ?? item.name;
-  const spokenName = item.paidWithPoints ? t('line.forPoints', { name }) : name;
+  const room = useTextRoom();
 
+  const today = line ? itemOfLine(line) : item;
+  const title = titleWithOptions(dishTitle(today.name, today.portion), today);
+  const spokenName = item.paidWithPoints ? t('line.forPoints', { name: title }) : title;
   const each = item.paidWithPoints
-    ? format.points(line?.pointsPriceSnapshot ?? item.pointsPrice ?? 0)
-    : format.roubles(line?.priceSnapshot ?? item.price);
-  const facts = [each, dish?.weightG && format.weight(dish.weightG)].filter(Boolean).join(' · ');
+    ? format.points(today.pointsPrice ?? 0)
+    : format.roubles(today.price);
+  const size = today.portion ?? (dish?.weightG && format.weight(dish.weightG));
 
   return (
     <Card
@@ -95,20 +102,28 @@ export function CartLineCard({
         />
       }
     >
-      <View style={tw`flex-row gap-3`}>
-        <ServerPicture path={dish?.photoUrl} size={72} />
-        <View style={tw`flex-1 gap-2`}>
-          <View style={tw`pr-8`}>
-            <AppText weight="medium">{name}</AppText>
-            <AppText variant="detail" tone="muted">
-              {facts}
+      <Tap
+        aria-label={t('line.edit', { name: spokenName, price: each })}
+        onPress={onEdit}
+        style={tw`mr-9 min-h-11 flex-row gap-3`}
+      >
+        {dish?.photoUrl && room === 'wide' && <ServerPicture path={dish.photoUrl} size={56} />}
+        <View style={tw`flex-1`}>
+          <AppText weight="medium">{today.name}</AppText>
+          <AppText variant="detail" tone="muted">
+            {[size, each].filter(Boolean).join(' · ')}
+          </AppText>
+          {today.options.length > 0 && <AppText variant="detail">{listOptions(today)}</AppText>}
+          {(today.portion !== null || !!dish?.optionGroupIds.length) && (
+            <AppText variant="detail" weight="medium" tone="accent">
+              {t('line.change')}
             </AppText>
-          </View>
-          <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
-            <LineStepper item={item} name={spokenName} disabled={!online} />
-            {line && <LineCharge line={line} updating={updating} />}
-          </View>
+          )}
         </View>
+      </Tap>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
+        <LineStepper item={item} name={spokenName} disabled={!online} />
+        {line && <LineCharge line={line} updating={updating} />}
       </View>
       {notice || (
         <PaymentSwitch item={item} pointsPrice={(dish ?? item).pointsPrice} disabled={!online} />

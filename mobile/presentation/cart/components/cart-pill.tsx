@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import { floatingShadow } from '@/constants/theme';
 import { missingToMinimum } from '@/core/cart/minimum';
+import { isLineBlocker } from '@/core/receipt/line-blockers';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
 import { Tap } from '@/presentation/theme/components/tap';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
+import { useOtherCity } from '../hooks/useOtherCity';
 import { usePricedCart } from '../hooks/usePricedCart';
 import { useTrailingCart } from '../hooks/useTrailingCart';
 
@@ -22,13 +24,17 @@ export function CartPill(): ReactElement | null {
   const cart = useTrailingCart();
   const { venue, items } = cart;
   const { current, shown, changes } = usePricedCart(cart);
+  const city = useOtherCity();
   if (!venue) return null;
 
   const count = items.reduce((sum, item) => sum + item.qty, 0);
   const missing = missingToMinimum(shown);
+  const needsMending = shown?.blockers.some(isLineBlocker);
   const remarks = [
     !online && t('errors:offline'),
     changes.length > 0 && t('pill.changed'),
+    needsMending && t('pill.mend'),
+    city && t('pill.otherCity', { city }),
     missing > 0 && t('pill.missing', { missing: format.roubles(missing) }),
   ];
 
@@ -55,7 +61,7 @@ export function CartPill(): ReactElement | null {
         aria-busy={!current}
         style={!current && tw`opacity-50`}
       >
-        {shown ? format.roubles(shown.total) : '…'}
+        {shown && !needsMending ? format.roubles(shown.total) : '…'}
       </AppText>
     </Tap>
   );

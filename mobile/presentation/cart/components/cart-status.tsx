@@ -8,6 +8,7 @@ import { Meter } from '@/presentation/theme/components/meter';
 import { Notice } from '@/presentation/theme/components/notice';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useBlockerText } from '../hooks/useBlockerText';
+import { useOtherCity } from '../hooks/useOtherCity';
 import type { PricedCart } from '../hooks/usePricedCart';
 
 /** Above the main button, always in sight: the first reason why the order cannot be placed. */
@@ -15,6 +16,7 @@ export function CartStatus({ priced }: { priced: PricedCart }): ReactElement | n
   const { t } = useTranslation(['cart', 'common', 'errors']);
   const online = useOnline();
   const wordBlocker = useBlockerText();
+  const city = useOtherCity();
   const { shown, current, error, reprice } = priced;
 
   if (!online) {
@@ -33,14 +35,15 @@ export function CartStatus({ priced }: { priced: PricedCart }): ReactElement | n
     );
   }
 
-  const blocker = shown?.blockers[0];
-  if (!blocker) return null;
+  const blockers = shown?.blockers ?? [];
+  const [blocker] = blockers;
+  if (!blocker && !city) return null;
   return (
     <View style={tw.style('gap-2 px-2', !current && 'opacity-50')}>
-      <AppText variant="detail" weight="medium" tone="warning" aria-live="polite" numberOfLines={2}>
-        {wordBlocker(blocker).summary}
+      <AppText variant="detail" weight="medium" tone="warning" aria-live="polite">
+        {blocker ? wordBlocker(blocker, blockers).summary : t('otherCity.title', { city })}
       </AppText>
-      {blocker.code === 'below_min_order' && (
+      {shown && blocker?.code === 'below_min_order' && (
         <Meter label={t('minimum')} value={shown.subtotal} max={shown.minOrder} tone="warning" />
       )}
     </View>

@@ -1,33 +1,48 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Blocker } from '@yuzhny-stol/contract';
+import { lineKey, type Blocker } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
-import { lineId, type CartItem } from '@/core/cart/cart-items';
-import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
-import { CartOffers } from './cart-offers';
+import { quantityOf, type CartItem } from '@/core/cart/cart-items';
+import { isLineBlocker } from '@/core/receipt/line-blockers';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { Button } from '@/presentation/theme/components/button';
 import { List } from '@/presentation/theme/components/list';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Screen } from '@/presentation/theme/layout/screen';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
+import { useCartSheets } from '../hooks/useCartSheets';
 import { usePricedCart } from '../hooks/usePricedCart';
 import { useTrailingCart } from '../hooks/useTrailingCart';
 import { askToClearCart } from '../lib/cart-actions';
 import type { CartVenue } from '../store/useCart';
+import { useRemovedLine, type RemovedLine } from '../store/useRemovedLine';
 import { BlockerNotice } from './blocker-notice';
 import { CartChanges } from './cart-changes';
+import { CartLinks } from './cart-links';
+import { CartOffers } from './cart-offers';
 import { CartReceipt } from './cart-receipt';
 import { CartFactsContext, CartRow } from './cart-row';
 import { CartStatus } from './cart-status';
-import { SlotSheet } from './slot-sheet';
+import { OtherCityNotice } from './other-city-notice';
+import { RemovedLineRow } from './removed-line-row';
 import { TotalButton } from './total-button';
 
-/** A dish's blocker is on its card; the minimum has its bar, and the button that adds dishes. */
-const shownElsewhere: Blocker['code'][] = ['dish_unavailable', 'below_min_order'];
+/** A line's blocker is on its card; the minimum has its bar, and the button that adds dishes. */
+function needsNotice(blocker: Blocker): boolean {
+  return !isLineBlocker(blocker) && blocker.code !== 'below_min_order';
+}
+
 /** No further dish would make an order of these. */
 const deadEnds: Blocker['code'][] = ['venue_unavailable', 'own_venue'];
+
+type Row = CartItem | RemovedLine;
+
+function withRemoved(items: CartItem[], removed: RemovedLine | null): Row[] {
+  if (!removed || quantityOf(items, removed.item) > 0) return items;
+  return [...items.slice(0, removed.place), removed, ...items.slice(removed.place)];
+}
 
 interface FilledCartProps {
   venue: CartVenue;
@@ -39,23 +54,16 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const { t } = useTranslation('cart');
   const online = useOnline();
   const cart = useTrailingCart();
-  const [pickingSlot, setPickingSlot] = useState(false);
-  const list = useRef<FlashListRef<CartItem>>(null);
+  const { removed } = useRemovedLine();
+  const { editors, sheets } = useCartSheets(venue.id);
+  const list = useRef<FlashListRef<Row>>(null);
   const priced = usePricedCart(cart);
   // When a quote comes, the list is redrawn in slices that a further tap can cut in between.
   const listed = useDeferredValue(priced);
   const { shown, current } = listed;
+  const blockers = shown?.blockers ?? [];
   const menu = useVenuePage(venue.id).data?.categories;
   const dishes = new Map(menu?.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
-
-  const explain = (blocker: Blocker): ReactElement => (
-    <BlockerNotice key={blocker.code} blocker={blocker} onPickSlot={() => setPickingSlot(true)} />
-  );
-
-  function goToCheckout(): void {
-    priced.acknowledge();
-    router.navigate(routes.checkout);
-  }
 
   return (
     <Screen
@@ -74,30 +82,38 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
       footer={
         <>
           <CartStatus priced={priced} />
-          <TotalButton label={t('toCheckout')} priced={priced} onPress={goToCheckout} />
+          <TotalButton
+            label={t('toCheckout')}
+            priced={priced}
+            onPress={() => router.navigate(routes.checkout)}
+          />
         </>
       }
     >
-      <CartFactsContext value={{ shown, current, dishes, explain }}>
+      <CartFactsContext value={{ shown, current, dishes, editors }}>
         <List
           ref={list}
-          data={cart.items}
-          keyExtractor={lineId}
+          data={withRemoved(cart.items, removed)}
+          keyExtractor={(row) => ('place' in row ? 'removed' : lineKey(row))}
+          getItemType={(row) => ('place' in row ? 'removed' : 'line')}
           onRefresh={priced.reprice}
           ListHeaderComponent={
             <>
               {notice}
+              <OtherCityNotice />
               <CartChanges
                 priced={priced}
                 onAppear={() => list.current?.scrollToTop({ animated: true })}
               />
             </>
           }
-          renderItem={({ item }) => <CartRow item={item} />}
+          renderItem={({ item: row }) =>
+            'place' in row ? <RemovedLineRow removed={row} /> : <CartRow item={row} />
+          }
           // Below the lines, so that a notice that comes or goes moves no button under the thumb.
           ListFooterComponent={
             <>
-              {!shown?.blockers.some(({ code }) => deadEnds.includes(code)) && (
+              {!blockers.some(({ code }) => deadEnds.includes(code)) && (
                 <Button
                   label={t('addMore')}
                   icon="add"
@@ -105,14 +121,22 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
                   onPress={() => router.dismissTo(routes.venue(venue.id))}
                 />
               )}
-              {shown?.blockers.filter(({ code }) => !shownElsewhere.includes(code)).map(explain)}
+              {blockers.filter(needsNotice).map((blocker) => (
+                <BlockerNotice
+                  key={blocker.code}
+                  blocker={blocker}
+                  among={blockers}
+                  editors={editors}
+                />
+              ))}
+              <CartLinks onPickSlot={editors.pickSlot} />
               {shown && <CartOffers quote={shown} />}
               <CartReceipt priced={listed} />
             </>
           }
         />
       </CartFactsContext>
-      <SlotSheet venueId={venue.id} open={pickingSlot} onClose={() => setPickingSlot(false)} />
+      {sheets}
     </Screen>
   );
 }

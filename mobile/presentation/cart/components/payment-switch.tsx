@@ -39,6 +39,9 @@ export function PaymentSwitch({
     );
   }
   if (pointsPrice === null) return null;
+  if (item.options.some(({ price }) => price > 0)) {
+    return <AppText variant="small">{t('line.paidOptionsNoPoints')}</AppText>;
+  }
 
   const qty = Math.min(item.qty, Math.floor(left / pointsPrice));
   if (qty < 1) {

@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-import { MINUTE } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +5,7 @@ import { fetchSlots } from '@/core/cart/services/slots.service';
 import { groupSlotsByDay } from '@/core/cart/slot-days';
 import { queryKeys } from '@/core/query/query-keys';
 import { QueryState } from '@/presentation/shared/components/query-state';
-import { useNow } from '@/presentation/clock/hooks/useNow';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { Chip } from '@/presentation/theme/components/chip';
@@ -23,7 +21,6 @@ import { useCart } from '../store/useCart';
 function SlotGrid({ slots, onPicked }: { slots: string[]; onPicked: () => void }): ReactElement {
   const { t } = useTranslation(['cart', 'orders']);
   const format = useFormat();
-  const now = useNow(MINUTE);
   const scheduledAt = useCart((cart) => cart.scheduledAt);
   const [openedDate, setOpenedDate] = useState<string>();
 
@@ -47,7 +44,7 @@ function SlotGrid({ slots, onPicked }: { slots: string[]; onPicked: () => void }
         label={t('slots.day')}
         options={days.map(({ date, slots: [first] }) => ({
           value: date,
-          label: format.day(first, now).replace(/^./, (letter) => letter.toUpperCase()),
+          label: format.day(first).replace(/^./, (letter) => letter.toUpperCase()),
         }))}
         value={day.date}
         onChange={setOpenedDate}
@@ -81,12 +78,11 @@ interface SlotSheetProps {
 
 export function SlotSheet({ venueId, open, onClose }: SlotSheetProps): ReactElement {
   const { t } = useTranslation('cart');
-  const query = useQuery({
+  const query = useLiveQuery({
     queryKey: queryKeys.venues.slots(venueId),
     queryFn: ({ signal }) => fetchSlots(venueId, signal),
     enabled: open,
     staleTime: 0,
-    refetchInterval: MINUTE,
   });
   return (
     <Sheet open={open} onClose={onClose} title={t('slots.title')}>

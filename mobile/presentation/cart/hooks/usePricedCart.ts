@@ -5,6 +5,7 @@ import { afterSeeing, cartChanges, lastSeenQuote } from '@/core/cart/cart-change
 import { queryKeys } from '@/core/query/query-keys';
 import type { Change } from '@/core/receipt/changes';
 import { useCart, type CartState } from '../store/useCart';
+import { useSubmission } from '../store/useSubmission';
 import { useCartQuote } from './useQuote';
 
 export interface PricedCart {
@@ -22,9 +23,23 @@ export interface PricedCart {
   acknowledge: () => void;
 }
 
+/** Differs whenever there is something new to tell. */
+export function gistOfChanges({ current, changes }: PricedCart): string {
+  return `${current?.quoteHash} ${JSON.stringify(changes)}`;
+}
+
+/** An order whose reply was lost may be what took the points, so they are not called missing. */
+function withoutPointsBlocker(quote: Quote): Quote {
+  return { ...quote, blockers: quote.blockers.filter(({ code }) => code !== 'not_enough_points') };
+}
+
 export function usePricedCart(cart: CartState): PricedCart {
   const client = useQueryClient();
-  const { data, isPlaceholderData, error, isFetching, refetch } = useCartQuote(cart);
+  const { data: quote, isPlaceholderData, error, isFetching, refetch } = useCartQuote(cart);
+  const mayHaveSpent = useSubmission(({ unanswered }) =>
+    unanswered?.request.lines.some(({ paidWithPoints }) => paidWithPoints),
+  );
+  const data = quote && mayHaveSpent ? withoutPointsBlocker(quote) : quote;
   const current = isPlaceholderData ? undefined : data;
   const lastSeen = lastSeenQuote(cart);
   const shown = data ?? (isFetching ? cart.seen?.quote : lastSeen);
@@ -34,8 +49,6 @@ export function usePricedCart(cart: CartState): PricedCart {
     // A cart edited since this render is no longer the one that `current` priced.
     if (!current || useCart.getState() !== cart) return;
     useCart.setState(afterSeeing(cart, current));
-    // The menu and the catalogue would otherwise go on showing the old figures.
-    if (changes.length > 0) void client.invalidateQueries({ queryKey: queryKeys.venues.all });
   }
 
   // A quote that brings no news becomes the one against which the next is held.
@@ -43,6 +56,17 @@ export function usePricedCart(cart: CartState): PricedCart {
   useEffect(() => {
     if (needsNoTelling) acknowledge();
   });
+
+  // The menu and the balance would otherwise show the old figures until their own next poll.
+  const isSurprising =
+    changes.length > 0 || current?.blockers.some(({ code }) => code === 'not_enough_points');
+  const surprise = isSurprising ? current?.quoteHash : undefined;
+  useEffect(() => {
+    if (!surprise) return;
+    for (const queryKey of [queryKeys.venues.all, queryKeys.me]) {
+      void client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    }
+  }, [surprise, client]);
 
   return {
     current,

@@ -1,22 +1,19 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { SECOND, type Cart, type Quote } from '@yuzhny-stol/contract';
+import { skipToken, type UseQueryResult } from '@tanstack/react-query';
+import type { Cart, Quote } from '@yuzhny-stol/contract';
 import { toCartLine } from '@/core/cart/cart-items';
 import { fetchQuote } from '@/core/cart/services/quote.service';
 import { queryKeys } from '@/core/query/query-keys';
-import { untilRefreshAt } from '@/core/query/refresh-at';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 import type { CartState } from '../store/useCart';
-
-const REPRICE_EVERY = 30 * SECOND;
 
 /** While a changed cart is being priced, `data` is its venue's last quote and `isPlaceholderData` is set. */
 export function useQuote(cart: Cart | null): UseQueryResult<Quote> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: cart ? queryKeys.quotes.of(cart) : queryKeys.quotes.all,
     queryFn: cart ? ({ signal }) => fetchQuote(cart, signal) : skipToken,
     staleTime: 0,
     // Undoing an edit would otherwise bring back that cart's old quote, at prices since changed.
     gcTime: 0,
-    refetchInterval: (query) => Math.min(untilRefreshAt(query) || Infinity, REPRICE_EVERY),
     placeholderData: (last, query) =>
       cart && (query?.queryKey[1] as Cart | undefined)?.venueId === cart.venueId ? last : undefined,
   });

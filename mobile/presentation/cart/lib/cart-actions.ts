@@ -1,25 +1,33 @@
-import { limits } from '@yuzhny-stol/contract';
+import { isSameLine, limits, type LineIdentity, type Quote } from '@yuzhny-stol/contract';
+import { afterSeeing } from '@/core/cart/cart-changes';
 import {
-  isSameLine,
+  itemsOfReceipt,
   quantityOf,
   withItem,
+  withLineReplaced,
   withPaymentSwitched,
   withQuantity,
   type CartItem,
-  type LineKey,
+  type EditedItems,
 } from '@/core/cart/cart-items';
 import { i18n } from '@/core/i18n/i18n';
 import { haptics } from '@/helpers/haptics';
 import { confirm } from '@/presentation/theme/components/confirm-dialog';
 import { showToast } from '@/presentation/theme/components/toast';
-import { emptyCart, useCart, type CartVenue } from '../store/useCart';
+import { emptyCart, useCart, type CartState, type CartVenue } from '../store/useCart';
+import { forgetRemovedLine, useRemovedLine, type RemovedLine } from '../store/useRemovedLine';
 
 export function clearCart(): void {
   useCart.setState(emptyCart);
+  forgetRemovedLine();
 }
 
-/** Puts these in place of all that the cart holds, asking first if it holds anything. */
-export async function replaceCart({ id, name }: CartVenue, items: CartItem[]): Promise<boolean> {
+export function setCartItems(items: CartItem[]): void {
+  useCart.setState(items.length > 0 ? { items } : emptyCart);
+}
+
+/** Puts this in place of all that the cart holds, asking first if it holds anything. */
+async function replaceCart({ id, name }: CartVenue, next: CartState): Promise<boolean> {
   const held = useCart.getState().venue;
   if (held) {
     const agreed = await confirm({
@@ -32,11 +40,30 @@ export async function replaceCart({ id, name }: CartVenue, items: CartItem[]): P
     });
     if (!agreed) return false;
   }
-  useCart.setState({ ...emptyCart, venue: { id, name }, items });
+  useCart.setState({ ...next, venue: { id, name } });
+  forgetRemovedLine();
   return true;
 }
 
-function storeWithinLimits(items: ReturnType<typeof withItem>): boolean {
+/**
+ * Fills the cart with a quote's lines, given the choices that it was asked with. The cart then
+ * shows the quote's total, or says what has changed. False when the customer kept the old cart.
+ */
+export function replaceCartWithQuote(
+  venue: CartVenue,
+  quote: Quote,
+  { declineGift, scheduledAt = null }: { declineGift: boolean; scheduledAt?: string | null },
+): Promise<boolean> {
+  const asQuoted = afterSeeing({ items: itemsOfReceipt(quote), declineGift, seen: null }, quote);
+  return replaceCart(venue, { ...asQuoted, venue, scheduledAt });
+}
+
+/** Cuts the cart down to these items, whose quote the customer has seen. */
+export function keepOnly(items: CartItem[], quote: Quote): void {
+  useCart.setState((cart) => afterSeeing({ ...cart, items }, quote));
+}
+
+function storeWithinLimits(items: EditedItems): boolean {
   if (typeof items === 'string') {
     haptics.refusal();
     showToast(i18n.t(`cart:limit.${items}`, { limit: limits[items] }));
@@ -49,13 +76,17 @@ function storeWithinLimits(items: ReturnType<typeof withItem>): boolean {
 /** False when the customer kept another venue's cart, or a limit was reached. */
 export async function addToCart(venue: CartVenue, item: CartItem): Promise<boolean> {
   const cart = useCart.getState();
-  if (cart.venue?.id !== venue.id) return replaceCart(venue, [item]);
+  if (cart.venue?.id !== venue.id) return replaceCart(venue, { ...emptyCart, items: [item] });
   return storeWithinLimits(withItem(cart.items, item));
 }
 
-export function setCartQuantity(line: LineKey, qty: number): void {
-  const items = withQuantity(useCart.getState().items, line, qty);
-  useCart.setState(items.length > 0 ? { items } : emptyCart);
+/** False when the new line would join a twin and pass the limit. */
+export function replaceLine(old: LineIdentity, next: CartItem): boolean {
+  return storeWithinLimits(withLineReplaced(useCart.getState().items, old, next));
+}
+
+export function setCartQuantity(line: LineIdentity, qty: number): void {
+  setCartItems(withQuantity(useCart.getState().items, line, qty));
 }
 
 export function setGiftDeclined(declineGift: boolean): void {
@@ -71,25 +102,23 @@ export function switchPayment(item: CartItem, qty = item.qty): void {
   if (storeWithinLimits(withPaymentSwitched(useCart.getState().items, item, qty))) haptics.tick();
 }
 
-/** Removes a line, and offers to put it back where it was. */
-export function removeFromCart(item: CartItem): void {
-  const before = useCart.getState();
-  const { venue } = before;
-  const place = before.items.findIndex((other) => isSameLine(other, item));
-  if (!venue || place < 0) return;
-
-  const putBack = (): void => {
-    const { venue: held, items } = useCart.getState();
-    if (!held) useCart.setState({ ...before, items: [item] });
-    else if (held.id !== venue.id || quantityOf(items, item) > 0) void addToCart(venue, item);
-    else useCart.setState({ items: [...items.slice(0, place), item, ...items.slice(place)] });
-  };
-
+/** Removes a line, which Cart then offers to put back. */
+export function removeFromCart(line: LineIdentity): void {
+  const cartBefore = useCart.getState();
+  const place = cartBefore.items.findIndex((other) => isSameLine(other, line));
+  const item = cartBefore.items[place];
+  if (!item) return;
   setCartQuantity(item, 0);
-  showToast(i18n.t('cart:removed', { name: item.name }), {
-    action: { label: i18n.t('cart:undo'), onPress: putBack },
-    low: true,
-  });
+  useRemovedLine.setState({ removed: { item, place, cartBefore } });
+}
+
+export function putBack({ item, place, cartBefore }: RemovedLine): void {
+  const { items } = useCart.getState();
+  forgetRemovedLine();
+  if (items.length === 0) useCart.setState({ ...cartBefore, items: [item] });
+  else if (quantityOf(items, item) === 0) {
+    setCartItems([...items.slice(0, place), item, ...items.slice(place)]);
+  }
 }
 
 export async function askToClearCart(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Venue } from '@yuzhny-stol/contract';
 import type { RememberedCart } from '@/core/cart/cart-changes';
+import { upgradeCart } from '@/core/cart/first-release-cart';
 import { createDeviceStore } from '@/presentation/shared/store/create-device-store';
 
 export type CartVenue = Pick<Venue, 'id' | 'name'>;
@@ -20,4 +21,7 @@ export const emptyCart: CartState = {
 };
 
 /** Read it here; change it through `lib/cart-actions`. */
-export const useCart = createDeviceStore<CartState>({ name: 'cart', version: 1 }, () => emptyCart);
+export const useCart = createDeviceStore<CartState>(
+  { name: 'cart', version: 2, migrate: upgradeCart },
+  () => emptyCart,
+);

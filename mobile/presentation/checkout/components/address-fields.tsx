@@ -66,7 +66,7 @@ export function AddressFields(delivery: DeliveryForm): ReactElement {
         name="address.comment"
         label={t('address.comment')}
         placeholder={t('address.commentPlaceholder')}
-        enterKeyHint="done"
+        multiline
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { quoteSchema, type Cart, type Quote } from '@yuzhny-stol/contract';
 import { hasErrorCode } from '@/core/api/api-error';
+import { changeDue } from '@/core/checkout/cash-sums';
 import { withoutBlanks } from '@/core/checkout/delivery-details';
 import { queryKeys } from '@/core/query/query-keys';
 import { haptics } from '@/helpers/haptics';
@@ -8,15 +9,16 @@ import { toCart } from '@/presentation/cart/hooks/useQuote';
 import { useCart } from '@/presentation/cart/store/useCart';
 import { showError, showFieldProblems } from '@/presentation/shared/lib/errors';
 import { mayHavePlacedOrder, submitOrder, submitting } from '../lib/submit-order';
+import { useCheckoutDraft } from '../store/useCheckoutDraft';
 import type { DeliveryForm } from './useDeliveryForm';
 
 interface OrderConfirmation {
   /** Give it the quote that is on screen: the order is placed at those figures or not at all. */
   confirmOrder: (shown: Quote) => void;
   sending: boolean;
-  /** The last Confirm was refused because the figures had changed. */
-  outdated: boolean;
-  dropOutdated: () => void;
+  /** Why the last Confirm failed. */
+  refusal: Error | null;
+  dropRefusal: () => void;
 }
 
 /** `onTrouble` is called whenever the fields, or the notices above them, need a look. */
@@ -35,7 +37,8 @@ export function useConfirmOrder(
     }
     onTrouble();
     if (mayHavePlacedOrder(error) || showFieldProblems(form, error)) return;
-    showError(error);
+    // These two have a notice of their own, which stays.
+    if (!hasErrorCode(error, 'too_many_waiting_orders', 'account_blocked')) showError(error);
     // A new quote brings the blocker, with the button that mends it.
     for (const queryKey of [queryKeys.quotes.all, queryKeys.me, queryKeys.venues.all]) {
       void client.invalidateQueries({ queryKey });
@@ -45,22 +48,25 @@ export function useConfirmOrder(
   const { mutate, error, reset } = useMutation({
     ...submitting,
     mutationFn: submitOrder,
-    onError: (failure, { address, payMethod, quoteHash, ...cart }) => handleFailure(failure, cart),
+    onError: (failure, { address, payMethod, changeFrom, quoteHash, ...cart }) =>
+      handleFailure(failure, cart),
   });
 
-  function confirmOrder({ quoteHash }: Quote): void {
+  function confirmOrder({ quoteHash, total }: Quote): void {
     void form.handleSubmit(({ address, payMethod }) => {
       // Read now, not at the last render, which a second tap can outrun.
       const cart = toCart(useCart.getState());
       if (!cart || client.isMutating(submitting) > 0) return;
-      mutate({ ...cart, address: withoutBlanks(address), payMethod, quoteHash });
+      const cash = payMethod === 'cash' ? useCheckoutDraft.getState().changeFrom : null;
+      const changeFrom = changeDue(cash, total);
+      mutate({ ...cart, address: withoutBlanks(address), payMethod, changeFrom, quoteHash });
     }, onTrouble)();
   }
 
   return {
     confirmOrder,
     sending: useIsMutating(submitting) > 0,
-    outdated: hasErrorCode(error, 'quote_changed'),
-    dropOutdated: reset,
+    refusal: error,
+    dropRefusal: reset,
   };
 }

@@ -5,8 +5,9 @@ import { routes } from '@/constants/routes';
 import { i18n } from '@/core/i18n/i18n';
 import { haptics } from '@/helpers/haptics';
 import { confirm } from '@/presentation/theme/components/confirm-dialog';
+import { showToast } from '@/presentation/theme/components/toast';
 import { settleOrder } from '../lib/settle-order';
-import { useSubmission } from '../store/useSubmission';
+import { useSubmission } from '@/presentation/cart/store/useSubmission';
 import { useOrderSearch } from './useOrderSearch';
 
 function offerToOpen(order: Order, edited: boolean): Promise<boolean> {
@@ -24,12 +25,17 @@ function offerToOpen(order: Order, edited: boolean): Promise<boolean> {
 export function useOrderArrival(): void {
   const { order, finding } = useOrderSearch();
   const pathname = usePathname();
+  const ordering = pathname === routes.cart || pathname === routes.checkout;
+
+  // Cart and Checkout say it in a notice that stays.
+  const tellNeverArrived = useEffectEvent(() => {
+    if (!ordering) showToast(i18n.t('checkout:lost.never.title'), { tone: 'warning' });
+  });
 
   const finish = useEffectEvent(async (placed: Order) => {
     if (useSubmission.getState().key === null) return;
     const { edited } = settleOrder(placed);
     haptics.success();
-    const ordering = pathname === routes.cart || pathname === routes.checkout;
     if ((edited || !ordering) && !(await offerToOpen(placed, edited))) return;
 
     // The order takes the place of Cart and Checkout, so that Back leads to neither.
@@ -43,6 +49,8 @@ export function useOrderArrival(): void {
   }, [order]);
 
   useEffect(() => {
-    if (finding === 'never_arrived') useSubmission.setState({ unanswered: null });
+    if (finding !== 'never_arrived') return;
+    useSubmission.setState({ unanswered: null, neverArrived: true });
+    tellNeverArrived();
   }, [finding]);
 }

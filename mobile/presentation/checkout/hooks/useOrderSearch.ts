@@ -3,7 +3,7 @@ import { MINUTE, SECOND, type Order, type OrderRequest } from '@yuzhny-stol/cont
 import { findOrderByKey } from '@/core/checkout/services/checkout.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { submitting } from '../lib/submit-order';
-import { useSubmission } from '../store/useSubmission';
+import { useSubmission } from '@/presentation/cart/store/useSubmission';
 
 const ASK_EVERY = 3 * SECOND;
 /** Longer than any request stays in flight. One that comes later still cannot make a second order. */

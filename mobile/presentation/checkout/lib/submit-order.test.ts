@@ -8,7 +8,7 @@ import { dropConnection, fakeServer, refusal } from '@/testing/fake-server';
 import { receiptLine } from '@/testing/quotes';
 import { signedInAs } from '@/testing/signed-in';
 import { useCheckoutDraft } from '../store/useCheckoutDraft';
-import { useSubmission } from '../store/useSubmission';
+import { useSubmission } from '@/presentation/cart/store/useSubmission';
 import { settleOrder } from './settle-order';
 import { submitOrder } from './submit-order';
 
@@ -16,7 +16,7 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: (count: number) => jest.requireActual('node:crypto').randomBytes(count),
 }));
 
-const borscht = { id: 'borscht', name: 'Борщ', price: 450, pointsPrice: null };
+const borscht = { id: 'borscht', name: 'Борщ', portion: null, price: 450, pointsPrice: null };
 const request: OrderRequest = {
   venueId: 'venue',
   lines: [{ dishId: 'borscht', qty: 1, paidWithPoints: false }],
@@ -95,8 +95,16 @@ test('an order clears the cart that it was made from', () => {
   expect(useCart.getState().items).toEqual([]);
 });
 
-test('a cart edited since the order was sent is kept', () => {
-  holdInCart(2);
+test('a cart edited since the order was sent keeps only what was added', () => {
+  holdInCart(3);
   expect(settleOrder(order)).toEqual({ edited: true });
-  expect(useCart.getState().items).toHaveLength(1);
+  expect(useCart.getState().items).toMatchObject([{ qty: 2 }]);
+});
+
+test('an ordered dish leaves the cart though its line was switched to points meanwhile', () => {
+  holdInCart(1);
+  const pie = toCartItem({ ...borscht, id: 'pie' });
+  useCart.setState({ items: [pie, toCartItem(borscht, 1, true)] });
+  expect(settleOrder(order)).toEqual({ edited: true });
+  expect(useCart.getState().items).toEqual([pie]);
 });

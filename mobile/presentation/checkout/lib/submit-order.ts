@@ -5,7 +5,7 @@ import { placeOrder } from '@/core/checkout/services/checkout.service';
 import { deviceMemory } from '@/core/device/device-memory';
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
-import { useSubmission } from '../store/useSubmission';
+import { useSubmission } from '@/presentation/cart/store/useSubmission';
 
 export const submitting = { mutationKey: ['submit-order'] } as const;
 
@@ -26,7 +26,7 @@ export function mayHavePlacedOrder(error: unknown): boolean {
 export async function submitOrder(request: OrderRequest): Promise<void> {
   const before = useSubmission.getState();
   const key = before.key ?? newKey();
-  useSubmission.setState({ key, unanswered: { request, sentAt: Date.now() } });
+  useSubmission.setState({ key, unanswered: { request, sentAt: Date.now() }, neverArrived: false });
   try {
     await deviceMemory.saved();
     queryClient.setQueryData(queryKeys.orders.byKey(key), await placeOrder(key, request));

@@ -1,4 +1,4 @@
-import type { Order } from '@yuzhny-stol/contract';
+import { isLiveStatus, type Order } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wordAddress } from '@/core/orders/address-line';
@@ -10,7 +10,10 @@ export function DeliveryFacts({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('orders', { keyPrefix: 'delivery' });
   const { t: common } = useTranslation();
   const format = useFormat();
-  const { address, scheduledAt, dueAt } = order;
+  const { address, scheduledAt, dueAt, dueMovedAt, status } = order;
+  // Once an order has ended nobody is expected, and only a slot that was kept to is worth stating.
+  const isSlot = scheduledAt !== null && dueMovedAt === null;
+  const showsTime = isLiveStatus(status) || (status === 'delivered' && isSlot);
   return (
     <>
       {address && (
@@ -20,11 +23,11 @@ export function DeliveryFacts({ order }: { order: Order }): ReactElement {
           hint={address.comment ?? undefined}
         />
       )}
-      {dueAt && (
+      {dueAt && showsTime && (
         <ListRow
           icon={scheduledAt ? 'calendar-outline' : 'time-outline'}
-          label={t(scheduledAt ? 'slot' : 'asap')}
-          hint={t(scheduledAt ? 'at' : 'about', {
+          label={t(isSlot ? 'slot' : dueMovedAt ? 'moved' : 'asap')}
+          hint={t(isSlot ? 'at' : 'about', {
             day: format.day(dueAt),
             time: format.time(dueAt),
           })}

@@ -12,7 +12,7 @@ import { HistoryEntry } from './history-entry';
 export function HistoryList({ venueId }: { venueId?: string }): ReactElement {
   const { t } = useTranslation('orders');
   const toCatalogue = useWayToCatalogue();
-  const { query, orders } = usePastOrders(venueId);
+  const { query, orders, paging } = usePastOrders(venueId);
 
   if (!orders?.length) {
     return (
@@ -31,7 +31,7 @@ export function HistoryList({ venueId }: { venueId?: string }): ReactElement {
   return (
     <List
       data={orders}
-      paging={query}
+      paging={paging}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: queryKeys.orders.all })}
       keyExtractor={({ id }) => id}
       getItemType={({ channel }) => channel}

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { planReorder, type Reorder } from '@/core/orders/reorder';
-import { replaceCart } from '@/presentation/cart/lib/cart-actions';
+import { replaceCartWithQuote } from '@/presentation/cart/lib/cart-actions';
 import { ChangeList } from '@/presentation/receipt/components/change-list';
 import { showError } from '@/presentation/shared/lib/errors';
 import { Button, type ButtonVariant } from '@/presentation/theme/components/button';
@@ -23,10 +23,10 @@ export function OrderAgain({ order, variant }: OrderAgainProps): ReactElement {
   const { t } = useTranslation('orders', { keyPrefix: 'again' });
   const [reviewing, setReviewing] = useState(false);
 
-  async function proceed({ items }: Reorder): Promise<void> {
+  async function proceed({ cart }: Reorder): Promise<void> {
     setReviewing(false);
-    if (items.length === 0) router.push(routes.venue(order.venueId));
-    else if (await replaceCart(order.venue, items)) router.push(routes.cart);
+    if (!cart) router.push(routes.venue(order.venueId));
+    else if (await replaceCartWithQuote(order.venue, cart.quote, cart)) router.push(routes.cart);
   }
 
   const plan = useMutation({
@@ -53,15 +53,22 @@ export function OrderAgain({ order, variant }: OrderAgainProps): ReactElement {
           title={t('changed')}
           footer={
             <Button
-              label={t(reorder.items.length > 0 ? 'toCart' : 'toMenu')}
+              label={t(reorder.cart ? 'toCart' : 'toMenu')}
               size="large"
               style={tw`flex-1`}
               onPress={() => void proceed(reorder)}
             />
           }
         >
-          <ChangeList changes={reorder.changes} />
-          <Notice message={t(reorder.items.length > 0 ? 'note' : 'nothingLeft')} />
+          <ChangeList
+            changes={reorder.changes}
+            total={
+              reorder.cart
+                ? { was: order.total, now: reorder.cart.quote.total, ofRest: false }
+                : undefined
+            }
+          />
+          <Notice message={t(reorder.cart ? 'note' : 'nothingLeft')} />
         </Sheet>
       )}
     </>

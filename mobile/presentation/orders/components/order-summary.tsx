@@ -6,6 +6,7 @@ import { routes } from '@/constants/routes';
 import { ReceiptView, type ReceiptStage } from '@/presentation/receipt/components/receipt-view';
 import { Card } from '@/presentation/theme/components/card';
 import { ListRow } from '@/presentation/theme/components/list-row';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { DeliveryFacts } from './delivery-facts';
 import { StatusBanner } from './status-banner';
 import { StatusTimeline } from './status-timeline';
@@ -18,6 +19,7 @@ function stageOf({ status }: Order): ReceiptStage {
 
 export function OrderSummary({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('orders');
+  const { roubles } = useFormat();
 
   if (order.channel === 'phone') {
     return (
@@ -45,7 +47,15 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
       <Card rows>
         <DeliveryFacts order={order} />
         {order.payMethod && (
-          <ListRow icon="wallet-outline" label={t(`delivery.${order.payMethod}`)} />
+          <ListRow
+            icon="wallet-outline"
+            label={t(`delivery.${order.payMethod}`)}
+            hint={
+              order.changeFrom
+                ? t('delivery.changeFrom', { sum: roubles(order.changeFrom) })
+                : undefined
+            }
+          />
         )}
       </Card>
     </>

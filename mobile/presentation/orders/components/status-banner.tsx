@@ -19,7 +19,7 @@ function useExplanation(order: Order): string[] {
   const now = useNow(10 * SECOND);
   const { status, respondBy, dueAt } = order;
   const moment = (at: string): Record<'day' | 'time', string> => ({
-    day: format.day(at, now),
+    day: format.day(at),
     time: format.time(at),
   });
 
@@ -28,7 +28,8 @@ function useExplanation(order: Order): string[] {
     return [t(awaitsOpening(order, now) ? 'deadlineAtOpening' : 'deadline', moment(respondBy))];
   }
   if (isLiveStatus(status) && dueAt) {
-    return [t(Date.parse(dueAt) < now ? 'overdue' : 'expected', moment(dueAt))];
+    if (Date.parse(dueAt) < now) return [t('overdue', moment(dueAt))];
+    return [t(order.dueMovedAt ? 'moved' : 'expected', moment(dueAt))];
   }
   return wordOutcome(order, t);
 }

@@ -20,7 +20,7 @@ export function VenueContact({ order: { venue, channel } }: { order: Order }): R
       <View style={tw`flex-row items-center gap-2 py-1`}>
         <View style={tw`flex-1`}>
           <ListRow
-            leading={<ServerPicture path={venue.logoUrl} size={44} />}
+            leading={<ServerPicture path={venue.logoUrl} size={44} fit="contain" />}
             label={venue.name}
             hint={phone}
             trailing={channel === 'online' ? false : undefined}

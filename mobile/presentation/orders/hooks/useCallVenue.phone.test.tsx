@@ -1,6 +1,6 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import { endpoints } from '@yuzhny-stol/contract';
+import { endpoints, MINUTE } from '@yuzhny-stol/contract';
 import { Linking } from 'react-native';
 import { beginSession } from '@/core/auth/session';
 import { queryClient } from '@/core/query/query-client';
@@ -38,6 +38,14 @@ test("Call opens the dialer with the venue's number, and logs a stub", async () 
   expect(await tapCall()).toEqual([[endpoints.logPhoneOrder.path, { venueId: 'venue' }]]);
   expect(openURL.mock.calls).toEqual([['tel:+70001234567']]);
   expect(showToast).not.toHaveBeenCalled();
+});
+
+test('dialling again within a minute logs nothing more', async () => {
+  await tapCall();
+  expect(await tapCall()).toEqual([]);
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(await tapCall()).toHaveLength(1);
+  expect(openURL).toHaveBeenCalledTimes(3);
 });
 
 test('offline it still opens the dialer, logs nothing, and says so', async () => {

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
+import { dishTitle } from '@/core/receipt/line-words';
+import { useTextRoom } from '@/presentation/cart/hooks/useTextRoom';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
@@ -15,14 +17,15 @@ import { tw } from '@/presentation/theme/lib/tailwind';
 export function ShelfCard({ dish, balance }: { dish: ShelfDish; balance: number }): ReactElement {
   const { t } = useTranslation('points', { keyPrefix: 'shelf' });
   const format = useFormat();
+  const room = useTextRoom();
   const { venue, pointsPrice } = dish;
   const shortfall = t('missing', { count: pointsPrice - balance });
   return (
     <Card onPress={() => router.push(routes.dish(venue.id, dish.id, { forPoints: true }))}>
       <View style={tw`flex-row gap-3`}>
-        <ServerPicture path={dish.photoUrl} size={72} />
+        {dish.photoUrl && room === 'wide' && <ServerPicture path={dish.photoUrl} size={72} />}
         <View style={tw`flex-1 gap-1`}>
-          <AppText weight="medium">{dish.name}</AppText>
+          <AppText weight="medium">{dishTitle(dish.name, dish.portion)}</AppText>
           <AppText variant="detail" numberOfLines={2}>
             {venue.name}
           </AppText>
@@ -31,6 +34,7 @@ export function ShelfCard({ dish, balance }: { dish: ShelfDish; balance: number 
               ? t('withOrder', { amount: format.roubles(venue.minOrder) })
               : t('noMinimum')}
           </AppText>
+          {dish.optionGroupIds.length > 0 && <AppText variant="small">{t('freeOptions')}</AppText>}
           <View style={tw`flex-row flex-wrap items-center gap-2`}>
             <Tag label={format.points(pointsPrice)} tone="accent" icon="sparkles" />
             <AppText variant="small">

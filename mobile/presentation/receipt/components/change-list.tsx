@@ -43,7 +43,12 @@ function ChangeRow({ label, was, now, large }: ChangeRowProps): ReactElement {
 interface ChangeListProps {
   changes: readonly Change[];
   /** Ends the list with the new total, and the old one where it differs. */
-  total?: { was?: number; now: number };
+  total?: {
+    was?: number;
+    now: number;
+    /** It leaves out what is sold out or gone. */
+    ofRest: boolean;
+  };
 }
 
 export function ChangeList({ changes, total }: ChangeListProps): ReactElement {
@@ -60,7 +65,7 @@ export function ChangeList({ changes, total }: ChangeListProps): ReactElement {
           <Divider />
           <ChangeRow
             large
-            label={t('total')}
+            label={t(total.ofRest ? 'change.totalOfRest' : 'total')}
             was={
               total.was === undefined || total.was === total.now ? undefined : roubles(total.was)
             }

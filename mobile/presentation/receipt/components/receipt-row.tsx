@@ -7,6 +7,8 @@ import { tw } from '@/presentation/theme/lib/tailwind';
 interface ReceiptRowProps {
   label: string;
   value: string;
+  /** What the label's price is made of, a line each. */
+  parts?: readonly string[];
   note?: string;
   noteTone?: Ink;
   /** A price that is not charged, struck through beside the value. */
@@ -18,6 +20,7 @@ interface ReceiptRowProps {
 export function ReceiptRow({
   label,
   value,
+  parts = [],
   note,
   noteTone,
   waived,
@@ -29,6 +32,11 @@ export function ReceiptRow({
     <View accessible role="listitem" style={tw`flex-row items-start gap-2`}>
       <View style={tw`flex-1`}>
         <AppText {...text}>{label}</AppText>
+        {parts.map((part, index) => (
+          <AppText key={index} variant="small">
+            {part}
+          </AppText>
+        ))}
         {note ? (
           <AppText variant="small" tone={noteTone}>
             {note}

@@ -1,11 +1,12 @@
 import type { PromotionTerms, ReceiptLine } from '@yuzhny-stol/contract';
 import { useTranslation } from 'react-i18next';
 import type { Change } from '@/core/receipt/changes';
+import { lineTitle } from '@/core/receipt/line-words';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 
 export interface ChangeText {
   label: string;
-  was: string;
+  was?: string;
   now: string;
 }
 
@@ -21,7 +22,7 @@ export function useChangeText(): (change: Change) => ChangeText {
   }
 
   function wordGift(gift: ReceiptLine | null): string {
-    return gift ? `${gift.nameSnapshot} (${roubles(gift.priceSnapshot)})` : t('change.none');
+    return gift ? `${lineTitle(gift)} (${roubles(gift.priceSnapshot)})` : t('change.none');
   }
 
   function both<Value>(
@@ -50,6 +51,12 @@ export function useChangeText(): (change: Change) => ChangeText {
         return both(t('delivery'), change, roubles);
       case 'promotion':
         return both(t('change.promotion'), change, wordPromotion);
+      case 'promotionEnded':
+        return { label: t('promotion', { title: change.terms.title }), now: t('change.ended') };
+      case 'promotionInstead':
+        return { label: t('change.instead'), now: wordPromotion(change.terms) };
+      case 'choice':
+        return { label: change.name, now: t('change.choice', { group: change.group }) };
       case 'gift':
         return both(t('change.gift'), change, wordGift);
     }

@@ -1,69 +1,82 @@
-import type { Dish } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCartItem } from '@/core/cart/cart-items';
+import type { CardFacts } from '@/core/venue/card-facts';
 import { haptics } from '@/helpers/haptics';
 import { useCartQuantity } from '@/presentation/cart/hooks/useCartQuantity';
+import { useSparePoints } from '@/presentation/cart/hooks/useSparePoints';
 import { addToCart, setCartQuantity } from '@/presentation/cart/lib/cart-actions';
 import type { CartVenue } from '@/presentation/cart/store/useCart';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
+import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Stepper } from '@/presentation/theme/components/stepper';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useSparePoints } from '../hooks/useSparePoints';
 
 interface CartControlProps {
   venue: CartVenue;
-  dish: Dish;
+  facts: CardFacts;
   forPoints: boolean;
+  /** An icon alone, which leaves a text row its width. */
+  compact: boolean;
   disabled: boolean;
+  onChoose: () => void;
 }
 
-/** Add, and in its place the quantity once the dish is in the cart. */
+/** Add, and in its place the quantity. A dish with something to choose opens its sheet instead. */
 export function CartControl({
   venue,
-  dish,
+  facts: { dish, plain, soldOut, points },
   forPoints,
+  compact,
   disabled,
+  onChoose,
 }: CartControlProps): ReactElement | null {
   const { t } = useTranslation(['venue', 'common']);
   const format = useFormat();
-  const qty = useCartQuantity(dish.id, forPoints);
+  const line = { dishId: dish.id, paidWithPoints: forPoints };
+  const qty = useCartQuantity(line);
   const spare = useSparePoints(venue.id);
-  const pointsShort = forPoints ? (dish.pointsPrice ?? 0) - spare : 0;
+  const pointsShort = forPoints ? (points?.amount ?? 0) - spare : 0;
   const name = forPoints ? t('lineForPoints', { name: dish.name }) : dish.name;
 
-  if (qty > 0) {
+  if (plain && qty > 0) {
     return (
       <Stepper
         name={name}
         value={qty}
-        max={dish.available && pointsShort <= 0 ? undefined : qty}
+        max={soldOut || pointsShort > 0 ? qty : undefined}
         disabled={disabled}
-        onChange={(value) => setCartQuantity({ dishId: dish.id, paidWithPoints: forPoints }, value)}
+        onChange={(value) => setCartQuantity(line, value)}
       />
     );
   }
-  if (!dish.available) return null;
+  if (soldOut) return null;
   if (pointsShort > 0) {
     return (
-      <AppText variant="small" style={tw`max-w-28 pr-1 text-right`}>
+      <AppText variant="small" style={tw`max-w-28 text-right`}>
         {t('pointsShort', { points: format.points(pointsShort) })}
       </AppText>
     );
   }
-  return (
+
+  function add(): void {
+    haptics.tick();
+    void addToCart(venue, toCartItem(dish, 1, forPoints));
+  }
+
+  const spoken = t(plain ? 'add' : 'chooseFor', { name });
+  const press = { disabled, onPress: plain ? add : onChoose };
+  return compact ? (
+    <RoundButton icon={plain ? 'add' : 'chevron-forward'} label={spoken} {...press} />
+  ) : (
     <Button
-      label={t('common:add')}
-      aria-label={t('add', { name })}
+      label={t(plain ? 'common:add' : 'choose')}
+      aria-label={spoken}
       variant="secondary"
       size="small"
-      disabled={disabled}
-      onPress={() => {
-        haptics.tick();
-        void addToCart(venue, toCartItem(dish, 1, forPoints));
-      }}
+      {...press}
     />
   );
 }

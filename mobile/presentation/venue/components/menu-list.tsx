@@ -1,18 +1,21 @@
-import type { VenuePage } from '@yuzhny-stol/contract';
+import { groupsById, type VenuePage } from '@yuzhny-stol/contract';
 import type { ComponentProps, ReactElement } from 'react';
 import type { MenuRow } from '@/core/venue/menu-rows';
+import { useCartAccess } from '@/presentation/cart/hooks/useCartAccess';
+import type { DishStart } from '@/presentation/cart/hooks/useDishChoice';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { List } from '@/presentation/theme/components/list';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useCartAccess } from '../hooks/useCartAccess';
 import { DishCard } from './dish-card';
 
 interface MenuListProps extends Omit<ComponentProps<typeof List<MenuRow>>, 'renderItem'> {
   venue: VenuePage;
+  onOpenDish: (start: DishStart) => void;
 }
 
-export function MenuList({ venue, ...list }: MenuListProps): ReactElement {
+export function MenuList({ venue, onOpenDish, ...list }: MenuListProps): ReactElement {
   const access = useCartAccess(venue);
+  const groups = groupsById(venue.optionGroups);
   return (
     <List
       separator="none"
@@ -24,7 +27,7 @@ export function MenuList({ venue, ...list }: MenuListProps): ReactElement {
             {item.name}
           </AppText>
         ) : (
-          <DishCard venue={venue} dish={item.dish} forPoints={item.forPoints} access={access} />
+          <DishCard venue={venue} row={item} groups={groups} access={access} onOpen={onOpenDish} />
         )
       }
       {...list}

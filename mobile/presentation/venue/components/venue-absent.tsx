@@ -1,36 +1,56 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { VenuePage } from '@yuzhny-stol/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { VenueListing, VenuePage } from '@yuzhny-stol/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/core/api/api-error';
-import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
+import { useCallVenue } from '@/presentation/orders/hooks/useCallVenue';
 import { QueryState } from '@/presentation/shared/components/query-state';
+import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
+import { Button } from '@/presentation/theme/components/button';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
+import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { Screen } from '@/presentation/theme/layout/screen';
+import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
+import { VenueHead } from './venue-head';
 
-interface VenueAbsentProps {
-  query: UseQueryResult<VenuePage>;
-  skeleton: ReactNode;
+function CallButton({ venue }: { venue: VenueListing }): ReactElement {
+  const { t } = useTranslation('venue');
+  const call = useCallVenue();
+  return <Button label={t('call')} icon="call-outline" size="large" onPress={() => call(venue)} />;
 }
 
-/** The screen while a venue is loading, cannot be loaded, or does not exist. */
-export function VenueAbsent({ query, skeleton }: VenueAbsentProps): ReactElement {
+interface VenueAbsentProps {
+  id: string;
+  query: UseQueryResult<VenuePage>;
+}
+
+/** While a venue is loading, cannot be loaded, or does not exist. The catalogue may still know it. */
+export function VenueAbsent({ id, query }: VenueAbsentProps): ReactElement {
   const { t } = useTranslation(['venue', 'common']);
   const toCatalogue = useWayToCatalogue();
-  return (
-    <Screen back>
-      {hasErrorCode(query.error, 'not_found', 'invalid_input') ? (
+  const outOfReach = !useOnline() || query.isError;
+  const catalogue = useCatalogue().data;
+  const listed = outOfReach ? catalogue?.find((venue) => venue.id === id) : undefined;
+
+  if (hasErrorCode(query.error, 'not_found', 'invalid_input')) {
+    return (
+      <Screen back>
         <EmptyState
           icon="storefront-outline"
           title={t('missing')}
           message={t('common:notFoundHint')}
           action={toCatalogue}
         />
-      ) : (
-        <QueryState query={query} skeleton={skeleton}>
-          {() => null}
-        </QueryState>
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen back footer={listed && <CallButton venue={listed} />}>
+      {listed && <VenueHead venue={listed} />}
+      <QueryState query={query} skeleton={<Skeleton height={120} count={5} />}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }

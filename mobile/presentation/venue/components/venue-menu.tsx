@@ -3,19 +3,22 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { wholeMenu } from '@/core/venue/menu-rows';
+import type { DishStart } from '@/presentation/cart/hooks/useDishChoice';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useMenuScroll } from '../hooks/useMenuScroll';
 import { CategoryChips } from './category-chips';
 import { MenuList } from './menu-list';
+import { SellerDetails } from './seller-details';
 
 interface VenueMenuProps {
   venue: VenuePage;
   header: ReactNode;
   onRefresh: () => Promise<unknown>;
+  onOpenDish: (start: DishStart) => void;
 }
 
-export function VenueMenu({ venue, header, onRefresh }: VenueMenuProps): ReactElement {
+export function VenueMenu({ venue, header, ...list }: VenueMenuProps): ReactElement {
   const { t } = useTranslation('venue');
   const { rows, stops } = wholeMenu(venue.categories, t('forPoints'));
   const [barHeight, setBarHeight] = useState(0);
@@ -29,7 +32,8 @@ export function VenueMenu({ venue, header, onRefresh }: VenueMenuProps): ReactEl
         {...listProps}
         venue={venue}
         data={rows}
-        onRefresh={onRefresh}
+        {...list}
+        ListFooterComponent={venue.seller && <SellerDetails seller={venue.seller} />}
         ListHeaderComponentStyle={tw`gap-2`}
         ListHeaderComponent={
           <>

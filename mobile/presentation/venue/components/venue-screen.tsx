@@ -2,7 +2,10 @@ import type { VenuePage } from '@yuzhny-stol/contract';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
+import { DishSheet } from '@/presentation/cart/components/dish-sheet';
+import type { DishStart } from '@/presentation/cart/hooks/useDishChoice';
 import { VenueReviews } from '@/presentation/reviews/components/venue-reviews';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
 import { Screen } from '@/presentation/theme/layout/screen';
 import { MenuSearch } from './menu-search';
@@ -14,6 +17,7 @@ interface VenueScreenProps {
   venue: VenuePage;
   chosenPromotionId?: string;
   opensOnReviews?: boolean;
+  opensOnDish?: DishStart;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -21,10 +25,12 @@ export function VenueScreen({
   venue,
   chosenPromotionId,
   opensOnReviews,
+  opensOnDish,
   onRefresh,
 }: VenueScreenProps): ReactElement {
   const { t } = useTranslation('venue');
   const [tab, setTab] = useState<'menu' | 'reviews'>(opensOnReviews ? 'reviews' : 'menu');
+  const { subject: start, opening, controls, show } = useSheetFor(opensOnDish);
   const [search, setSearch] = useState('');
   // Typing never waits for the results to be drawn.
   const sought = useDeferredValue(search.trim());
@@ -56,12 +62,13 @@ export function VenueScreen({
       floating={<CartPill />}
     >
       {sought ? (
-        <MenuSearch venue={venue} search={sought} onClear={() => setSearch('')} />
+        <MenuSearch venue={venue} search={sought} onClear={() => setSearch('')} onOpenDish={show} />
       ) : tab === 'menu' ? (
-        <VenueMenu venue={venue} header={header} onRefresh={onRefresh} />
+        <VenueMenu venue={venue} header={header} onRefresh={onRefresh} onOpenDish={show} />
       ) : (
         <VenueReviews venue={venue} header={header} />
       )}
+      {start && <DishSheet key={opening} venue={venue} start={start} {...controls} />}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
-import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { VenueAbsent } from '@/presentation/venue/components/venue-absent';
 import { VenueScreen } from '@/presentation/venue/components/venue-screen';
 
@@ -12,8 +11,7 @@ export default function VenueRoute(): ReactElement {
     tab?: string;
   }>();
   const page = useVenuePage(id);
-  if (!page.data)
-    return <VenueAbsent query={page} skeleton={<Skeleton height={120} count={5} />} />;
+  if (!page.data) return <VenueAbsent id={id} query={page} />;
   return (
     <VenueScreen
       key={id}

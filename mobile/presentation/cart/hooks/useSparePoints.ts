@@ -1,6 +1,6 @@
 import { pointsLeft } from '@/core/cart/cart-points';
 import { useMe } from '@/presentation/auth/hooks/useMe';
-import { useCart } from '@/presentation/cart/store/useCart';
+import { useCart } from '../store/useCart';
 
 /** What is left to spend here. Another venue's cart holds nothing back, since adding clears it. */
 export function useSparePoints(venueId: string): number {

@@ -9,9 +9,11 @@ interface Submission {
   key: string | null;
   /** The last request that may have made an order. It is looked for, and never sent again. */
   unanswered: { request: OrderRequest; sentAt: number } | null;
+  /** The search for it has ended with no order, and the customer has yet to take that in. */
+  neverArrived: boolean;
 }
 
-export const noSubmission: Submission = { key: null, unanswered: null };
+export const noSubmission: Submission = { key: null, unanswered: null, neverArrived: false };
 
 export const useSubmission = createDeviceStore<Submission>(
   { name: 'submission', version: 1 },
