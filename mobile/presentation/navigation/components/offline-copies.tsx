@@ -1,9 +1,9 @@
 import { usePastOrders } from '@/presentation/orders/hooks/usePastOrders';
-import { usePromotionFeed } from '@/presentation/promotions/hooks/usePromotionFeed';
+import { useSavedFeed } from '@/presentation/promotions/hooks/useSavedFeed';
 
 /** Reads the promotions and the history before their tabs are opened, so both are there offline. */
 export function OfflineCopies(): null {
-  usePromotionFeed(null);
+  useSavedFeed();
   usePastOrders();
   return null;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import { lineTitle, titleWithOptions } from '@/core/receipt/line-words';
-import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { VenueLogo } from '@/presentation/shared/components/venue-logo';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
 import { Tag } from '@/presentation/theme/components/tag';
@@ -30,7 +30,7 @@ export function HistoryEntry({ order }: { order: Order }): ReactElement {
   return (
     <Card role="article" onPress={() => router.push(routes.order(order.id))}>
       <View style={tw`flex-row items-center gap-3`}>
-        <ServerPicture path={order.venue.logoUrl} size={48} fit="contain" />
+        <VenueLogo path={order.venue.logoUrl} size={48} />
         <View style={tw`flex-1`}>
           <AppText weight="medium" numberOfLines={2}>
             {order.venue.name}

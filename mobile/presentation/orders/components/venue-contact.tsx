@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
-import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { VenueLogo } from '@/presentation/shared/components/venue-logo';
 import { Card } from '@/presentation/theme/components/card';
 import { ListRow } from '@/presentation/theme/components/list-row';
 import { RoundButton } from '@/presentation/theme/components/round-button';
@@ -20,7 +20,7 @@ export function VenueContact({ order: { venue, channel } }: { order: Order }): R
       <View style={tw`flex-row items-center gap-2 py-1`}>
         <View style={tw`flex-1`}>
           <ListRow
-            leading={<ServerPicture path={venue.logoUrl} size={44} fit="contain" />}
+            leading={<VenueLogo path={venue.logoUrl} size={44} />}
             label={venue.name}
             hint={phone}
             trailing={channel === 'online' ? false : undefined}
