@@ -7,7 +7,7 @@ import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Tap } from '@/presentation/theme/components/tap';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useStackedColumns } from '../hooks/useStackedColumns';
-import { ServerPicture } from './server-picture';
+import { VenueLogo } from './venue-logo';
 
 export interface SideBySideColumn {
   id: string;
@@ -34,7 +34,7 @@ export function SideBySideHeader({
         <View key={id} style={tw`flex-1`}>
           {index > 0 && <View style={tw`absolute -left-0.5 bottom-2 top-1 w-px bg-line`} />}
           <Tap role="link" onPress={onPress} style={tw`grow gap-1 rounded-2xl px-1.5 pb-2 pt-0.5`}>
-            <ServerPicture path={logoUrl} size={40} />
+            <VenueLogo path={logoUrl} size={40} />
             <AppText
               variant="small"
               tone="default"

@@ -6,7 +6,7 @@ import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { ServerPicture } from './server-picture';
+import { VenueLogo } from './venue-logo';
 
 interface SideBySideTrayProps {
   ticked: readonly { id: string; name: string; logoUrl: string | null }[];
@@ -38,16 +38,10 @@ export function SideBySideTray({
         accessible
         role="img"
         aria-label={ticked.map(({ name }) => name).join('; ')}
-        style={tw`flex-row pr-2.5`}
+        style={tw`flex-row gap-1 pl-2`}
       >
         {ticked.map(({ id, logoUrl }) => (
-          <ServerPicture
-            key={id}
-            path={logoUrl}
-            size={44}
-            round
-            style={tw`-mr-2.5 border-2 border-canvas`}
-          />
+          <VenueLogo key={id} path={logoUrl} size={32} />
         ))}
       </View>
       {ticked.length > 1 ? (
