@@ -40,6 +40,12 @@ const faults = sql`
   where subtotal <> coalesce(food, 0) or points_spent <> coalesce(points, 0)
     or total <> subtotal - discount + delivery_fee or points_earned <> total / 20
   union all
+  select 'the options do not fit their line', order_id from order_lines, lateral (
+    select count(*) as picked, coalesce(sum((option->>'price')::int), 0) as extra
+    from jsonb_array_elements(options) as option) as chosen
+  where picked <> cardinality(option_ids) or extra >= price_snapshot
+    or (paid_with_points and extra > 0) or (is_gift and picked > 0)
+  union all
   select 'the ledger differs from the order', id from orders left join settled using (id)
   where coalesce(spend, 0) <> -points_spent
     or coalesce(refund, 0) <> case when status in ('rejected', 'cancelled') then points_spent else 0 end

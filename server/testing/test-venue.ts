@@ -89,6 +89,14 @@ export class TestVenue {
     return this.record.id;
   }
 
+  /** As customers see it, with the dishes of all categories in one list. */
+  async menu(): Promise<{ dishes: Dish[]; optionGroups: OptionGroup[] }> {
+    const { categories, optionGroups } = await this.server.stranger.call(endpoints.venue, {
+      params: this.record,
+    });
+    return { dishes: categories.flatMap(({ dishes }) => dishes), optionGroups };
+  }
+
   category(name: string): Promise<MenuCategory> {
     return this.operator.call(endpoints.addCategory, { params: { id: this.id }, body: { name } });
   }

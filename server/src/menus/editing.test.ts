@@ -1,4 +1,5 @@
 import { endpoints } from '@yuzhny-stol/contract';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../testing/test-server';
 import { TestVenue } from '../../testing/test-venue';
@@ -38,6 +39,30 @@ test('reorderings sent in quick succession all succeed, and one of them stands w
     }),
   );
   expect(orders).toContain(await shown());
+});
+
+test('a second category of one name already exists, however it is spelled or was stored', async () => {
+  const venue = await TestVenue.open(server);
+  const { operator, record: params } = venue;
+  await venue.category('Летний чай');
+  await server.rows(sql`insert into menu_categories (venue_id, name, sort)
+    values (${venue.id}, ${'Горячии\u0306\u00A0 кофе'}, 9)`);
+  const exists = { status: 409, code: 'already_exists' };
+  for (const name of ['летний\u00A0чай', 'Летнии\u0306 чаи\u0306', 'Горячий кофе']) {
+    expect(await operator.refusal(endpoints.addCategory, { params, body: { name } })).toMatchObject(
+      exists,
+    );
+    const rename = { params: { id: venue.categoryId }, body: { name } };
+    expect(await operator.refusal(endpoints.editCategory, rename)).toMatchObject(exists);
+  }
+  await operator.call(endpoints.editCategory, {
+    params: { id: venue.categoryId },
+    body: { name: 'МЕНЮ' },
+  });
+
+  const add = () => operator.send(endpoints.addCategory, { params, body: { name: 'Супы' } });
+  const replies = await Promise.all([add(), add(), add()]);
+  expect(replies.map(({ statusCode }) => statusCode).sort()).toEqual([201, 409, 409]);
 });
 
 test('an edit changes only what it names, and null clears a field', async () => {

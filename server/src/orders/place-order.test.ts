@@ -177,18 +177,19 @@ test('totals, prices and statuses sent by a client are never used', async () => 
   });
 });
 
-test('the largest cart does not overflow, and takes as many statements as one line', async () => {
+test('the largest cart does not overflow, and takes two statements, as one line does', async () => {
   const venue = await TestVenue.open(server, { deliveryFee: 100_000 });
   await venue.promotion({ type: 'percent', value: 1 });
+  const { id, options } = await venue.group({ Икра: 1000 });
   const lines = [];
-  while (lines.length < 100) lines.push(line(await venue.dish(100_000), 99));
+  while (lines.length < 100)
+    lines.push(line(await venue.dish(99_000, { optionGroupIds: [id] }), 99, options));
   const counts = [];
   for (const cart of [lines.slice(0, 1), lines]) {
     const submit = await venue.submission(customer, cart);
     counts.push(await countStatements(() => customer.call(endpoints.placeOrder, submit)));
   }
-  expect(counts[0]).toBeGreaterThan(0);
-  expect(counts[1]).toBe(counts[0]);
+  expect(counts).toEqual([2, 2]);
 
   const [largest] = (await customer.call(endpoints.orders)).items;
   expect(await venue.deliver(largest!)).toMatchObject({

@@ -1,9 +1,9 @@
 import { DAY, toIso, type CartLine, type Quote } from '@yuzhny-stol/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { randomScene, type Scene } from '../../testing/random-carts';
+import { isInStock, picksOf, randomScene, type Scene } from '../../testing/random-carts';
 import { daily } from '../../testing/test-venue';
-import { PricedMenu } from '../pricing/priced-menu';
+import { toPricedMenu } from '../pricing/priced-menu';
 import { buildQuote } from './quote-cart';
 
 const now = Date.parse('2027-03-03T12:00+03:00');
@@ -12,22 +12,42 @@ const promotionId = (index: number) => `promotion ${9 - index}`;
 const dishIdAt = (place: number) => `00000000-0000-4000-8000-00000000000${place}`;
 
 const cartOf = (scene: Scene): CartLine[] =>
-  scene.lines.map(({ dish, ...line }) => ({ ...line, dishId: dishIdAt(dish) }));
+  scene.lines.map((line) => ({
+    dishId: dishIdAt(line.dish),
+    qty: line.qty,
+    paidWithPoints: line.paidWithPoints,
+    optionIds: picksOf(scene, line).map(({ group, option }) => `${group}.${option}`),
+  }));
 
 function quote(scene: Scene, lines = cartOf(scene)): Quote {
   const dishes = scene.dishes.map((dish, place) => ({
     ...dish,
     id: dishIdAt(place),
     name: `Блюдо ${place}`,
+    portion: null,
+    optionGroupIds: dish.groups.map(String),
+  }));
+  const optionGroups = scene.groups.map((group, place) => ({
+    ...group,
+    id: String(place),
+    venueId: 'venue',
+    name: `Группа ${place}`,
+    options: group.options.map((option, index) => ({
+      ...option,
+      id: `${place}.${index}`,
+      name: `Вариант ${index}`,
+    })),
   }));
   const venue = {
     row: {
       minOrder: scene.minOrder,
       deliveryFee: scene.deliveryFee,
       hours: daily('00:00', '00:00'),
+      closedDates: [],
+      pausedUntil: null,
+      takesOrders: true,
     },
-    takesOrders: true,
-    menu: new PricedMenu(dishes),
+    menu: toPricedMenu({ dishes, optionGroups }),
     promotions: scene.promotions.map(({ startsInDays, gift, ...terms }, index) => ({
       ...terms,
       id: promotionId(index),
@@ -35,7 +55,8 @@ function quote(scene: Scene, lines = cartOf(scene)): Quote {
       startsAt: toIso(now + startsInDays * DAY),
       endsAt: toIso(now + (startsInDays + 3) * DAY),
       threshold: Math.max(terms.minOrder, scene.minOrder),
-      gift: terms.type === 'gift_dish' ? dishes[gift] : null,
+      gift:
+        terms.type === 'gift_dish' ? { ...dishes[gift], available: isInStock(scene, gift) } : null,
     })),
   };
   const cart = { venueId: 'venue', lines, declineGift: scene.declineGift };
@@ -43,8 +64,14 @@ function quote(scene: Scene, lines = cartOf(scene)): Quote {
 }
 
 const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
-const foodOf = ({ lines, dishes }: Scene) =>
-  sum(lines.map((line) => (line.paidWithPoints ? 0 : dishes[line.dish]!.price * line.qty)));
+const foodOf = (scene: Scene) =>
+  sum(
+    scene.lines
+      .filter((line) => !line.paidWithPoints)
+      .flatMap((line) =>
+        [scene.dishes[line.dish]!, ...picksOf(scene, line)].map(({ price }) => price * line.qty),
+      ),
+  );
 
 /** The rules worked by brute force: every offer within reach, the best first. */
 function ranking(scene: Scene, food: number) {
@@ -56,7 +83,10 @@ function ranking(scene: Scene, food: number) {
       const [saving, total] = {
         percent: [discount, food - discount + fee],
         free_delivery: [fee, food],
-        gift_dish: [gift.available && !scene.declineGift ? gift.price : 0, food + fee],
+        gift_dish: [
+          isInStock(scene, promotion.gift) && !scene.declineGift ? gift.price : 0,
+          food + fee,
+        ],
       }[promotion.type] as [number, number];
       return { ...promotion, promotionId: promotionId(index), saving, total };
     })
@@ -91,11 +121,46 @@ forAnyCart("the receipt's rows add up to the total and to the points", (scene, q
   expect(quoted.pointsEarned).toBe(Number(BigInt(total) / 20n));
 });
 
-forAnyCart('the order of lines and the splitting of a line change nothing', (scene, quoted) => {
-  const portions = cartOf(scene).flatMap((line) => Array(line.qty).fill({ ...line, qty: 1 }));
-  const { total, quoteHash, offers, hint } = quoted;
-  expect(quote(scene, portions.reverse())).toMatchObject({ total, quoteHash, offers, hint });
-});
+forAnyCart(
+  "every line's price is its dish's and its options', as the venue set them",
+  (scene, { lines }) => {
+    for (const { dishId, priceSnapshot, options, optionIds } of lines) {
+      const prices = optionIds.map(
+        (id) => scene.groups[Number(id[0])]!.options[Number(id[2])]!.price,
+      );
+      expect(options.map(({ price }) => price)).toEqual(prices);
+      expect(priceSnapshot).toBe(scene.dishes[Number(dishId.at(-1))]!.price + sum(prices));
+    }
+  },
+);
+
+forAnyCart(
+  'a cart passes exactly when the kitchen can make every line of it',
+  (scene, { blockers }) => {
+    const canBeMade = scene.lines.every((line) => {
+      const picks = picksOf(scene, line);
+      const withinBounds = scene.dishes[line.dish]!.groups.every((place) => {
+        const { length } = picks.filter(({ group }) => group === place);
+        return length >= scene.groups[place]!.min && length <= scene.groups[place]!.max;
+      });
+      return (
+        isInStock(scene, line.dish) && withinBounds && picks.every(({ available }) => available)
+      );
+    });
+    expect(blockers.some((blocker) => 'dishId' in blocker)).toBe(!canBeMade);
+  },
+);
+
+forAnyCart(
+  'the order of lines and options, and the splitting of a line, change nothing',
+  (scene, quoted) => {
+    const portions = cartOf(scene).flatMap((line) =>
+      Array(line.qty).fill({ ...line, qty: 1, optionIds: line.optionIds!.toReversed() }),
+    );
+    const { total, quoteHash, offers, hint } = quoted;
+    expect(quote(scene, portions.reverse())).toMatchObject({ total, quoteHash, offers, hint });
+  },
+);
 
 forAnyCart('at most one promotion applies, and none would save more', (scene, quoted) => {
   const food = foodOf(scene);
@@ -128,8 +193,10 @@ forAnyCart('following a hint gives what it promised', (scene, { hint, subtotal, 
     total,
     saving: hint!.saving,
   });
-  for (const { dishId, qty, ...promised } of additions) {
-    expect(scene.dishes[Number(dishId.at(-1))]!.available).toBe(true);
+  for (const { dishId, qty, name, portion, price, ...promised } of additions) {
+    expect(quote(scene, [{ dishId, qty, paidWithPoints: false }]).blockers).not.toContainEqual(
+      expect.objectContaining({ dishId }),
+    );
     const followed = quote(scene, [...cartOf(scene), { dishId, qty, paidWithPoints: false }]);
     expect(followed).toMatchObject(promised);
     expect(followed.saving).toBeGreaterThanOrEqual(hint!.saving);
@@ -155,6 +222,7 @@ forAnyCart('a hint offers the fewest portions first, and then the cheapest', (sc
   if (!hint) return;
   const expected = scene.dishes
     .map((dish, place) => ({ ...dish, place, qty: Math.ceil(hint.missing / dish.price) }))
+    .filter(({ groups }) => groups.every((group) => scene.groups[group]!.min === 0))
     .filter(({ available, qty }) => available && qty <= 3)
     .sort((a, b) => a.qty - b.qty || a.price - b.price)
     .slice(0, 3)

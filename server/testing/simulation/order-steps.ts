@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints, orderStatuses, type Order, type OrderStatus } from '@yuzhny-stol/contract';
 import { expect } from 'vitest';
-import { line, pointsLine } from '../test-venue';
+import { line, pointsLine, type TestLine } from '../test-venue';
 import { editMenu } from './other-steps';
-import type { TrackedOrder, World } from './world';
+import type { Kitchen, TrackedOrder, World } from './world';
 
 const operatorMoves: Partial<Record<OrderStatus, OrderStatus[]>> = {
   submitted: ['accepted', 'rejected'],
@@ -12,14 +12,27 @@ const operatorMoves: Partial<Record<OrderStatus, OrderStatus[]>> = {
   on_way: ['delivered'],
 };
 
+/** Mostly a line that the menu allows. Now and then a choice is forgotten, or points meet a paid one. */
+function someLine(world: World, { dishes, groups }: Kitchen): TestLine {
+  const dish = world.pick(dishes);
+  const forPoints = world.oneIn(5);
+  const careless = world.oneIn(25);
+  const options = groups
+    .filter(
+      ({ id, min }) => dish.optionGroupIds.includes(id) && (min > 0 ? !careless : world.oneIn(2)),
+    )
+    .map(({ options }) =>
+      world.pick(options.filter(({ price }) => !forPoints || price === 0 || world.oneIn(8))),
+    );
+  return (forPoints ? pointsLine : line)(dish, world.between(1, 3), options);
+}
+
 export async function placeOrder(world: World): Promise<void> {
   const customer = world.pick(world.customers);
   const kitchen = world.pick(world.kitchens);
   const { person } = customer;
   const { venue } = kitchen;
-  const lines = Array.from({ length: world.between(1, 4) }, () =>
-    (world.oneIn(5) ? pointsLine : line)(world.pick(kitchen.dishes), world.between(1, 3)),
-  );
+  const lines = Array.from({ length: world.between(1, 4) }, () => someLine(world, kitchen));
   const slots = world.oneIn(6)
     ? await person.call(endpoints.slots, { params: venue.record })
     : null;
@@ -57,6 +70,7 @@ export async function placeOrder(world: World): Promise<void> {
   const [placed, ...repeats] = (await Promise.all(taps)) as [Order, ...Order[]];
   for (const repeat of repeats) expect(repeat).toEqual(placed);
   expect(placed).toMatchObject({ total: seen.total, lines: seen.lines });
+  if (placed.lines.some(({ options }) => options.length > 0)) world.seen.add('with_options');
   const order = { placed, submit, customer, kitchen, status: placed.status, reviewed: false };
   world.orders.push(order);
   world.record(order, 'submitted');

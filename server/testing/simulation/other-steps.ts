@@ -16,12 +16,15 @@ export async function passTime(world: World): Promise<void> {
 
 export async function editMenu(
   world: World,
-  { venue, dishes }: Kitchen = world.pick(world.kitchens),
+  { venue, dishes, groups }: Kitchen = world.pick(world.kitchens),
 ): Promise<void> {
   const dish = world.pick(dishes);
   const price = world.between(1, 1200);
   if (world.oneIn(4)) {
     await venue.edit({ deliveryFee: world.pick([0, 99, 150, 250]) });
+  } else if (world.oneIn(3)) {
+    const option = world.pick(world.pick(groups).options);
+    await venue.editOption(option, { price: option.price && price, available: !world.oneIn(4) });
   } else if (world.oneIn(30)) {
     await venue.operator.call(endpoints.removeDish, { params: dish });
     dishes[dishes.indexOf(dish)] = await venue.dish(price);

@@ -1,4 +1,10 @@
-import { endpoints, type Dish, type Order, type OrderStatus } from '@yuzhny-stol/contract';
+import {
+  endpoints,
+  type Dish,
+  type OptionGroup,
+  type Order,
+  type OrderStatus,
+} from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect } from 'vitest';
@@ -16,6 +22,8 @@ export interface Customer {
 export interface Kitchen {
   venue: TestVenue;
   dishes: Dish[];
+  /** As they were made. Their options' prices and stock change behind this list. */
+  groups: OptionGroup[];
   promotionIds: string[];
   stars: number[];
 }
@@ -70,10 +78,15 @@ export class World {
     ]) {
       const venue = await TestVenue.open(this.server, terms);
       const dishes = [];
-      for (const price of [19, 199, 350, 450, 700, 1200]) {
-        dishes.push(await venue.dish(price, { pointsPrice: price }));
+      const groups = [
+        await venue.group({ Удон: 0, Соба: 0, Фунчоза: 30 }, { min: 1, max: 1 }),
+        await venue.group({ Сыр: 120, Халапеньо: 45, 'Без лука': 0 }),
+      ];
+      for (const [place, price] of [19, 199, 350, 450, 700, 1200].entries()) {
+        const optionGroupIds = groups.slice(place % 3).map(({ id }) => id);
+        dishes.push(await venue.dish(price, { pointsPrice: price, optionGroupIds }));
       }
-      this.kitchens.push({ venue, dishes, promotionIds: [], stars: [] });
+      this.kitchens.push({ venue, dishes, groups, promotionIds: [], stars: [] });
     }
     while (this.customers.length < 8) this.customers.push(await this.register());
   }
