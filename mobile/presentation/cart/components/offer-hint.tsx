@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toCartItem } from '@/core/cart/cart-items';
 import { quotedOffer } from '@/core/promotions/quoted-offer';
-import { dishTitle } from '@/core/promotions/gift-title';
+import { dishTitle } from '@/core/receipt/line-words';
 import { haptics } from '@/helpers/haptics';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { useOfferText } from '@/presentation/promotions/hooks/useOfferText';

@@ -2,7 +2,7 @@ import { groupsById, groupsOf, isSoldOut } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { dishTitle } from '@/core/promotions/gift-title';
+import { dishTitle } from '@/core/receipt/line-words';
 import { ChoiceField } from '@/presentation/shared/components/choice-field';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Notice } from '@/presentation/theme/components/notice';

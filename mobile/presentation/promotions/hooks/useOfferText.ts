@@ -7,7 +7,7 @@ import type {
 } from '@yuzhny-stol/contract';
 import { useTranslation } from 'react-i18next';
 import { whyOutranked } from '@/core/promotions/rivalry';
-import { dishTitle } from '@/core/promotions/gift-title';
+import { dishTitle } from '@/core/receipt/line-words';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 
 /** A receipt's terms do not name the gift, which has a line of its own there. */

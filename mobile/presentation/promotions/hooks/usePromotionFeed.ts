@@ -22,8 +22,7 @@ export interface PromotionFeed extends Loadable<FeedPromotion[]> {
 }
 
 /** One answer of the server. Until it comes, the last answer or the saved copy stands in. */
-export function usePromotionFeed(asked: FeedRequest | null): PromotionFeed {
-  const request = asked ?? { ids: [] };
+export function usePromotionFeed(request: FeedRequest): PromotionFeed {
   const cityId = useCityId();
   const online = useOnline();
   const saved = useSavedFeed();
