@@ -1,24 +1,32 @@
 import {
   deliveryMinutesField,
   roublesField,
+  sellerSchema,
   spellPhone,
   typedNumber,
   venueDraftSchema,
-  type Venue,
+  type StaffVenue,
 } from '@yuzhny-stol/contract';
-import type { z } from 'zod';
-import { hoursFormSchema, typedHours } from './hours-form';
+import { z } from 'zod';
+import { hoursFormSchema, typedHours } from '@/core/staff/hours-form';
+
+/** All four of its fields, or none. */
+const sellerFormSchema = z
+  .record(sellerSchema.keyof(), z.string())
+  .transform((typed) => (Object.values(typed).join('').trim() ? typed : null))
+  .pipe(sellerSchema.nullable());
 
 export const venueFormSchema = venueDraftSchema.extend({
   minOrder: typedNumber(roublesField),
   deliveryFee: typedNumber(roublesField),
   deliveryMinutes: typedNumber(deliveryMinutesField, 'other'),
   hours: hoursFormSchema,
+  seller: sellerFormSchema,
 });
 export type TypedVenue = z.input<typeof venueFormSchema>;
 export type ParsedVenue = z.output<typeof venueFormSchema>;
 
-export function typedVenue(venue: Partial<Venue>): TypedVenue {
+export function typedVenue(venue: Partial<StaffVenue>): TypedVenue {
   return {
     cityId: venue.cityId ?? '',
     name: venue.name ?? '',
@@ -29,6 +37,7 @@ export function typedVenue(venue: Partial<Venue>): TypedVenue {
     deliveryFee: String(venue.deliveryFee ?? ''),
     deliveryMinutes: String(venue.deliveryMinutes ?? ''),
     hours: typedHours(venue.hours),
+    seller: venue.seller ?? { legalName: '', address: '', ogrn: '', inn: '' },
     active: venue.active ?? true,
   };
 }

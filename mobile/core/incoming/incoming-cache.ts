@@ -4,11 +4,12 @@ import { hasErrorCode } from '@/core/api/api-error';
 import { recheckConnection } from '@/core/api/connection';
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
-import { fetchIncoming } from './services/incoming.service';
+import { fetchIncoming, type Incoming } from './services/incoming.service';
 
 export const incomingQuery = queryOptions({
   queryKey: queryKeys.incomingOrders,
-  queryFn: ({ signal }) => fetchIncoming(signal),
+  queryFn: ({ signal }) =>
+    fetchIncoming(queryClient.getQueryData<Incoming>(queryKeys.incomingOrders), signal),
   staleTime: 0,
   // A retry would wait for a hidden tab to be shown, and hold up every poll after it.
   retry: false,

@@ -2,11 +2,10 @@ import { QueryObserver } from '@tanstack/react-query';
 import { endpoints, isLiveStatus, MINUTE, SECOND, type OrderProgress } from '@yuzhny-stol/contract';
 import { Platform } from 'react-native';
 import { send } from '@/core/api/send';
-import { fetchOrderPulses } from '@/core/orders/services/orders.service';
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
 import type { PushChannel, PushMessage } from './push-channel';
-import { takeMoves } from './seen-statuses';
+import { takeNews } from './seen-progress';
 
 const WHILE_LIVE = 4 * SECOND;
 /** Only an order from another device waits this long: placing one here renews every order query. */
@@ -14,8 +13,8 @@ const WHILE_IDLE = 2 * MINUTE;
 
 function watchProgress(listener: (progress: OrderProgress[]) => void): () => void {
   return new QueryObserver(queryClient, {
-    queryKey: queryKeys.orders.pulses,
-    queryFn: ({ signal }) => fetchOrderPulses(signal),
+    queryKey: queryKeys.orders.progress,
+    queryFn: ({ signal }) => send(endpoints.orderProgress, { signal }).then(({ items }) => items),
     staleTime: 0,
     refetchInterval: ({ state }) =>
       state.data?.some(({ status }) => isLiveStatus(status)) === false ? WHILE_IDLE : WHILE_LIVE,
@@ -39,7 +38,7 @@ export function createPollingChannel(): PushChannel {
     onMessage(handler) {
       handlers.add(handler);
       stopWatching ??= watchProgress((progress) => {
-        for (const move of takeMoves(progress)) handlers.forEach((handle) => handle(move));
+        for (const news of takeNews(progress)) handlers.forEach((handle) => handle(news));
       });
       return () => {
         handlers.delete(handler);

@@ -1,7 +1,11 @@
 import type { OrderProgress } from '@yuzhny-stol/contract';
 
-/** One of the user's orders has moved to `status`. */
-export type PushMessage = OrderProgress;
+export interface PushMessage extends OrderProgress {
+  /** The order has moved to `status`. */
+  moved: boolean;
+  /** The venue has moved the order's expected time to `dueAt`. */
+  delayed: boolean;
+}
 
 /** All that the app knows of push. A vendor's version would implement this and nothing more. */
 export interface PushChannel {

@@ -2,8 +2,8 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import sound from '@/assets/sounds/new-order.wav';
 
 export interface Chime {
-  /** Starts or stops the loop. Resolves to false if the platform would not let it be heard. */
-  ring(on: boolean): Promise<boolean>;
+  /** Starts or stops the loop. Fails while the platform will not let it be heard, as during a call. */
+  ring(on: boolean): Promise<void>;
   release(): void;
 }
 
@@ -15,12 +15,11 @@ export function createChime(): Chime {
   return {
     async ring(on) {
       if (on) {
-        player.play();
+        if (!player.playing) player.play();
       } else {
         player.pause();
         await player.seekTo(0);
       }
-      return true;
     },
     release() {
       player.pause();

@@ -14,10 +14,9 @@ export function createChime(): Chime {
         audio.pause();
         audio.currentTime = 0;
       }
-      return attempt.then(
-        () => true,
-        (error: Error) => error.name === 'AbortError',
-      );
+      return attempt.catch((error: Error) => {
+        if (error.name !== 'AbortError') throw error;
+      });
     },
     release: () => audio.pause(),
   };

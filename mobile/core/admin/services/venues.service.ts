@@ -1,24 +1,41 @@
-import { endpoints, type LinkedOperator, type Venue, type VenueDraft } from '@yuzhny-stol/contract';
+import {
+  endpoints,
+  type LinkedOperator,
+  type Page,
+  type StaffVenue,
+  type VenueDraft,
+} from '@yuzhny-stol/contract';
 import { send } from '@/core/api/send';
 
-export async function fetchAllVenues(signal: AbortSignal): Promise<Venue[]> {
-  return (await send(endpoints.allVenues, { query: {}, signal })).items;
+export function fetchAllVenues(
+  query: { q: string; cursor?: string },
+  signal: AbortSignal,
+): Promise<Page<StaffVenue>> {
+  return send(endpoints.allVenues, { query, signal });
 }
 
-export function addVenue(draft: VenueDraft): Promise<Venue> {
-  return send(endpoints.addVenue, { body: draft });
+export function fetchAdministeredVenue(id: string, signal: AbortSignal): Promise<StaffVenue> {
+  return send(endpoints.administeredVenue, { params: { id }, signal });
 }
 
-export function editVenue(id: string, changes: Partial<VenueDraft>): Promise<Venue> {
-  return send(endpoints.editVenue, { params: { id }, body: changes });
+export function addVenue(
+  draft: VenueDraft,
+  headers: { 'idempotency-key': string },
+): Promise<StaffVenue> {
+  return send(endpoints.addVenue, { body: draft, headers });
+}
+
+export function editVenue(id: string, draft: VenueDraft): Promise<StaffVenue> {
+  return send(endpoints.editVenue, { params: { id }, body: draft });
 }
 
 export async function fetchOperators(id: string, signal: AbortSignal): Promise<LinkedOperator[]> {
   return (await send(endpoints.venueOperators, { params: { id }, signal })).items;
 }
 
+/** Needs no key: linking a phone twice links it once. */
 export function linkOperator(id: string, phone: string): Promise<LinkedOperator> {
-  return send(endpoints.linkOperator, { params: { id }, body: { phone } });
+  return send(endpoints.linkOperator, { params: { id }, body: { phone }, headers: {} });
 }
 
 export function unlinkOperator({ venueId, userId }: LinkedOperator): Promise<unknown> {

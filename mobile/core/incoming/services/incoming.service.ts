@@ -3,6 +3,7 @@ import {
   type EndpointResult,
   type IncomingOrder,
   type OrderStatus,
+  type Page,
 } from '@yuzhny-stol/contract';
 import { send } from '@/core/api/send';
 
@@ -13,10 +14,23 @@ export interface MoveRequest {
   reason?: string;
 }
 
-export function fetchIncoming(signal: AbortSignal): Promise<Incoming> {
-  return send(endpoints.incomingOrders, { signal });
+/** Costs next to nothing while `known` still holds. */
+export function fetchIncoming(known: Incoming | undefined, signal: AbortSignal): Promise<Incoming> {
+  return send(endpoints.incomingOrders, { query: {}, known, signal });
 }
 
 export function moveOrder(id: string, move: MoveRequest): Promise<IncomingOrder> {
   return send(endpoints.moveOrder, { params: { id }, body: move });
+}
+
+export function moveDueTime(id: string, dueAt: string): Promise<IncomingOrder> {
+  return send(endpoints.moveDueTime, { params: { id }, body: { dueAt } });
+}
+
+export function fetchEndedOrders(
+  id: string,
+  query: { number?: number; day?: string; cursor?: string },
+  signal: AbortSignal,
+): Promise<Page<IncomingOrder>> {
+  return send(endpoints.endedOrders, { params: { id }, query, signal });
 }

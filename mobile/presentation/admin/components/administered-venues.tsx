@@ -1,40 +1,42 @@
-import { matchesSearch, spellPhone, type Venue } from '@yuzhny-stol/contract';
+import { spellPhone, type Venue } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
-import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { VenueLogo } from '@/presentation/shared/components/venue-logo';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
 import { ListRow } from '@/presentation/theme/components/list-row';
+import type { Paging } from '@/presentation/theme/components/more-to-come';
 import { Tag } from '@/presentation/theme/components/tag';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useAllCities } from '../hooks/useAdministered';
 
 interface AdministeredVenuesProps {
   venues: Venue[];
-  search: string;
+  searching: boolean;
+  paging: Paging;
   onRefresh: () => Promise<unknown>;
 }
 
 export function AdministeredVenues({
   venues,
-  search,
+  searching,
+  paging,
   onRefresh,
 }: AdministeredVenuesProps): ReactElement {
   const { t } = useTranslation(['admin', 'menuEditor']);
   const cities = new Map(useAllCities().data?.map((city) => [city.id, city]));
-  const rows = venues
-    .map((venue) => ({ venue, city: cities.get(venue.cityId) }))
-    .filter(({ venue, city }) => matchesSearch(`${venue.name} ${city?.name ?? ''}`, search));
+  const rows = venues.map((venue) => ({ venue, city: cities.get(venue.cityId) }));
   return (
     <List
       data={rows}
       separator="line"
       keyExtractor={({ venue }) => venue.id}
+      paging={paging}
       onRefresh={onRefresh}
       ListEmptyComponent={
-        venues.length > 0 ? (
+        searching ? (
           <EmptyState
             icon="search-outline"
             title={t('venues.notFound')}
@@ -52,7 +54,7 @@ export function AdministeredVenues({
         <ListRow
           label={venue.name}
           hint={city?.name ?? spellPhone(venue.phone)}
-          leading={<ServerPicture path={venue.logoUrl} size={48} icon="storefront-outline" />}
+          leading={<VenueLogo path={venue.logoUrl} size={48} />}
           trailing={
             venue.active && city?.active !== false ? undefined : (
               <Tag

@@ -1,17 +1,16 @@
-import type { City, Venue } from '@yuzhny-stol/contract';
+import type { City, StaffVenue } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addVenue, editVenue } from '@/core/admin/services/venues.service';
-import { typedVenue, venueFormSchema, type ParsedVenue } from '@/core/admin/venue-form';
+import { typedVenue, venueFormSchema } from '@/core/admin/venue-form';
 import { formResolver } from '@/core/i18n/form-resolver';
-import { changedFields } from '@/core/staff/changed-fields';
 import { useCityId } from '@/presentation/auth/hooks/useMe';
 import { useLeaveGuard } from '@/presentation/shared/hooks/useLeaveGuard';
 import { showFieldProblems } from '@/presentation/shared/lib/errors';
 import { SaveBar } from '@/presentation/staff/components/save-bar';
-import { useStaffWrite } from '@/presentation/staff/hooks/useStaffWrite';
+import { useSaveRecord } from '@/presentation/staff/hooks/useSaveRecord';
 import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
 import { showToast } from '@/presentation/theme/components/toast';
 import { Screen } from '@/presentation/theme/layout/screen';
@@ -20,7 +19,7 @@ import { VenueFields } from './venue-fields';
 
 interface VenueEditorProps {
   /** Without it, the editor adds a venue, and then goes on to its operators. */
-  opened?: Venue;
+  opened?: StaffVenue;
   cities: City[];
 }
 
@@ -34,18 +33,14 @@ export function VenueEditor({ opened, cities }: VenueEditorProps): ReactElement 
   const { control } = form;
   const leave = useLeaveGuard(useFormState({ control }).isDirty);
 
-  function goOnToOperators(added: Venue): void {
+  function goOnToOperators(added: StaffVenue): void {
     setVenue(added);
     form.reset(typedVenue(added));
     setTab('operators');
     router.setParams({ venueId: added.id });
   }
 
-  const write = useStaffWrite((draft: ParsedVenue) =>
-    venue
-      ? editVenue(venue.id, changedFields(venueFormSchema.parse(initial), draft))
-      : addVenue(draft),
-  );
+  const write = useSaveRecord({ id: venue?.id, add: addVenue, edit: editVenue });
   const save = form.handleSubmit((draft) =>
     write.mutate(draft, {
       onSuccess: (saved) => {

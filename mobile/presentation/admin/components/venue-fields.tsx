@@ -1,8 +1,9 @@
 import { cuisines, type City } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider, useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { ParsedVenue, TypedVenue } from '@/core/admin/venue-form';
 import { ChoiceField } from '@/presentation/shared/components/choice-field';
 import { PictureField } from '@/presentation/staff/components/picture-field';
 import { AppText } from '@/presentation/theme/components/app-text';
@@ -11,7 +12,9 @@ import { FieldNote } from '@/presentation/theme/components/field-note';
 import { FormField } from '@/presentation/theme/components/form-field';
 import { Toggle } from '@/presentation/theme/components/toggle';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { HoursFields, type VenueForm } from './hours-fields';
+import { HoursFields } from '@/presentation/venue-hours/components/hours-fields';
+
+type VenueForm = UseFormReturn<TypedVenue, unknown, ParsedVenue>;
 
 function CuisineChips({ control }: Pick<VenueForm, 'control'>): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
@@ -80,7 +83,22 @@ export function VenueFields({ form, cities }: { form: VenueForm; cities: City[] 
           trailing={name === 'deliveryMinutes' ? t('venue.minutes') : '₽'}
         />
       ))}
-      <HoursFields form={form} />
+      <FormProvider {...form}>
+        <HoursFields />
+      </FormProvider>
+      <View style={tw`gap-1`}>
+        <AppText variant="subheading">{t('seller.title')}</AppText>
+        <FieldNote hint={t('seller.hint')} />
+      </View>
+      {(['legalName', 'address', 'ogrn', 'inn'] as const).map((name) => (
+        <FormField
+          key={name}
+          control={control}
+          name={`seller.${name}`}
+          label={t(`seller.${name}`)}
+          inputMode={name === 'ogrn' || name === 'inn' ? 'numeric' : 'text'}
+        />
+      ))}
       <Toggle
         label={t('venue.active')}
         hint={t('venue.activeHint')}

@@ -1,16 +1,34 @@
-import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
-import type { City, LinkedOperator, ModeratedReview, Venue } from '@yuzhny-stol/contract';
+import {
+  skipToken,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { limits, type City, type LinkedOperator, type StaffVenue } from '@yuzhny-stol/contract';
 import { fetchAllCities } from '@/core/admin/services/cities.service';
-import { fetchAllReviews } from '@/core/admin/services/moderation.service';
-import { fetchAllVenues, fetchOperators } from '@/core/admin/services/venues.service';
+import {
+  fetchAdministeredVenue,
+  fetchAllVenues,
+  fetchOperators,
+} from '@/core/admin/services/venues.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { usePagedQuery } from '@/presentation/shared/hooks/usePagedQuery';
 
 /** Inactive ones too. */
-export function useAllVenues(): UseQueryResult<Venue[]> {
+export function useAllVenues(search: string): UseInfiniteQueryResult<StaffVenue[]> {
+  const q = search.trim().slice(0, limits.name);
+  return usePagedQuery({
+    queryKey: queryKeys.venues.administered(q),
+    fetchPage: (cursor, signal) => fetchAllVenues({ q, cursor }, signal),
+  });
+}
+
+/** Never from an earlier visit, since a form starts from it and stores all that it shows. */
+export function useAdministeredVenue(id: string | undefined): UseQueryResult<StaffVenue> {
   return useQuery({
-    queryKey: queryKeys.venues.administered(),
-    queryFn: ({ signal }) => fetchAllVenues(signal),
+    queryKey: queryKeys.venues.administeredOne(id),
+    queryFn: id ? ({ signal }) => fetchAdministeredVenue(id, signal) : skipToken,
+    gcTime: 0,
   });
 }
 
@@ -26,12 +44,5 @@ export function useOperators(venueId: string): UseQueryResult<LinkedOperator[]> 
   return useQuery({
     queryKey: queryKeys.venues.operators(venueId),
     queryFn: ({ signal }) => fetchOperators(venueId, signal),
-  });
-}
-
-export function useAllReviews(): UseInfiniteQueryResult<ModeratedReview[]> {
-  return usePagedQuery({
-    queryKey: queryKeys.venues.moderatedReviews(),
-    fetchPage: fetchAllReviews,
   });
 }

@@ -1,16 +1,13 @@
 import type { Order } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnanswered } from '@/core/incoming/triage';
 import { ReceiptView } from '@/presentation/receipt/components/receipt-view';
 import { Icon } from '@/presentation/theme/components/icon';
 import { ListRow } from '@/presentation/theme/components/list-row';
 
-/** Open until the order is accepted, then folded, so that more orders fit on the screen. */
 export function FoldedReceipt({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('receipt');
-  const [chosen, setChosen] = useState<boolean>();
-  const open = chosen ?? isUnanswered(order);
+  const [open, setOpen] = useState(false);
   return (
     <>
       <ListRow
@@ -18,7 +15,7 @@ export function FoldedReceipt({ order }: { order: Order }): ReactElement {
         label={t('title')}
         aria-expanded={open}
         trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />}
-        onPress={() => setChosen(!open)}
+        onPress={() => setOpen(!open)}
       />
       {open && <ReceiptView receipt={order} stage="operator" />}
     </>

@@ -1,71 +1,141 @@
-import type { IncomingOrder } from '@yuzhny-stol/contract';
-import type { ReactElement } from 'react';
+import { MINUTE, type IncomingOrder, type Schedule } from '@yuzhny-stol/contract';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isUnanswered } from '@/core/incoming/triage';
-import { DeliveryFacts } from '@/presentation/orders/components/delivery-facts';
-import { StatusTag } from '@/presentation/orders/components/status-tag';
+import { isOutsideHours, isUnanswered } from '@/core/incoming/triage';
+import { wordAddress } from '@/core/orders/address-line';
+import { lineTitle } from '@/core/receipt/line-words';
+import { useMe } from '@/presentation/auth/hooks/useMe';
+import { useFromNow } from '@/presentation/clock/hooks/useNow';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { AppText } from '@/presentation/theme/components/app-text';
-import { Card } from '@/presentation/theme/components/card';
-import { Divider } from '@/presentation/theme/components/divider';
+import { Button } from '@/presentation/theme/components/button';
+import { Notice } from '@/presentation/theme/components/notice';
+import { Tag } from '@/presentation/theme/components/tag';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { AnswerCountdown } from './answer-countdown';
-import { CustomerContact } from './customer-contact';
-import { FoldedReceipt } from './folded-receipt';
-import { KitchenLines } from './kitchen-lines';
-import { MoveButtons } from './move-buttons';
+import { shareWithCourier, wordPayment } from '../lib/courier-note';
+import { useMoves } from '../store/useMoves';
+import { NextStepButton } from './next-step-button';
+import { OrderDetails } from './order-details';
+import { OrderRow } from './order-row';
+import { OrderTiming } from './order-timing';
 
-interface IncomingCardProps {
+interface OrderActions {
   order: IncomingOrder;
   onReject: (order: IncomingOrder) => void;
+  onLate: (order: IncomingOrder) => void;
 }
 
-function SumToCollect({ order: { total, payMethod } }: { order: IncomingOrder }): ReactElement {
+interface IncomingCardProps extends OrderActions {
+  venue: Schedule | undefined;
+  open: boolean;
+  onToggle: (id: string) => void;
+  /** The card may not shrink, or those below it would move. */
+  held: boolean;
+  ended: boolean;
+  /** It has only just come to this place or this status. */
+  fresh: boolean;
+}
+
+function OtherActions({ order, onReject, onLate }: OrderActions): ReactElement {
   const { t } = useTranslation('incoming');
-  const format = useFormat();
+  const online = useOnline();
+  const look = { variant: 'outline', size: 'small', style: tw`shrink grow` } as const;
+  if (isUnanswered(order)) {
+    return (
+      <Button
+        variant="outline"
+        size="small"
+        label={t('reject.action')}
+        destructive
+        disabled={!online}
+        onPress={() => onReject(order)}
+      />
+    );
+  }
   return (
-    <View accessible style={tw`flex-row items-center justify-between gap-3`}>
-      <AppText weight="medium" style={tw`shrink`}>
-        {t(total > 0 && payMethod ? `collect.${payMethod}` : 'nothingToCollect')}
-      </AppText>
-      <AppText variant="heading" role="none" weight="semibold">
-        {format.roubles(total)}
-      </AppText>
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      <Button
+        {...look}
+        label={t('late.action')}
+        icon="time-outline"
+        disabled={!online}
+        onPress={() => onLate(order)}
+      />
+      <Button
+        {...look}
+        label={t('courier.action')}
+        icon="share-outline"
+        onPress={() => shareWithCourier(order)}
+      />
     </View>
   );
 }
 
-export function IncomingCard({ order, onReject }: IncomingCardProps): ReactElement {
-  const { t } = useTranslation('orders');
-  const title = t('number', { number: order.number });
-  const unanswered = isUnanswered(order);
+export function IncomingCard({
+  venue,
+  open,
+  onToggle,
+  held,
+  ended,
+  fresh,
+  ...actions
+}: IncomingCardProps): ReactElement {
+  const { order } = actions;
+  const { t } = useTranslation('incoming');
+  const { t: common } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const outsideHours = useFromNow(MINUTE, (now) => !!venue && isOutsideHours(order, venue, now));
+  const delivered = useMoves(({ stages }) => stages[order.id] === 'undoable');
+  const [height, setHeight] = useState(0);
+
+  const own = order.userId === me.id;
+  const summary = [
+    me.operatedVenueIds.length > 1 && order.venue.name,
+    isUnanswered(order) && order.scheduledAt && format.dayAndTime(order.scheduledAt),
+    order.status === 'on_way' && order.address
+      ? wordAddress(common, order.address)
+      : order.lines.map((line) => `${line.qty} × ${lineTitle(line)}`).join('; '),
+  ];
+
   return (
-    <Card role="article" aria-label={title} variant={unanswered ? 'selected' : 'outlined'}>
-      <View>
-        <View style={tw`flex-row items-center justify-between gap-3`}>
-          <AppText variant="subheading" weight="semibold" style={tw`shrink`}>
-            {title}
+    <OrderRow
+      order={order}
+      figure={
+        delivered ? (
+          <AppText variant="detail" weight="medium" tone="success">
+            {common('status.delivered')}
           </AppText>
-          {!unanswered && <StatusTag status={order.status} />}
-        </View>
-        <AppText variant="detail" tone="muted">
-          {order.venue.name}
+        ) : (
+          !ended && <OrderTiming order={order} />
+        )
+      }
+      summary={summary.filter(Boolean).join(' · ')}
+      warning={outsideHours ? t('outsideHours') : undefined}
+      trailing={
+        ended || own ? (
+          <Tag label={t(ended ? 'gone' : 'own.tag')} style={tw`self-center`} />
+        ) : (
+          <NextStepButton order={order} disabled={fresh} />
+        )
+      }
+      open={open}
+      onToggle={() => onToggle(order.id)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[isUnanswered(order) && !ended && tw`border-primary`, held && { minHeight: height }]}
+    >
+      {own && <Notice message={t('own.message')} />}
+      {isUnanswered(order) && order.respondBy && (
+        <AppText variant="detail" weight="medium" tone="warning">
+          {t('answerBy', { day: format.day(order.respondBy), time: format.time(order.respondBy) })}
         </AppText>
-      </View>
-      {unanswered && <AnswerCountdown order={order} />}
-      <KitchenLines lines={order.lines} />
-      <View>
-        <Divider />
-        <DeliveryFacts order={order} />
-        <Divider />
-      </View>
-      <SumToCollect order={order} />
-      <MoveButtons order={order} onReject={onReject} />
-      <View>
-        <CustomerContact customer={order.customer} />
-        <FoldedReceipt key={order.id} order={order} />
-      </View>
-    </Card>
+      )}
+      <OrderDetails order={order}>
+        <AppText weight="semibold">{wordPayment(common, order)}</AppText>
+        {!own && !ended && <OtherActions {...actions} />}
+      </OrderDetails>
+    </OrderRow>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { pollIncoming } from '@/core/incoming/incoming-cache';
 import { shouldRing } from '@/core/incoming/triage';
 import { startHeartbeat } from '@/helpers/adapters/heartbeat';
+import { useMe } from '@/presentation/auth/hooks/useMe';
 import { useNow } from '@/presentation/clock/hooks/useNow';
 import { useChime } from '../hooks/useChime';
 import { useIncoming } from '../hooks/useIncoming';
@@ -15,10 +16,11 @@ const POLL_EVERY = 2.5 * SECOND;
 /** Keeps an operator within earshot of new orders, whichever screen is open. */
 export function IncomingWatcher(): null {
   const incoming = useIncoming().data;
+  const { id } = useMe();
   const now = useNow(10 * SECOND);
 
   useEffect(() => startHeartbeat(POLL_EVERY, () => void pollIncoming()), []);
-  useChime(incoming?.items.some((order) => shouldRing(order, now)) ?? false);
+  useChime(incoming?.items.some((order) => order.userId !== id && shouldRing(order, now)) ?? false);
   useIncomingNews(incoming);
   useScreenAwake();
   return null;

@@ -10,7 +10,7 @@ import { Chip } from '@/presentation/theme/components/chip';
 import { FormField } from '@/presentation/theme/components/form-field';
 import { Sheet } from '@/presentation/theme/components/sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useMoveOrder } from '../hooks/useMoveOrder';
+import { sendMove, useMoves } from '../store/useMoves';
 
 const rejectionSchema = z.object({ reason: reasonField });
 const quickReasons = ['soldOut', 'busy', 'tooFar', 'noCourier', 'closing'] as const;
@@ -24,10 +24,10 @@ interface RejectSheetProps {
 /** Give it the order's id as its key: what was typed then stays with that order. */
 export function RejectSheet({ order, open, onClose }: RejectSheetProps): ReactElement {
   const { t } = useTranslation('incoming', { keyPrefix: 'reject' });
-  const { move, moving } = useMoveOrder(order);
+  const moving = useMoves(({ stages }) => stages[order.id] === 'sending');
   const form = useForm({ resolver: formResolver(rejectionSchema), defaultValues: { reason: '' } });
   const typed = useWatch({ control: form.control, name: 'reason' });
-  const submit = form.handleSubmit(({ reason }) => move({ status: 'rejected', reason }));
+  const submit = form.handleSubmit(({ reason }) => sendMove(order, { status: 'rejected', reason }));
 
   return (
     <Sheet

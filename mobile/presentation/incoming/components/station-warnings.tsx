@@ -1,33 +1,59 @@
+import { SECOND, UNANSWERED_TO_PAUSE, type StaffVenue } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/presentation/theme/components/notice';
+import { View } from 'react-native';
+import { isPaused } from '@/core/staff/pauses';
+import { useNow } from '@/presentation/clock/hooks/useNow';
+import { useOperatedVenues } from '@/presentation/staff/hooks/useOperatedVenue';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { usePause } from '@/presentation/venue-hours/hooks/usePause';
 import { useConnectionLost } from '../hooks/useConnectionLost';
-import { useSound } from '../store/useSound';
+import { WarningStrip } from './warning-strip';
 
-/** Says so whenever an order could come without the operator noticing. */
-export function StationWarnings(): ReactElement {
+/** Says why orders cannot come, whenever they cannot. It stands above the tab bar, on every tab. */
+export function StationWarnings(): ReactElement | null {
   const { t } = useTranslation('incoming');
+  const format = useFormat();
   const lost = useConnectionLost();
-  const { blocked, unblock } = useSound();
+  const pause = usePause();
+  const now = useNow(10 * SECOND);
+  const venues = useOperatedVenues().data ?? [];
+  const off = venues.filter((venue) => !venue.takesOrders);
+  const paused = venues.filter((venue) => venue.takesOrders && isPaused(venue, now));
+  if (!lost && off.length + paused.length === 0) return null;
+
+  const named = (first: StaffVenue, { length }: StaffVenue[]): string =>
+    length > 1 ? t('stopped.oneOf', { name: first.name, total: length }) : first.name;
+  const [firstOff] = off;
+  const firstPaused = paused.find((venue) => venue.pausedAutomatically) ?? paused[0];
+
   return (
-    <>
-      {lost && (
-        <Notice
+    <View style={tw`w-full max-w-readable gap-1 self-center px-4 pb-2`}>
+      {lost && <WarningStrip tone="danger" icon="cloud-offline-outline" message={t('lost')} />}
+      {!lost && firstOff && (
+        <WarningStrip
           tone="danger"
-          icon="cloud-offline-outline"
-          title={t('lost.title')}
-          message={t('lost.message')}
+          icon="power-outline"
+          message={t('stopped.off', { venue: named(firstOff, off) })}
         />
       )}
-      {blocked && (
-        <Notice
-          tone="warning"
-          icon="volume-mute-outline"
-          title={t('muted.title')}
-          message={t('muted.message')}
-          action={{ label: t('muted.action'), onPress: unblock }}
+      {!lost && firstPaused?.pausedUntil && (
+        <WarningStrip
+          tone={firstPaused.pausedAutomatically ? 'danger' : 'warning'}
+          icon="pause-circle-outline"
+          message={t(firstPaused.pausedAutomatically ? 'stopped.unanswered' : 'stopped.paused', {
+            venue: named(firstPaused, paused),
+            until: format.dayAndTime(firstPaused.pausedUntil),
+            total: UNANSWERED_TO_PAUSE,
+          })}
+          action={{
+            label: t('stopped.resume'),
+            loading: pause.isPending,
+            onPress: () => pause.mutate({ venueId: firstPaused.id, until: null }),
+          }}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -15,12 +15,15 @@ export function useChime(ringing: boolean): void {
 
   useEffect(() => {
     function apply(): void {
-      void chime.current?.ring(ringing).then((audible) => useSound.setState({ blocked: !audible }));
+      chime.current?.ring(ringing).then(
+        () => useSound.setState({ blocked: false }),
+        () => useSound.setState({ blocked: true }),
+      );
     }
     useSound.setState({ unblock: apply });
     apply();
-    // A tap anywhere lifts most browsers' block, and they do not say so.
-    const timer = setInterval(() => useSound.getState().blocked && apply(), SECOND);
+    // A phone call stops the loop, and a tap lifts a browser's block. Neither says when it is over.
+    const timer = setInterval(() => (ringing || useSound.getState().blocked) && apply(), SECOND);
     return () => clearInterval(timer);
   }, [ringing]);
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import type { Incoming } from '@/core/incoming/services/incoming.service';
 import { isUnanswered } from '@/core/incoming/triage';
+import { queryClient } from '@/core/query/query-client';
+import { queryKeys } from '@/core/query/query-keys';
 import { showToast } from '@/presentation/theme/components/toast';
 import { wordWithdrawal } from '../lib/withdrawal-text';
 
@@ -12,7 +14,7 @@ function added<Item extends { id: string }>(before: Item[], after: Item[]): Item
   return after.filter(({ id }) => !known.has(id));
 }
 
-/** Toasts a withdrawal on every screen, and a new order on those that do not list it. */
+/** Toasts a withdrawal or a new order, on the screens that do not list them. */
 export function useIncomingNews(incoming: Incoming | undefined): void {
   const { t } = useTranslation('incoming');
   const elsewhere = usePathname() !== routes.work;
@@ -23,11 +25,17 @@ export function useIncomingNews(incoming: Incoming | undefined): void {
     previous.current = incoming;
     if (!before || !incoming) return;
 
-    for (const order of added(before.withdrawn, incoming.withdrawn)) {
+    const withdrawn = added(before.withdrawn, incoming.withdrawn);
+    // Unanswered orders may have paused their venue.
+    if (withdrawn.length > 0)
+      void queryClient.invalidateQueries({ queryKey: queryKeys.venues.operated });
+    if (!elsewhere) return;
+
+    for (const order of withdrawn) {
       showToast(wordWithdrawal(order, t), { tone: 'warning', detail: order.venueName });
     }
     const newest = added(before.items, incoming.items).filter(isUnanswered).at(-1);
-    if (newest && elsewhere) {
+    if (newest) {
       showToast(t('arrived', { number: newest.number }), {
         detail: newest.venue.name,
         action: { label: t('open'), onPress: openWork },

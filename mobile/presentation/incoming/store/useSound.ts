@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 interface Sound {
-  /** A browser plays nothing until its page has been tapped. */
+  /** A browser plays nothing until its page has been tapped, and a phone nothing during a call. */
   blocked: boolean;
   /** Call it from a tap. */
   unblock: () => void;

@@ -113,6 +113,24 @@ test('a late reply is not news, and neither is the status that follows it again'
   expect(raised()).toEqual([]);
 });
 
+test('each new expected time is told once, and none after the order has ended', async () => {
+  const delayedTo = (time: string) => ({
+    dueAt: `2027-01-01T${time}:00.000Z`,
+    dueMovedAt: `2027-01-01T${time}:00.000Z`,
+  });
+  await launch(progressOf('cooking'));
+  await moveTo(progressOf('cooking', delayedTo('16:20')));
+  await moveTo(progressOf('cooking', { ...delayedTo('16:20'), updatedAt: 'later' }));
+  await moveTo(progressOf('on_way', delayedTo('16:40')));
+  await moveTo(progressOf('delivered', delayedTo('16:50')));
+
+  expect(raised().map(({ content }) => `${content.title} ${content.body}`)).toEqual([
+    expect.stringMatching(/^Заказ № 1042: время изменилось.*19:20/s),
+    expect.stringMatching(/^Заказ № 1042 в пути.*19:40/s),
+    expect.not.stringContaining('19:50'),
+  ]);
+});
+
 test('with the permission denied, the move is shown inside the app', async () => {
   allowNotifications(false);
   await launch(progressOf('submitted'));

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { routes } from '@/constants/routes';
 import type { Tint } from '@/constants/theme';
+import { createFormat } from '@/core/i18n/format';
 import { i18n } from '@/core/i18n/i18n';
 import type { PushMessage } from '@/core/push/push-channel';
 import { wordOutcome } from '@/presentation/orders/lib/outcome-text';
@@ -25,13 +26,21 @@ export interface Notifier {
   onTap(open: (orderId: string) => void): () => void;
 }
 
+function wordDelay({ delayed, dueAt }: PushMessage): string[] {
+  if (!delayed || !dueAt) return [];
+  const when = createFormat(i18n.getFixedT(null, 'common')).dayAndTime(dueAt);
+  return [i18n.t('venueHours:delay.newTime', { when })];
+}
+
 export function toAnnouncement(message: PushMessage, pathname: string): Announcement {
   const t = i18n.getFixedT<['orders', 'common']>(null, ['orders', 'common']);
   return {
     orderId: message.id,
-    title: t(`push.title.${message.status}`, { number: message.number }),
-    body: [message.venueName, ...wordOutcome(message, t)].join('\n'),
-    tone: statusLooks[message.status].tone,
+    title: message.moved
+      ? t(`push.title.${message.status}`, { number: message.number })
+      : i18n.t('venueHours:delay.title', { number: message.number }),
+    body: [message.venueName, ...wordOutcome(message, t), ...wordDelay(message)].join('\n'),
+    tone: message.delayed ? 'warning' : statusLooks[message.status].tone,
     onScreen: pathname.endsWith(message.id),
   };
 }

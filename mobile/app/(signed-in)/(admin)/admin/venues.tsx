@@ -12,8 +12,8 @@ import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function VenuesRoute(): ReactElement {
   const { t } = useTranslation('admin');
-  const venues = useAllVenues();
   const [search, setSearch] = useState('');
+  const venues = useAllVenues(search);
 
   return (
     <Screen
@@ -34,7 +34,8 @@ export default function VenuesRoute(): ReactElement {
           <AdministeredVenues
             key={search}
             venues={all}
-            search={search}
+            searching={search !== ''}
+            paging={venues}
             onRefresh={venues.refetch}
           />
         )}

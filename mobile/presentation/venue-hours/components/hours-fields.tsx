@@ -1,10 +1,9 @@
 import type { Weekday } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
+import { useController, useFormContext, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { daysFromDaily, hoursModes, type TypedHours } from '@/core/admin/hours-form';
-import type { ParsedVenue, TypedVenue } from '@/core/admin/venue-form';
+import { daysFromDaily, hoursModes, type TypedHours } from '@/core/staff/hours-form';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Chip } from '@/presentation/theme/components/chip';
 import { FieldNote } from '@/presentation/theme/components/field-note';
@@ -12,14 +11,13 @@ import { FormField } from '@/presentation/theme/components/form-field';
 import { Toggle } from '@/presentation/theme/components/toggle';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
-export type VenueForm = UseFormReturn<TypedVenue, unknown, ParsedVenue>;
-type VenueControl = Control<TypedVenue, unknown, ParsedVenue>;
+type HoursControl = Control<{ hours: TypedHours }>;
 
 const mondayFirst: Weekday[] = ['1', '2', '3', '4', '5', '6', '0'];
 
 /** Both times of one day, or of every day. */
-function PeriodFields({ control, day }: { control: VenueControl; day?: Weekday }): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+function PeriodFields({ control, day }: { control: HoursControl; day?: Weekday }): ReactElement {
+  const { t } = useTranslation(['venueHours', 'common']);
   const path = day ? (`hours.days.${day}` as const) : 'hours.daily';
   const prefix = day ? `${t(`common:weekday.${day}`)}: ` : '';
   return (
@@ -40,11 +38,11 @@ function PeriodFields({ control, day }: { control: VenueControl; day?: Weekday }
   );
 }
 
-function DayFields({ control, day }: { control: VenueControl; day: Weekday }): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+function DayFields({ control, day }: { control: HoursControl; day: Weekday }): ReactElement {
+  const { t } = useTranslation(['venueHours', 'common']);
   const works = useController({ control, name: `hours.days.${day}.works` }).field;
   return (
-    <View style={tw`flex-row items-start gap-3`}>
+    <View style={tw`flex-row flex-wrap items-start gap-x-3`}>
       <View style={tw`min-h-12.5 flex-row items-center gap-2`}>
         <AppText weight="medium" aria-hidden style={tw`min-w-9`}>
           {t(`common:weekdayShort.${day}`)}
@@ -56,7 +54,7 @@ function DayFields({ control, day }: { control: VenueControl; day: Weekday }): R
           onChange={works.onChange}
         />
       </View>
-      <View style={tw`min-h-12.5 flex-1 justify-center`}>
+      <View style={tw`min-h-12.5 shrink grow basis-52 justify-center`}>
         {works.value ? (
           <PeriodFields control={control} day={day} />
         ) : (
@@ -69,8 +67,10 @@ function DayFields({ control, day }: { control: VenueControl; day: Weekday }): R
   );
 }
 
-export function HoursFields({ form }: { form: VenueForm }): ReactElement {
-  const { t } = useTranslation('admin');
+/** For a form with `hours`, inside its `FormProvider`. */
+export function HoursFields(): ReactElement {
+  const { t } = useTranslation('venueHours');
+  const form = useFormContext<{ hours: TypedHours }>();
   const { control } = form;
   const mode = useWatch({ control, name: 'hours.mode' });
 

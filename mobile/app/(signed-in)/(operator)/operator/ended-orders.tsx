@@ -1,0 +1,1 @@
+export { EndedOrders as default } from '@/presentation/incoming/components/ended-orders';

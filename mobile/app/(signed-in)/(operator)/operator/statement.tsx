@@ -1,0 +1,1 @@
+export { StatementScreen as default } from '@/presentation/statements/components/statement-screen';

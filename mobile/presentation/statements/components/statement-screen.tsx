@@ -1,0 +1,108 @@
+import { useMutation } from '@tanstack/react-query';
+import { fromMoscowClock } from '@yuzhny-stol/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { serverNow } from '@/core/api/server-clock';
+import { queryKeys } from '@/core/query/query-keys';
+import { lastSevenDays, MOST_DAYS, rangeProblem } from '@/core/statements/days';
+import { fetchStatement, saveStatementFile } from '@/core/statements/services/statements.service';
+import { QueryState } from '@/presentation/shared/components/query-state';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
+import { showError } from '@/presentation/shared/lib/errors';
+import { VenueSwitcher } from '@/presentation/staff/components/venue-switcher';
+import { WriteButton } from '@/presentation/staff/components/write-button';
+import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { DayField } from '@/presentation/theme/components/day-field';
+import { EmptyState } from '@/presentation/theme/components/empty-state';
+import { FieldNote } from '@/presentation/theme/components/field-note';
+import { List } from '@/presentation/theme/components/list';
+import { ListRow } from '@/presentation/theme/components/list-row';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { Screen } from '@/presentation/theme/layout/screen';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { DailyChart } from './daily-chart';
+import { StatementSums } from './statement-sums';
+
+export function StatementScreen(): ReactElement {
+  const { t } = useTranslation('statements');
+  const format = useFormat();
+  const { venueId } = useOperatedVenue();
+  const [range, setRange] = useState(() => lastSevenDays(serverNow()));
+  const problem = rangeProblem(range);
+  const query = useLiveQuery({
+    queryKey: queryKeys.statement(venueId, range),
+    queryFn: ({ signal }) => fetchStatement(venueId, range, signal),
+    enabled: !problem,
+  });
+  const download = useMutation({
+    mutationFn: () => saveStatementFile(venueId, range),
+    onError: showError,
+  });
+
+  const header = (
+    <>
+      <View style={tw`flex-row flex-wrap gap-3`}>
+        {(['from', 'to'] as const).map((end) => (
+          <View key={end} style={tw`shrink grow basis-40`}>
+            <DayField
+              label={t(end)}
+              value={range[end]}
+              onChange={(day) => setRange({ ...range, [end]: day })}
+            />
+          </View>
+        ))}
+      </View>
+      <FieldNote hint={t('hint')} error={problem && t(`problem.${problem}`, { days: MOST_DAYS })} />
+      {!problem && (
+        <QueryState query={query}>
+          {(statement) =>
+            statement.days.length === 0 ? (
+              <EmptyState icon="bar-chart-outline" title={t('none')} message={t('noneHint')} />
+            ) : (
+              <>
+                <StatementSums sums={statement} />
+                <AppText variant="subheading">{t('byDay')}</AppText>
+                <DailyChart statement={statement} range={range} />
+              </>
+            )
+          }
+        </QueryState>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      back
+      scroll={false}
+      toolbar={<VenueSwitcher />}
+      footer={
+        <WriteButton
+          label={t('download')}
+          icon="download-outline"
+          disabled={!!problem}
+          loading={download.isPending}
+          onPress={() => download.mutate()}
+        />
+      }
+    >
+      <List
+        data={query.data?.days ?? []}
+        separator="line"
+        keyExtractor={({ date }) => date}
+        ListHeaderComponent={header}
+        renderItem={({ item: day }) => (
+          <ListRow
+            testID={day.date}
+            label={format.date(fromMoscowClock(day.date))}
+            hint={t('delivered', { total: day.delivered })}
+            value={format.roubles(day.total)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
