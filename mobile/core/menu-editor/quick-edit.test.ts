@@ -6,15 +6,17 @@ const section = (name: string, ...dishes: string[]) =>
   ({
     id: name,
     name,
-    dishes: dishes.map((dish) => ({ id: dish, name: dish, available: true })),
+    dishes: dishes.map((dish) => ({ id: dish, name: dish, categoryId: name, available: true })),
   }) as MenuSection;
 
 const menu = [section('Супы', 'Борщ', 'Уха'), section('Салаты', 'Свёкла'), section('Напитки')];
+const edited = { categories: menu, optionGroups: [] };
 const names = (rows: { name: string }[]) => rows.map(({ name }) => name);
 
 test('marking a dish sold out leaves every other dish the same object', () => {
   const [borsch, fishSoup] = menu[0]!.dishes;
-  const [soups] = applyQuickEdit(menu, { venueId: 'v', dish: borsch!, available: false });
+  const edit = { ...borsch!, kind: 'dish', available: false } as const;
+  const [soups] = applyQuickEdit(edited, edit).categories;
   expect(soups!.dishes[0]!.available).toBe(false);
   expect(soups!.dishes[1]).toBe(fishSoup);
 });
@@ -25,8 +27,12 @@ test('a category moves one step', () => {
 });
 
 test('a new order skips a category removed meanwhile, and keeps one added meanwhile', () => {
-  const edit = { venueId: 'v', categoryIds: ['Напитки', 'Десерты', 'Супы'] };
-  expect(names(applyQuickEdit(menu, edit))).toEqual(['Напитки', 'Супы', 'Салаты']);
+  const edit = {
+    kind: 'order' as const,
+    venueId: 'v',
+    categoryIds: ['Напитки', 'Десерты', 'Супы'],
+  };
+  expect(names(applyQuickEdit(edited, edit).categories)).toEqual(['Напитки', 'Супы', 'Салаты']);
 });
 
 test.each([
@@ -35,5 +41,7 @@ test.each([
   ['суп', ['Супы', 'Борщ', 'Уха']],
   ['пицца', []],
 ])('a search for "%s" lists %j', (search, rows) => {
-  expect(names(editorRows(menu, search))).toEqual(rows);
+  expect(
+    names(editorRows(menu, search).map((row) => ('section' in row ? row.section : row[0]))),
+  ).toEqual(rows);
 });

@@ -1,4 +1,4 @@
-import type { IncomingOrder, Order, OrderPulse } from '@yuzhny-stol/contract';
+import type { IncomingOrder, Order } from '@yuzhny-stol/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import { jsonList, jsonObject, jsonOne } from '../database/json';
 import { orderEvents, orderLines, orders } from '../database/tables/orders';
@@ -82,15 +82,4 @@ export const incomingOrderJson: SQL<IncomingOrder> = jsonObject({
     { name: sql<string>`${users.name}`, phone: sql<string>`${users.phone}` },
     sql`from ${users} where ${users.id} = ${orders.userId} and ${users.deletedAt} is null`,
   ),
-});
-
-export const pulseJson: SQL<OrderPulse> = jsonObject({
-  id: orders.id,
-  number: orders.number,
-  status: orders.status,
-  rejectReason: orders.rejectReason,
-  pointsSpent: orders.pointsSpent,
-  pointsEarned: orders.pointsEarned,
-  updatedAt: orders.updatedAt,
-  venueName: venues.name,
 });

@@ -1,33 +1,58 @@
-import { endpoints, type Dish, type DishDraft, type MenuCategory } from '@yuzhny-stol/contract';
+import {
+  endpoints,
+  type Dish,
+  type DishCardDraft,
+  type MenuCategory,
+  type OptionGroup,
+  type OptionGroupDraft,
+} from '@yuzhny-stol/contract';
 import { send } from '@/core/api/send';
+import type { RecordWrites } from '@/core/staff/record-saver';
 import type { QuickEdit } from '../quick-edit';
 
-export function addCategory(venueId: string, name: string): Promise<MenuCategory> {
-  return send(endpoints.addCategory, { params: { id: venueId }, body: { name } });
-}
-
-export function renameCategory(id: string, name: string): Promise<MenuCategory> {
-  return send(endpoints.editCategory, { params: { id }, body: { name } });
+export function categoryWrites(venueId: string, id?: string): RecordWrites<string, MenuCategory> {
+  return {
+    id,
+    add: (name, headers) =>
+      send(endpoints.addCategory, { params: { id: venueId }, body: { name }, headers }),
+    edit: (id, name) => send(endpoints.editCategory, { params: { id }, body: { name } }),
+  };
 }
 
 export function removeCategory(id: string): Promise<MenuCategory> {
   return send(endpoints.removeCategory, { params: { id } });
 }
 
-export function addDish(venueId: string, draft: DishDraft): Promise<Dish> {
-  return send(endpoints.addDish, { params: { id: venueId }, body: draft });
+export async function saveDishCard(venueId: string, body: DishCardDraft): Promise<Dish[]> {
+  return (await send(endpoints.saveDishCard, { params: { id: venueId }, body })).items;
 }
 
-export function editDish(id: string, changes: Partial<DishDraft>): Promise<Dish> {
-  return send(endpoints.editDish, { params: { id }, body: changes });
+export async function removeDishCard(venueId: string, dishIds: string[]): Promise<Dish[]> {
+  const input = { params: { id: venueId }, query: { dishIds } };
+  return (await send(endpoints.removeDishCard, input)).items;
 }
 
-export function removeDish(id: string): Promise<Dish> {
-  return send(endpoints.removeDish, { params: { id } });
+export function groupWrites(
+  venueId: string,
+  id?: string,
+): RecordWrites<OptionGroupDraft, OptionGroup> {
+  return {
+    id,
+    add: (body, headers) =>
+      send(endpoints.addOptionGroup, { params: { id: venueId }, body, headers }),
+    edit: (id, body) => send(endpoints.editOptionGroup, { params: { id }, body }),
+  };
+}
+
+export function removeGroup(id: string): Promise<OptionGroup> {
+  return send(endpoints.removeOptionGroup, { params: { id } });
 }
 
 export function sendQuickEdit(edit: QuickEdit): Promise<unknown> {
-  if ('dish' in edit) return editDish(edit.dish.id, { available: edit.available });
-  const { venueId, categoryIds } = edit;
-  return send(endpoints.reorderCategories, { params: { id: venueId }, body: { categoryIds } });
+  if (edit.kind === 'order') {
+    const { venueId, categoryIds } = edit;
+    return send(endpoints.reorderCategories, { params: { id: venueId }, body: { categoryIds } });
+  }
+  const input = { params: { id: edit.id }, body: { available: edit.available } };
+  return edit.kind === 'dish' ? send(endpoints.editDish, input) : send(endpoints.editOption, input);
 }

@@ -1,14 +1,14 @@
-import { nameField, type MenuSection } from '@yuzhny-stol/contract';
-import type { ReactElement } from 'react';
+import { dishCards, nameField, type MenuSection } from '@yuzhny-stol/contract';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  addCategory,
-  removeCategory,
-  renameCategory,
-} from '@/core/menu-editor/services/menu-editor.service';
+import { hasErrorCode } from '@/core/api/api-error';
+import { categoryWrites, removeCategory } from '@/core/menu-editor/services/menu-editor.service';
+import { createRecordSaver } from '@/core/staff/record-saver';
+import type { SheetControls } from '@/presentation/shared/hooks/useSheetFor';
+import { errorMessage } from '@/presentation/shared/lib/errors';
 import { PromptSheet } from '@/presentation/staff/components/prompt-sheet';
 import { RemoveButton } from '@/presentation/staff/components/remove-button';
-import type { SheetControls } from '@/presentation/shared/hooks/useSheetFor';
+import { useGiftWarning } from '../hooks/useGiftWarning';
 
 interface CategorySheetProps extends SheetControls {
   venueId: string;
@@ -18,7 +18,10 @@ interface CategorySheetProps extends SheetControls {
 
 export function CategorySheet({ venueId, section, ...sheet }: CategorySheetProps): ReactElement {
   const { t } = useTranslation(['menuEditor', 'common']);
-  const count = section?.dishes.length ?? 0;
+  const [save] = useState(createRecordSaver);
+  const dishes = section?.dishes ?? [];
+  const withGiftWarning = useGiftWarning(venueId, dishes);
+  const count = dishCards(dishes).length;
   return (
     <PromptSheet
       {...sheet}
@@ -27,13 +30,18 @@ export function CategorySheet({ venueId, section, ...sheet }: CategorySheetProps
       rule={nameField}
       initial={section?.name}
       submitLabel={t(section ? 'common:save' : 'common:add')}
-      write={(name) => (section ? renameCategory(section.id, name) : addCategory(venueId, name))}
+      write={(name) => save(categoryWrites(venueId, section?.id), name)}
+      wordError={(error) =>
+        hasErrorCode(error, 'already_exists') ? t('category.exists') : errorMessage(error)
+      }
     >
       {section && (
         <RemoveButton
           label={t('category.remove')}
           title={t('category.removeTitle', { name: section.name })}
-          message={count > 0 ? t('category.removeDishes', { count }) : t('category.removeEmpty')}
+          message={withGiftWarning(
+            count > 0 ? t('category.removeDishes', { count }) : t('category.removeEmpty'),
+          )}
           write={() => removeCategory(section.id)}
           onDone={sheet.onClose}
         />

@@ -1,43 +1,50 @@
-import type { Dish, VenuePage } from '@yuzhny-stol/contract';
-import type { ReactElement } from 'react';
+import type { DishSizes, VenuePage } from '@yuzhny-stol/contract';
+import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formResolver } from '@/core/i18n/form-resolver';
-import { dishFormSchema, typedDish, type ParsedDish } from '@/core/menu-editor/dish-form';
-import { addDish, editDish, removeDish } from '@/core/menu-editor/services/menu-editor.service';
-import { changedFields } from '@/core/staff/changed-fields';
+import {
+  dishFormSchema,
+  typedDish,
+  withoutGoneGroups,
+  type ParsedDish,
+} from '@/core/menu-editor/dish-form';
+import { removeDishCard, saveDishCard } from '@/core/menu-editor/services/menu-editor.service';
 import { useLeaveGuard } from '@/presentation/shared/hooks/useLeaveGuard';
 import { showFieldProblems } from '@/presentation/shared/lib/errors';
 import { RemoveButton } from '@/presentation/staff/components/remove-button';
-import { SaveBar } from '@/presentation/staff/components/save-bar';
 import { useStaffWrite } from '@/presentation/staff/hooks/useStaffWrite';
 import { showToast } from '@/presentation/theme/components/toast';
 import { Screen } from '@/presentation/theme/layout/screen';
+import { useGiftWarning } from '../hooks/useGiftWarning';
 import { DishFields } from './dish-fields';
+import { DishSizeList } from './dish-size-list';
+import { MenuSaveBar } from './menu-save-bar';
 
 interface DishEditorProps {
   venue: VenuePage;
-  /** As it was when the editor opened. Without it, the editor adds a dish. */
-  dish?: Dish;
+  /** As they were when the editor opened. Without them, the editor adds a dish. */
+  sizes?: DishSizes;
   categoryId?: string;
 }
 
-export function DishEditor({ venue, dish, categoryId }: DishEditorProps): ReactElement {
+export function DishEditor({ venue, sizes, categoryId }: DishEditorProps): ReactElement {
   const { t } = useTranslation(['menuEditor', 'common']);
-  const initial = typedDish(dish ?? { categoryId: categoryId ?? venue.categories[0]?.id });
+  const [initial] = useState(() =>
+    typedDish(sizes ?? [{ categoryId: categoryId ?? venue.categories[0]?.id }]),
+  );
   const form = useForm({ resolver: formResolver(dishFormSchema), defaultValues: initial });
   const { control } = form;
   const leave = useLeaveGuard(useFormState({ control }).isDirty);
+  const withGiftWarning = useGiftWarning(venue.id, sizes ?? []);
 
   const write = useStaffWrite((draft: ParsedDish) =>
-    dish
-      ? editDish(dish.id, changedFields(dishFormSchema.parse(initial), draft))
-      : addDish(venue.id, draft),
+    saveDishCard(venue.id, withoutGoneGroups(draft, venue.optionGroups)),
   );
   const save = form.handleSubmit((draft) =>
     write.mutate(draft, {
-      onSuccess: ({ name }) => {
-        showToast(t('common:saved'), { tone: 'success', detail: name });
+      onSuccess: () => {
+        showToast(t('common:saved'), { tone: 'success', detail: draft.name });
         leave();
       },
       onError: (error) => showFieldProblems(form, error),
@@ -46,18 +53,24 @@ export function DishEditor({ venue, dish, categoryId }: DishEditorProps): ReactE
 
   return (
     <Screen
-      title={t(dish ? 'dish.title' : 'dish.new')}
+      title={t(sizes ? 'dish.title' : 'dish.new')}
       subtitle={venue.name}
       back
-      footer={<SaveBar control={control} write={write} onSave={save} />}
+      footer={<MenuSaveBar control={control} write={write} onSave={save} />}
     >
       <DishFields control={control} categories={venue.categories} />
-      {dish && (
+      <DishSizeList form={form} venue={venue} stored={sizes ?? []} />
+      {sizes && (
         <RemoveButton
           label={t('dish.remove')}
-          title={t('dish.removeTitle', { name: dish.name })}
-          message={t('dish.removeMessage')}
-          write={() => removeDish(dish.id)}
+          title={t('dish.removeTitle', { name: sizes[0].name })}
+          message={withGiftWarning(t(sizes.length > 1 ? 'dish.removeSizes' : 'dish.removeMessage'))}
+          write={() =>
+            removeDishCard(
+              venue.id,
+              sizes.map(({ id }) => id),
+            )
+          }
           onDone={leave}
         />
       )}

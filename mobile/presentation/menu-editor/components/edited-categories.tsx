@@ -1,4 +1,4 @@
-import type { MenuSection } from '@yuzhny-stol/contract';
+import { dishCards, type MenuSection } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,7 +35,7 @@ export function EditedCategories({ menu, onOpen }: EditedCategoriesProps): React
           <View style={tw`flex-1 pr-2`}>
             <ListRow
               label={section.name}
-              hint={t('common:dishes', { count: section.dishes.length })}
+              hint={t('common:dishes', { count: dishCards(section.dishes).length })}
               trailing={<Icon name="create-outline" tone="muted" />}
               onPress={() => onOpen(section)}
             />
@@ -48,6 +48,7 @@ export function EditedCategories({ menu, onOpen }: EditedCategoriesProps): React
               disabled={!menu[index + step]}
               onPress={() =>
                 quickEdit({
+                  kind: 'order',
                   venueId: section.venueId,
                   categoryIds: orderAfterMove(menu, index, step),
                 })

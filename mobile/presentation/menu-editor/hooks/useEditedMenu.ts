@@ -1,7 +1,7 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
-import type { MenuSection, VenuePage } from '@yuzhny-stol/contract';
+import type { VenuePage } from '@yuzhny-stol/contract';
 import { useTranslation } from 'react-i18next';
-import { applyQuickEdit, type QuickEdit } from '@/core/menu-editor/quick-edit';
+import { applyQuickEdit, type EditedMenu, type QuickEdit } from '@/core/menu-editor/quick-edit';
 import { sendQuickEdit } from '@/core/menu-editor/services/menu-editor.service';
 import { queryKeys } from '@/core/query/query-keys';
 import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
@@ -13,13 +13,13 @@ import { showToast } from '@/presentation/theme/components/toast';
 const mutationKey = ['quick-edit'];
 
 /** The server's menu with the unanswered quick edits laid over it, so a failed one just drops out. */
-export function useEditedMenu(venueId: string): Loadable<MenuSection[]> {
+export function useEditedMenu(venueId: string): Loadable<EditedMenu> {
   const { data: venue, error, isFetching, refetch } = useVenuePage(venueId);
   const pending = useMutationState({
     filters: { mutationKey, status: 'pending' },
     select: (mutation) => mutation.state.variables as QuickEdit,
   });
-  const data = venue && pending.reduce(applyQuickEdit, venue.categories);
+  const data = venue && pending.reduce<EditedMenu>(applyQuickEdit, venue);
   return { data, error, isFetching, refetch };
 }
 
@@ -35,13 +35,10 @@ export function useQuickEdit(): (edit: QuickEdit) => void {
       const queryKey = queryKeys.venues.page(edit.venueId);
       // A read that began before the change would undo it on screen.
       await client.cancelQueries({ queryKey });
-      client.setQueryData<VenuePage>(
-        queryKey,
-        (venue) => venue && { ...venue, categories: applyQuickEdit(venue.categories, edit) },
-      );
+      client.setQueryData<VenuePage>(queryKey, (venue) => venue && applyQuickEdit(venue, edit));
     },
     onError: (error, edit) =>
-      showToast('dish' in edit ? t('notSwitched', { name: edit.dish.name }) : t('notMoved'), {
+      showToast(edit.kind === 'order' ? t('notMoved') : t('notSwitched', { name: edit.name }), {
         tone: 'danger',
         detail: errorMessage(error),
       }),

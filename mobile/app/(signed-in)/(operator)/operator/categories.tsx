@@ -26,7 +26,7 @@ export default function CategoriesRoute(): ReactElement {
       footer={<WriteButton label={t('category.add')} icon="add" onPress={() => sheet.show()} />}
     >
       <QueryState query={menu} padded skeleton={<Skeleton height={52} count={5} />}>
-        {(sections) => <EditedCategories menu={sections} onOpen={sheet.show} />}
+        {({ categories }) => <EditedCategories menu={categories} onOpen={sheet.show} />}
       </QueryState>
       <CategorySheet
         key={sheet.opening}

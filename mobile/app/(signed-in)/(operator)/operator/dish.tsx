@@ -1,3 +1,4 @@
+import { dishCards } from '@yuzhny-stol/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,12 +15,12 @@ export default function DishEditorRoute(): ReactElement {
   const params = useLocalSearchParams<{ venueId?: string; categoryId?: string; dishId?: string }>();
   const operated = useOperatedVenue();
   const page = useVenuePage(params.venueId ?? operated.venueId);
-  const dish = useFirstSeen(
-    page.data?.categories.flatMap(({ dishes }) => dishes).find(({ id }) => id === params.dishId),
-  );
+  const isAsked = ({ id }: { id: string }): boolean => id === params.dishId;
+  const section = page.data?.categories.find(({ dishes }) => dishes.some(isAsked));
+  const sizes = useFirstSeen(dishCards(section?.dishes ?? []).find((card) => card.some(isAsked)));
 
-  if (page.data && (dish || !params.dishId)) {
-    return <DishEditor venue={page.data} dish={dish} categoryId={params.categoryId} />;
+  if (page.data && (sizes || !params.dishId)) {
+    return <DishEditor venue={page.data} sizes={sizes} categoryId={params.categoryId} />;
   }
   return (
     <Screen title={t('dish.title')} back>

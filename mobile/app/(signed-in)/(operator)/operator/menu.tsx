@@ -10,7 +10,6 @@ import { VenueSwitcher } from '@/presentation/staff/components/venue-switcher';
 import { WriteButton } from '@/presentation/staff/components/write-button';
 import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
 import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
-import { Button } from '@/presentation/theme/components/button';
 import { SearchField } from '@/presentation/theme/components/search-field';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { Screen } from '@/presentation/theme/layout/screen';
@@ -21,22 +20,13 @@ export default function MenuEditorRoute(): ReactElement {
   const menu = useEditedMenu(venueId);
   const [search, setSearch] = useState('');
   const sheet = useSheetFor();
-  const isEmpty = menu.data?.length === 0;
+  const isEmpty = menu.data?.categories.length === 0;
 
   return (
     <Screen
       title={t('title')}
       back
       scroll={false}
-      action={
-        <Button
-          label={t('category.title')}
-          icon="list-outline"
-          variant="secondary"
-          size="small"
-          onPress={() => router.push(routes.operatorCategories)}
-        />
-      }
       toolbar={
         <>
           <VenueSwitcher />
@@ -54,11 +44,11 @@ export default function MenuEditorRoute(): ReactElement {
       }
     >
       <QueryState query={menu} padded skeleton={<Skeleton height={56} count={7} />}>
-        {(sections) => (
+        {(edited) => (
           // Each venue and each search starts from the top.
           <EditedDishes
             key={venueId + search}
-            menu={sections}
+            menu={edited}
             search={search}
             onRefresh={menu.refetch}
           />
