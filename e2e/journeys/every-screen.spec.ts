@@ -117,6 +117,8 @@ const tours: Record<
         address: ({ venue }) => `/operator/dish?dishId=${venue.dishes.roll.id}`,
         shows: 'Горячее',
       },
+      { route: '/operator/options', shows: /Добавить группу|Add group/ },
+      { route: '/operator/option-group', shows: /Новая группа|New group/ },
       { route: '/operator/promotions', shows: OFFER },
       { route: '/operator/promotion', shows: /Новая акция|New promotion/ },
     ],
