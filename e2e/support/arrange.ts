@@ -109,8 +109,10 @@ export async function newOrder(
   customer: Actor,
   venue: Venue,
   lines: (Pick<CartLine, 'dishId'> & Partial<CartLine>)[],
+  { scheduledAt }: { scheduledAt?: string } = {},
 ): Promise<Order> {
   const cart = {
+    scheduledAt,
     venueId: venue.id,
     lines: lines.map((line) => ({ qty: 1, paidWithPoints: false, ...line })),
   };
