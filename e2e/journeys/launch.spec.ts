@@ -1,34 +1,9 @@
-import type { Page } from '@playwright/test';
-import { test as base, expect } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { cartPill, checkOut, receiptRow } from '../support/ordering';
-import { startRealService } from '../support/real-service';
+import { ADMIN_PHONE, test } from '../support/real-service';
 import { button, choosePicture, fillIn, somePicture } from '../support/staff-steps';
 
-const phones = { admin: '+70000000101', operator: '+70000000102', customer: '+70000000103' };
-
-const test = base.extend<{ register: (phone: string, name: string) => Promise<Page> }>({
-  // Each person comes in a window of their own, signs in by code and picks the city.
-  register: async ({ browser, browserErrors }, use) => {
-    const service = await startRealService(phones.admin);
-    const pages: Page[] = [];
-    await use(async (phone, name) => {
-      const page = await browser.newPage();
-      pages.push(page);
-      browserErrors.watch(page.context());
-      await page.goto(service.url);
-      await fillIn(page, { Телефон: phone, Имя: name });
-      await button(page, 'Получить код').click();
-      const code = page.getByLabel('Код из СМС');
-      await code.waitFor();
-      await code.fill(await service.codeFor(phone));
-      await page.getByRole('radio', { name: 'Таганрог' }).click();
-      await button(page, 'Выбрать: Таганрог').click();
-      return page;
-    });
-    await Promise.all(pages.map((page) => page.close()));
-    await service.stop();
-  },
-});
+const phones = { admin: ADMIN_PHONE, operator: '+70000000102', customer: '+79000000103' };
 
 test('A service is launched from an empty database, with acceptance check 5 through the real editor', async ({
   register,

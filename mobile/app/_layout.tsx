@@ -28,6 +28,7 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Protected guard={!signedIn}>
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
+          <Stack.Screen name="legal" />
         </Stack>
       </KitProvider>
     </QueryClientProvider>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { reasonField, text } from '../input/fields';
+import { nameField, reasonField } from '../input/fields';
 import { pointsEntrySchema } from '../records/points';
 import { count, id } from '../records/shared';
 import { administeredUserSchema } from '../records/user';
@@ -25,7 +25,7 @@ export const userEndpoints = {
     path: '/admin/users',
     summary: 'The user with this phone, or the one who placed the order with this number',
     access: 'admin',
-    query: z.object({ q: text(1, 40) }),
+    query: z.object({ q: nameField }),
     response: listOf(administeredUserSchema),
   },
   topEarners: {

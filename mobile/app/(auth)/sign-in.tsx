@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DemoUsers } from '@/presentation/auth/components/demo-users';
 import { PhoneForm } from '@/presentation/auth/components/phone-form';
+import { SessionEndNotice } from '@/presentation/auth/components/session-end-notice';
 import { Welcome } from '@/presentation/auth/components/welcome';
 import { useIsDemo } from '@/presentation/auth/hooks/useIsDemo';
-import { useSession } from '@/presentation/auth/hooks/useSession';
+import { LegalRows } from '@/presentation/legal/components/legal-rows';
 import { PasskeySignIn } from '@/presentation/passkeys/components/passkey-sign-in';
-import { Notice } from '@/presentation/theme/components/notice';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function SignInRoute(): ReactElement {
-  const { t } = useTranslation('errors');
-  const { expired } = useSession();
   const isDemo = useIsDemo();
   return (
     <Screen>
       <Welcome />
-      {expired && <Notice tone="warning" message={t('unauthorized')} />}
+      <SessionEndNotice />
       <PhoneForm />
       <PasskeySignIn />
       {isDemo && <DemoUsers />}
+      <LegalRows />
     </Screen>
   );
 }

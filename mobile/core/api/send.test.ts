@@ -2,6 +2,7 @@ import { MutationObserver, onlineManager } from '@tanstack/react-query';
 import { endpoints, HOUR } from '@yuzhny-stol/contract';
 import { credentials } from '@/core/auth/credentials';
 import { beginSession, forgetSession, sessionStore } from '@/core/auth/session';
+import { deviceMemory, memoryKey } from '@/core/device/device-memory';
 import { queryClient } from '@/core/query/query-client';
 import { dropConnection, fakeServer, refusal, type Reply } from '@/testing/fake-server';
 import { signedInAs } from '@/testing/signed-in';
@@ -18,6 +19,15 @@ function serverWithExpiredToken(refresh: () => Reply | Promise<Reply> = () => ({
     return headers.Authorization === 'Bearer new-access' ? {} : refusal('unauthorized');
   });
   return refreshes;
+}
+
+/** The stand-ins answer without timers, so a call that has not settled after one never will. */
+function outcomeOf(call: Promise<unknown>): Promise<string> {
+  const settled = () => 'settled';
+  return Promise.race([
+    call.then(settled, settled),
+    new Promise<string>((resolve) => setTimeout(resolve, 0, 'dropped')),
+  ]);
 }
 
 beforeEach(() => beginSession(signedInAs('anna')));
@@ -49,10 +59,58 @@ test.each([
 test('a refused refresh returns to sign-in', async () => {
   serverWithExpiredToken(() => refusal('unauthorized'));
 
-  await expect(send(endpoints.me)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await outcomeOf(send(endpoints.me))).toBe('dropped');
 
-  expect(sessionStore.getState()).toEqual({ userId: null, expired: true });
+  expect(sessionStore.getState()).toEqual({ userId: null, endedBy: 'expiry' });
   expect(await credentials.read()).toBeNull();
+});
+
+test('a deleted account is forgotten, and sign-in is told why', async () => {
+  const cart = memoryKey('personal', 'cart');
+  deviceMemory.write(cart, 'borscht');
+  fakeServer(() => refusal('unauthorized', { accountDeleted: true }));
+
+  expect(await outcomeOf(send(endpoints.me))).toBe('dropped');
+
+  expect(sessionStore.getState()).toEqual({ userId: null, endedBy: 'deletion' });
+  expect([await credentials.read(), deviceMemory.read(cart)]).toEqual([null, null]);
+});
+
+describe.each(['boris', 'anna'])('once anna has signed out and %s has signed in', (next) => {
+  const nextSession = {
+    ...signedInAs(next),
+    accessToken: 'next-access',
+    refreshToken: 'next-refresh',
+  };
+  const changeUser = () => forgetSession().then(() => beginSession(nextSession));
+  const rename = () => send(endpoints.editMe, { body: { name: 'Аня' } });
+
+  test.each([
+    ['reply', () => ({ data: signedInAs('anna').user })],
+    ['refusal', () => refusal('invalid_input')],
+    ['401', () => refusal('unauthorized', { accountDeleted: true })],
+    ['loss of the connection', dropConnection],
+  ])('a late %s reaches nobody', async (_, reply) => {
+    const calls = fakeServer(() => changeUser().then(reply));
+
+    expect(await outcomeOf(rename())).toBe('dropped');
+
+    expect(calls).toHaveLength(1);
+    expect(sessionStore.getState().userId).toBe(next);
+  });
+
+  test('a late refresh neither replaces the tokens nor repeats the write with them', async () => {
+    const calls = fakeServer(({ url }) =>
+      url === endpoints.refreshTokens.path
+        ? changeUser().then(() => ({ data: renewed }))
+        : refusal('unauthorized'),
+    );
+
+    expect(await outcomeOf(rename())).toBe('dropped');
+
+    expect(calls.map(({ url }) => url)).toEqual(['/me', '/auth/refresh']);
+    expect(await credentials.read()).toMatchObject({ refreshToken: 'next-refresh' });
+  });
 });
 
 test('a 401 with another code makes no refresh', async () => {
@@ -79,7 +137,7 @@ test('nothing is sent as the user that another tab has signed in', async () => {
   const calls = fakeServer(() => ({}));
   await credentials.write({ userId: 'boris', ...renewed });
 
-  await expect(send(endpoints.me)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await outcomeOf(send(endpoints.me))).toBe('dropped');
 
   expect(calls).toEqual([]);
   expect((await credentials.read())?.userId).toBe('boris');
@@ -88,7 +146,7 @@ test('nothing is sent as the user that another tab has signed in', async () => {
 test('a refresh that ends after sign-out stores nothing', async () => {
   serverWithExpiredToken(() => forgetSession().then(() => ({ data: renewed })));
 
-  await expect(send(endpoints.me)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await outcomeOf(send(endpoints.me))).toBe('dropped');
 
   expect(await credentials.read()).toBeNull();
 });

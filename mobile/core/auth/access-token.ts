@@ -9,7 +9,7 @@ async function ownCredentials(): Promise<Credentials> {
   const stored = await credentials.read();
   const { userId } = sessionStore.getState();
   if (stored?.userId === userId) return stored;
-  if (userId) sessionStore.setState({ userId: null, expired: true });
+  if (userId) sessionStore.setState({ userId: null, endedBy: 'expiry' });
   throw new ApiError('unauthorized', errorStatuses.unauthorized);
 }
 
@@ -21,22 +21,26 @@ async function refresh(refusedToken: string): Promise<string> {
   const { userId, accessToken, refreshToken } = await ownCredentials();
   if (accessToken !== refusedToken) return accessToken;
 
+  // The user may sign out, or in again, while the reply is on its way.
+  const stillStored = async (): Promise<boolean> =>
+    (await credentials.read())?.refreshToken === refreshToken;
   try {
     const tokens = await request(endpoints.refreshTokens, { body: { refreshToken } });
-    // The user may have signed out while the reply was on its way.
-    if ((await credentials.read())?.userId === userId)
-      await credentials.write({ ...tokens, userId });
+    if (await stillStored()) await credentials.write({ ...tokens, userId });
   } catch (error) {
     if (!hasErrorCode(error, 'unauthorized')) throw error;
-    if ((await credentials.read())?.refreshToken === refreshToken) await expireSession();
+    if (await stillStored()) await expireSession();
   }
   return currentAccessToken();
 }
 
-let renewal: Promise<string> | undefined;
+const renewals = new Map<string, Promise<string>>();
 
 /** Calls that are refused together share one refresh. Only its refusal ends the session. */
 export function renewAccessToken(refusedToken: string): Promise<string> {
-  renewal ??= refresh(refusedToken).finally(() => (renewal = undefined));
+  const renewal =
+    renewals.get(refusedToken) ??
+    refresh(refusedToken).finally(() => renewals.delete(refusedToken));
+  renewals.set(refusedToken, renewal);
   return renewal;
 }

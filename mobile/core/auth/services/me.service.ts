@@ -12,3 +12,8 @@ export function deleteMe(): Promise<User> {
 export function editMe(body: ProfileChanges): Promise<User> {
   return send(endpoints.editMe, { body });
 }
+
+/** Resolves to the number of devices that were signed out. */
+export async function signOutOtherDevices(): Promise<number> {
+  return (await send(endpoints.signOutOthers)).ended;
+}

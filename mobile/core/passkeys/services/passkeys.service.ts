@@ -1,4 +1,4 @@
-import { endpoints, type SignedIn } from '@yuzhny-stol/contract';
+import { endpoints, type Passkey, type SignedIn } from '@yuzhny-stol/contract';
 import { send } from '@/core/api/send';
 import { findAuthenticator, type Authenticator } from '@/helpers/adapters/authenticator';
 
@@ -17,4 +17,12 @@ export async function verifyPasskey(authenticator: Authenticator): Promise<Signe
   const signed = await authenticator.get(await send(endpoints.beginPasskeySignIn));
   if (!signed) throw new Error('The device offered no passkey');
   return send(endpoints.verifyPasskey, { body: signed });
+}
+
+export async function fetchPasskeys(signal: AbortSignal): Promise<Passkey[]> {
+  return (await send(endpoints.passkeys, { signal })).items;
+}
+
+export function removePasskey(id: string): Promise<Passkey> {
+  return send(endpoints.removePasskey, { params: { id } });
 }

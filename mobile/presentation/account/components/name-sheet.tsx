@@ -5,18 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { formResolver } from '@/core/i18n/form-resolver';
 import { useEditMe } from '@/presentation/auth/hooks/useEditMe';
 import { useMe } from '@/presentation/auth/hooks/useMe';
-import { errorMessage } from '@/presentation/shared/lib/errors';
+import type { SheetControls } from '@/presentation/shared/hooks/useSheetFor';
+import { showError } from '@/presentation/shared/lib/errors';
 import { Button } from '@/presentation/theme/components/button';
 import { FormField } from '@/presentation/theme/components/form-field';
 import { Sheet } from '@/presentation/theme/components/sheet';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
-export function NameSheet({ open, onClose }: { open: boolean; onClose: () => void }): ReactElement {
+export function NameSheet({ open, onClose }: SheetControls): ReactElement {
   const { t } = useTranslation(['account', 'auth', 'common']);
   const { name } = useMe();
   const editMe = useEditMe();
-  const form = useForm({ resolver: formResolver(profileChangesSchema), values: { name } });
-  const save = form.handleSubmit((changes) => editMe.mutate(changes, { onSuccess: onClose }));
+  const form = useForm({ resolver: formResolver(profileChangesSchema), defaultValues: { name } });
+  // A failure is a toast, since the sheet may have been closed by then.
+  const save = form.handleSubmit((changes) =>
+    editMe.mutateAsync(changes, { onSuccess: onClose }).catch(showError),
+  );
   return (
     <Sheet
       open={open}
@@ -37,7 +41,6 @@ export function NameSheet({ open, onClose }: { open: boolean; onClose: () => voi
         label={t('auth:name')}
         icon="person-outline"
         autoCapitalize="words"
-        error={editMe.error ? errorMessage(editMe.error) : undefined}
         onSubmitEditing={() => save()}
       />
     </Sheet>

@@ -1,13 +1,14 @@
 import { spellPhone } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { useMe } from '@/presentation/auth/hooks/useMe';
 import { useCities } from '@/presentation/cities/hooks/useCities';
-import { AddPasskeyRow } from '@/presentation/passkeys/components/add-passkey-row';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { Card } from '@/presentation/theme/components/card';
 import { ListRow } from '@/presentation/theme/components/list-row';
+import { DevicesSheet } from './devices-sheet';
 import { LanguageSheet } from './language-sheet';
 import { NameSheet } from './name-sheet';
 
@@ -15,15 +16,16 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation('account');
   const { name, phone, cityId } = useMe();
   const city = useCities().data?.find(({ id }) => id === cityId);
-  const [sheet, setSheet] = useState<'name' | 'language' | null>(null);
-  const close = (): void => setSheet(null);
+  const nameSheet = useSheetFor();
+  const languageSheet = useSheetFor();
+  const devicesSheet = useSheetFor();
   return (
     <Card rows>
       <ListRow
         icon="person-outline"
         label={name}
         hint={spellPhone(phone)}
-        onPress={() => setSheet('name')}
+        onPress={() => nameSheet.show()}
       />
       <ListRow
         icon="location-outline"
@@ -35,11 +37,12 @@ export function ProfileCard(): ReactElement {
         icon="language-outline"
         label={t('language')}
         value={t('languageName')}
-        onPress={() => setSheet('language')}
+        onPress={() => languageSheet.show()}
       />
-      <AddPasskeyRow />
-      <NameSheet open={sheet === 'name'} onClose={close} />
-      <LanguageSheet open={sheet === 'language'} onClose={close} />
+      <ListRow icon="key-outline" label={t('devices.title')} onPress={() => devicesSheet.show()} />
+      <NameSheet key={nameSheet.opening} {...nameSheet.controls} />
+      <LanguageSheet {...languageSheet.controls} />
+      <DevicesSheet {...devicesSheet.controls} />
     </Card>
   );
 }

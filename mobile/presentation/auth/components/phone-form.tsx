@@ -1,4 +1,4 @@
-import { codeRequestSchema } from '@yuzhny-stol/contract';
+import { codeRequestSchema, spellPhone } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,18 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { hasErrorCode } from '@/core/api/api-error';
 import { formResolver } from '@/core/i18n/form-resolver';
-import { errorMessage, showFieldProblems } from '@/presentation/shared/lib/errors';
+import { showFieldProblems } from '@/presentation/shared/lib/errors';
 import { Button } from '@/presentation/theme/components/button';
 import { FormField } from '@/presentation/theme/components/form-field';
 import { Notice } from '@/presentation/theme/components/notice';
+import { useResumedSignIn } from '../hooks/useResumedSignIn';
 import { useSendCode } from '../hooks/useSignIn';
+import { whyNoCode } from '../lib/sign-in-problems';
 
 export function PhoneForm(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const sendCode = useSendCode();
+  const resumed = useResumedSignIn();
   const form = useForm({
     resolver: formResolver(codeRequestSchema),
-    defaultValues: { phone: '', name: '' },
+    defaultValues: { phone: spellPhone(resumed?.phone ?? ''), name: resumed?.name ?? '' },
   });
 
   const submit = form.handleSubmit((request) => {
@@ -52,7 +55,9 @@ export function PhoneForm(): ReactElement {
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
-      {sendCode.error && <Notice tone="danger" message={errorMessage(sendCode.error)} />}
+      {sendCode.error && !hasErrorCode(sendCode.error, 'invalid_input') && (
+        <Notice tone="danger" message={whyNoCode(sendCode.error)} />
+      )}
       <Button
         label={t(hasErrorCode(sendCode.error, 'timeout') ? 'common:retry' : 'getCode')}
         size="large"

@@ -7,6 +7,7 @@ import { AppText } from '@/presentation/theme/components/app-text';
 import { Tag } from '@/presentation/theme/components/tag';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
+import { LanguageSwitch } from './language-switch';
 
 const mark: number = require('@/assets/images/splash-icon.png');
 
@@ -15,7 +16,10 @@ export function Welcome(): ReactElement {
   const format = useFormat();
   return (
     <View style={tw`gap-3 pb-2 pt-8`}>
-      <Image source={mark} accessibilityLabel="" style={tw`mb-1 h-16 w-16`} />
+      <View style={tw`mb-1 flex-row items-start justify-between`}>
+        <Image source={mark} accessibilityLabel="" style={tw`h-16 w-16`} />
+        <LanguageSwitch />
+      </View>
       <View style={tw`gap-1`}>
         <AppText variant="title">{t('common:appName')}</AppText>
         <AppText tone="muted">{t('tagline')}</AppText>

@@ -1,29 +1,34 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { SECOND, type CodeRequest } from '@yuzhny-stol/contract';
+import {
+  CODE_LIFE,
+  SECOND,
+  type CodeAnswer,
+  type CodeRequest,
+  type SignedIn,
+} from '@yuzhny-stol/contract';
 import { serverNow } from '@/core/api/server-clock';
-import { requestCode, verifyCode } from '@/core/auth/services/sign-in.service';
+import { requestCode, verifyCode, type CodeDelivery } from '@/core/auth/services/sign-in.service';
 import { beginSession } from '@/core/auth/session';
 import { useSentCode } from '../store/useSentCode';
 
-async function sendCode({ phone, name }: CodeRequest): Promise<void> {
-  const { sent } = useSentCode.getState();
-  // Back from the code step with nothing changed: the server would refuse, and the code still holds.
-  if (sent?.phone === phone && sent.name === name && serverNow() < sent.resendAt) return;
-
-  const { codeLength, resendInSeconds } = await requestCode({ phone, name });
-  useSentCode.setState({
-    sent: { phone, name, codeLength, resendAt: serverNow() + resendInSeconds * SECOND },
-  });
+async function sendCode({ phone, name }: CodeRequest): Promise<CodeDelivery> {
+  const { codeLength, resendInSeconds, delivery } = await requestCode({ phone, name });
+  const now = serverNow();
+  const times = { resendAt: now + resendInSeconds * SECOND, expiresAt: now + CODE_LIFE };
+  useSentCode.setState({ sent: { phone, name, codeLength, delivery, ...times } });
+  return delivery;
 }
 
-export function useSendCode(): UseMutationResult<void, Error, CodeRequest> {
+export function useSendCode(): UseMutationResult<CodeDelivery, Error, CodeRequest> {
   return useMutation({ mutationFn: sendCode });
 }
 
-/** On success the guards swap the sign-in screens for the app. */
-export function useSignIn(): UseMutationResult<void, Error, { phone: string; code: string }> {
-  return useMutation({
-    mutationFn: async ({ phone, code }) => beginSession(await verifyCode(phone, code)),
-    onSuccess: () => useSentCode.setState({ sent: null }),
-  });
+/** The guards then swap the sign-in screens for the app. */
+export async function finishSignIn(signedIn: SignedIn): Promise<void> {
+  await beginSession(signedIn);
+  useSentCode.setState({ sent: null });
+}
+
+export function useSignIn(): UseMutationResult<void, Error, CodeAnswer> {
+  return useMutation({ mutationFn: async (answer) => finishSignIn(await verifyCode(answer)) });
 }
