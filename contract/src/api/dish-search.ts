@@ -5,7 +5,7 @@ import { limits } from '../input/limits';
 import { dishSchema } from '../records/menu';
 import { count, roubles } from '../records/shared';
 import { venueBriefSchema } from '../records/venue';
-import { listOf, type Endpoint } from './endpoint';
+import { listInQuery, listOf, type Endpoint } from './endpoint';
 
 const dishSizeSchema = z
   .object({ grams: count, millilitres: count, pieces: count, centimetres: count, grade: z.int() })
@@ -17,6 +17,7 @@ export const foundDishSchema = dishSchema
     categoryId: true,
     venueId: true,
     name: true,
+    portion: true,
     price: true,
     weightG: true,
     photoUrl: true,
@@ -24,8 +25,9 @@ export const foundDishSchema = dishSchema
     pointsPrice: true,
   })
   .extend({
-    portion: z.string().nullable(),
     categoryName: z.string(),
+    /** It has a required option group, so it cannot go into a cart plain. */
+    needsChoice: z.boolean(),
     /** Read from the name, the portion and the weight. */
     size: dishSizeSchema,
     unitPrice: z.object({ per: z.enum(priceUnits), price: roubles }).nullable(),
@@ -37,6 +39,8 @@ export type FoundDish = z.infer<typeof foundDishSchema>;
 
 export const dishGroupSchema = z.object({
   id: z.string(),
+  /** The groups for all sizes of one dish share it, and follow one another. */
+  dishKey: z.string(),
   /** The name that one of its venues gives it, without the size. */
   name: z.string(),
   /** The one measure that its dishes share. Empty where they differ only in weight. */
@@ -55,7 +59,8 @@ export const dishSearchEndpoints = {
     query: z.object({
       cityId: idField,
       q: text(0, limits.name),
-      venueId: idField.optional(),
+      /** One venue, or up to three with commas. */
+      venueId: listInQuery(z.array(idField).max(limits.comparedVenues)).optional(),
       /** Asks for the rest of one group that this query found. */
       groupId: z.string().max(40).optional(),
     }),

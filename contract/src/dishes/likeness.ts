@@ -1,4 +1,5 @@
-import type { DishReading } from './meaning';
+import { coursesApart } from './choose-kind';
+import type { DishReading, Meaning } from './meaning';
 import { fitSize } from './sizes';
 
 export const likenesses = ['same', 'other_size', 'similar'] as const;
@@ -12,12 +13,74 @@ export interface DishMatch {
   distance: number;
 }
 
+/** Far enough apart that no size or filling puts a match before one of a better likeness. */
+const distances: Record<Likeness, number> = { same: 0, other_size: 1000, similar: 2000 };
+const LARGEST_GAP = 9;
+
+const shared = (a: readonly string[], b: readonly string[]): number =>
+  a.reduce((count, id) => count + Number(b.includes(id)), 0);
+const differing = (a: readonly string[], b: readonly string[]): number =>
+  a.length + b.length - 2 * shared(a, b);
+
+function isRelated(a: Meaning, b: Meaning): boolean {
+  if (a.kind && b.kind) return a.kind === b.kind;
+  if (a.identity === b.identity) return true;
+  const isApart = ({ course }: Meaning): boolean => coursesApart.includes(course ?? '');
+  if (a.course !== b.course && (isApart(a) || isApart(b))) return false;
+  // With no kind to go by, «Курица карри» stands in for «Курица терияки», but a pizza does not.
+  if (!a.kind && !b.kind) return shared(a.ownName, b.ownName) + shared(a.fillings, b.fillings) > 0;
+  return (
+    a.ownName.length > 0 &&
+    differing(a.ownName, b.ownName) === 0 &&
+    differing(a.fillings, b.fillings) === 0
+  );
+}
+
+/** «Лапша» agrees with «Удон» and with «Соба», which do not agree with each other. */
+export function detailsAgree(a: Meaning['details'], b: Meaning['details']): boolean {
+  return Object.keys(a).every((facet) => (b[facet] ?? a[facet]) === a[facet]);
+}
+
+function isSameFood(asked: DishReading, offered: DishReading): boolean {
+  const [a, b] = [asked.meaning, offered.meaning];
+  if (a.identity !== b.identity || !detailsAgree(a.details, b.details)) return false;
+  if (!a.isHouseRecipe && !b.isHouseRecipe) return true;
+  // Two venues' «Сет №1» are two sets, unless they agree to the gram, as a chain's do.
+  const { grams } = asked.size;
+  return a.isHouseRecipe === b.isHouseRecipe && grams !== undefined && grams === offered.size.grams;
+}
+
+/** How far a stand-in is from what was asked. A shared name counts most, then a shared filling. */
+function foodGap(a: Meaning, b: Meaning): number {
+  const inside = (one: Meaning): string[] => [...one.fillings, ...one.asides, ...one.implied];
+  return (
+    400 -
+    60 * Math.min(3, shared(a.ownName, b.ownName)) -
+    30 * Math.min(3, shared(a.fillings, inside(b)) + shared(b.fillings, a.implied)) +
+    10 *
+      (differing(a.ownName, b.ownName) +
+        differing(a.fillings, b.fillings) +
+        differing(a.cooking, b.cooking))
+  );
+}
+
 /** How well the offered dish stands in for `qty` of the asked one. Null where it does not. */
 export function matchDish(asked: DishReading, offered: DishReading, qty = 1): DishMatch | null {
-  if (asked.meaning.kind !== offered.meaning.kind) return null;
+  const [a, b] = [asked.meaning, offered.meaning];
+  if (!isRelated(a, b)) return null;
   const fit = fitSize(asked.size, offered.size, qty);
-  if (asked.meaning.identity !== offered.meaning.identity) {
-    return { likeness: 'similar', qty: fit.qty, distance: 1000 + fit.gap };
+  const gap = Math.min(LARGEST_GAP, fit.gap);
+  if (!isSameFood(asked, offered)) {
+    return { likeness: 'similar', qty: fit.qty, distance: distances.similar + foodGap(a, b) + gap };
   }
-  return { likeness: fit.fits ? 'same' : 'other_size', qty: fit.qty, distance: fit.gap };
+  const likeness = fit.fits ? 'same' : 'other_size';
+  // Of two that fit, the one that is also worded alike: «Удон» for «Удон», before «Лапша».
+  const wording = Object.keys({ ...a.details, ...b.details }).filter(
+    (facet) => a.details[facet] !== b.details[facet],
+  );
+  return {
+    likeness,
+    qty: fit.qty,
+    distance: distances[likeness] + gap + (fit.fits ? wording.length : 0),
+  };
 }

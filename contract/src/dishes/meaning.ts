@@ -18,10 +18,14 @@ export interface Meaning {
   ownName: readonly string[];
   fillings: readonly string[];
   cooking: readonly string[];
-  /** A sauce, a cut, a brand: they tell dishes apart only where both name theirs. */
-  details: readonly string[];
-  /** Words that make no difference to the dish, which search still finds. */
+  /** A sauce, a cut, a sort of noodles: they tell dishes apart only where both name theirs. */
+  details: Readonly<Record<string, string>>;
+  /** The name's other terms. They make no difference to the dish, but search finds them. */
   asides: readonly string[];
+  /** What it has without saying so, and what its category says. Search finds these last. */
+  implied: readonly string[];
+  /** A set or a house special, whose name does not tell what is in it. */
+  isHouseRecipe: boolean;
   /** Equal for dishes of one kind, own name, filling and way of cooking. */
   identity: string;
 }

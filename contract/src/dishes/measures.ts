@@ -31,13 +31,16 @@ const measurePattern = new RegExp(
   'gi',
 );
 const halfPattern = /(?<![\d/])(?:1[/⁄]2|½|0[.,]5(?=\s?порц))(?![\d/])(?:\s?порц[а-я]*\.?)?/gi;
-/** The trade's «250/50», which leaves out the grams. */
-const yieldPattern = /(?<![\d.,])\d{2,4}(?:\/\d{1,3}){1,4}(?![\d.,])/g;
+/** The trade's «250/50» and «1/250», which leave out the grams. */
+const yieldPattern = /(?<![\d.,])(?:\d{2,4}(?:\/\d{1,3}){1,4}|1\/\d{2,4})(?![\d.,])/g;
 
-export const parseNumber = (text: string): number => Number(text.replace(',', '.'));
+const parseNumber = (text: string): number => Number(text.replace(',', '.'));
 
 const sumOf = (list: string): number =>
-  list.split(/[/+]/).reduce((sum, part) => sum + parseNumber(part), 0);
+  list
+    .replace(/^1\//, '')
+    .split(/[/+]/)
+    .reduce((sum, part) => sum + parseNumber(part), 0);
 
 interface Measured {
   size: DishSize;
@@ -65,7 +68,7 @@ export function takeMeasures(text: string): Measured {
     .replace(measurePattern, (label, times: string | undefined, list: string, unit: string) => {
       const [, measure, factor] = units[unitPatterns.findIndex((one) => one.test(unit))] ?? [];
       // «250/50 г» is a dish and its sauce, but «25/30 см» is a choice that the name leaves open.
-      const isChoice = measure !== 'grams' && /[/]/.test(list);
+      const isChoice = measure !== 'grams' && /^(?!1\/).*\//.test(list);
       const amount = Math.round(sumOf(list) * (factor ?? 1) * Number(times ?? 1));
       if (measure && !isChoice && amount > 0) size[measure] ??= amount;
       return take(label);

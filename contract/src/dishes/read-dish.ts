@@ -1,13 +1,74 @@
-import { foldForSearch } from '../input/search';
+import { chooseKind, DRINK, SET } from './choose-kind';
+import { habits } from './lexicon/habits';
 import type { DishFacts, DishReading } from './meaning';
-import { takeMeasures } from './measures';
+import { takeMeasures, type DishSize } from './measures';
+import { readCategory } from './read-category';
+import { readMeaning } from './read-meaning';
+import { readTerms, type Said } from './read-terms';
+import type { Term } from './terms';
 
-export function readDish({ name, category = '', portion, weightG }: DishFacts): DishReading {
-  const { size, rest } = takeMeasures(`${portion ?? ''}; ${name}`);
-  if (weightG) size.grams ??= weightG;
-  const ownName = (foldForSearch(rest).match(/\p{L}+/gu) ?? []).sort();
-  const kind = foldForSearch(category).slice(0, 4) || null;
-  const identity = `${kind}|${ownName.join()}`;
-  const rests = { fillings: [], cooking: [], details: [], asides: [] };
-  return { meaning: { kind, course: null, ownName, identity, ...rests }, size };
+const within = (number: number, low: number, high: number): boolean =>
+  number >= low && number <= high;
+
+/** What a number without a unit measures: «Маргарита 30», «Морс 0,5», «Наггетсы 9». */
+function bareMeasure(
+  number: number,
+  kind: Term | undefined,
+  course?: string,
+): DishSize | undefined {
+  const isDrink = (kind?.course ?? course) === DRINK;
+  const amount = isDrink ? 'millilitres' : 'grams';
+  if (number >= 100) return { [amount]: Math.round(number) };
+  if (number <= 3 && (isDrink || !Number.isInteger(number)))
+    return { [amount]: Math.round(number * 1000) };
+  const unit = habits[kind?.id ?? '']?.number;
+  if (unit === 'centimetres') return within(number, 15, 60) ? { centimetres: number } : undefined;
+  // «Сет 3» is the third set.
+  if (unit === 'pieces' && number >= (kind?.id === SET ? 12 : 1))
+    return { pieces: Math.round(number) };
+  return number === 1 && kind?.id !== SET ? {} : undefined;
+}
+
+/** The one number that may be a size: the last thing said, or the count in «6 наггетсов». */
+function bareNumber(said: readonly Said[]): Said | undefined {
+  const telling = said.filter(({ term }) => term.role !== 'aside' && term.role !== 'grade');
+  const numbers = telling.filter(({ term }) => term.role === 'number');
+  const [number] = numbers;
+  if (!number || numbers.length > 1 || telling.length === 1) return undefined;
+  const countsKind = number === telling[0] && telling[1]?.term.role === 'kind';
+  return number === telling.at(-1) || countsKind || number.term.id.includes('.')
+    ? number
+    : undefined;
+}
+
+/** Reads what a dish is, and how large, from all that its menu says of it. */
+export function readDish({
+  name,
+  category: categoryName = '',
+  portion,
+  weightG,
+}: DishFacts): DishReading {
+  const category = readCategory(categoryName);
+  const inName = takeMeasures(name);
+  const inPortion = takeMeasures(portion ?? '');
+  const size = { ...category.size, ...inName.size, ...inPortion.size };
+  const ofName = readTerms(inName.rest);
+  // A portion may be more than a size: «большая, с курицей».
+  const ofPortion = portion ? readTerms(inPortion.rest) : [];
+  const isNumber = ({ term }: Said): boolean => term.role === 'number';
+  const kind = chooseKind(ofName, category, size);
+
+  let said = [...ofName, ...ofPortion.filter((one) => !isNumber(one))];
+  for (const number of [ofPortion.find(isNumber), bareNumber(ofName)]) {
+    const measure = number && bareMeasure(Number(number.term.id), kind, category.course);
+    if (!measure) continue;
+    Object.assign(size, { ...measure, ...size });
+    said = said.filter((other) => other !== number);
+  }
+  const grade = said.findLast(({ term }) => term.role === 'grade')?.term.grade;
+  if (grade !== undefined) size.grade = grade;
+  if (weightG) size.grams = weightG;
+  // A pizza's slices are not portions to be evened out.
+  if (kind?.id === 'пицца') delete size.pieces;
+  return { meaning: readMeaning(said, kind, category), size };
 }

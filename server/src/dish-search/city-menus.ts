@@ -1,12 +1,15 @@
+import { DishIndex } from '@yuzhny-stol/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { createCache } from '../database/cache';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { venues } from '../database/tables/venues';
 import { oncePer } from '../platform/once-per';
+import { weighVenue } from '../quotes/stored-venue';
 import { isListed } from '../venues/venue-rows';
 import { loadMenu } from './load-menu';
-import type { VenueMenu } from './venue-menu';
+import type { IndexedDish, VenueMenu } from './venue-menu';
 
 /** In all cities together. Past it, the city that was searched longest ago is dropped. */
 const MOST_DISHES = 1_000_000;
@@ -22,6 +25,7 @@ const listedVenues = oncePer((db: Database) =>
 /** The menus of a city's listed venues. It is brought up to date in place, a venue at a time. */
 export class CityMenus {
   readonly menus = new Map<string, VenueMenu>();
+  readonly index = new DishIndex<IndexedDish>();
   dishCount = 0;
   /** The city's version that the last finished update started from. */
   private version = -1;
@@ -56,6 +60,9 @@ export class CityMenus {
   private replace(venueId: string, menu?: VenueMenu): void {
     const old = this.menus.get(venueId);
     this.dishCount += (menu?.dishes.length ?? 0) - (old?.dishes.length ?? 0);
+    // In this order, a meaning that both have stays in the index.
+    for (const dish of menu?.dishes ?? []) this.index.add(dish);
+    for (const dish of old?.dishes ?? []) this.index.remove(dish);
     if (menu) this.menus.set(venueId, menu);
     else this.menus.delete(venueId);
   }
@@ -80,4 +87,17 @@ export async function readCityMenus(context: Context, cityId: string): Promise<C
     else cities.set(cityId, { city }, { size: Math.min(MOST_DISHES, city.dishCount + 1) });
   }
   return city;
+}
+
+/** Roughly what a dish weighs in memory with a meaning of its own, for the cache's budget. */
+const DISH_BYTES = 900;
+
+const cachedMenu = createCache<VenueMenu>();
+
+/** One venue's menu, whether or not it is listed, and without reading its city. */
+export function readVenueMenu(context: Context, venueId: string): Promise<VenueMenu> {
+  return cachedMenu(context, `venue:${venueId}`, '', async () => {
+    const menu = await loadMenu(context, venueId);
+    return { value: menu, bytes: weighVenue(menu.venue) + DISH_BYTES * menu.dishes.length };
+  });
 }

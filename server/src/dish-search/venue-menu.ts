@@ -1,4 +1,6 @@
 import {
+  groupsById,
+  groupsOf,
   matchDish,
   readDish,
   type DishMatch,
@@ -6,13 +8,14 @@ import {
   type DishSize,
   type FoundDish,
   type Meaning,
+  type OptionGroup,
 } from '@yuzhny-stol/contract';
 import { LRUCache } from 'lru-cache';
 import type { StoredVenue } from '../quotes/stored-venue';
 
 export type DishRow = Omit<
   FoundDish,
-  'venueId' | 'available' | 'size' | 'unitPrice' | 'groupId' | 'venue'
+  'venueId' | 'available' | 'size' | 'unitPrice' | 'groupId' | 'needsChoice' | 'venue'
 >;
 
 type Category = Pick<DishRow, 'categoryId' | 'categoryName'>;
@@ -40,6 +43,7 @@ export class IndexedDish implements DishReading {
     readonly price: number,
     public meaning: Meaning,
     readonly size: DishSize,
+    readonly groups: readonly OptionGroup[],
   ) {}
 
   unpack(): DishRow {
@@ -51,9 +55,10 @@ export interface MenuMatch extends DishMatch {
   dish: IndexedDish;
 }
 
-export type ReadRow = DishRow & DishReading;
+type StoredRow = DishRow & { optionGroupIds: string[] };
+export type ReadRow = StoredRow & DishReading;
 
-export function readRow(row: DishRow): ReadRow {
+export function readRow(row: StoredRow): ReadRow {
   const { name, portion, weightG, categoryName: category } = row;
   return Object.assign(row, readDish({ name, category, portion, weightG }));
 }
@@ -70,12 +75,18 @@ export class VenueMenu {
     readonly venue: StoredVenue,
     readonly version: number,
     rows: readonly ReadRow[],
+    optionGroups: readonly OptionGroup[],
   ) {
+    const allGroups = groupsById(optionGroups);
+    // Dishes with the same option groups share one list of them.
+    const groupLists = new Map<string, OptionGroup[]>();
     const lines: string[] = [];
     let bytes = 0;
     this.dishes = rows.map((row) => {
       const size = sharedSizes.memo(JSON.stringify(row.size), { context: row.size });
-      const dish = new IndexedDish(this, bytes, row.price, row.meaning, size);
+      const groups = groupLists.get(row.optionGroupIds.join()) ?? groupsOf(row, allGroups);
+      groupLists.set(row.optionGroupIds.join(), groups);
+      const dish = new IndexedDish(this, bytes, row.price, row.meaning, size, groups);
       const line = `${JSON.stringify(this.pack(row))}\n`;
       lines.push(line);
       bytes += Buffer.byteLength(line);

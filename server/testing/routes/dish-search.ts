@@ -1,3 +1,10 @@
-import { type Rows } from './row';
+import { anyone, type Rows } from './row';
 
-export const dishSearch: Rows = {};
+export const dishSearch: Rows = {
+  'GET /dishes/search': [
+    anyone,
+    ({ venue }) => ({
+      query: { cityId: venue.record.cityId, q: 'борщ', venueId: venue.id, groupId: 'none' },
+    }),
+  ],
+};

@@ -1,0 +1,46 @@
+import { garnishes } from './lexicon/fillings';
+import { habits } from './lexicon/habits';
+import { SAUCE } from './read-terms';
+import { listed, type Term } from './terms';
+import { lineageOf, termOf } from './vocabulary';
+
+const GARNISHES = listed(garnishes);
+
+export const isGarnish = ({ id }: Term): boolean => GARNISHES.includes(id);
+
+/** «Крылья» are a chicken's, and «сыр сулугуни» or «рыба сибас» is one filling. */
+export function fillingsIn(terms: readonly Term[], kind: Term | undefined): Term[] {
+  const kinds = lineageOf(kind?.id ?? '');
+  const fillings = terms.filter(
+    ({ id, role }) =>
+      role === 'filling' || (role === 'kind' && id !== SAUCE && !kinds.includes(id)),
+  );
+  const animal = terms.find((term) => term.animal)?.animal;
+  if (animal && !fillings.some(({ isProtein }) => isProtein)) fillings.push(termOf(animal));
+  // «Мясная с ветчиной» and «овощи с баклажаном» are more than what they go on to name.
+  const wider = fillings.flatMap(({ id }) => lineageOf(id).slice(1)).filter((id) => id !== 'овощи');
+  const isMeatFeast = (id: string): boolean => id === 'мясо' && kind?.id === 'пицца';
+  return fillings.filter(({ id }) => !wider.includes(id) || isMeatFeast(id));
+}
+
+/** The fillings that set it apart from others of its kind and name. */
+export function tellingFillings(
+  fillings: Term[],
+  kind: Term | undefined,
+  names: readonly Term[],
+): Term[] {
+  const ofName = names.flatMap(({ usual }) => usual);
+  const ofKind = kind?.usual ?? [];
+  const plain = listed(habits[kind?.id ?? '']?.plain);
+  const isUsual = ({ id }: Term): boolean => ofName.includes(id) || ofKind.includes(id);
+
+  const unusual = fillings.filter((term) => term.isProtein || !isUsual(term));
+  const main = unusual.filter((term) => !isGarnish(term) && !plain.includes(term.id));
+  const telling = main.length > 0 ? main : unusual;
+  const proteins = telling.filter(({ isProtein }) => isProtein);
+  if (!proteins.every(isUsual)) return telling;
+  // «Филадельфия с авокадо» still has its salmon, but «Хинкали с сыром» have no meat.
+  const isImplied =
+    proteins.length === telling.length || proteins.every(({ id }) => ofName.includes(id));
+  return isImplied ? telling.filter(({ isProtein }) => !isProtein) : telling;
+}

@@ -1,0 +1,86 @@
+export interface Habit {
+  /** Other kinds that it borrows as a name: «Бургер» among the pizzas is a pizza. */
+  borrows?: string;
+  /** Fillings that make no difference beside another: every pizza has cheese. */
+  plain?: string;
+  /** Words that mean something else here. */
+  reads?: Record<string, string>;
+  /** A sauce on one side only makes no difference. */
+  anySauce?: true;
+  /** A bare number beside it counts pieces, or centimetres. */
+  number?: 'pieces' | 'centimetres';
+  /** What a word stands for when it is all that the name says. */
+  alone?: Record<string, string>;
+}
+
+const counted: Habit = { number: 'pieces', anySauce: true };
+const iced = { холодный: 'айс', лед: 'айс' };
+const sushi: Habit = {
+  number: 'pieces',
+  plain: 'рис',
+  reads: { гриль: 'запеченный', горячий: 'запеченный', сливки: 'сыр' },
+};
+
+/** What holds for some kinds only. */
+export const habits: Record<string, Habit> = {
+  пицца: {
+    borrows: 'бургер, шаурма, шашлык, хот дог, тако, буррито, лазанья, торт, оджахури, чахохбили',
+    plain: 'сыр, томат',
+    reads: { домашний: 'фирменный', вегетарианский: 'овощи', морской: 'морепродукты' },
+    number: 'centimetres',
+  },
+  пирог: { number: 'centimetres' },
+  ролл: {
+    borrows: 'тартар из, бургер, торт',
+    plain: 'рис',
+    reads: {
+      горячий: 'темпура',
+      теплый: 'темпура',
+      жареный: 'темпура',
+      фри: 'темпура',
+      сливки: 'сыр',
+      вегетарианский: 'овощи',
+    },
+    number: 'pieces',
+  },
+  суши: sushi,
+  гункан: sushi,
+  сет: { number: 'pieces' },
+  бургер: { plain: 'томат, огурец, котлета, салат' },
+  шаурма: { plain: 'томат, огурец, капуста', reads: { вегетарианский: 'овощи' }, anySauce: true },
+  сэндвич: { plain: 'томат, огурец, салат' },
+  салат: {
+    plain: 'салат',
+    reads: { вегетарианский: 'овощи', морской: 'морепродукты', теплый: 'подогретый' },
+    alone: { свежий: 'овощи' },
+  },
+  суп: { plain: 'лапша, яйцо, сливки', alone: { лапша: 'курица' } },
+  лапша: { reads: { гречка: 'соба', пшеница: 'удон', вегетарианский: 'овощи' }, anySauce: true },
+  рис: { reads: { вок: 'жареный' }, anySauce: true },
+  паста: { plain: 'сыр, сливки', anySauce: true },
+  ризотто: { plain: 'сыр, сливки' },
+  картофель: {
+    reads: { мангал: 'гриль', айдахо: 'деревенский', дольки: 'деревенский' },
+    anySauce: true,
+  },
+  шашлык: { plain: 'стейк', anySauce: true },
+  люля: { anySauce: true },
+  стейк: { anySauce: true },
+  котлета: { anySauce: true },
+  наггетсы: counted,
+  стрипсы: counted,
+  палочки: counted,
+  кольца: counted,
+  хинкали: counted,
+  манты: counted,
+  пельмени: counted,
+  гедза: counted,
+  долма: counted,
+  сырники: counted,
+  драники: counted,
+  блин: { number: 'pieces' },
+  чай: { reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced } },
+  кофе: { borrows: 'торт, синнабон', reads: { черный: 'американо', ...iced } },
+  матча: { reads: iced },
+  какао: { reads: iced },
+};

@@ -1,0 +1,67 @@
+import { habits } from './lexicon/habits';
+import { takeMeasures, type DishSize } from './measures';
+import { readTerms } from './read-terms';
+import { remembering } from './remembering';
+import type { Role, Term } from './terms';
+
+/** What a category says of every dish in it. */
+export interface Category {
+  /** Only where it names one class of food: «Пицца и паста» leaves the kind open. */
+  kind?: Term;
+  course?: string;
+  /** Whether it names several. */
+  isMixed: boolean;
+  terms: readonly Term[];
+  size: DishSize;
+}
+
+export const withRole = (terms: readonly Term[], role: Role): Term[] =>
+  terms.filter((term) => term.role === role);
+
+export const readCategory = remembering((name: string): Category => {
+  const { size, rest } = takeMeasures(name);
+  const said = readTerms(rest);
+  const terms = [...new Set(said.map(({ term }) => term))];
+  const heads = [...new Set(said.filter(({ isHead }) => isHead).map(({ term }) => term))];
+  const kinds = withRole(heads, 'kind');
+  const courses = withRole(heads, 'course');
+  const isMixed = kinds.length + courses.length > 1;
+  const [grade] = withRole(terms, 'grade');
+  if (grade && kinds.length === 1) size.grade = grade.grade;
+
+  const allCourses = new Set([...kinds.map((kind) => kind.course), ...courses.map(({ id }) => id)]);
+  const [course] = allCourses.size === 1 ? allCourses : [];
+  return { kind: isMixed ? undefined : kinds[0], course, isMixed, terms, size };
+});
+
+/** «Запечённые роллы», «Холодные напитки». «Мангал» says how its fish is cooked, but not its bread. */
+function cookingOf(category: Category, terms: readonly Term[], kind: Term | undefined): Term[] {
+  if (terms.some(({ role, id }) => role === 'cooking' && id !== 'острый')) return [];
+  const isFiledByKind =
+    category.kind || !terms.some(({ role, isFirm }) => role === 'kind' || isFirm);
+  const reads = habits[kind?.id ?? '']?.reads;
+  const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
+  return category.terms.filter((term) =>
+    term.role === 'cooking' ? isFiledByKind : isHeat(term) && reads?.[term.id],
+  );
+}
+
+/** The category's terms that hold for a dish whose name leaves them out. */
+export function addedByCategory(
+  category: Category,
+  terms: readonly Term[],
+  kind: Term | undefined,
+): Term[] {
+  const filed = category.kind?.id;
+  const isMisplaced = filed && filed !== kind?.id && filed !== kind?.parent;
+  if (category.isMixed || isMisplaced) return [];
+  const added = cookingOf(category, terms, kind);
+  if (terms.some(({ role }) => role === 'name')) return added;
+
+  const animals = category.terms.filter(({ isProtein, parent }) => isProtein && parent);
+  if (animals.length === 1 && !terms.some(({ isProtein }) => isProtein)) added.push(...animals);
+  // A category that the lexicon lacks may be the dish's very name: «С курицей» in «Момо».
+  const isUnplaced = !kind && !category.course;
+  const names = withRole(category.terms, 'name');
+  return [...added, ...names.filter(({ suggests }) => suggests || isUnplaced)];
+}

@@ -1,0 +1,136 @@
+import { coursesApart, SET } from './choose-kind';
+import { fillingsIn, isGarnish, tellingFillings } from './fillings';
+import { habits } from './lexicon/habits';
+import type { Meaning } from './meaning';
+import { addedByCategory, withRole, type Category } from './read-category';
+import { SAUCE, type Said } from './read-terms';
+import type { Term } from './terms';
+import { termOf } from './vocabulary';
+
+// Shared, since most lists of most dishes are empty.
+const NONE: readonly string[] = [];
+const NO_DETAILS = {};
+
+function idsOf(terms: readonly Term[]): readonly string[] {
+  return terms.length > 0 ? [...new Set(terms.map(({ id }) => id))].sort() : NONE;
+}
+
+/** A name's terms by the part that each plays. */
+interface Parts {
+  kind: Term | undefined;
+  terms: Term[];
+  names: Term[];
+  cooking: Term[];
+  /** Those that tell it from others of its kind and name. */
+  fillings: Term[];
+  /** The rest, which it has anyway. */
+  usualFillings: Term[];
+  /** Where this kind is the same in any sauce. Otherwise they are among the fillings. */
+  sauces: Term[];
+}
+
+/** The words as this kind of dish means them: a «горячий» roll is in tempura. */
+function asMeant(terms: Term[], kind: Term | undefined): Term[] {
+  const { reads, alone } = habits[kind?.id ?? ''] ?? {};
+  const isAlone = !terms.some(
+    ({ id, role }) => !alone?.[id] && (role === 'filling' || role === 'name'),
+  );
+  return terms.flatMap((term) => {
+    const [instead, also] = [reads?.[term.id], isAlone && alone?.[term.id]];
+    return [instead ? termOf(instead) : term, ...(also ? [termOf(also)] : [])];
+  });
+}
+
+function sortOut(said: readonly Said[], kind: Term | undefined, category: Category): Parts {
+  const isSauce = ({ isSauce, term }: Said): boolean => isSauce && term.role === 'filling';
+  const own = said.filter((one) => !isSauce(one)).map(({ term }) => term);
+  const terms = asMeant([...own, ...addedByCategory(category, own, kind)], kind);
+
+  const names = terms.filter(({ role }) => role === 'name' || role === 'number');
+  const usual = [...names.flatMap((name) => name.usual), ...(kind?.usual ?? NONE)];
+  const isUnusual = ({ id }: Term): boolean => !usual.includes(id);
+  const inside = fillingsIn(terms, kind);
+  const sauces = [...withRole(terms, 'sauce'), ...said.filter(isSauce).map(({ term }) => term)];
+
+  // «Паста песто» is about its sauce. «Паста с креветками в соусе песто» is not.
+  const isAboutSauce = kind?.id === 'паста' && inside.length + names.length === 0;
+  const isAnySauce = habits[kind?.id ?? '']?.anySauce && !isAboutSauce;
+  const fillings = tellingFillings(isAnySauce ? inside : [...inside, ...sauces], kind, names);
+  return {
+    kind,
+    terms,
+    names: names.filter(isUnusual),
+    cooking: withRole(terms, 'cooking').filter(isUnusual),
+    fillings,
+    usualFillings: inside.filter((term) => !fillings.includes(term)),
+    sauces: isAnySauce ? sauces.filter((term) => isUnusual(term) && !isGarnish(term)) : [],
+  };
+}
+
+function detailsOf(parts: Parts, category: Category): Meaning['details'] {
+  const facets: Record<string, Term[]> = {
+    sauce: parts.sauces,
+    protein: parts.usualFillings.filter(({ isProtein, parent }) => isProtein && parent),
+  };
+  for (const term of withRole(parts.terms, 'detail')) (facets[term.facet ?? ''] ??= []).push(term);
+  // With nothing but a name to go by, the categories must not disagree.
+  if (!parts.kind && parts.fillings.length === 0) {
+    facets.category = category.terms.filter(({ role }) => role === 'course' || role === 'name');
+  }
+  const named = Object.entries(facets).filter(([, terms]) => terms.length > 0);
+  if (named.length === 0) return NO_DETAILS;
+  return Object.fromEntries(named.map(([facet, terms]) => [facet, idsOf(terms).join()]).sort());
+}
+
+function isHouseRecipe({ kind, terms, names, fillings, usualFillings, cooking }: Parts): boolean {
+  if (kind?.id === SET && names.some(({ suggests }) => !suggests)) return true;
+  if (names.length + fillings.length + usualFillings.length + cooking.length > 0) return false;
+  if (!kind || kind.id === SET || kind.id === 'тарелка') return true;
+  return kind.rank === 'holder' && terms.some(({ role }) => role === 'house');
+}
+
+function impliedBy({ kind, names, fillings, usualFillings }: Parts, category: Category): Term[] {
+  const namesProtein = [...fillings, ...usualFillings].some(({ isProtein }) => isProtein);
+  const ofName = names.flatMap(({ usual }) => usual.map(termOf));
+  const ofKind = fillings.length === 0 ? (kind?.usual ?? NONE).map(termOf) : [];
+  return [
+    ...ofName.filter(({ isProtein, role }) => (isProtein ? !namesProtein : role !== 'cooking')),
+    ...ofKind.filter(({ isProtein }) => isProtein && !namesProtein),
+    // Which of «Кофе и чай» a dish is, only its name can say.
+    ...category.terms.filter(({ role, id }) => role !== 'kind' || (!kind && id !== SAUCE)),
+  ];
+}
+
+export function readMeaning(
+  said: readonly Said[],
+  kind: Term | undefined,
+  category: Category,
+): Meaning {
+  const parts = sortOut(said, kind, category);
+  const course = kind?.course ?? withRole(parts.terms, 'course')[0]?.id ?? category.course ?? null;
+  const ownName = idsOf(parts.names);
+  const fillings = idsOf(parts.fillings);
+  const cooking = idsOf(parts.cooking);
+
+  const telling = [...ownName, ...fillings, ...cooking];
+  const filedAs = kind && category.kind === kind ? [kind] : [];
+  const written = [
+    ...said.map(({ term }) => term),
+    ...parts.terms,
+    ...parts.usualFillings,
+    ...filedAs,
+  ];
+  const apart = course && coursesApart.includes(course) ? course : '';
+  return {
+    kind: kind?.id ?? null,
+    course,
+    ownName,
+    fillings,
+    cooking,
+    details: detailsOf(parts, category),
+    asides: idsOf(written.filter(({ id }) => !telling.includes(id))),
+    implied: idsOf(impliedBy(parts, category)),
+    isHouseRecipe: isHouseRecipe(parts),
+    identity: [kind?.id ?? apart, ownName, fillings, cooking].join('|'),
+  };
+}

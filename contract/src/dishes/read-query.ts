@@ -1,0 +1,108 @@
+import { editDistance } from './edit-distance';
+import { takeMeasures, type DishSize } from './measures';
+import { readTerms, type Said } from './read-terms';
+import { anyFlavourOf } from './search-costs';
+import { vocabulary } from './vocabulary';
+import type { Word } from './words';
+
+const costs = { completed: 0.5, completedKnownWord: 8, typo: 1, byMaking: 2, anyFlavour: 3 };
+/** Longer queries are pasted text, and would only cost time. */
+const MOST_WORDS = 8;
+
+/** One word of a query: the terms that answer it, and what each costs. */
+export interface Wanted {
+  terms: Map<string, number>;
+  /** «Домашний» puts a dish first, but does not rule out the rest. */
+  isOptional: boolean;
+}
+
+export interface Query {
+  wanted: Wanted[];
+  size: DishSize;
+  /** Numbers without a unit, which may be any measure. */
+  numbers: number[];
+}
+
+/** Words of the searched menus that the lexicon lacks, as stems. */
+type OwnWords = ReadonlySet<string>;
+
+function completions({ spelling }: Word, ownWords: OwnWords): string[] {
+  const found = vocabulary().spellings.filter((known) => known.spelling.startsWith(spelling));
+  const ids = found.map(({ term }) => term.id);
+  for (const stem of ownWords) if (stem.startsWith(spelling)) ids.push(stem);
+  return ids;
+}
+
+/** The nearest words, one slip away in a short word and two in a long one. */
+function corrections({ spelling, stem }: Word, ownWords: OwnWords): string[] {
+  if (spelling.length < 4) return [];
+  let most = spelling.length < 8 ? 1 : 2;
+  let ids: string[] = [];
+  const consider = (typed: string, known: string, id: string): void => {
+    if (known.length < 4 || (known[0] !== typed[0] && known[1] !== typed[1])) return;
+    const slips = editDistance(typed, known, most);
+    if (slips < most) ids = [];
+    if (slips <= most) ids.push(id);
+    most = Math.min(most, slips);
+  };
+  for (const known of vocabulary().spellings) {
+    consider(spelling, known.spelling, known.term.id);
+    consider(stem, known.stem, known.term.id);
+  }
+  for (const known of ownWords) consider(stem, known, known);
+  return ids;
+}
+
+function want({ term, words }: Said, isLast: boolean, ownWords: OwnWords): Wanted {
+  const terms = new Map([[term.id, 0]]);
+  const offer = (ids: string[], cost: number): void =>
+    ids.forEach((id) => terms.set(id, terms.get(id) ?? cost));
+  // «Вок» finds noodles too.
+  if (term.role === 'cooking' && term.suggests) offer([term.suggests], costs.byMaking);
+  const [word] = words;
+  if (word && words.length === 1 && term.role !== 'number') {
+    if (term.isUnknown && !term.id.startsWith('без ')) {
+      const completed = completions(word, ownWords);
+      offer(completed, costs.completed);
+      if (completed.length === 0) offer(corrections(word, ownWords), costs.typo);
+    } else if (isLast && term.role !== 'kind' && !term.suggests) {
+      // «Сыр» may be on its way to «сырники». A whole dish's name, such as «суп», is not.
+      offer(completions(word, ownWords), costs.completedKnownWord);
+    }
+  }
+  return { terms, isOptional: ['aside', 'house', 'grade', 'number'].includes(term.role) };
+}
+
+export function readQuery(text: string, ownWords: OwnWords): Query {
+  const { size, rest } = takeMeasures(text);
+  const said = readTerms(rest).slice(0, MOST_WORDS);
+  const wanted = said.map((one, at) => want(one, at === said.length - 1, ownWords));
+
+  const kind = said.find(({ term }) => term.role === 'kind')?.term.id;
+  said.forEach(({ term }, at) => {
+    const isFlavour = term.role === 'filling' || term.role === 'detail';
+    if (kind && isFlavour) wanted[at]?.terms.set(anyFlavourOf(kind), costs.anyFlavour);
+    if (term.role === 'grade') size.grade = term.grade;
+  });
+  const numbers = said
+    .filter(({ term }) => term.role === 'number')
+    .map(({ term }) => Number(term.id));
+  // With nothing else to go by, «домашний» is what is asked for.
+  if (wanted.every(({ isOptional }) => isOptional)) {
+    wanted.forEach((one, at) => (one.isOptional = said[at]?.term.role === 'number'));
+  }
+  return { wanted, size, numbers };
+}
+
+/** Whether the dish is of the size that the query names. True where it names none. */
+export function hasAskedSize({ size: asked, numbers }: Query, size: DishSize): boolean {
+  const { grams, millilitres = grams, pieces, centimetres, grade } = size;
+  const measures = [grams, millilitres, pieces, centimetres];
+  const known: DishSize = { grams: grams ?? millilitres, millilitres, pieces, centimetres, grade };
+  return (
+    (Object.keys(asked) as (keyof DishSize)[]).every((unit) => asked[unit] === known[unit]) &&
+    numbers.every(
+      (number) => measures.includes(number) || millilitres === Math.round(number * 1000),
+    )
+  );
+}

@@ -1,0 +1,54 @@
+import type { Term } from './terms';
+import { vocabulary } from './vocabulary';
+import { toWords, type Word } from './words';
+
+/** A term in its place in a name. */
+export interface Said {
+  term: Term;
+  words: readonly Word[];
+  /** Before any preposition, where the dish itself is named. */
+  isHead: boolean;
+  /** «В сливочном соусе» is about the sauce, and is no filling. */
+  isSauce: boolean;
+}
+
+export const SAUCE = 'соус';
+
+function markSauce(clause: Said[], opensName: boolean): void {
+  const at = clause.findIndex(({ term }) => term.id === SAUCE);
+  if (at < 0) return;
+  // «Сырный соус» is a sauce, but «Курица, соус терияки» is not.
+  const follows = clause.slice(0, at).findLastIndex(({ term }) => term.isProtein || term.animal);
+  if (opensName && follows < 0) return;
+  for (const said of clause.slice(follows + 1)) {
+    said.isSauce = true;
+    said.isHead = false;
+  }
+}
+
+/** The terms of a text, without the words that only join them. */
+export function readTerms(text: string): Said[] {
+  const clauses: Said[][] = [[]];
+  let isHead = true;
+  let before = '';
+  for (const { terms, words } of vocabulary().read(toWords(text))) {
+    const only = words.length === 1 ? words[0]?.spelling : undefined;
+    if (only === 'по' || only === 'без') {
+      before = only;
+      continue;
+    }
+    for (const term of terms) {
+      if (term.role === 'preposition' || term.role === 'conjunction') {
+        isHead &&= term.role === 'conjunction';
+        clauses.push([]);
+        continue;
+      }
+      // «Без свинины» must not be found as pork, and «рыба по-гречески» is no salad.
+      const meant = before === 'без' ? vocabulary().term(`без ${term.id}`) : term;
+      clauses.at(-1)?.push({ term: meant, words, isHead: isHead && before === '', isSauce: false });
+    }
+    before = '';
+  }
+  clauses.forEach((clause) => markSauce(clause, clause[0]?.isHead ?? false));
+  return clauses.flat();
+}

@@ -1,0 +1,85 @@
+import { DRINK, EXTRA, SET } from './choose-kind';
+import type { Meaning } from './meaning';
+import { SAUCE } from './read-terms';
+import { lineageOf, termOf } from './vocabulary';
+
+// A search ranks dishes by cost. Each thing about a dish that the query did not ask for costs its
+// weight, so «цезарь» finds the plain one first. A term that is found only indirectly costs more.
+
+const weights = {
+  kind: 1,
+  set: 3,
+  extra: 4,
+  name: 0.8,
+  variety: 1.5,
+  unknownName: 1.2,
+  filling: 0.7,
+  cooking: 0.9,
+};
+const costs = { guessedKind: 0.3, wider: 2.5, implied: 2, course: 1, borrowedName: 3, side: 4 };
+/** «Кофейный торт» is found by «кофейный торт», but «кофе» alone never finds it. */
+export const ONLY_A_FLAVOUR = 50;
+
+/** Stands for any flavour of a drink whose name gives none: «Сок в ассортименте». */
+export const anyFlavourOf = (kind: string): string => `${kind}*`;
+
+export interface SearchCosts {
+  /** The cost if the query asked for none of it. */
+  weight: number;
+  /** For each term that finds the dish, what finding it by that adds. */
+  terms: Map<string, number>;
+}
+
+function kindWeight({ kind, course, ownName }: Meaning): number {
+  if (course === EXTRA) return weights.extra;
+  if (kind === SET) return weights.set;
+  const isItsUsualKind = ownName.some((id) => termOf(id).suggests === kind);
+  return kind && !isItsUsualKind ? weights.kind : 0;
+}
+
+function nameWeight(id: string): number {
+  const { isUnknown, isFirm } = termOf(id);
+  // «Лимонад» is a house lemonade before it is a cola.
+  if (isFirm) return weights.variety;
+  return isUnknown ? weights.unknownName : weights.name;
+}
+
+/** What it costs that the term is not what the dish is: «Цезарь» as a pizza, rice as a side. */
+function costOfPlace(id: string, kind: string | null): number {
+  const { role, rank, suggests, isFirm } = termOf(id);
+  if (role === 'name' && suggests && suggests !== kind)
+    return costs.borrowedName * (isFirm ? 2 : 1);
+  if (role !== 'kind' || lineageOf(kind ?? '').includes(id)) return 0;
+  return id !== SAUCE && (rank === 'part' || !kind || kind === SET) ? costs.side : ONLY_A_FLAVOUR;
+}
+
+export function searchCostsOf(meaning: Meaning): SearchCosts {
+  const { kind, course, ownName, fillings, cooking, asides, implied } = meaning;
+  const terms = new Map<string, number>();
+  let weight = 0;
+  const add = (id: string, cost: number, ownWeight = 0): void => {
+    weight += ownWeight;
+    lineageOf(id).forEach((term, steps) => {
+      const total = cost + steps * costs.wider - ownWeight;
+      terms.set(term, Math.min(total, terms.get(term) ?? Infinity));
+    });
+  };
+
+  if (kind) add(kind, asides.includes(kind) ? 0 : costs.guessedKind, kindWeight(meaning));
+  else if (course === EXTRA) weight += weights.extra;
+  for (const id of ownName) add(id, costOfPlace(id, kind), nameWeight(id));
+  // A dish of no kind is its fillings: «Креветки в кляре».
+  const fillingWeight = weights.filling + (kind ? 0 : weights.kind / fillings.length);
+  for (const id of fillings) add(id, costOfPlace(id, kind), fillingWeight);
+  for (const id of cooking) add(id, 0, weights.cooking);
+  for (const id of asides) add(id, costOfPlace(id, kind));
+  for (const id of implied) {
+    const { role, isProtein } = termOf(id);
+    const isSide = kind && !isProtein && (role === 'filling' || role === 'kind');
+    add(id, isSide ? ONLY_A_FLAVOUR : costs.implied);
+  }
+  if (course) add(course, costs.course);
+  if (kind && course === DRINK && ownName.length + fillings.length === 0 && !meaning.details[kind])
+    add(anyFlavourOf(kind), 0);
+  return { weight, terms };
+}

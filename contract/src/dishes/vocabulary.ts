@@ -1,0 +1,128 @@
+import { compoundEndings, shorthand } from './lexicon/small-words';
+import { listed, readLexicon, type Term } from './terms';
+import { stemOf, toWords, type Word } from './words';
+
+const LONGEST_PHRASE = 4;
+/** In a shorter stem, another vowel is more likely another word. */
+const SOUNDS_ALIKE_FROM = 6;
+
+const spellingOf = (words: readonly Word[]): string => words.map((word) => word.spelling).join(' ');
+const stemsOf = (words: readonly Word[]): string => words.map((word) => word.stem).join(' ');
+/** Unstressed vowels are what people misspell: «маргорита», «чашашули». */
+const soundOf = (stem: string): string => stem.replace(/о/g, 'а').replace(/[ея]/g, 'и');
+
+/** A word or a phrase of a text, and the terms that it stands for. */
+export interface Phrase {
+  terms: readonly Term[];
+  words: readonly Word[];
+}
+
+/** The lexicon, arranged for looking words up. */
+export class Vocabulary {
+  private readonly terms = new Map<string, Term>();
+  private readonly bySpelling = new Map<string, readonly Term[]>();
+  private readonly byStem = new Map<string, readonly Term[]>();
+  private readonly bySound = new Map<string, readonly Term[]>();
+  private readonly phraseStarts = new Set<string>();
+  private readonly endings = compoundEndings.flatMap(toWords);
+  /** Every word and phrase without its spaces, for completing and correcting a query. */
+  readonly spellings: { spelling: string; stem: string; term: Term }[] = [];
+
+  constructor() {
+    const entries = readLexicon();
+    for (const { term } of entries) this.terms.set(term.id, term);
+    for (const { term, words } of entries) {
+      const terms = term.alsoSays ? [this.term(term.alsoSays), term] : [term];
+      for (const written of words) this.add(written, terms);
+    }
+    // All are read before any is added, so that none is read through another.
+    Object.entries(shorthand)
+      .map(([words, meaning]) => ({ words, phrases: this.read(toWords(meaning)) }))
+      .forEach(({ words, phrases }) => {
+        const terms = phrases.flatMap((phrase) => phrase.terms);
+        for (const written of listed(words)) this.add(written, terms);
+      });
+  }
+
+  /** The term with this id. For a word that the lexicon lacks, an own name. */
+  term(id: string): Term {
+    return this.terms.get(id) ?? { id, role: 'name', usual: [], isUnknown: true };
+  }
+
+  /** The longest phrases first, from left to right. No word is left out. */
+  read(words: readonly Word[]): Phrase[] {
+    const phrases: Phrase[] = [];
+    for (let at = 0; at < words.length; at += phrases.at(-1)?.words.length ?? 1) {
+      phrases.push(this.phraseAt(words, at));
+    }
+    return phrases;
+  }
+
+  private add(written: string, terms: readonly Term[]): void {
+    const words = toWords(written);
+    const spelling = words.map((word) => word.spelling).join('');
+    const joined = { spelling, stem: stemOf(spelling) };
+    this.bySpelling.set(spellingOf(words), terms);
+    this.spellings.push({ ...joined, term: terms.at(-1) as Term });
+    if (words.length > 1) this.phraseStarts.add(words[0]?.stem ?? '');
+    if (written.startsWith('=')) return;
+    this.byStem.set(stemsOf(words), terms);
+    if (joined.stem.length >= SOUNDS_ALIKE_FROM) this.bySound.set(soundOf(joined.stem), terms);
+    // «Томям» and «хотдог», but not «сс».
+    if (words.length > 1 && spelling.length > 3 && !this.byStem.has(joined.stem)) {
+      this.byStem.set(joined.stem, terms);
+    }
+  }
+
+  private phraseAt(all: readonly Word[], at: number): Phrase {
+    const word = all[at] as Word;
+    const longest = this.phraseStarts.has(word.stem) ? LONGEST_PHRASE : 1;
+    for (let length = Math.min(longest, all.length - at); length > 1; length -= 1) {
+      const words = all.slice(at, at + length);
+      const terms = this.bySpelling.get(spellingOf(words)) ?? this.byStem.get(stemsOf(words));
+      if (terms) return { terms, words };
+    }
+    return { terms: this.lookUp(word) ?? this.splitCompound(word), words: [word] };
+  }
+
+  private lookUp({ spelling, stem }: Word): readonly Term[] | undefined {
+    if (/^\d/.test(stem)) return [{ id: stem, role: 'number', usual: [] }];
+    return (
+      this.bySpelling.get(spelling) ??
+      this.byStem.get(stem) ??
+      this.adjectiveOf(stem) ??
+      this.bySound.get(soundOf(stem))
+    );
+  }
+
+  /** «Грибной» is «грибы», and «клубничный» is «клубника». */
+  private adjectiveOf(stem: string): readonly Term[] | undefined {
+    if (!stem.endsWith('н')) return undefined;
+    const terms = this.byStem.get(stemOf(stem.slice(0, -1).replace(/ч$/, 'к')));
+    return terms?.[0]?.role === 'filling' ? terms : undefined;
+  }
+
+  private splitCompound({ spelling, stem }: Word): readonly Term[] {
+    const ending = this.endings.find(
+      (end) => spelling.length > end.spelling.length + 2 && spelling.endsWith(end.spelling),
+    );
+    if (!ending) return [this.term(stem)];
+    const first = spelling.slice(0, -ending.spelling.length);
+    return this.read([{ spelling: first, stem: stemOf(first) }, ending]).flatMap(
+      ({ terms }) => terms,
+    );
+  }
+}
+
+let arranged: Vocabulary | undefined;
+
+/** Arranged at first use, so that the app's start does not pay for it. */
+export const vocabulary = (): Vocabulary => (arranged ??= new Vocabulary());
+
+export const termOf = (id: string): Term => vocabulary().term(id);
+
+/** The term, and all that it is a sort of: «салями», «колбаса», «мясо». */
+export function lineageOf(id: string): string[] {
+  const { parent } = termOf(id);
+  return parent ? [id, ...lineageOf(parent)] : [id];
+}

@@ -1,0 +1,119 @@
+import {
+  needsChoice,
+  readDish,
+  splitPortion,
+  unitPriceOf,
+  type DishGroup,
+  type EndpointInput,
+  type EndpointResult,
+  type endpoints,
+  type FoundDish,
+  type Hit,
+} from '@yuzhny-stol/contract';
+import type { Context } from '../database/context';
+import { digest } from '../platform/digest';
+import { toVenueBrief } from '../venues/venue-rows';
+import { readCityMenus, type CityMenus } from './city-menus';
+import { gatherSameDishes, splitBySize } from './group-dishes';
+import type { IndexedDish } from './venue-menu';
+
+type Search = EndpointInput<typeof endpoints.searchDishes>['query'];
+type Results = EndpointResult<typeof endpoints.searchDishes>;
+type Group = Omit<DishGroup, 'name' | 'dishCount'> & { dishes: IndexedDish[] };
+
+const MOST_ITEMS = 40;
+/** Across a city, fewer dishes leave room to show several venues for each. */
+const MOST_DISHES = 10;
+const MOST_GROUPS = 20;
+const MOST_OF_ONE_GROUP = 200;
+
+const idFor = (key: string): string => digest(key).slice(0, 12);
+
+function atVenues(
+  city: CityMenus,
+  hits: Hit<IndexedDish>[],
+  venueIds: string[],
+): Hit<IndexedDish>[] {
+  const dishes = [...new Set(venueIds)].flatMap((id) => city.menus.get(id)?.dishes ?? []);
+  const meanings = new Set(dishes.map(({ meaning }) => meaning));
+  return hits
+    .filter(({ meaning }) => meanings.has(meaning))
+    .map((hit) => ({ ...hit, dishes: dishes.filter(({ meaning }) => meaning === hit.meaning) }));
+}
+
+/** Whole dishes, with all their sizes, for as long as there is room. */
+function findGroups(city: CityMenus, { q, venueId: venueIds = [] }: Search): Group[] {
+  const found = city.index.search(q);
+  const isCityWide = venueIds.length === 0;
+  const hits = isCityWide ? found.hits : atVenues(city, found.hits, venueIds);
+  const room = isCityWide ? MOST_GROUPS : MOST_ITEMS;
+  const groups: Group[] = [];
+  for (const same of gatherSameDishes(hits, isCityWide ? MOST_DISHES : MOST_ITEMS)) {
+    const sizes = splitBySize(same, found).slice(0, room);
+    if (groups.length + sizes.length > room) break;
+    const dishKey = idFor(same.key);
+    for (const { key, size, dishes } of sizes) {
+      groups.push({ id: idFor(same.key + key), dishKey, size, dishes });
+    }
+  }
+  return groups;
+}
+
+/** How many of each group fit in the answer, if each gets one more in turn. */
+function shareOut(groups: readonly Group[], room: number): number[] {
+  const counts = groups.map(() => 0);
+  for (let round = 0, left = room; round < room && left > 0; round += 1) {
+    groups.forEach(({ dishes }, at) => {
+      if (left === 0 || round >= dishes.length) return;
+      counts[at] = round + 1;
+      left -= 1;
+    });
+  }
+  return counts;
+}
+
+function toFoundDish(dish: IndexedDish, groupId: string): FoundDish {
+  const { row } = dish.menu.venue;
+  return Object.assign(dish.unpack(), {
+    venueId: row.id,
+    available: true,
+    needsChoice: needsChoice(dish.groups),
+    size: dish.size,
+    unitPrice: unitPriceOf(dish.price, dish.size),
+    groupId,
+    venue: Object.assign(toVenueBrief(row), { deliveryMinutes: row.deliveryMinutes }),
+  });
+}
+
+/** «Индейка» means dumplings only under its heading, so then the heading comes along. */
+function standaloneName(dish: IndexedDish): string {
+  const { name: fullName, categoryName } = dish.unpack();
+  const { name } = splitPortion(fullName);
+  const standsAlone = readDish({ name }).meaning.identity === dish.meaning.identity;
+  return standsAlone ? name : `${categoryName}: ${name}`;
+}
+
+export async function searchDishes(context: Context, search: Search): Promise<Results> {
+  const found = findGroups(await readCityMenus(context, search.cityId), search);
+  const groups = search.groupId ? found.filter(({ id }) => id === search.groupId) : found;
+  const counts = shareOut(groups, search.groupId ? MOST_OF_ONE_GROUP : MOST_ITEMS);
+  const names = new Map<string, string>();
+  for (const {
+    dishKey,
+    dishes: [cheapest],
+  } of found) {
+    if (cheapest && !names.has(dishKey)) names.set(dishKey, standaloneName(cheapest));
+  }
+  return {
+    items: groups.flatMap(({ id, dishes }, at) =>
+      dishes.slice(0, counts[at]).map((dish) => toFoundDish(dish, id)),
+    ),
+    groups: groups.map(({ id, dishKey, size, dishes }) => ({
+      id,
+      dishKey,
+      name: names.get(dishKey) ?? '',
+      size,
+      dishCount: dishes.length,
+    })),
+  };
+}
