@@ -65,6 +65,11 @@ const tours: Record<
     user: () => null,
     stops: [
       { route: '/+not-found', address: () => '/nowhere', shows: /Такой страницы|no such page/ },
+      {
+        route: '/legal',
+        address: () => '/legal?page=privacy',
+        shows: /не опубликован|not been published/,
+      },
       { route: '/sign-in', shows: /0000/, andThen: askForCode },
       { route: '/sign-in-code', shows: /\+7\s000/ },
     ],
@@ -133,6 +138,13 @@ const tours: Record<
         address: ({ venue }) => `/admin/venue?venueId=${venue.id}`,
         shows: VENUE,
       },
+      { route: '/admin/users', shows: /: .* (за|for) \d/ },
+      {
+        route: '/admin/user',
+        address: ({ customer }) => `/admin/user?userId=${customer.id}`,
+        shows: '+63',
+      },
+      { route: '/admin/legal', shows: /^(Поддержка|Support)$/ },
       { route: '/admin/cities', shows: 'Таганрог' },
       { route: '/admin/reviews', shows: /^(Скрыть|Hide)/ },
     ],
