@@ -9,6 +9,7 @@ import {
   newPromotion,
   newVenue,
 } from '../support/arrange';
+import { storedOnDevice } from '../support/device-storage';
 import { expect, test } from '../support/fixtures';
 
 /** From the top down. The list reuses its elements, so their order in the page says nothing. */
@@ -43,11 +44,12 @@ test('Acceptance check 2: Filter', async ({ signedInPage }) => {
 
   const cards = page.getByTestId('venue-card');
   await expect(cards).toHaveCount(2);
+  await expect(cards.locator('img').first()).toHaveCSS('object-fit', 'contain');
   await expect(cards.filter({ hasText: 'Суши на 45-й параллели' })).toBeVisible();
   await expect(cards.filter({ hasText: 'Карп и васаби' })).toBeVisible();
 });
 
-test('every filter and sort works offline, after a restart', async ({
+test('every filter and sort works offline, and outlives a restart', async ({
   signedInPage,
   cutConnection,
 }) => {
@@ -62,7 +64,7 @@ test('every filter and sort works offline, after a restart', async ({
       dishes: { pie: { name: 'Пирог', price: 900 } },
     }),
     newVenue(city, { name: 'Быстрое', minOrder: 500, deliveryFee: 150, deliveryMinutes: 20 }),
-    newVenue(city, { name: 'Закрытое', hours: {} }),
+    newVenue(city, { name: 'Анонс', hours: {} }),
   ]);
   await newPromotion(offering, { title: 'Скидка', type: 'percent', value: 5, minOrder: 600 });
   await newPromotion(offering, { title: 'Привезём даром', type: 'free_delivery', minOrder: 1300 });
@@ -83,17 +85,21 @@ test('every filter and sort works offline, after a restart', async ({
     await page.getByRole('radio', { name }).click();
     await expect(page.getByRole('dialog')).toBeHidden();
   }
+  await expectVenues(page, ['Лучшее', 'Быстрое', 'Анонс']);
   await sortBy('По времени доставки');
-  await expectVenues(page, ['Быстрое', 'Закрытое', 'Лучшее']);
+  await expectVenues(page, ['Быстрое', 'Анонс', 'Лучшее']);
   await sortBy('По минимальному заказу');
-  await expectVenues(page, ['Закрытое', 'Быстрое', 'Лучшее']);
+  await expectVenues(page, ['Анонс', 'Быстрое', 'Лучшее']);
 
   await applyFilters(page, 'Бесплатная доставка');
-  await expectVenues(page, ['Закрытое', 'Быстрое']);
+  await expectVenues(page, ['Анонс', 'Быстрое']);
+  await storedOnDevice(page);
+  await page.reload();
+  await expectVenues(page, ['Анонс', 'Быстрое']);
   await expect(page.getByText(/Бесплатная доставка от\s1\s300\s₽/)).toBeVisible();
 
   await applyFilters(page, 'Без минимума');
-  await expectVenues(page, ['Закрытое']);
+  await expectVenues(page, ['Анонс']);
 
   await applyFilters(page, 'Открыто сейчас');
   await expect(page.getByText('Ничего не подошло — сбросьте фильтры')).toBeVisible();
@@ -106,7 +112,7 @@ test('every filter and sort works offline, after a restart', async ({
 
   await page.getByRole('button', { name: /^Фильтры/ }).click();
   await page.getByRole('button', { name: 'Сбросить', exact: true }).click();
-  await expectVenues(page, ['Закрытое', 'Быстрое', 'Лучшее']);
+  await expectVenues(page, ['Анонс', 'Быстрое', 'Лучшее']);
 });
 
 test('the sorting stays after a short pull down, and closes after a long one', async ({
@@ -115,7 +121,7 @@ test('the sorting stays after a short pull down, and closes after a long one', a
   const city = await newCity();
   await newVenue(city);
   const page = await signedInPage(await newCustomer(city));
-  const sortButton = page.getByRole('button', { name: 'Сортировка: По рейтингу' });
+  const sortButton = page.getByRole('button', { name: 'Сортировка: Сначала открытые' });
   await sortButton.click();
 
   async function pullDown(by: number) {
@@ -127,7 +133,7 @@ test('the sorting stays after a short pull down, and closes after a long one', a
     await page.mouse.up();
   }
   await pullDown(40);
-  await expect(page.getByRole('radio', { name: 'По рейтингу' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Сначала открытые' })).toBeChecked();
   await pullDown(90);
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(sortButton).toBeVisible();

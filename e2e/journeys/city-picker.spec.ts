@@ -1,5 +1,5 @@
-import { endpoints } from '@yuzhny-stol/contract';
-import { newCustomer } from '../support/arrange';
+import { endpoints, SECOND } from '@yuzhny-stol/contract';
+import { administrator, newCity, newCustomer } from '../support/arrange';
 import { expect, test } from '../support/fixtures';
 
 test('a new customer finds a city, and later changes it', async ({ signedInPage }) => {
@@ -61,4 +61,32 @@ test('airplane mode brings the banner, and leaving it takes the banner away', as
 
   await page.context().setOffline(false);
   await expect(page.getByRole('status').getByText('Офлайн')).toBeHidden();
+});
+
+test('a city is renamed, then retired, and its user is taken to the picker and told why', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const name = `${city.name} на Дону`;
+  const page = await signedInPage(await newCustomer(city));
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: city.name })).toBeVisible();
+
+  const admin = await administrator();
+  const desk = await signedInPage(admin, '/admin/cities');
+  await desk.getByLabel('Найти город').fill(city.name);
+  await desk.getByRole('button', { name: `Переименовать: ${city.name}` }).click();
+  await desk.getByRole('textbox', { name: 'Название города' }).fill(name);
+  await desk.getByRole('button', { name: 'Сохранить' }).click();
+  await expect(desk.getByRole('button', { name: `Закрыть: ${name}` })).toBeVisible();
+  await page.clock.fastForward(20 * SECOND);
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+
+  await admin.call(endpoints.editCity, { params: city, body: { active: false } });
+  await page.clock.fastForward(20 * SECOND);
+  await expect(page.getByText('В вашем городе мы больше не работаем')).toBeVisible();
+  await page.getByRole('radio', { name: 'Таганрог' }).click();
+  await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
+  await expect(page.getByRole('heading', { name: 'Таганрог' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { DAY, endpoints, HOUR, moscowClock, toIso } from '@yuzhny-stol/contract';
 import { newCity, newCustomer, newPromotion, newVenue } from '../support/arrange';
 import { expect, test } from '../support/fixtures';
-import { offerCards } from '../support/offers';
+import { compareOffers, offerCards, offerCells } from '../support/offers';
 import { cartPill, checkOut } from '../support/ordering';
 
 const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name });
@@ -56,12 +56,9 @@ test('an operator creates each kind; a customer compares them, reaches one and o
   const customer = await newCustomer(city);
   const page = await signedInPage(customer, '/promotions');
   await expect(offerCards(page, 'Курьер')).toContainText('Нужно ещё 200 ₽');
-  for (const name of ['Знакомство', 'Будни', 'Десерт']) {
-    await page.getByRole('checkbox', { name }).click();
-  }
-  await press(page, 'Сравнить');
+  await compareOffers(page, 'Знакомство', 'Будни', 'Десерт');
   await field(page, 'Выгода для заказа').fill('1200');
-  const cells = (row: string) => page.getByRole('cell', { name: new RegExp(`^${row}`) });
+  const cells = (row: string) => offerCells(page, row);
   await expect(cells('Выгода')).toContainText(['180 ₽', '120 ₽', 'Нужно ещё 200 ₽']);
   await expect(cells('К оплате')).toContainText(['1 020 ₽', '1 230 ₽', '1 550 ₽']);
   await expect(cells('Сработает')).toContainText(['Эта акция', 'Бесплатная доставка', 'добрать']);
@@ -72,7 +69,7 @@ test('an operator creates each kind; a customer compares them, reaches one and o
   const progress = page.getByRole('progressbar', { name: 'Сумма для акции «Десерт»' });
   await expect(progress).toHaveAttribute('aria-valuenow', '85');
   await cartPill(page).click();
-  await expect(page.getByText('Добавьте на 200 ₽ — сэкономите 290 ₽')).toBeVisible();
+  await expect(page.getByText('Итог вырастет: 1 550 ₽ вместо 1 200 ₽')).toBeVisible();
   await press(page, 'Добавить для акции: Тёплый медовик');
   await expect(page.getByText('Применена акция «Десерт»')).toBeVisible();
 
@@ -90,7 +87,7 @@ test('the editor refuses by field, warns of a hopeless offer, and keeps Moscow t
   await newPromotion(venue, { title: 'Весна', type: 'percent', value: 15, ...life });
   const stored = async (title: string) => {
     const params = { id: venue.id };
-    const { items } = await venue.operator.call(endpoints.venuePromotions, { params });
+    const { items } = await venue.operator.call(endpoints.venuePromotions, { params, query: {} });
     return items.find((promotion) => promotion.title === title);
   };
   const page = await signedInPage(venue.operator, '/operator/promotions');
@@ -131,4 +128,41 @@ test('the editor refuses by field, warns of a hopeless offer, and keeps Moscow t
   await press(page, 'Завершить');
   await page.getByRole('tab', { name: 'Прошли 1' }).click();
   await expect(listed(page, 'Оттепель')).toContainText('Завершена досрочно');
+  const today = moscowClock(Date.now()).date();
+  await expect(listed(page, 'Оттепель')).toContainText(new RegExp(`до\\s${today}\\s\\S+, \\d\\d:`));
+});
+
+test("a lost reply makes one promotion, and a colleague's edit does not undo my save", async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/ERR_FAILED/);
+  const venue = await newVenue(await newCity(), { deliveryFee: 150 });
+  const stored = async () =>
+    (await venue.operator.call(endpoints.venuePromotions, { params: venue, query: {} })).items;
+  const page = await signedInPage(venue.operator, '/operator/promotions');
+
+  await startPromotion(page, 'Скидка', 'Будни', '');
+  await field(page, 'Размер скидки').fill('10');
+  let lost = false;
+  await page.route(`**/operator/venues/${venue.id}/promotions`, async (route) => {
+    if (lost || route.request().method() !== 'POST') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+  await press(page, 'Сохранить');
+  await expect(page.getByRole('alert')).toContainText('Нет соединения');
+  await save(page, 'Будни');
+  const [made, ...copies] = await stored();
+  expect(copies).toEqual([]);
+
+  await press(page, 'Изменить: Будни');
+  await field(page, 'Название').fill('Все дни');
+  const body = { type: 'free_delivery', minOrder: 900 } as const;
+  await venue.operator.call(endpoints.editPromotion, { params: made!, body });
+  await save(page, 'Все дни');
+  expect(await stored()).toMatchObject([
+    { title: 'Все дни', type: 'percent', value: 10, minOrder: 0 },
+  ]);
 });

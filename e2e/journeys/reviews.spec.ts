@@ -1,10 +1,20 @@
-import { endpoints } from '@yuzhny-stol/contract';
-import { deliver, newCity, newCustomer, newOrder, newVenue } from '../support/arrange';
+import { endpoints, MINUTE, nextMoscowMidnight } from '@yuzhny-stol/contract';
+import {
+  administrator,
+  deliver,
+  newCity,
+  newCustomer,
+  newOrder,
+  newVenue,
+} from '../support/arrange';
 import { expect, test } from '../support/fixtures';
 
 async function arrange() {
   const city = await newCity();
-  const venue = await newVenue(city, { dishes: { soup: { name: 'Борщ', price: 450 } } });
+  const venue = await newVenue(city, {
+    name: `Столовая, ${city.name}`,
+    dishes: { soup: { name: 'Борщ', price: 450 } },
+  });
   async function deliveredTo(name: string) {
     const customer = await newCustomer(city, name);
     const order = await newOrder(customer, venue, [{ dishId: venue.dishes.soup.id }]);
@@ -69,4 +79,50 @@ test('a review that cannot be sent says why, and its text outlives a restart', a
   await reconnect();
   await publish.click();
   await expect(page.getByRole('heading', { name: 'Отзыв опубликован' })).toBeVisible();
+});
+
+test('a long review folds and follows midnight; reported, it is listed first and hidden', async ({
+  signedInPage,
+}) => {
+  const { venue, deliveredTo } = await arrange();
+  async function post(name: string, text: string) {
+    const { customer, order } = await deliveredTo(name);
+    await customer.call(endpoints.postReview, { body: { orderId: order.id, stars: 1, text } });
+    return customer;
+  }
+  await post('Повар-бездарь', `${'Всё очень плохо. '.repeat(40)}Конец`);
+  const page = await signedInPage(
+    await post('Анна', 'Суп был холодным'),
+    `/venue/${venue.id}?tab=reviews`,
+  );
+  const rude = page.getByRole('article').filter({ hasText: 'Повар-бездарь' });
+
+  await expect(rude).toContainText(/сегодня.*…/);
+  await rude.getByRole('button', { name: 'Читать полностью' }).click();
+  await expect(rude).toContainText('Конец');
+
+  await page.getByRole('button', { name: 'Пожаловаться на отзыв' }).click();
+  await page.getByRole('radio', { name: 'Оскорбления или угрозы' }).click();
+  await page.getByRole('button', { name: 'Отправить жалобу' }).click();
+  await expect(page.getByText('Жалоба отправлена')).toBeVisible();
+
+  const desk = await signedInPage(await administrator(), '/admin/reviews');
+  await desk.getByRole('button', { name: 'Заведение: Все заведения' }).click();
+  await desk.getByRole('textbox').fill(venue.name);
+  await desk.getByRole('radio', { name: venue.name }).click();
+  await expect(desk.getByRole('article')).toHaveText([
+    /Повар-бездарь.*Жалоб: 1Оскорбления/,
+    /Анна/,
+  ]);
+  await desk.getByRole('button', { name: 'Скрыть' }).first().click();
+  await desk.getByRole('textbox', { name: 'Причина' }).fill('Оскорбление');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Скрыть' }).click();
+  await expect(desk.getByRole('dialog')).toBeHidden();
+
+  await page.reload();
+  await expect(page.getByRole('article')).toHaveText([/Анна.*сегодня/, /Имя скрыто.*Оскорбление/]);
+  // The app takes the time from the server's answers, so none may come while its clock is ahead.
+  await page.route('**/api/**', () => undefined);
+  await page.clock.setSystemTime(nextMoscowMidnight(Date.now()) + MINUTE);
+  await expect(page.getByRole('article')).toHaveText([/вчера/, /вчера/]);
 });

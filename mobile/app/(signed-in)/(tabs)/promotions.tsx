@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
 import { OfferList } from '@/presentation/promotions/components/offer-list';
-import { OfferSortButton } from '@/presentation/promotions/components/offer-sort-button';
 import { OfferTray } from '@/presentation/promotions/components/offer-tray';
 import { OfferTypeChips } from '@/presentation/promotions/components/offer-type-chips';
 import { useBrowsedFeed } from '@/presentation/promotions/hooks/useBrowsedFeed';
@@ -13,14 +12,12 @@ import { Screen } from '@/presentation/theme/layout/screen';
 export default function PromotionsRoute(): ReactElement {
   const { t } = useTranslation('promotions');
   const feed = useBrowsedFeed();
-  const hasOffers = feed.total > 0;
 
   return (
     <Screen
       title={t('title')}
       scroll={false}
-      action={hasOffers && <OfferSortButton sort={feed.sort} hasSavings={feed.hasSavings} />}
-      toolbar={hasOffers && <OfferTypeChips feed={feed} />}
+      toolbar={feed.total > 0 && <OfferTypeChips feed={feed} />}
       floating={
         <>
           <OfferTray />

@@ -1,5 +1,5 @@
 import type { PromotionPhase } from '@yuzhny-stol/contract';
-import { create } from 'zustand';
+import { createSessionStore } from '@/presentation/shared/store/create-session-store';
 
 /** The list's tab. The form turns it to wherever the promotion that it saved belongs. */
-export const useShownPhase = create<{ phase: PromotionPhase }>(() => ({ phase: 'live' }));
+export const useShownPhase = createSessionStore<{ phase: PromotionPhase }>({ phase: 'live' });

@@ -9,6 +9,7 @@ import type { BrowsedFeed } from '../hooks/useBrowsedFeed';
 import { openOffer, setOfferType } from '../lib/offer-actions';
 import { OfferAmount } from './offer-amount';
 import { OfferCard } from './offer-card';
+import { OfferSortButton } from './offer-sort-button';
 import { OfferTick } from './offer-tick';
 
 interface OfferListProps {
@@ -37,7 +38,14 @@ export function OfferList({ feed, offers }: OfferListProps): ReactElement {
         />
       )}
       onRefresh={feed.refetch}
-      ListHeaderComponent={feed.total > 0 ? <OfferAmount feed={feed} /> : null}
+      ListHeaderComponent={
+        feed.total > 0 ? (
+          <>
+            <OfferAmount feed={feed} />
+            <OfferSortButton sort={feed.sort} hasSavings={feed.hasSavings} />
+          </>
+        ) : null
+      }
       ListEmptyComponent={
         feed.total > 0 ? (
           <EmptyState

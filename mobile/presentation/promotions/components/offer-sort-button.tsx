@@ -21,10 +21,10 @@ export function OfferSortButton({ sort, hasSavings }: OfferSortButtonProps): Rea
         label={t(`feed.sort.${sort}`)}
         aria-label={t('feed.sortBy', { sort: t(`feed.sort.${sort}`) })}
         icon="swap-vertical"
-        variant="secondary"
+        variant="text"
         size="small"
         onPress={() => setOpen(true)}
-        style={tw`max-w-48`}
+        style={tw`-my-2 self-end px-0`}
       />
       <OptionSheet
         open={open}

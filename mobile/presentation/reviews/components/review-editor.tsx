@@ -1,8 +1,10 @@
-import { countCodePoints, limits, type Order } from '@yuzhny-stol/contract';
+import { countCodePoints, limits, visibleText, type Order } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BlockedNotice } from '@/presentation/auth/components/blocked-notice';
+import { useMe } from '@/presentation/auth/hooks/useMe';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { AppText } from '@/presentation/theme/components/app-text';
@@ -34,7 +36,7 @@ function StarsField({ control }: { control: Control<TypedReview> }): ReactElemen
 function TextField({ control }: { control: Control<TypedReview> }): ReactElement {
   const { t } = useTranslation('reviews', { keyPrefix: 'editor' });
   const { reviewMin: min, reviewMax: max } = limits;
-  const length = countCodePoints(useWatch({ control, name: 'text' }).trim());
+  const length = countCodePoints(visibleText(useWatch({ control, name: 'text' })));
   return (
     <View style={tw`gap-1.5`}>
       {/* No maxLength: it counts an emoji twice, and would cut pasted text without a word. */}
@@ -57,6 +59,7 @@ export function ReviewEditor({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation(['reviews', 'errors']);
   const { form, publish, publishing, error } = useReviewForm(order);
   const online = useOnline();
+  const { blocked } = useMe();
   return (
     <Screen
       back
@@ -72,13 +75,14 @@ export function ReviewEditor({ order }: { order: Order }): ReactElement {
           <Button
             label={t('editor.publish')}
             size="large"
-            disabled={!online}
+            disabled={!online || blocked}
             loading={publishing}
             onPress={publish}
           />
         </>
       }
     >
+      <BlockedNotice />
       <StarsField control={form.control} />
       <TextField control={form.control} />
       <AppText variant="detail" tone="muted">
