@@ -19,7 +19,7 @@ async function arrange() {
       pie: { name: 'Пирог', price: 300 },
     },
   });
-  return { venue, ...venue.dishes, customer: await newCustomer(city) };
+  return { city, venue, ...venue.dishes, customer: await newCustomer(city) };
 }
 
 test('a line is removed by a swipe or a button, and can be put back', async ({ signedInPage }) => {
@@ -86,4 +86,30 @@ test('a total that is being recomputed looks so and cannot be confirmed', async 
   answer();
   await expect(confirmButton(page)).toBeEnabled();
   await expect(confirmButton(page)).toContainText('600 ₽');
+});
+
+test('a cart filled before a change of city says so, up to Confirm', async ({ signedInPage }) => {
+  const { city, venue, pie, customer } = await arrange();
+  await customer.call(endpoints.editMe, { body: { cityId: (await newCity()).id } });
+  const page = await signedInPage(customer);
+  const warning = `Заведение в другом городе: ${city.name}`;
+  await fillCart(page, venue, [{ dish: pie }]);
+  await expect(page.getByRole('status')).toContainText(warning);
+
+  await openCheckout(page);
+  await expect(page.getByRole('status')).toContainText(warning);
+  await expect(page.getByText(warning).last()).toBeInViewport();
+});
+
+test('a double tap on × or on "pay with points" does what one tap does', async ({
+  signedInPage,
+}) => {
+  const { venue, borscht, pie, customer } = await arrange();
+  const page = await signedInPage(customer);
+  await fillCart(page, venue, [{ dish: pie }, { dish: borscht }]);
+
+  await page.getByRole('button', { name: 'Убрать: Пирог' }).dblclick({ delay: 40 });
+  await expect(receiptRow(page, 'Итого')).toHaveText('Итого450 ₽');
+  await page.getByRole('button', { name: /^Оплатить баллами/ }).dblclick({ delay: 40 });
+  await expect(receiptRow(page, 'Итого')).toHaveText('Итого0 ₽');
 });

@@ -68,6 +68,11 @@ test('the catalogue, promotions and history show offline after a restart', async
     await expect(page.getByRole('button', { name: new RegExp(text) }).first()).toBeVisible();
     await expect(banner(page)).toBeVisible();
   }
+
+  // The catalogue knows enough of a venue that was never opened to name it and to call it.
+  await page.getByRole('heading', { name: venue.name }).click();
+  await expect(page.getByRole('heading', { name: venue.name, level: 1 })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Позвонить' })).toBeVisible();
 });
 
 test('offline, an order says why it cannot be cancelled, and asks nothing', async ({

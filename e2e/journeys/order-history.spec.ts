@@ -1,4 +1,4 @@
-import { endpoints } from '@yuzhny-stol/contract';
+import { endpoints, spellPhone } from '@yuzhny-stol/contract';
 import {
   deliver,
   newCity,
@@ -30,7 +30,8 @@ test('Acceptance check 9: Phone order', async ({ signedInPage }) => {
     event.preventDefault();
   })`);
 
-  await call.click();
+  await call.dblclick();
+  await expect(alertSaying(page, spellPhone(venue.phone))).toBeVisible();
   await expect.poll(() => page.evaluate('window.dialled')).toBe(`tel:${venue.phone}`);
 
   await page.getByRole('button', { name: 'Назад' }).click();
@@ -107,7 +108,7 @@ test("ordering again names what changed, and fills the cart at today's prices", 
   const page = await signedInPage(customer, `/order/${order.id}`);
   await page.getByRole('button', { name: 'Повторить заказ' }).click();
   await expect(page.getByRole('list', { name: 'Что изменилось' }).getByRole('listitem')).toHaveText(
-    [/Борщ.*450\s₽ → 490\s₽/, /Пирог.*закончилось/, /Акция.*Обед.*→ нет/],
+    [/Борщ.*450\s₽ → 490\s₽/, /Пирог.*закончилось/, /Акция.*Обед.*→ нет/, /Итого.*980\s₽/],
   );
 
   await page.getByRole('button', { name: 'В корзину' }).click();

@@ -3,6 +3,7 @@ import { administrator, newCity, newCustomer, newPromotion, newVenue } from '../
 import { expect, test } from '../support/fixtures';
 import {
   cartLine,
+  changesSheet,
   confirmButton,
   fillAddress,
   fillCart,
@@ -106,7 +107,7 @@ test('a price that changes during checkout is shown and asked about again', asyn
   await fillCart(page, venue, [{ dish: venue.dishes.borscht, qty: 2 }]);
   await openCheckout(page);
   await fillAddress(page);
-  const sheet = page.getByRole('dialog', { name: 'Условия изменились' });
+  const sheet = changesSheet(page);
 
   await test.step('noticed while Checkout is open', async () => {
     await reprice(470);
@@ -117,7 +118,7 @@ test('a price that changes during checkout is shown and asked about again', asyn
       'Борщ450 ₽ → 470 ₽',
       'Итого900 ₽ → 940 ₽',
     ]);
-    await sheet.getByRole('button', { name: /^Продолжить/ }).click();
+    await sheet.getByRole('button', { name: /^Принять/ }).click();
     await expect(sheet).toBeHidden();
   });
 
@@ -131,7 +132,7 @@ test('a price that changes during checkout is shown and asked about again', asyn
     expect((await customer.call(endpoints.orders, { query: {} })).items).toEqual([]);
   });
 
-  await confirmButton(sheet).click();
+  await sheet.getByRole('button', { name: /^Заказать за/ }).click();
   await openedOrderId(page);
   expect((await customer.call(endpoints.orders, { query: {} })).items).toMatchObject([
     { total: 980 },
@@ -183,8 +184,8 @@ test('a cart opened later shows what the venue changed, and never an own edit', 
     'Борщ450 ₽ → 490 ₽',
     'Пирогв наличии → нет в меню',
     'Доставка заведения100 ₽ → 150 ₽',
-    'АкцияДесятка (−10% от 1 000 ₽) → нет',
-    'Итого1 180 ₽ → 1 130 ₽',
+    'Акция «Десятка»закончилась',
+    'Итого за остальное1 180 ₽ → 1 130 ₽',
   ]);
   await page.getByRole('button', { name: 'Понятно' }).click();
   await cartLine(page, 'Пирог').getByRole('button', { name: 'Убрать из корзины' }).click();

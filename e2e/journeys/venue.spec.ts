@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints } from '@yuzhny-stol/contract';
+import { endpoints, HOUR, moscowClock, toIso } from '@yuzhny-stol/contract';
 import { administrator, newCity, newCustomer, newVenue } from '../support/arrange';
 import { expect, test } from '../support/fixtures';
 
@@ -44,7 +44,7 @@ test('category chips jump exactly on a menu of 500 dishes, and follow the scroll
   await expect(chosen).toHaveText('Раздел 15');
   await expect(chosen).toBeInViewport();
 
-  // A list under another screen neither draws all of its rows nor loses its place.
+  // A list under a sheet or another screen neither draws all of its rows nor loses its place.
   const dish = page.getByRole('button', { name: /^Блюдо 375,/ });
   // Rows that the wheel brought near are still being measured, which moves those below them.
   let place = await dish.boundingBox();
@@ -58,8 +58,13 @@ test('category chips jump exactly on a menu of 500 dishes, and follow the scroll
     expect(place).toEqual(before);
   }).toPass();
   await dish.click({ position: { x: 20, y: 20 } });
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Добавить/ })
+    .click();
+  await page.getByRole('button', { name: /^Корзина/ }).click();
   await page.getByRole('button', { name: 'Назад' }).click();
-  await expect.poll(() => dish.boundingBox()).toEqual(place);
+  await expect.poll(async () => (await dish.boundingBox())?.y).toBe(place!.y);
   expect(await page.getByTestId('dish-card').count()).toBeLessThan(40);
 
   await page.mouse.move(200, 400);
@@ -76,7 +81,7 @@ test('search finds a dish whatever the case or the е, and a sold-out one cannot
   const search = page.getByLabel('Поиск в меню');
   const cards = page.getByTestId('dish-card');
 
-  await search.fill('СВЕКЛ');
+  await search.fill('СВЕКЛОЙ');
   await expect(cards).toHaveText([/Борщ/]);
 
   await search.fill('уха');
@@ -133,12 +138,15 @@ test('a dish is added for points as far as the balance allows, and for roubles a
   await expect(page.getByText('хватит на 2 шт.')).toBeVisible();
   await more.click();
   await expect(more).toBeDisabled();
-  await page.getByRole('button', { name: 'Взять за баллы' }).click();
+  await page.getByRole('button', { name: /^Взять/ }).click();
 
   await openPie();
   await expect(page.getByText('В корзине за баллы: 2 шт.')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'За баллы' })).toBeDisabled();
-  await page.getByRole('button', { name: 'Добавить', exact: true }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Добавить/ })
+    .click();
   await expect(page.getByRole('button', { name: /Корзина/ })).toContainText(/3\sблюда.*250\s₽/);
 });
 
@@ -174,4 +182,32 @@ test('a venue says why it cannot be ordered from', async ({
   await expect(page.getByText('Такого заведения нет')).toBeVisible();
   await page.getByRole('button', { name: 'В каталог' }).click();
   await expect(page.getByRole('tab', { name: 'Каталог' })).toBeVisible();
+});
+
+test('a venue names its seller, says when a pause ends, and without an operator offers Call only', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const seller = {
+    legalName: 'ООО «Пример»',
+    address: 'Азов',
+    ogrn: '1'.repeat(13),
+    inn: '2'.repeat(10),
+  };
+  const venue = await newVenue(city, { dishes, seller });
+  const params = { id: venue.id };
+  const pausedUntil = toIso(Date.now() + HOUR);
+  await venue.operator.call(endpoints.changeSchedule, { params, body: { pausedUntil } });
+  const page = await signedInPage(await newCustomer(city), `/venue/${venue.id}`);
+  await expect(page.getByRole('status')).toContainText('Заведение на перерыве');
+  await expect(page.getByText(moscowClock(pausedUntil).format('HH:mm'))).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Продавец' })).toContainText(
+    `ООО «Пример» Азов ОГРН ${seller.ogrn} ИНН ${seller.inn}`,
+  );
+
+  const admin = await administrator();
+  await admin.call(endpoints.unlinkOperator, { params: { ...params, userId: venue.operator.id } });
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Заказать по телефону' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Добавить/ })).toHaveCount(0);
 });

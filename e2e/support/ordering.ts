@@ -8,8 +8,11 @@ export async function fillCart(page: Page, { id, name }: Venue, lines: Wanted[])
   const items = lines.map(({ dish, qty = 1, paidWithPoints = false }) => ({
     dishId: dish.id,
     name: dish.name,
+    portion: dish.portion,
     price: dish.price,
     pointsPrice: dish.pointsPrice,
+    options: [],
+    optionIds: [],
     qty,
     paidWithPoints,
   }));
@@ -17,7 +20,7 @@ export async function fillCart(page: Page, { id, name }: Venue, lines: Wanted[])
   await page.waitForFunction(() => localStorage.getItem('memory/personal/owner'));
   await page.evaluate(
     (saved) => localStorage.setItem('memory/personal/cart', saved),
-    JSON.stringify({ version: 1, state: { venue: { id, name }, items } }),
+    JSON.stringify({ version: 2, state: { venue: { id, name }, items } }),
   );
   await page.goto('/cart');
   await expect(receipt(page)).toHaveAttribute('aria-busy', 'false');
@@ -34,9 +37,17 @@ export function receiptRow(page: Page, label: string): Locator {
     .filter({ hasText: new RegExp(`^${label}`) });
 }
 
-/** A points line is named `<dish> за баллы`. */
+/** Named `<dish>, <size> (<options>)`, and a points line ends with `за баллы`. */
 export function cartLine(page: Page, name: string): Locator {
   return page.getByRole('group', { name, exact: true });
+}
+
+export function dishSheet(page: Page, name: string): Locator {
+  return page.getByRole('dialog', { name });
+}
+
+export function changesSheet(page: Page): Locator {
+  return page.getByRole('dialog', { name: 'Условия изменились' });
 }
 
 export function cartPill(page: Page): Locator {

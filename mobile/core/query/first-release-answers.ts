@@ -31,6 +31,11 @@ const venue = record(schedule);
 const listing = record(schedule, { promotions: each(promotion) });
 const dish = { portion: null, optionGroupIds: [] };
 
+const comparedVenue = record(schedule, {
+  promotions: each(promotion),
+  pointsDishes: each(record(dish)),
+});
+
 export const plainLine = { portion: null, options: [], optionIds: [] };
 const lines = each(record(plainLine));
 export const upgradeReceipt = record({}, { lines });
@@ -55,7 +60,7 @@ const upgrades: Record<string, Upgrade> = {
     { promotions: each(promotion), categories: each(record({}, { dishes: each(record(dish)) })) },
   ),
   'venues/promotion-feed': feed,
-  'venues/comparison': listOf(record({}, { venue: listing })),
+  'venues/comparison': listOf(record({}, { venue: comparedVenue })),
   'venues/points-shelf': pagesOf(record(dish, { venue })),
   'venues/operated': each(record({ ...schedule, seller: null, pausedAutomatically: false })),
 };

@@ -1,5 +1,5 @@
-import { create } from 'zustand';
 import type { CartItem } from '@/core/cart/cart-items';
+import { createSessionStore } from '@/presentation/shared/store/create-session-store';
 import type { CartState } from './useCart';
 
 export interface RemovedLine {
@@ -10,7 +10,9 @@ export interface RemovedLine {
 }
 
 /** The line that was last removed, for as long as Cart offers to put it back. */
-export const useRemovedLine = create<{ removed: RemovedLine | null }>(() => ({ removed: null }));
+export const useRemovedLine = createSessionStore<{ removed: RemovedLine | null }>({
+  removed: null,
+});
 
 export function forgetRemovedLine(): void {
   useRemovedLine.setState({ removed: null });

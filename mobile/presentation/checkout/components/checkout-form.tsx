@@ -5,6 +5,7 @@ import { View, type ScrollView } from 'react-native';
 import { routes } from '@/constants/routes';
 import { hasErrorCode } from '@/core/api/api-error';
 import { firstOfEachLine } from '@/core/receipt/line-blockers';
+import { BlockedNotice } from '@/presentation/auth/components/blocked-notice';
 import { useCityId, useMe } from '@/presentation/auth/hooks/useMe';
 import { BlockerNotice } from '@/presentation/cart/components/blocker-notice';
 import { CartReceipt } from '@/presentation/cart/components/cart-receipt';
@@ -108,6 +109,7 @@ export function CheckoutForm({ venue }: { venue: CartVenue }): ReactElement {
         </>
       }
     >
+      <BlockedNotice />
       {hasErrorCode(refusal, 'too_many_waiting_orders') && <WaitingOrdersNotice />}
       <LostReplyNotice />
       <OtherCityNotice />

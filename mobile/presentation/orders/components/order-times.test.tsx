@@ -1,0 +1,63 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { MINUTE, type Order, type OrderStatus } from '@yuzhny-stol/contract';
+import '@/core/i18n/i18n';
+import { LedgerRow } from '@/presentation/points/components/ledger-row';
+import { orderIn } from '@/testing/orders';
+import { quoteWith } from '@/testing/quotes';
+import { DeliveryFacts } from './delivery-facts';
+import { HistoryEntry } from './history-entry';
+import { StatusBanner } from './status-banner';
+
+const createdAt = '2027-03-07T23:40:00+03:00';
+const slot = '2027-03-08T12:00:00+03:00';
+
+function preOrder(status: OrderStatus, fields: Partial<Order> = {}): Order {
+  const venue = { id: 'venue', name: 'Чайка', logoUrl: null, phone: '+70000000000' };
+  const times = { createdAt, scheduledAt: slot, dueAt: slot, dueMovedAt: null };
+  return orderIn(status, { ...quoteWith(), lines: [], venue, ...times, ...fields });
+}
+
+function showEverywhere(order: Order) {
+  render(
+    <>
+      <StatusBanner order={order} />
+      <DeliveryFacts order={order} />
+      <HistoryEntry order={order} />
+    </>,
+  );
+}
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-07T23:59:00+03:00') }));
+afterEach(() => jest.useRealTimers());
+
+test("an order and its row in History call tomorrow's slot today's after midnight", () => {
+  showEverywhere(preOrder('accepted'));
+  expect(screen.getAllByText(/завтра.*12:00/)).toHaveLength(3);
+
+  act(() => jest.advanceTimersByTime(2 * MINUTE));
+  expect(screen.getAllByText(/сегодня.*12:00/)).toHaveLength(3);
+  expect(screen.getByText(/вчера 23:40/)).toBeTruthy();
+});
+
+test("the ledger's today becomes yesterday at midnight", () => {
+  const unlinked = { orderId: null, orderNumber: null, venueName: null };
+  const entry = { ...unlinked, id: 'entry', userId: 'anna', amount: 1000, createdAt };
+  render(<LedgerRow entry={{ ...entry, reason: 'signup' }} />);
+  expect(screen.getByText('сегодня 23:40')).toBeTruthy();
+
+  act(() => jest.advanceTimersByTime(2 * MINUTE));
+  expect(screen.getByText('вчера 23:40')).toBeTruthy();
+});
+
+test.each(['rejected', 'cancelled'] as const)('a %s order shows no delivery time', (status) => {
+  showEverywhere(preOrder(status));
+  expect(screen.queryByText(/12:00/)).toBeNull();
+});
+
+test('a time that the venue has moved is called so, and takes the place of the slot', () => {
+  showEverywhere(
+    preOrder('cooking', { dueAt: '2027-03-08T12:30:00+03:00', dueMovedAt: createdAt }),
+  );
+  expect(screen.getByText(/перенесло время доставки.*12:30/)).toBeTruthy();
+  expect(screen.queryByText(/12:00/)).toBeNull();
+});
