@@ -3,9 +3,8 @@ import { pictureField } from '../input/fields';
 
 // These two calls carry files, not JSON, so they are not in the table of endpoints.
 
-/** Below `/api`. An upload is a multipart POST with the picture in `PICTURE_FIELD`. */
+/** Below `/api`. An upload is a multipart POST with the picture in `UPLOAD_FIELD`. */
 export const PICTURES_PATH = '/images';
-export const PICTURE_FIELD = 'file';
 
 export const uploadedPictureSchema = z.object({ url: pictureField });
 export type UploadedPicture = z.infer<typeof uploadedPictureSchema>;

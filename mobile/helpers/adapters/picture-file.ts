@@ -1,3 +1,4 @@
+import { limits } from '@yuzhny-stol/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
@@ -10,10 +11,14 @@ function filePart(uri: string, type: string, size?: number): Blob {
   return { uri, type, size, name: 'picture' } as unknown as Blob;
 }
 
-/** A picked picture as a part of a form. HEIC, which the server cannot decode, becomes JPEG. */
+/** A picked picture as a part of a form. What the server would refuse becomes a smaller JPEG. */
 export async function pictureFile(asset: ImagePickerAsset): Promise<Blob> {
-  const { uri, mimeType = '', fileSize, width } = asset;
-  if (readByServer.includes(mimeType)) return filePart(uri, mimeType, fileSize);
+  const { uri, mimeType = '', fileSize = 0, width, height } = asset;
+  const isWithinLimits =
+    fileSize <= limits.photoBytes &&
+    width * height <= limits.photoPixels &&
+    Math.max(width, height) <= limits.photoSide;
+  if (isWithinLimits && readByServer.includes(mimeType)) return filePart(uri, mimeType, fileSize);
 
   const editor = ImageManipulator.manipulate(uri);
   if (width > CONVERTED_WIDTH) editor.resize({ width: CONVERTED_WIDTH });

@@ -1,11 +1,14 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { limits } from '@yuzhny-stol/contract';
+import { crc32 } from 'node:zlib';
+import { DAY, endpoints, limits } from '@yuzhny-stol/contract';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import type { TestClient } from '../../testing/test-client';
 import { useTestServer } from '../../testing/test-server';
 import { TestVenue } from '../../testing/test-venue';
+import { images } from '../database/tables/images';
+import { clearUnusedImages } from './clear-unused';
 
 const server = useTestServer();
 
@@ -69,6 +72,11 @@ describe('a picture', () => {
       const picture = await download(`${url}?size=${size}`);
       expect(await picture.metadata()).toMatchObject({ width: 100, height: 60 });
     }
+  });
+
+  test("of a phone's full 8160 × 6144 is taken", async () => {
+    const picture = await download(await urlOf(await blank(8160, 6144).jpeg().toBuffer()));
+    expect(await picture.metadata()).toMatchObject({ width: 900, height: 678 });
   });
 
   test('keeps its transparency, also when grey', async () => {
@@ -136,6 +144,22 @@ describe('an upload is refused', () => {
     expect(response.json().details).toEqual({ pixels: limits.photoPixels });
   });
 
+  test.each([
+    [2_000_000, 24],
+    [24, limits.photoSide + 1],
+  ])('at %i × %i, from its header alone', async (width, height) => {
+    // The rest of the file is a 9 × 9 picture's, so decoding it would give another refusal.
+    const file = await blank(9, 9).png().toBuffer();
+    file.writeUInt32BE(width, 16);
+    file.writeUInt32BE(height, 20);
+    file.writeUInt32BE(crc32(file.subarray(12, 29)), 29);
+    const response = await upload(file);
+    expect([response.statusCode, response.json().details]).toEqual([
+      413,
+      { side: limits.photoSide },
+    ]);
+  });
+
   test('without a whole form that holds the file', async () => {
     const textOnly = new FormData();
     textOnly.set('file', 'photo.jpg');
@@ -161,6 +185,29 @@ describe('an upload is refused', () => {
     const photoUrl = await urlOf(photo, venue.operator);
     expect(await venue.dish(300, { photoUrl })).toMatchObject({ photoUrl });
   });
+});
+
+test('pictures that nothing has shown for a day are cleared', async () => {
+  const venue = await TestVenue.open(server);
+  const colours = ['#101', '#202', '#303', '#404', '#505', '#606'];
+  const files = await Promise.all(colours.map((colour) => blank(8, 8, colour).png().toBuffer()));
+  const urls = await Promise.all(files.map((file) => urlOf(file)));
+  const [logoUrl, shown, takenLate, sentAgain, ofDeletedDish] = urls;
+  await venue.edit({ logoUrl });
+  await venue.dish(100, { photoUrl: shown, available: false });
+  const { id } = await venue.dish(200, { photoUrl: ofDeletedDish });
+  await venue.operator.call(endpoints.removeDish, { params: { id } });
+  const keptAfterSweep = async (): Promise<string[]> => {
+    await clearUnusedImages(server.context);
+    const rows = await server.context.db.select({ id: images.id }).from(images);
+    return urls.filter((url) => rows.some((row) => url.endsWith(row.id)));
+  };
+
+  expect(await keptAfterSweep()).toEqual(urls);
+  await venue.dish(300, { photoUrl: takenLate });
+  await urlOf(files[3]!);
+  server.now += DAY + 1;
+  expect(await keptAfterSweep()).toEqual([logoUrl, shown, takenLate, sentAgain]);
 });
 
 test('OpenAPI describes both calls', async () => {

@@ -6,7 +6,7 @@ import { createCache } from '../database/cache';
 import type { Context } from '../database/context';
 import { images } from '../database/tables/images';
 import { found } from '../platform/refusal';
-import { renderUpload, type Renditions } from './renditions';
+import { resizeUpload, type PictureFiles } from './resize';
 
 function imageIdOf(source: Buffer | string): string {
   return hash('sha256', source, 'hex').slice(0, 32);
@@ -20,12 +20,12 @@ export function imageUrlOf(source: Buffer | string): string {
 export async function saveImage(
   { db, clock }: Context,
   source: Buffer | string,
-  renditions: Renditions,
+  files: PictureFiles,
 ): Promise<void> {
   await db
     .insert(images)
-    .values({ id: imageIdOf(source), ...renditions, createdAt: toIso(clock()) })
-    .onConflictDoNothing();
+    .values({ id: imageIdOf(source), ...files, createdAt: toIso(clock()) })
+    .onConflictDoUpdate({ target: images.id, set: { unusedSince: null } });
 }
 
 /** Decoding takes tens of megabytes, and the process keeps the most that it ever took at once. */
@@ -33,7 +33,7 @@ const inTurn = pLimit(1);
 
 /** Checks and re-encodes an upload, and returns its address. The file itself is not kept. */
 export async function storeImage(context: Context, file: Buffer): Promise<string> {
-  await saveImage(context, file, await inTurn(renderUpload, file));
+  await saveImage(context, file, await inTurn(resizeUpload, file));
   return imageUrlOf(file);
 }
 

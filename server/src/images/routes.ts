@@ -1,18 +1,19 @@
 import multipart from '@fastify/multipart';
 import {
   errorBodySchema,
-  PICTURE_FIELD,
+  limits,
   pictureQuerySchema,
   PICTURES_PATH,
+  UPLOAD_FIELD,
   uploadedPictureSchema,
   type UploadedPicture,
 } from '@yuzhny-stol/contract';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../database/context';
+import { readUpload } from '../platform/read-upload';
 import { Refusal } from '../platform/refusal';
 import { readImage, storeImage } from './images';
-import { readUpload } from './read-upload';
 
 const binary = z.string().meta({ format: 'binary' });
 const pictureParams = z.object({ id: z.string().regex(/^[0-9a-f]{32}$/) });
@@ -22,7 +23,7 @@ const upload: RouteShorthandOptions = {
     summary: 'Upload a JPEG, PNG or WebP picture, as an operator or the administrator',
     security: [{ bearer: [] }],
     consumes: ['multipart/form-data'],
-    body: z.object({ [PICTURE_FIELD]: binary }),
+    body: z.object({ [UPLOAD_FIELD]: binary }),
     response: { 201: uploadedPictureSchema, default: errorBodySchema },
   },
   // The body's schema only describes it: the form is still a stream at this point.
@@ -62,7 +63,7 @@ export async function imageRoutes(
   await scope.register(multipart);
 
   scope.post(PICTURES_PATH, upload, async (request, reply): Promise<UploadedPicture> => {
-    const url = await storeImage(context, await readUpload(request));
+    const url = await storeImage(context, await readUpload(request, limits.photoBytes));
     reply.code(201);
     return { url };
   });

@@ -55,10 +55,12 @@ test('an expired token is renewed, and the upload sent again with its longer tim
   ]);
 });
 
-test('a file past the limit is refused without being sent', async () => {
-  const calls = fakeServer(() => ({}));
-  await expect(uploadPicture(picked('image/jpeg', limits.photoBytes + 1))).rejects.toMatchObject({
-    code: 'too_large',
-  });
-  expect(calls).toEqual([]);
+test.each([
+  ['bytes', picked('image/jpeg', limits.photoBytes + 1)],
+  ['pixels', { ...picked('image/jpeg'), width: 12_000, height: 9000 }],
+])("a camera's photo past the limit of %s is made smaller, not refused", async (_, photo) => {
+  fakeServer(() => ({ status: 201, data: { url } }));
+  expect(await uploadPicture(photo)).toBe(url);
+  const part = expect.objectContaining({ uri: 'file:///photo.jpeg' });
+  expect(append).toHaveBeenLastCalledWith('file', part);
 });

@@ -2,8 +2,8 @@ import {
   errorStatuses,
   limits,
   MINUTE,
-  PICTURE_FIELD,
   PICTURES_PATH,
+  UPLOAD_FIELD,
   uploadedPictureSchema,
   type Endpoint,
 } from '@yuzhny-stol/contract';
@@ -45,7 +45,7 @@ export async function uploadPicture(asset: ImagePickerAsset): Promise<string> {
   if (file.size > limits.photoBytes) refuse('too_large');
 
   const body = new FormData();
-  body.append(PICTURE_FIELD, file);
+  body.append(UPLOAD_FIELD, file);
   // On a phone, axios would otherwise label the form as URL-encoded.
   const headers = { 'content-type': 'multipart/form-data' };
   return (await send(upload, { body, headers, timeout: UPLOAD_TIMEOUT })).url;

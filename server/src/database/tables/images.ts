@@ -7,4 +7,6 @@ export const images = pgTable('images', {
   small: bytes().notNull(),
   large: bytes().notNull(),
   createdAt: instant().notNull(),
+  /** When a sweep first found that no dish or venue shows it. */
+  unusedSince: instant(),
 });
