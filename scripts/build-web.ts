@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { compressBuild } from '../server/src/platform/compress-build';
 import { appFolder, expoCommand, root, run } from './project';
 
 const notSource = /^\.|^(node_modules|dist|ios|android|expo-env\.d\.ts)$|\.test\.tsx?$/;
@@ -18,7 +19,7 @@ function sourcesIn(folder: string): string[] {
 function fingerprint(): string {
   const hash = createHash('sha256');
   const sources = [appFolder, join(root, 'contract')].flatMap(sourcesIn).sort();
-  for (const file of [...sources, join(root, 'package-lock.json')]) {
+  for (const file of [...sources, import.meta.filename, join(root, 'package-lock.json')]) {
     hash.update(relative(root, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -38,6 +39,7 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== current) {
     // The web app calls the origin that served it, whatever address the phone build is given.
     env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '', EXPO_NO_TELEMETRY: '1' },
   });
+  await compressBuild(draft);
   rmSync(build, { recursive: true, force: true });
   renameSync(draft, build);
   writeFileSync(stamp, current);

@@ -1,9 +1,10 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import Fastify from 'fastify';
 import { expect, test } from 'vitest';
 import { useScratchFolder } from '../../testing/scratch-folder';
+import { compressBuild } from './compress-build';
 import { webApp } from './web-app';
 
 const scratch = useScratchFolder();
@@ -15,6 +16,7 @@ writeFileSync(join(folder, 'index.html'), '<p>app</p>');
 writeFileSync(join(folder, 'favicon.ico'), 'icon');
 writeFileSync(join(folder, bundle), script);
 writeFileSync(join(scratch, 'private.txt'), 'private');
+await compressBuild(folder);
 
 const app = Fastify().register(webApp, { folder });
 
@@ -36,6 +38,31 @@ test('a hashed asset is compressed and cached for good, and a plain one is not',
   expect(response.headers['cache-control']).toMatch(/max-age=31536000, immutable/);
   expect((await app.inject('/favicon.ico')).headers['cache-control']).toMatch(/max-age=0/);
 });
+
+test('requests get the bytes that the build compressed, and nothing is compressed again', async () => {
+  const ask = (url: string, encoding: string) =>
+    app.inject({ url, headers: { 'accept-encoding': encoding } });
+  const responses = await Promise.all(Array.from({ length: 100 }, () => ask(bundle, 'gzip, br')));
+  const built = readFileSync(join(folder, `${bundle}.br`));
+  expect(String(brotliDecompressSync(built))).toBe(script);
+  expect(responses.every(({ rawPayload }) => rawPayload.equals(built))).toBe(true);
+  expect(responses[0]!.headers).toMatchObject({
+    'content-encoding': 'br',
+    'content-type': expect.stringContaining('javascript'),
+    vary: expect.stringMatching(/accept-encoding/i),
+  });
+  expect((await ask(bundle, 'identity')).body).toBe(script);
+
+  writeFileSync(join(folder, '_expo/late.js'), script);
+  expect((await ask('/_expo/late.js', 'gzip, br')).body).toBe(script);
+});
+
+test.each(['assetlinks.json', 'apple-app-site-association', 'acme-challenge/x', ''])(
+  '/.well-known/%s is not the app',
+  async (name) => {
+    expect((await app.inject(`/.well-known/${name}`)).statusCode).toBe(404);
+  },
+);
 
 test.each([
   '/_expo/gone.js',

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -9,7 +8,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 const hashedName = /[.-][0-9a-f]{32}(@[\d.]+x)?\.\w+$/;
 
 const fileRoutes = ['/_expo/*', '/assets/*', '/:name.:extension'];
-const namesFile = /^\/(_expo|assets)\/|\.\w+$/;
+const namesFile = /^\/(_expo|assets|\.well-known)(\/|$)|\.\w+$/;
 
 const NOT_BUILT = `<!doctype html><html lang="en"><meta charset="utf-8"><title>Южный стол</title>
 <h1>The web app has not been built</h1>
@@ -43,8 +42,13 @@ export async function webApp(
       },
     },
   });
-  await app.register(compress, { globalDecompression: false });
-  await app.register(staticFiles, { root: folder, serve: false, suppressWarning: true });
+  // The build holds each file compressed as well, so no request pays for that.
+  await app.register(staticFiles, {
+    root: folder,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
   const sendFile = ({ url }: FastifyRequest, reply: FastifyReply): FastifyReply => {
     const path = decodeURIComponent(pathOf(url));
     return reply.sendFile(path, hashedName.test(path) ? { maxAge: '1y', immutable: true } : {});
