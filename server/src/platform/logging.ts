@@ -1,6 +1,5 @@
-import { toIso } from '@yuzhny-stol/contract';
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
-import { destination, pino, type DestinationStream, type Logger } from 'pino';
+import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
 
 type Fault = Error & { code?: string; constraint?: string; table?: string };
 
@@ -30,22 +29,36 @@ export function routeOf({ method, routeOptions }: FastifyRequest): string {
   return `${method} ${routeOptions.url ?? '*'}`;
 }
 
-let stamped = { at: 0, field: '' };
+const BATCH_LENGTH = 4096;
+const FLUSH_MS = 250;
+/** What may wait for a reader that has stalled. */
+const MOST_WAITING_BYTES = 1024 * 1024;
 
-/** Formatting the time is half the cost of a line, and a busy millisecond has a dozen lines. */
-function isoTimestamp(): string {
-  const at = Date.now();
-  if (at !== stamped.at) stamped = { at, field: `,"time":"${toIso(at)}"` };
-  return stamped.field;
+/**
+ * Standard output in batches, so that a request costs no write of its own. Lines that cannot be
+ * written are dropped. Pino's own destination would retry a full disk for ever.
+ */
+function batchedOutput(): DestinationStream {
+  const { stdout } = process;
+  let batch = '';
+  const flush = (): void => {
+    if (batch && stdout.writableLength < MOST_WAITING_BYTES) stdout.write(batch);
+    batch = '';
+  };
+  stdout.on('error', () => undefined);
+  setInterval(flush, FLUSH_MS).unref();
+  process.on('exit', flush);
+  return {
+    write(line) {
+      batch += line;
+      if (batch.length > BATCH_LENGTH) flush();
+    },
+  };
 }
 
-/** Lines are buffered, so that a request costs no write of its own. */
-export function createLogger(
-  level: string,
-  output: DestinationStream = destination({ sync: false, minLength: 4096, periodicFlush: 250 }),
-): Logger {
+export function createLogger(level: string, output = batchedOutput()): Logger {
   const serializers = { err: describeError, req: routeOf };
-  return pino({ level, base: null, timestamp: isoTimestamp, serializers }, output);
+  return pino({ level, base: null, timestamp: stdTimeFunctions.isoTime, serializers }, output);
 }
 
 /** One short line for each request, in place of Fastify's two, which name the client. */
