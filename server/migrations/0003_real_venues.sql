@@ -53,6 +53,7 @@ ALTER TABLE "passkeys" ADD COLUMN "last_used_at" timestamp (3) with time zone;--
 ALTER TABLE "sign_in_codes" ADD COLUMN "to_newcomer" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "sign_in_failures" ADD COLUMN "address_hash" text;--> statement-breakpoint
 ALTER TABLE "sign_in_failures" ADD COLUMN "newest_code_seq" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "images" ADD COLUMN "unused_since" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "dishes" ADD COLUMN "portion" text;--> statement-breakpoint
 ALTER TABLE "dishes" ADD COLUMN "option_group_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "portion" text;--> statement-breakpoint
