@@ -11,7 +11,7 @@ import { useDeliverOnLeaving } from '../hooks/useDeliverOnLeaving';
 import { shareWithCourier } from '../lib/courier-note';
 import { deliverSoon, UNDO_FOR, undoDelivery, useMoves } from './useMoves';
 
-jest.mock('@/presentation/theme/components/toast');
+jest.mock('@/presentation/theme/components/toast', () => ({ showToast: jest.fn() }));
 
 const order = orderIn('on_way');
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { onSessionEnd } from '@/core/auth/session';
 import { deviceMemory, memoryKey } from '@/core/device/device-memory';
 import { i18n } from '@/core/i18n/i18n';
 import { announceInApp, type Announcement, type Notifier } from './announcement';
@@ -18,6 +19,9 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+// They name the user's orders, and would stay in the tray for whoever signs in next.
+onSessionEnd(() => void Notifications.dismissAllNotificationsAsync());
 
 /** Android shows neither its permission prompt nor a banner without a channel. */
 async function openChannel(): Promise<void> {
