@@ -133,7 +133,7 @@ test('an order rings on any screen, and in a tab whose timers have stopped', asy
   await expect.poll(isRinging).toBe(true);
   await expect(page.getByRole('tab', { name: 'Новых заказов: 1. Работа' })).toBeVisible();
   await alertSaying(page, `Новый заказ № ${order.number}`).getByRole('button').click();
-  await expect(incomingCard(page, order).getByRole('timer')).toHaveText(/^(9:\d\d|10:00)$/);
+  await expect(incomingCard(page, order).getByRole('timer')).toHaveText(/^ещё (9:\d\d|10:00)$/);
 });
 
 test('the operator is told that sound is blocked, and turns it on', async ({ signedInPage }) => {

@@ -37,7 +37,7 @@ test('a customer sees when a paused venue is back, and "opens at" skips a closed
 
   await button(kitchen, 'Пауза').click();
   await kitchen.getByRole('button', { name: '30 минут' }).click();
-  await expect(kitchen.getByText(/пауза закончится сегодня 19:3\d/)).toBeVisible();
+  await expect(kitchen.getByText(/пауза закончится сегодня в 19:3\d/)).toBeVisible();
   await catalogueSays(/Перерыв до 19:3\d/);
 
   await button(kitchen, 'Часы').click();
@@ -64,7 +64,7 @@ test('three unanswered orders pause the venue, and the operator is told why on a
   await expect.poll(isOpen).toBe(false);
 
   const page = await signedInPage(venue.operator, '/orders');
-  const warning = alertSaying(page, '3 заказа подряд без ответа. Пауза закончится завтра 10:00');
+  const warning = alertSaying(page, '3 заказа подряд без ответа. Пауза закончится завтра в 10:00');
   await button(warning, 'Снять паузу').click();
   await expect(warning).toBeHidden();
   expect(await isOpen()).toBe(true);

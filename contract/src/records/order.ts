@@ -87,5 +87,3 @@ export const orderProgressSchema = orderSchema
   })
   .extend({ venueName: z.string() });
 export type OrderProgress = z.infer<typeof orderProgressSchema>;
-
-export { orderProgressSchema as orderPulseSchema, type OrderProgress as OrderPulse };

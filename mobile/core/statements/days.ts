@@ -14,8 +14,8 @@ function countDays({ from, to }: DateRange): number {
   return (fromMoscowClock(to) - fromMoscowClock(from)) / DAY + 1;
 }
 
-export function lastSevenDays(now: number): DateRange {
-  return { from: moscowDate(now - 6 * DAY), to: moscowDate(now) };
+export function weekUpTo(to: string): DateRange {
+  return { from: moscowDate(fromMoscowClock(to) - 6 * DAY), to };
 }
 
 export function rangeProblem(range: DateRange): 'incomplete' | 'reversed' | 'tooLong' | undefined {

@@ -36,7 +36,7 @@ export function NextStepButton({ order, disabled }: NextStepButtonProps): ReactE
     <Button
       label={accepts ? t('accept') : status}
       aria-label={accepts ? t('accept') : t('markAs', { status })}
-      icon={accepts || next === 'delivered' ? 'checkmark' : 'arrow-forward'}
+      icon={accepts ? 'checkmark' : 'arrow-forward'}
       variant={accepts ? 'primary' : 'secondary'}
       size="small"
       disabled={disabled || !online}

@@ -27,7 +27,7 @@ export function OrderTiming({ order }: { order: Order }): ReactElement {
         tone={left < URGENT ? 'danger' : 'warning'}
         tabular
       >
-        {left > 0 ? dayjs.utc(left).format('m:ss') : t('timeIsUp')}
+        {left > 0 ? t('timeLeft', { time: dayjs.utc(left).format('m:ss') }) : t('timeIsUp')}
       </AppText>
     );
   }

@@ -44,7 +44,8 @@ export function StationWarnings(): ReactElement | null {
           icon="pause-circle-outline"
           message={t(firstPaused.pausedAutomatically ? 'stopped.unanswered' : 'stopped.paused', {
             venue: named(firstPaused, paused),
-            until: format.dayAndTime(firstPaused.pausedUntil),
+            day: format.day(firstPaused.pausedUntil),
+            time: format.time(firstPaused.pausedUntil),
             total: UNANSWERED_TO_PAUSE,
           })}
           action={{

@@ -1,11 +1,11 @@
 import { SECOND, type IncomingOrder } from '@yuzhny-stol/contract';
-import { create } from 'zustand';
 import { i18n } from '@/core/i18n/i18n';
 import { pollIncoming, showMoved } from '@/core/incoming/incoming-cache';
 import { moveOrder, type MoveRequest } from '@/core/incoming/services/incoming.service';
 import { statusAfterLostRace } from '@/core/orders/lost-race';
 import { haptics } from '@/helpers/haptics';
 import { errorMessage } from '@/presentation/shared/lib/errors';
+import { createSessionStore } from '@/presentation/shared/store/create-session-store';
 import { showToast } from '@/presentation/theme/components/toast';
 
 type Numbered = Pick<IncomingOrder, 'id' | 'number'>;
@@ -19,7 +19,7 @@ interface Moves {
 
 export const UNDO_FOR = 5 * SECOND;
 
-export const useMoves = create<Moves>(() => ({ stages: {} }));
+export const useMoves = createSessionStore<Moves>({ stages: {} });
 
 const deliveries = new Map<string, { order: Numbered; timer: ReturnType<typeof setTimeout> }>();
 

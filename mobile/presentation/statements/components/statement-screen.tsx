@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { fromMoscowClock } from '@yuzhny-stol/contract';
+import { fromMoscowClock, MINUTE, moscowDate, type DateRange } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { serverNow } from '@/core/api/server-clock';
 import { queryKeys } from '@/core/query/query-keys';
-import { lastSevenDays, MOST_DAYS, rangeProblem } from '@/core/statements/days';
+import { MOST_DAYS, rangeProblem, weekUpTo } from '@/core/statements/days';
 import { fetchStatement, saveStatementFile } from '@/core/statements/services/statements.service';
+import { useFromNow } from '@/presentation/clock/hooks/useNow';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 import { showError } from '@/presentation/shared/lib/errors';
@@ -29,7 +29,9 @@ export function StatementScreen(): ReactElement {
   const { t } = useTranslation('statements');
   const format = useFormat();
   const { venueId } = useOperatedVenue();
-  const [range, setRange] = useState(() => lastSevenDays(serverNow()));
+  const today = useFromNow(MINUTE, moscowDate);
+  const [picked, setRange] = useState<DateRange>();
+  const range = picked ?? weekUpTo(today);
   const problem = rangeProblem(range);
   const query = useLiveQuery({
     queryKey: queryKeys.statement(venueId, range),
