@@ -52,7 +52,12 @@ export function VenueFields({ form, cities }: { form: VenueForm; cities: City[] 
   const active = useController({ control, name: 'active' }).field;
   return (
     <>
-      <PictureField label={t('venue.logo')} value={logo.value} onChange={logo.onChange} />
+      <PictureField
+        fit="contain"
+        label={t('venue.logo')}
+        value={logo.value}
+        onChange={logo.onChange}
+      />
       <FormField control={control} name="name" label={t('venue.name')} />
       <ChoiceField
         label={t('venue.city')}

@@ -92,6 +92,9 @@ export function IncomingCard({
   const [height, setHeight] = useState(0);
 
   const own = order.userId === me.id;
+  const outside = outsideHours
+    ? ({ text: t('outsideHours'), tone: 'warning' } as const)
+    : undefined;
   const summary = [
     me.operatedVenueIds.length > 1 && order.venue.name,
     isUnanswered(order) && order.scheduledAt && format.dayAndTime(order.scheduledAt),
@@ -103,17 +106,9 @@ export function IncomingCard({
   return (
     <OrderRow
       order={order}
-      figure={
-        delivered ? (
-          <AppText variant="detail" weight="medium" tone="success">
-            {common('status.delivered')}
-          </AppText>
-        ) : (
-          !ended && <OrderTiming order={order} />
-        )
-      }
+      figure={!ended && <OrderTiming order={order} />}
       summary={summary.filter(Boolean).join(' · ')}
-      warning={outsideHours ? t('outsideHours') : undefined}
+      alert={delivered ? { text: common('status.delivered'), tone: 'success' } : outside}
       trailing={
         ended || own ? (
           <Tag label={t(ended ? 'gone' : 'own.tag')} style={tw`self-center`} />

@@ -2,6 +2,8 @@ import { SECOND, type IncomingOrder, type OrderProgress } from '@yuzhny-stol/con
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/presentation/theme/components/app-text';
+import { Button } from '@/presentation/theme/components/button';
+import { RoundButton } from '@/presentation/theme/components/round-button';
 import { wordWithdrawal } from '../lib/withdrawal-text';
 import { useMoves } from '../store/useMoves';
 import { useReadWithdrawals } from '../store/useReadWithdrawals';
@@ -22,13 +24,16 @@ function Withdrawals({ withdrawn }: { withdrawn: OrderProgress[] }): ReactElemen
   const others = unread.length - lines.length;
   return (
     <WarningStrip
-      icon="close-circle-outline"
+      icon="alert-circle-outline"
       message={[...lines, ...(others > 0 ? [t('withdrawn.more', { others })] : [])].join('\n')}
-      action={{
-        label: t('withdrawn.dismiss'),
-        onPress: () => useReadWithdrawals.setState({ ids: withdrawn.map(({ id }) => id) }),
-      }}
-    />
+    >
+      <RoundButton
+        icon="close"
+        label={t('withdrawn.dismiss')}
+        variant="outline"
+        onPress={() => useReadWithdrawals.setState({ ids: withdrawn.map(({ id }) => id) })}
+      />
+    </WarningStrip>
   );
 }
 
@@ -65,11 +70,9 @@ export function IncomingFooter({ arrivals, withdrawn }: IncomingFooterProps): Re
     <>
       <Withdrawals withdrawn={withdrawn} />
       {blocked ? (
-        <WarningStrip
-          icon="volume-mute-outline"
-          message={t('muted.message')}
-          action={{ label: t('muted.action'), onPress: unblock }}
-        />
+        <WarningStrip icon="volume-mute-outline" message={t('muted.message')}>
+          <Button label={t('muted.action')} variant="outline" size="small" onPress={unblock} />
+        </WarningStrip>
       ) : (
         <LatestNews arrivals={arrivals} />
       )}

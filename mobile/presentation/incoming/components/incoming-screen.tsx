@@ -15,6 +15,7 @@ import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
 import { Notice } from '@/presentation/theme/components/notice';
 import { Screen } from '@/presentation/theme/layout/screen';
+import { ScreenHeader } from '@/presentation/theme/layout/screen-header';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { PauseChip } from '@/presentation/venue-hours/components/pause-chip';
 import { useDeliverOnLeaving } from '../hooks/useDeliverOnLeaving';
@@ -26,7 +27,10 @@ import { IncomingFooter } from './incoming-footer';
 import { LateSheet } from './late-sheet';
 import { RejectSheet } from './reject-sheet';
 
-/** Nothing comes or goes above the list, since that would move it. All news is in the footer. */
+/**
+ * Nothing comes or goes above the orders, since that would move them: all news is in the footer.
+ * The title scrolls away, to leave them room in large text.
+ */
 export function IncomingScreen(): ReactElement {
   const { t } = useTranslation('incoming');
   const query = useIncoming();
@@ -45,13 +49,7 @@ export function IncomingScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('title')}
       scroll={false}
-      toolbar={
-        <OperatorLinks>
-          <PauseChip />
-        </OperatorLinks>
-      }
       footer={<IncomingFooter arrivals={still.arrivals} withdrawn={query.data?.withdrawn ?? []} />}
     >
       <View style={tw`flex-1`} onTouchStart={still.hold} onPointerDown={still.hold}>
@@ -89,6 +87,17 @@ export function IncomingScreen(): ReactElement {
               )}
             </View>
           )}
+          ListHeaderComponentStyle={tw`pb-2`}
+          ListHeaderComponent={
+            <>
+              <View style={tw`-mx-4`}>
+                <ScreenHeader title={t('title')} />
+              </View>
+              <OperatorLinks>
+                <PauseChip />
+              </OperatorLinks>
+            </>
+          }
           ListEmptyComponent={
             <QueryState query={query}>
               {() => (

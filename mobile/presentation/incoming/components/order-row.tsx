@@ -2,6 +2,7 @@ import type { Order } from '@yuzhny-stol/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
+import type { Ink } from '@/constants/theme';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Card } from '@/presentation/theme/components/card';
 import { Icon } from '@/presentation/theme/components/icon';
@@ -14,7 +15,8 @@ interface OrderRowProps extends Pick<ViewProps, 'style' | 'onLayout'> {
   figure: ReactNode;
   /** One line under the number. */
   summary: string;
-  warning?: string;
+  /** Takes the summary's place. */
+  alert?: { text: string; tone: Ink };
   trailing: ReactNode;
   open: boolean;
   onToggle: () => void;
@@ -27,7 +29,7 @@ export function OrderRow({
   order,
   figure,
   summary,
-  warning,
+  alert,
   trailing,
   open,
   onToggle,
@@ -39,7 +41,7 @@ export function OrderRow({
   return (
     <Card rows role="article" aria-label={t('orders:number', { number })} {...view}>
       <View style={tw`-mr-2 flex-row flex-wrap items-center justify-end gap-x-2 py-1`}>
-        <Tap aria-expanded={open} onPress={onToggle} style={tw`min-h-11 shrink grow-[99] basis-32`}>
+        <Tap aria-expanded={open} onPress={onToggle} style={tw`min-h-11 shrink grow-[99] basis-30`}>
           <View style={tw`flex-row flex-wrap items-baseline gap-x-2`}>
             <AppText weight="semibold">{t('number', { number })}</AppText>
             {figure}
@@ -48,11 +50,11 @@ export function OrderRow({
             <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} tone="muted" />
             <AppText
               variant="detail"
-              tone={warning ? 'warning' : 'muted'}
+              tone={alert?.tone ?? 'muted'}
               numberOfLines={1}
               style={tw`flex-1`}
             >
-              {warning ?? summary}
+              {alert?.text ?? summary}
             </AppText>
           </View>
         </Tap>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { isPaused } from '@/core/staff/pauses';
 import { useNow } from '@/presentation/clock/hooks/useNow';
 import { useOperatedVenues } from '@/presentation/staff/hooks/useOperatedVenue';
+import { Button } from '@/presentation/theme/components/button';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { usePause } from '@/presentation/venue-hours/hooks/usePause';
@@ -48,12 +49,15 @@ export function StationWarnings(): ReactElement | null {
             time: format.time(firstPaused.pausedUntil),
             total: UNANSWERED_TO_PAUSE,
           })}
-          action={{
-            label: t('stopped.resume'),
-            loading: pause.isPending,
-            onPress: () => pause.mutate({ venueId: firstPaused.id, until: null }),
-          }}
-        />
+        >
+          <Button
+            label={t('stopped.resume')}
+            variant="outline"
+            size="small"
+            loading={pause.isPending}
+            onPress={() => pause.mutate({ venueId: firstPaused.id, until: null })}
+          />
+        </WarningStrip>
       )}
     </View>
   );

@@ -1,17 +1,16 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { tints } from '@/constants/theme';
 import { AppText } from '@/presentation/theme/components/app-text';
-import { Button } from '@/presentation/theme/components/button';
 import { Icon, type IconName } from '@/presentation/theme/components/icon';
-import type { Action } from '@/presentation/theme/components/notice';
 import { tw } from '@/presentation/theme/lib/tailwind';
 
 interface WarningStripProps {
   message: string;
   icon: IconName;
   tone?: 'warning' | 'danger';
-  action?: Action & { loading?: boolean };
+  /** Its button. */
+  children?: ReactNode;
 }
 
 /** A notice low enough to stay pinned under a list of orders. */
@@ -19,7 +18,7 @@ export function WarningStrip({
   message,
   icon,
   tone = 'warning',
-  action,
+  children,
 }: WarningStripProps): ReactElement {
   return (
     <View
@@ -36,7 +35,7 @@ export function WarningStrip({
           {message}
         </AppText>
       </View>
-      {action && <Button {...action} variant="outline" size="small" />}
+      {children}
     </View>
   );
 }

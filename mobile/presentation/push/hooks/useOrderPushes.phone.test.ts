@@ -54,8 +54,8 @@ async function launch(...first: OrderProgress[]) {
   return app;
 }
 
-async function moveTo(pulse: OrderProgress) {
-  progress = [pulse];
+async function moveTo(order: OrderProgress) {
+  progress = [order];
   await pass(5 * SECOND);
 }
 
