@@ -54,12 +54,12 @@ async function confirmIntoTheVoid(page: Page): Promise<Request> {
   return sent;
 }
 
-test('two taps on Confirm make one order, and Back leads to neither Cart nor Checkout', async ({
+test('double taps on Add and Confirm make one order of one dish, and Back leads to neither Cart nor Checkout', async ({
   signedInPage,
 }) => {
   const { venue, customer, orders } = await arrange({ deliveryFee: 150 });
   const page = await signedInPage(customer, `/venue/${venue.id}`);
-  await page.getByRole('button', { name: 'Добавить: Уха', exact: true }).click();
+  await page.getByRole('button', { name: 'Добавить: Уха', exact: true }).dblclick();
   await expect(cartPill(page)).toContainText('750 ₽');
   await cartPill(page).click();
   await openCheckout(page);
@@ -68,11 +68,14 @@ test('two taps on Confirm make one order, and Back leads to neither Cart nor Che
   const submits: Request[] = [];
   page.on('request', (request) => isSubmit(request) && submits.push(request));
 
-  await confirmButton(page).evaluate((button: HTMLElement) => {
-    button.click();
-    button.click();
-  });
+  // The second tap comes as the order's screen does, whose Cancel takes Confirm's place.
+  const { x, y } = (await confirmButton(page).boundingBox())!;
+  await page.touchscreen.tap(x + 100, y + 30);
+  await page.waitForTimeout(150);
+  await page.touchscreen.tap(x + 100, y + 30);
   const id = await openedOrderId(page);
+  await expect(page.getByRole('button', { name: 'Отменить заказ' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   expect(await orders()).toMatchObject([{ id }]);
   expect(submits).toHaveLength(1);
   await expect(receiptRow(page, 'Итого')).toContainText('750 ₽');

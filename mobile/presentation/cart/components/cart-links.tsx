@@ -14,6 +14,7 @@ export function CartLinks({ onPickSlot }: { onPickSlot: () => void }): ReactElem
   const format = useFormat();
   const online = useOnline();
   const slot = useCart(({ scheduledAt }) => scheduledAt);
+  const paysMoney = useCart(({ items }) => items.some(({ paidWithPoints }) => !paidWithPoints));
   return (
     <Card rows>
       <ListRow
@@ -23,13 +24,15 @@ export function CartLinks({ onPickSlot }: { onPickSlot: () => void }): ReactElem
         disabled={!online}
         onPress={onPickSlot}
       />
-      <ListRow
-        icon="pricetags-outline"
-        label={t('elsewhere.title')}
-        hint={t('elsewhere.hint')}
-        disabled={!online}
-        onPress={() => router.push(routes.cheaperElsewhere)}
-      />
+      {paysMoney && (
+        <ListRow
+          icon="pricetags-outline"
+          label={t('elsewhere.title')}
+          hint={t('elsewhere.hint')}
+          disabled={!online}
+          onPress={() => router.push(routes.cheaperElsewhere)}
+        />
+      )}
     </Card>
   );
 }

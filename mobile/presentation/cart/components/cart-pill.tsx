@@ -14,6 +14,7 @@ import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useOtherCity } from '../hooks/useOtherCity';
 import { usePricedCart } from '../hooks/usePricedCart';
+import { useTextRoom } from '../hooks/useTextRoom';
 import { useTrailingCart } from '../hooks/useTrailingCart';
 
 /** The whole total, delivery and promotion included. Nothing while the cart is empty. */
@@ -25,6 +26,7 @@ export function CartPill(): ReactElement | null {
   const { venue, items } = cart;
   const { current, shown, changes } = usePricedCart(cart);
   const city = useOtherCity();
+  const room = useTextRoom();
   if (!venue) return null;
 
   const count = items.reduce((sum, item) => sum + item.qty, 0);
@@ -46,7 +48,7 @@ export function CartPill(): ReactElement | null {
         { boxShadow: floatingShadow },
       ]}
     >
-      <Icon name="bag-handle-outline" size={22} tone="inverse" />
+      {room === 'wide' && <Icon name="bag-handle-outline" size={22} tone="inverse" />}
       <View style={tw`flex-1`}>
         <AppText weight="medium" tone="inverse" numberOfLines={1}>
           {t('title')} · {t('common:dishes', { count })}

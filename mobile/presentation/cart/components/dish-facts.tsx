@@ -10,6 +10,8 @@ import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useDishesInCart } from '../hooks/useCartQuantity';
 
+/** The sheet's title may cut a longer name short. */
+const SHORT_NAME = 40;
 /** A longer description is folded, or it would push the choices out of sight. */
 const SHORT_DESCRIPTION = 200;
 
@@ -44,9 +46,14 @@ export function DishFacts({ dish, editing }: { dish: Dish; editing: boolean }): 
   return (
     <>
       {dish.photoUrl && (
-        <ServerPicture path={dish.photoUrl} large style={tw`h-48 w-full max-w-100 self-center`} />
+        <ServerPicture
+          path={dish.photoUrl}
+          large
+          style={tw`aspect-3/2 w-full max-w-100 self-center`}
+        />
       )}
       <View style={tw`gap-1`}>
+        {dish.name.length > SHORT_NAME && <AppText weight="medium">{dish.name}</AppText>}
         <View style={tw`flex-row flex-wrap items-baseline gap-x-3`}>
           <AppText variant="subheading" role="none" weight="semibold">
             {format.roubles(dish.price)}

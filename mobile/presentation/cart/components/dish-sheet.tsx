@@ -120,11 +120,7 @@ export function DishSheet(props: DishSheetProps): ReactElement {
   if (sizes) return <DishForm {...props} sizes={sizes} />;
   return (
     <Sheet open={open} onClose={onClose} title={venue.name}>
-      <EmptyState
-        icon="restaurant-outline"
-        title={t('dish.missing')}
-        action={{ label: t('dish.toMenu'), onPress: onClose }}
-      />
+      <EmptyState icon="restaurant-outline" title={t('dish.missing')} />
     </Sheet>
   );
 }

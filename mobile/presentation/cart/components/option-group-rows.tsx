@@ -16,9 +16,12 @@ import type { DishChoice } from '../hooks/useDishChoice';
 /** A long list shows its start, so that the groups below it are not missed. */
 const FOLD = { above: 8, to: 6 };
 
-function ruleOf({ min, max, options }: OptionGroup): 'any' | 'upTo' | 'exactly' | 'between' {
-  if (min === 0) return max >= options.length ? 'any' : 'upTo';
-  return min === max ? 'exactly' : 'between';
+type Rule = 'any' | 'oneAtMost' | 'upTo' | 'exactly' | 'between';
+
+function ruleOf({ min, max, options }: OptionGroup): Rule {
+  if (min > 0) return min === max ? 'exactly' : 'between';
+  if (max >= options.length) return 'any';
+  return max === 1 ? 'oneAtMost' : 'upTo';
 }
 
 interface OptionGroupRowsProps {

@@ -13,9 +13,14 @@ interface SizePillsProps {
   choice: DishChoice;
 }
 
+/** In characters, all together. Longer labels wrap, and a pill alone in its row is not stretched. */
+const SHORT_LABELS = 24;
+
 export function SizePills({ sizes, choice }: SizePillsProps): ReactElement {
   const { t } = useTranslation('venue');
   const format = useFormat();
+
+  const fillsRow = sizes.map(({ portion }) => portion).join('').length <= SHORT_LABELS;
 
   function pill(size: Dish): ReactElement {
     const selected = size.id === choice.dish.id;
@@ -29,7 +34,8 @@ export function SizePills({ sizes, choice }: SizePillsProps): ReactElement {
         disabled={soldOut && !selected}
         onPress={() => choice.pickSize(size)}
         style={tw.style(
-          'min-h-13 max-w-full grow items-center justify-center rounded-full border px-4 py-1',
+          'min-h-13 min-w-24 max-w-full items-center justify-center rounded-full border px-4 py-1',
+          fillsRow && 'min-w-0 grow',
           selected ? 'border-primary bg-primary' : 'border-line bg-canvas',
         )}
       >

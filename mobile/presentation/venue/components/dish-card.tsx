@@ -24,6 +24,9 @@ interface DishCardProps {
   onOpen: (start: DishStart) => void;
 }
 
+/** In characters. Longer, the sizes would crowd out the description, so they are only counted. */
+const LONGEST_SIZE_LIST = 24;
+
 /** All the sizes of a dish. Without a photo it is a compact row of text. */
 export function DishCard({ venue, row, groups, access, onOpen }: DishCardProps): ReactElement {
   const { t } = useTranslation('venue');
@@ -41,13 +44,17 @@ export function DishCard({ venue, row, groups, access, onOpen }: DishCardProps):
     from ? t('fromPoints', { count: amount }) : format.points(amount);
   const points = facts.points && wordPoints(facts.points);
   const charge = (forPoints && points) || wordRoubles(facts.price);
-  const measures = sizes.map(
-    ({ portion, weightG }) => portion ?? (weightG && format.weight(weightG)),
-  );
-  const about = [...measures, dish.description].filter(Boolean).join(' · ');
+  const measures = sizes
+    .map(({ portion, weightG }) => portion ?? (weightG && format.weight(weightG)))
+    .filter(Boolean)
+    .join(' · ');
+  const isLong = sizes.length > 1 && measures.length > LONGEST_SIZE_LIST;
+  const about = [isLong ? t('sizes', { count: sizes.length }) : measures, dish.description]
+    .filter(Boolean)
+    .join(' · ');
   const remarks = [
     soldOut && ({ tone: 'warning', text: t('soldOut') } as const),
-    !forPoints && points && ({ tone: 'accent', text: t('orPoints', { points }) } as const),
+    !forPoints && points && ({ tone: 'accent', text: points } as const),
     !plain && inCart > 0 && ({ tone: 'success', text: t('dish.inCart', { qty: inCart }) } as const),
   ].filter((remark) => !!remark);
 
@@ -102,7 +109,7 @@ export function DishCard({ venue, row, groups, access, onOpen }: DishCardProps):
     />
   );
   const priceRow = (
-    <View style={tw`min-h-11 flex-row flex-wrap items-center justify-between gap-x-2`}>
+    <View style={tw`mt-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2`}>
       {price}
       <View style={tw`ml-auto`}>{control}</View>
     </View>
