@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amountField, idField } from '../input/fields';
 import { limits } from '../input/limits';
+import { dinnerRequestSchema, dinnersSchema } from '../records/dinner';
 import { pointsDishSchema } from '../records/menu';
 import { estimateSchema } from '../records/quote';
 import { refreshAt, venueProfileSchema } from '../records/venue';
@@ -24,5 +25,13 @@ export const compareEndpoints = {
       amount: numberInQuery(amountField).optional(),
     }),
     response: listOf(comparedVenueSchema).extend({ refreshAt }),
+  },
+  compareDinner: {
+    method: 'POST',
+    path: '/compare/dinner',
+    summary: "The same dishes at the venues asked or at the city's best, each with its quote",
+    access: 'optional',
+    body: dinnerRequestSchema,
+    response: dinnersSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -33,7 +33,6 @@ export const dinnerMatchSchema = dishSchema
     likeness: z.enum(likenesses),
     /** The customer picked it, so it counts whatever its likeness. */
     confirmed: z.boolean(),
-    pointsPrice: count.nullable(),
     unitPrice: z.object({ per: z.enum(priceUnits), price: roubles }).nullable(),
     optionIds: z.array(id),
     /** `byDefault` marks the cheapest of a required group, taken because none matched. */

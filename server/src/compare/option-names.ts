@@ -1,0 +1,43 @@
+import {
+  foldForSearch,
+  matchDish,
+  readDish,
+  type DishOption,
+  type DishReading,
+  type OptionGroup,
+} from '@yuzhny-stol/contract';
+import { oncePer } from '../platform/once-per';
+
+/** An option with what its name means. */
+export interface ReadOption extends DishOption {
+  words: string;
+  reading: DishReading;
+}
+
+/** Words that say that it is an option, and not which. */
+const FILLER = /(?<![а-я])(доп|дополнительн[а-я]+|добавить|выберите|(на )?выбор)(?![а-я])/g;
+const LONE_ADJECTIVE = /^[а-я-]+(ый|ий|ой|ая|яя|ое|ее|ые|ие)$/;
+
+const plainWords = (name: string): string =>
+  foldForSearch(name)
+    .replace(FILLER, ' ')
+    .match(/[\p{L}\p{N}-]+/gu)
+    ?.join(' ') ?? name;
+
+/** «Сырный» is a crust in one group and a sauce in another, so it is read with its group's name. */
+export const readOptions = oncePer((group: OptionGroup): ReadOption[] =>
+  group.options.map((option) => {
+    const own = plainWords(option.name);
+    const words = LONE_ADJECTIVE.test(own) ? `${own} ${plainWords(group.name)}` : own;
+    return { ...option, words, reading: readDish({ name: words }) };
+  }),
+);
+
+export type SameOptionTest = (wanted: ReadOption, offered: ReadOption) => boolean;
+
+/** The surest first: all options try one test before any tries the next. */
+export const sameOptionTests: SameOptionTest[] = [
+  (a, b) => a.id === b.id,
+  (a, b) => a.words === b.words,
+  (a, b) => matchDish(a.reading, b.reading)?.likeness === 'same',
+];
