@@ -1,4 +1,4 @@
-import { endpoints } from '@yuzhny-stol/contract';
+import { endpoints, SECOND } from '@yuzhny-stol/contract';
 import { administrator, newCity, newCustomer, newPromotion, newVenue } from '../support/arrange';
 import {
   bestCells,
@@ -81,12 +81,19 @@ test('ticks outlive a filter and a restart, can be swapped, and go with the city
   await expect(page.getByRole('heading', { name: 'Пока нечего сравнивать' })).toBeVisible();
 });
 
-test('a venue that is closed or short of its minimum is never the cheapest', async ({
+test('a venue that is closed or short of its minimum is never the cheapest, nor an offer that has ended', async ({
   signedInPage,
 }) => {
   const { customer, gull, stove, night } = await threeVenues();
-  await newPromotion(gull, { title: 'Ужин', type: 'percent', value: 10, minOrder: 1000 });
+  const offer = await newPromotion(gull, {
+    title: 'Ужин',
+    type: 'percent',
+    value: 10,
+    minOrder: 1000,
+  });
   const page = await signedInPage(customer);
+  await page.clock.install();
+  await page.reload();
   await tickVenues(page, [gull, stove, night]);
   await openCompare(page);
   await page.getByRole('tab', { name: 'Мой счёт' }).click();
@@ -98,6 +105,11 @@ test('a venue that is closed or short of its minimum is never the cheapest', asy
   await expect(cell(page, 'Скидка', gull)).toHaveText('−120 ₽');
   await expect(cell(page, 'Начислим баллов', gull)).toHaveText('+61');
   await expect(cell(page, 'Итого с доставкой', night)).toHaveText(/1\s200\s₽Сейчас закрыто/);
+
+  await gull.operator.call(endpoints.editPromotion, { params: offer, body: { active: false } });
+  await page.clock.fastForward(21 * SECOND);
+  await expect(page.getByText('Дешевле на 51 ₽: «Печь»')).toBeVisible();
+  await expect(cell(page, 'Лучшая акция', gull)).toHaveText('Нет');
 
   await amount.fill('600');
   await expect(page.getByText('Подходит только «Печь»')).toBeVisible();
@@ -136,4 +148,20 @@ test('a venue that goes inactive leaves the table and the ticks', async ({ signe
   await expectColumns(page, [gull, night]);
   await page.getByRole('button', { name: 'Назад' }).click();
   await expect(compareTray(page).getByRole('img')).toHaveAccessibleName('Чайка; Ночлег');
+});
+
+test('an inactive venue gives its tick back in the catalogue', async ({ signedInPage }) => {
+  const { city, customer, gull, stove, night } = await threeVenues();
+  const fourth = await newVenue(city, { name: 'Дворик' });
+  const page = await signedInPage(customer);
+  await page.clock.install();
+  await page.reload();
+  await tickVenues(page, [gull, stove, night]);
+  const admin = await administrator();
+  await admin.call(endpoints.editVenue, { params: { id: stove.id }, body: { active: false } });
+
+  await page.clock.fastForward(21 * SECOND);
+  await expect(page.getByRole('alert')).toContainText('«Печь» больше не принимает заказы');
+  await tickVenues(page, [fourth]);
+  await expect(compareTray(page).getByRole('img')).toHaveAccessibleName('Чайка; Ночлег; Дворик');
 });

@@ -33,7 +33,13 @@ export async function expectColumns(page: Page, venues: Named[]): Promise<void> 
   await expect(page.getByRole('link')).toHaveText(venues.map(({ name }) => new RegExp(name)));
 }
 
-export async function addDinnerDish(page: Page, text: string): Promise<void> {
+/** Types the text, and takes the first dish found unless `pick` names another. */
+export async function addDinnerDish(page: Page, text: string, pick?: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Добавить блюдо' }).fill(text);
-  await page.getByRole('button', { name: 'В ужин' }).click();
+  const found = page.getByRole('group', { name: 'Найденные блюда' });
+  await found.getByRole('button', { name: pick }).first().click();
+}
+
+export function orderAt(page: Page, { name }: Named): Locator {
+  return page.getByRole('button', { name: new RegExp(`^Заказать здесь .*, ${name}$`) });
 }

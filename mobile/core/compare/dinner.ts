@@ -1,99 +1,65 @@
-import { foldForSearch, type Dish, type Quote, type VenuePage } from '@yuzhny-stol/contract';
-import { toCartItem, withItem, type CartItem } from '@/core/cart/cart-items';
-import { matchDishes } from './match-dishes';
+import { limits, lineKey, type Dinner, type DinnerLine, type Dish } from '@yuzhny-stol/contract';
+import { dishTitle } from '@/core/receipt/line-words';
 
-/** One dish of the dinner, which each venue serves under a name of its own. */
-export interface Course {
+/** One dish of the dinner. Every venue is asked for the like of `dishId`, unless it has a pick. */
+export interface Course extends DinnerLine {
   id: number;
-  /** As the customer typed it. */
-  text: string;
-  /** The plainest name that the text found, since the text may be a fragment or a typo. */
   title: string;
-  qty: number;
-  /** A dish by venue, or null where nothing will do. A venue that is absent gets its closest match. */
-  picks: Record<string, string | null>;
 }
 
-export type VenueMenu = Pick<VenuePage, 'id' | 'categories'>;
+export type NamedDish = Pick<Dish, 'id' | 'name' | 'portion'>;
 
-export interface Serving {
-  matches: Dish[];
-  /** Undefined where the venue lacks the course. */
-  dish: Dish | undefined;
+/** A dish that the dinner already has becomes one more of it. Null past the limit of a cart. */
+export function withDish(dinner: readonly Course[], dish: NamedDish): Course[] | null {
+  const held = dinner.find(({ dishId, optionIds }) => dishId === dish.id && !optionIds?.length);
+  if (held) {
+    const qty = held.qty + 1;
+    if (qty > limits.quantity) return null;
+    return dinner.map((course) => (course === held ? { ...course, qty } : course));
+  }
+  if (dinner.length >= limits.cartLines) return null;
+  const id = Math.max(0, ...dinner.map((course) => course.id)) + 1;
+  return [...dinner, { id, dishId: dish.id, title: dishTitle(dish.name, dish.portion), qty: 1 }];
 }
 
-/** What each venue offers for a course. A pick that sells out is not replaced unasked. */
-export function serveCourse(
-  venues: readonly VenueMenu[],
-  { text, picks }: Pick<Course, 'text' | 'picks'>,
-): Serving[] {
-  const matchesByVenue = matchDishes(
-    venues.map(({ categories }) => categories),
-    text,
+/** The customer's word on one venue's dish: this one, none at all, or again the nearest match. */
+export type Swap = NamedDish | 'none' | 'nearest';
+
+export function withSwap(course: Course, venueId: string, swap: Swap): Course {
+  const { [venueId]: _replaced, ...picks } = course.picks ?? {};
+  if (swap !== 'nearest') picks[venueId] = swap === 'none' ? null : swap.id;
+  return { ...course, picks };
+}
+
+type Match = Dinner['matches'][number] | undefined;
+
+/**
+ * A swap in the table. Once no other column serves the dish that the row was about, the row is
+ * about the picked one: it takes its title, and venues added later are matched on it.
+ */
+export function withColumnSwap(
+  course: Course,
+  venueId: string,
+  swap: Swap,
+  otherColumns: readonly Match[],
+): Course {
+  const swapped = withSwap(course, venueId, swap);
+  const stillServed = otherColumns.some(
+    (match) => match && (match.likeness === 'same' || match.dishId === course.dishId),
   );
-  return venues.map(({ id, categories }, column) => {
-    const matches = matchesByVenue[column] ?? [];
-    if (picks[id] === undefined) return { matches, dish: matches[0] };
-    const dishes = categories.flatMap((section) => section.dishes);
-    return { matches, dish: dishes.find((dish) => dish.id === picks[id] && dish.available) };
+  if (typeof swap === 'string' || swap.id === course.dishId || stillServed) return swapped;
+  const title = dishTitle(swap.name, swap.portion);
+  return { id: course.id, dishId: swap.id, title, qty: course.qty, picks: swapped.picks };
+}
+
+export function dinnerLineKey({ dishId, optionIds }: DinnerLine): string {
+  return lineKey({ dishId, optionIds, paidWithPoints: false });
+}
+
+/** Whether a dinner is the very dishes and options that were asked for, and so needs no new cart. */
+export function isAsAsked({ matches }: Dinner, courses: readonly Course[]): boolean {
+  return courses.every((course, place) => {
+    const match = matches[place];
+    return match && dinnerLineKey(match) === dinnerLineKey(course);
   });
-}
-
-export interface ServedCourse extends Course {
-  /** One for each venue. */
-  servings: Serving[];
-}
-
-export interface Basket {
-  items: CartItem[];
-  /** False when a course is lacking, or does not fit into a cart. */
-  complete: boolean;
-}
-
-export function fillBasket(dinner: readonly ServedCourse[], column: number): Basket {
-  const basket: Basket = { items: [], complete: true };
-  for (const { servings, qty } of dinner) {
-    const dish = servings[column]?.dish;
-    const items = dish && withItem(basket.items, toCartItem(dish, qty));
-    if (Array.isArray(items)) basket.items = items;
-    else basket.complete = false;
-  }
-  return basket;
-}
-
-/** True when the quote knows of a new price or a sold-out dish that the basket's menu does not. */
-export function isMenuBehind({ items }: Basket, { lines, blockers }: Quote): boolean {
-  return (
-    blockers.some(({ code }) => code === 'dish_unavailable') ||
-    items.some(({ dishId, price }) =>
-      lines.some((line) => line.dishId === dishId && line.priceSnapshot !== price),
-    )
-  );
-}
-
-/** To the nearest rouble. It helps to choose, and is never charged. */
-export function pricePer100Grams({ price, weightG }: Dish): number | null {
-  return weightG ? Math.round((price * 100) / weightG) : null;
-}
-
-/** Names to start a dinner from: those on the most menus, then those that lead their sections. */
-export function sharedDishNames(venues: readonly VenueMenu[]): string[] {
-  const listed = venues.flatMap(({ id, categories }) =>
-    categories.flatMap(({ dishes }) =>
-      dishes.flatMap(({ name, available }, place) => (available ? { id, name, place } : [])),
-    ),
-  );
-  const found = new Map<string, { name: string; venueIds: Set<string> }>();
-  for (const { id, name } of listed.sort((a, b) => a.place - b.place)) {
-    // «Ролл «Филадельфия»» is the next menu's «Филадельфия».
-    const key = foldForSearch(name.match(/«(.+)»$/)?.[1] ?? name);
-    const entry = found.get(key) ?? { name, venueIds: new Set() };
-    if (name.length < entry.name.length) entry.name = name;
-    entry.venueIds.add(id);
-    found.set(key, entry);
-  }
-  return [...found.values()]
-    .filter(({ venueIds }) => venueIds.size > 1)
-    .sort((a, b) => b.venueIds.size - a.venueIds.size)
-    .map(({ name }) => name);
 }

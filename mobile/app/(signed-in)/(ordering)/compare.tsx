@@ -1,35 +1,41 @@
 import { limits } from '@yuzhny-stol/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { queryClient } from '@/core/query/query-client';
+import { AmountTable } from '@/presentation/compare/components/amount-table';
+import { ColumnHeads } from '@/presentation/compare/components/column-heads';
 import { ColumnSheet } from '@/presentation/compare/components/column-sheet';
-import { CompareBody } from '@/presentation/compare/components/compare-body';
-import {
-  CompareToolbar,
-  type CompareMode,
-} from '@/presentation/compare/components/compare-toolbar';
 import { DepartureNotice } from '@/presentation/compare/components/departure-notice';
+import { DinnerTable } from '@/presentation/compare/components/dinner-table';
+import { ModeTabs, type CompareMode } from '@/presentation/compare/components/mode-tabs';
 import { OrderBar } from '@/presentation/compare/components/order-bar';
-import { useCanOrderDinner } from '@/presentation/compare/hooks/useCanOrderDinner';
+import { TermsTable } from '@/presentation/compare/components/terms-table';
 import { useComparedVenues } from '@/presentation/compare/hooks/useComparedVenues';
-import { useMenus } from '@/presentation/compare/hooks/useMenus';
+import { useRoomToPin } from '@/presentation/compare/hooks/useRoomToPin';
+import { useTableDinner } from '@/presentation/compare/hooks/useTableDinner';
+import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { QueryState } from '@/presentation/shared/components/query-state';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Screen } from '@/presentation/theme/layout/screen';
 
 export default function CompareRoute(): ReactElement {
   const { t } = useTranslation('compare');
+  const params = useLocalSearchParams<{ mode?: string }>();
+  const [mode, setMode] = useState<CompareMode>(params.mode === 'dinner' ? 'dinner' : 'terms');
+  const [search, setSearch] = useState('');
   const compared = useComparedVenues();
   const venues = compared.data ?? [];
-  const menus = useMenus(venues);
-  const canOrder = useCanOrderDinner();
+  const dinner = useTableDinner(venues, mode === 'dinner');
+  const online = useOnline();
+  const pins = useRoomToPin(venues.length);
   const scroller = useRef<ScrollView>(null);
-  const [mode, setMode] = useState<CompareMode>('terms');
-  const [sheet, setSheet] = useState<{ open: boolean; column?: VenueColumn }>({ open: false });
-  const add = { label: t('column.add'), onPress: () => setSheet({ open: true }) };
+  const sheet = useSheetFor<VenueColumn>();
+  const add = { label: t('column.add'), onPress: () => sheet.show() };
 
   function switchTo(next: CompareMode): void {
     setMode(next);
@@ -37,33 +43,55 @@ export default function CompareRoute(): ReactElement {
     void compared.refetch();
   }
 
+  const hasVenues = venues.length > 0;
+  const tabs = <ModeTabs mode={mode} onChange={switchTo} />;
+  const heads = <ColumnHeads venues={venues} onEdit={sheet.show} />;
+  // During a search the keyboard and the matches need the room.
+  const searching = mode === 'dinner' && search !== '';
+  const orderBar = hasVenues && dinner.dinners && online && !dinner.totals.error && !searching && (
+    <OrderBar
+      dinners={dinner.dinners}
+      updating={dinner.totals.updating}
+      abreast={pins.columns}
+      onOrder={dinner.order}
+    />
+  );
+
   return (
     <Screen
       title={t('title')}
       back
       action={
-        venues.length > 0 &&
-        venues.length < limits.comparedVenues && <RoundButton icon="add" {...add} />
+        hasVenues && venues.length < limits.comparedVenues && <RoundButton icon="add" {...add} />
       }
       toolbar={
-        venues.length > 0 && (
-          <CompareToolbar
-            venues={venues}
-            mode={mode}
-            onMode={switchTo}
-            onEditColumn={(column) => setSheet({ open: true, column })}
-          />
+        hasVenues &&
+        pins.columns && (
+          <>
+            {pins.tabs && tabs}
+            {!searching && heads}
+          </>
         )
       }
-      footer={mode === 'dinner' && canOrder && menus.data && <OrderBar venues={menus.data} />}
+      footer={pins.columns && orderBar}
       scrollRef={scroller}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <DepartureNotice unlisted={compared.unlisted} />
       <QueryState query={compared}>
         {() =>
-          venues.length > 0 ? (
-            <CompareBody venues={venues} menus={menus} mode={mode} />
+          hasVenues ? (
+            <>
+              {!pins.columns && heads}
+              {!pins.tabs && tabs}
+              {mode === 'terms' && <TermsTable venues={venues} />}
+              {mode === 'amount' && <AmountTable venues={venues} />}
+              {mode === 'dinner' && (
+                <DinnerTable venues={venues} dinner={dinner} search={search} onSearch={setSearch}>
+                  {!pins.columns && orderBar}
+                </DinnerTable>
+              )}
+            </>
           ) : (
             <EmptyState
               icon="git-compare-outline"
@@ -74,12 +102,7 @@ export default function CompareRoute(): ReactElement {
           )
         }
       </QueryState>
-      <ColumnSheet
-        open={sheet.open}
-        column={sheet.column}
-        compared={venues}
-        onClose={() => setSheet({ ...sheet, open: false })}
-      />
+      <ColumnSheet {...sheet.controls} column={sheet.subject} compared={venues} />
     </Screen>
   );
 }

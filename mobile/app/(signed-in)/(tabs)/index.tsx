@@ -1,21 +1,33 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useCityId } from '@/presentation/auth/hooks/useMe';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
 import { CatalogueHeader } from '@/presentation/catalogue/components/catalogue-header';
+import { SearchResults } from '@/presentation/catalogue/components/search-results';
 import { VenueList } from '@/presentation/catalogue/components/venue-list';
-import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
 import { CompareTray } from '@/presentation/compare/components/compare-tray';
+import { CitySearchField } from '@/presentation/dish-search/components/city-search-field';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { Screen } from '@/presentation/theme/layout/screen';
+import { tw } from '@/presentation/theme/lib/tailwind';
+import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
 
 export default function CatalogueRoute(): ReactElement {
   const cityId = useCityId();
   const catalogue = useCatalogue();
+  const [typed, setTyped] = useState('');
+  // The letters show at once, and the results follow.
+  const search = useDeferredValue(typed.trim());
   return (
     <Screen
       scroll={false}
-      toolbar={<CatalogueHeader />}
+      toolbar={
+        <>
+          {search ? <View style={tw`h-1`} /> : <CatalogueHeader />}
+          <CitySearchField value={typed} onChange={setTyped} />
+        </>
+      }
       floating={
         <>
           <CompareTray />
@@ -24,7 +36,13 @@ export default function CatalogueRoute(): ReactElement {
       }
     >
       <QueryState query={catalogue} padded skeleton={<Skeleton height={200} count={4} />}>
-        {(venues) => <VenueList key={cityId} venues={venues} onRefresh={catalogue.refetch} />}
+        {(venues) =>
+          search ? (
+            <SearchResults text={search} venues={venues} onClear={() => setTyped('')} />
+          ) : (
+            <VenueList key={cityId} venues={venues} onRefresh={catalogue.refetch} />
+          )
+        }
       </QueryState>
     </Screen>
   );

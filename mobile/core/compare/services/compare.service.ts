@@ -1,4 +1,9 @@
-import { endpoints, type EndpointResult } from '@yuzhny-stol/contract';
+import {
+  endpoints,
+  type DinnerRequest,
+  type Dinners,
+  type EndpointResult,
+} from '@yuzhny-stol/contract';
 import { send } from '@/core/api/send';
 
 export type Comparison = EndpointResult<typeof endpoints.compare>;
@@ -8,4 +13,8 @@ export function fetchComparison(
   signal: AbortSignal,
 ): Promise<Comparison> {
   return send(endpoints.compare, { query, signal });
+}
+
+export function fetchDinners(body: DinnerRequest, signal: AbortSignal): Promise<Dinners> {
+  return send(endpoints.compareDinner, { body, signal });
 }

@@ -7,14 +7,16 @@ import { Notice } from '@/presentation/theme/components/notice';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useEstimates } from '../hooks/useEstimates';
 import { useComparison } from '../store/useComparison';
-import { Bills } from './bills';
+import { TotalsTable } from './totals-table';
 
 interface AmountTableProps {
   venues: readonly VenueColumn[];
 }
 
 function Estimates({ venues, amount }: AmountTableProps & { amount: number }): ReactElement {
-  return <Bills columns={venues.map(({ name }) => name)} pricing={useEstimates(venues, amount)} />;
+  return (
+    <TotalsTable names={venues.map(({ name }) => name)} totals={useEstimates(venues, amount)} />
+  );
 }
 
 /** "What I would pay" for an amount of food. */

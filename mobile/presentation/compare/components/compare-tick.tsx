@@ -6,16 +6,16 @@ import { tickVenue, untickVenue } from '../lib/tick-actions';
 import { useComparison, type TickedVenue } from '../store/useComparison';
 
 interface CompareTickProps {
-  venue: TickedVenue & Pick<Venue, 'cityId'>;
+  venue: TickedVenue & Pick<Venue, 'cityId' | 'active'>;
   hideLabel?: boolean;
 }
 
-/** Nothing for a venue of another city, which an old order can lead to. */
+/** Nothing for an inactive venue or one of another city, which an old order can lead to. */
 export function CompareTick({ venue, hideLabel }: CompareTickProps): ReactElement | null {
   const { t } = useTranslation('compare');
   const local = useComparison(({ cityId }) => cityId === venue.cityId);
   const checked = useComparison(({ ticked }) => ticked.some(({ id }) => id === venue.id));
-  if (!local) return null;
+  if (!local || !venue.active) return null;
   return (
     <Tick
       label={t('compare')}

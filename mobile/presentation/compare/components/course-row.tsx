@@ -1,75 +1,125 @@
-import type { VenuePage } from '@yuzhny-stol/contract';
+import { isStandIn, type DinnerMatch } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bestValues } from '@/core/compare/best-values';
-import type { ServedCourse } from '@/core/compare/dinner';
-import { SideBySideRow } from '@/presentation/shared/components/side-by-side';
+import type { Swap } from '@/core/compare/dinner';
+import type { VenueColumn } from '@/core/compare/venue-columns';
+import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { SideBySideRow, type SideBySideCell } from '@/presentation/shared/components/side-by-side';
 import { AppText } from '@/presentation/theme/components/app-text';
+import { Icon } from '@/presentation/theme/components/icon';
 import { Stepper } from '@/presentation/theme/components/stepper';
 import { Tap } from '@/presentation/theme/components/tap';
+import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useDishFacts } from '../hooks/useDishFacts';
-import { editCourse } from '../lib/dinner-actions';
-import { DishTile } from './dish-tile';
+import { useMatchText } from '../hooks/useMatchText';
+import type { DinnerRow } from '../hooks/useTableDinner';
+import { saveCourse } from '../lib/dinner-actions';
+import { AcceptButton } from './accept-button';
+import type { SwapTarget } from './swap-sheet';
 
-interface CourseRowProps {
-  course: ServedCourse;
-  venues: readonly VenuePage[];
-  onChoose: (venue: VenuePage) => void;
+function MatchTile({ match }: { match: DinnerMatch }): ReactElement {
+  const format = useFormat();
+  const { measures, notes, difference } = useMatchText()(match);
+  const details = [...measures, ...notes];
+  return (
+    <>
+      <View style={tw`flex-row items-center gap-2 pb-0.5`}>
+        <ServerPicture path={match.photoUrl} size={40} />
+        <Icon name="swap-horizontal" size={18} tone="outline" />
+      </View>
+      <AppText variant="small" tone="default" numberOfLines={4}>
+        {match.name}
+      </AppText>
+      <AppText weight="semibold">{format.roubles(match.amount)}</AppText>
+      {details.length > 0 && <AppText variant="small">{details.join('\n')}</AppText>}
+      {difference ? (
+        <AppText variant="small" weight="medium" tone={isStandIn(match) ? 'warning' : 'accent'}>
+          {difference}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
+interface CourseRowProps extends DinnerRow {
+  venues: readonly VenueColumn[];
+  onChoose: (target: SwapTarget) => void;
+  onSwap: (target: SwapTarget, swap: Swap) => void;
 }
 
 /** One dish of the dinner with its quantity, as each venue serves it. */
-export function CourseRow({ course, venues, onChoose }: CourseRowProps): ReactElement {
+export function CourseRow({
+  course,
+  matches,
+  venues,
+  onChoose,
+  onSwap,
+}: CourseRowProps): ReactElement {
   const { t } = useTranslation('compare');
-  const { spoken } = useDishFacts();
-  const dishes = course.servings.map(({ dish }) => dish);
+  const matchText = useMatchText();
+  const { title } = course;
+  // A smaller pizza is not a better price.
   const best = bestValues(
-    dishes.map((dish) => dish?.price),
+    matches.map((match) => (match && !isStandIn(match) ? match.amount : null)),
     'lower',
   );
-  const title = course.title;
+
+  function cellOf(venue: VenueColumn, column: number): SideBySideCell {
+    const match = matches[column];
+    if (match === undefined) return { text: '…', tone: 'muted' };
+    const target = { course, venue, match };
+    const text = match ? matchText(match).spoken : t('match.lacking');
+    const content = (
+      <>
+        <Tap
+          aria-label={t('match.change', { course: title, venue: venue.name, dish: text })}
+          onPress={() => onChoose(target)}
+          style={tw`min-h-11 grow gap-0.5 rounded-xl`}
+        >
+          {match ? (
+            <MatchTile match={match} />
+          ) : (
+            <>
+              <AppText variant="small" weight="medium" tone="warning">
+                {text}
+              </AppText>
+              <AppText variant="small" tone="default" weight="medium" style={tw`underline`}>
+                {t('match.substitute')}
+              </AppText>
+            </>
+          )}
+        </Tap>
+        {match && (
+          <AcceptButton
+            narrow
+            match={match}
+            venueName={venue.name}
+            onSwap={(swap) => onSwap(target, swap)}
+          />
+        )}
+      </>
+    );
+    return { text, content, best: best[column], hasControls: true };
+  }
 
   return (
     <SideBySideRow
       label={title}
       heading={
-        <View style={tw`flex-row items-center gap-2 pb-1.5`}>
-          <AppText weight="semibold" numberOfLines={2} style={tw`flex-1`}>
+        <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 pb-1.5`}>
+          <AppText weight="semibold" style={tw`shrink grow basis-40`}>
             {title}
           </AppText>
           <Stepper
             name={title}
             value={course.qty}
-            onChange={(qty) => editCourse(course.id, { qty })}
+            onChange={(qty) => saveCourse({ ...course, qty })}
           />
         </View>
       }
-      cells={venues.map((venue, column) => {
-        const dish = dishes[column];
-        const text = dish ? spoken(dish) : t('dinner.lacking');
-        const tap = {
-          'aria-label': t('dinner.change', { course: title, venue: venue.name, dish: text }),
-          onPress: () => onChoose(venue),
-        };
-        return {
-          text,
-          best: best[column],
-          hasControls: true,
-          content: dish ? (
-            <DishTile dish={dish} icon="chevron-down" {...tap} />
-          ) : (
-            <Tap {...tap} style={tw`min-h-11 grow gap-1 rounded-2xl`}>
-              <AppText variant="small" weight="medium" tone="warning">
-                {text}
-              </AppText>
-              <AppText variant="small" tone="default" weight="medium" style={tw`underline`}>
-                {t('dinner.substitute')}
-              </AppText>
-            </Tap>
-          ),
-        };
-      })}
+      cells={venues.map(cellOf)}
     />
   );
 }

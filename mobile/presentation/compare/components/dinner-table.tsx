@@ -1,75 +1,100 @@
-import type { VenuePage } from '@yuzhny-stol/contract';
-import { useState, type ReactElement } from 'react';
+import { limits } from '@yuzhny-stol/contract';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { withColumnSwap, type NamedDish, type Swap } from '@/core/compare/dinner';
+import type { VenueColumn } from '@/core/compare/venue-columns';
 import { SideBySide } from '@/presentation/shared/components/side-by-side';
-import { Sheet } from '@/presentation/theme/components/sheet';
+import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
+import { Button } from '@/presentation/theme/components/button';
+import { SearchField } from '@/presentation/theme/components/search-field';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useDinner } from '../hooks/useDinner';
-import { editCourse } from '../lib/dinner-actions';
-import { setDishSearch, useDishSearch } from '../store/useDishSearch';
-import { Bills } from './bills';
+import type { TableDinner } from '../hooks/useTableDinner';
+import { addToDinner, askToClearDinner, saveCourse } from '../lib/dinner-actions';
 import { CourseRow } from './course-row';
-import { CourseSearch } from './course-search';
 import { DinnerIdeas } from './dinner-ideas';
-import { DishChoice } from './dish-choice';
-import { GiftRow } from './gift-row';
+import { DinnerSearch } from './dinner-search';
+import { SwapSheet, type SwapTarget } from './swap-sheet';
+import { TotalsTable } from './totals-table';
 
-interface Choosing {
-  courseId: number;
-  venue: VenuePage;
-  text: string;
-  dishId: string | undefined;
+interface DinnerTableProps {
+  venues: readonly VenueColumn[];
+  dinner: TableDinner;
+  search: string;
+  onSearch: (text: string) => void;
+  /** The buttons that order, where they are not pinned. */
+  children?: ReactNode;
 }
 
 /** "The same dinner": the dishes that the customer names, and what they come to at each venue. */
-export function DinnerTable({ venues }: { venues: readonly VenuePage[] }): ReactElement {
+export function DinnerTable({
+  venues,
+  dinner: { rows, totals },
+  search,
+  onSearch,
+  children,
+}: DinnerTableProps): ReactElement {
   const { t } = useTranslation('compare');
-  const { courses, pricing } = useDinner(venues);
-  const searching = useDishSearch((text) => text !== '');
-  // It outlives `open`, so that the sheet keeps its content while it slides away.
-  const [choosing, setChoosing] = useState<Choosing>();
-  const [open, setOpen] = useState(false);
-  const columns = venues.map(({ name }) => name);
+  const sheet = useSheetFor<SwapTarget>();
+  const target = sheet.subject;
+  const searching = search.trim() !== '';
+  const names = venues.map(({ name }) => name);
+
+  function add(dish: NamedDish): void {
+    addToDinner(dish);
+    onSearch('');
+    Keyboard.dismiss();
+  }
+
+  function swapIn({ course: { id }, venue }: SwapTarget, swap: Swap): void {
+    const row = rows.find(({ course }) => course.id === id);
+    if (!row) return;
+    const others = row.matches.filter((_, column) => venues[column]?.id !== venue.id);
+    saveCourse(withColumnSwap(row.course, venue.id, swap, others));
+  }
 
   return (
     <View style={tw`gap-3 pt-3`}>
-      <CourseSearch venues={venues} />
-      {courses.length === 0 && !searching && <DinnerIdeas venues={venues} onPick={setDishSearch} />}
-      {courses.length > 0 && (
+      <SearchField
+        label={t('dinner.search')}
+        value={search}
+        onChangeText={onSearch}
+        maxLength={limits.name}
+      />
+      {searching && <DinnerSearch text={search} venues={venues} onPick={add} />}
+      {!searching && rows.length === 0 && <DinnerIdeas venues={venues} onPick={onSearch} />}
+      {!searching && rows.length > 0 && (
         <>
-          <SideBySide label={t('modes.dinner')} columns={columns}>
-            {courses.map((course) => (
+          <SideBySide label={t('modes.dinner')} columns={names}>
+            {rows.map((row) => (
               <CourseRow
-                key={course.id}
-                course={course}
+                key={row.course.id}
+                {...row}
                 venues={venues}
-                onChoose={(venue) => {
-                  const { dish, matches = [] } = course.servings[venues.indexOf(venue)] ?? {};
-                  const start = matches.length > 0 ? course.text : '';
-                  setChoosing({ courseId: course.id, venue, text: start, dishId: dish?.id });
-                  setOpen(true);
-                }}
+                onChoose={sheet.show}
+                onSwap={swapIn}
               />
             ))}
           </SideBySide>
-          <Bills columns={columns} pricing={pricing}>
-            <GiftRow bills={pricing.bills ?? []} />
-          </Bills>
+          <TotalsTable names={names} totals={totals} />
+          {children}
+          <Button
+            label={t('dinner.clear')}
+            icon="trash-outline"
+            variant="text"
+            size="small"
+            destructive
+            onPress={askToClearDinner}
+          />
         </>
       )}
-      {choosing && (
-        <Sheet open={open} onClose={() => setOpen(false)} title={choosing.venue.name}>
-          <DishChoice
-            venue={choosing.venue}
-            initialText={choosing.text}
-            pickedId={choosing.dishId}
-            onPick={(dishId) => {
-              editCourse(choosing.courseId, { picks: { [choosing.venue.id]: dishId } });
-              setOpen(false);
-            }}
-          />
-        </Sheet>
+      {target && (
+        <SwapSheet
+          key={sheet.opening}
+          {...sheet.controls}
+          target={target}
+          onSwap={(swap) => swapIn(target, swap)}
+        />
       )}
     </View>
   );

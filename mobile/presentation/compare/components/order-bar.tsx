@@ -1,69 +1,55 @@
-import type { VenuePage } from '@yuzhny-stol/contract';
+import { findCheapest, type Dinner } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { findCheapest } from '@/core/compare/cheapest';
+import { canGoToCart, dinnerColumn } from '@/core/compare/priced-column';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { buttonGrounds, buttonInk } from '@/presentation/theme/components/button';
 import { Tap } from '@/presentation/theme/components/tap';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useDinner } from '../hooks/useDinner';
-import { useObstacleText } from '../hooks/useObstacleText';
-import { orderDinner } from '../lib/dinner-actions';
 
-/** The buttons stay abreast, under their columns, so their text can grow only a little. */
-const label = { centred: true, maxFontSizeMultiplier: 1.2 };
+interface OrderBarProps {
+  dinners: readonly Dinner[];
+  /** The totals are being renewed, and must not be ordered. */
+  updating: boolean;
+  /** Under their columns. Otherwise one above another, each with its venue's name. */
+  abreast: boolean;
+  onOrder: (dinner: Dinner) => void;
+}
 
-/** "Order here" under each column, with its total, or with what stands in the order's way. */
-export function OrderBar({ venues }: { venues: readonly VenuePage[] }): ReactElement {
+/** "Order here" for each column, with the total that the cart will have. */
+export function OrderBar({ dinners, updating, abreast, onOrder }: OrderBarProps): ReactElement {
   const { t } = useTranslation('compare');
   const format = useFormat();
-  const reasonsOf = useObstacleText();
-  const { baskets, pricing } = useDinner(venues);
-  const winners: number[] = findCheapest(pricing.bills ?? []).winners;
+  const columns = dinners.map((dinner) => ({ dinner, ...dinnerColumn(dinner) }));
+  const { winners } = findCheapest(columns);
 
   return (
-    <View style={tw`flex-row gap-1`}>
-      {venues.map((venue, column) => {
-        const bill = pricing.bills?.[column];
-        const price = bill?.price;
-        const [reason] = bill ? reasonsOf(bill) : [];
-        const figure = reason ?? (price ? format.roubles(price.total) : '—');
+    <View style={abreast ? tw`flex-row gap-1` : tw`gap-2`}>
+      {columns.map((column) => {
+        const { venue, price, dinner } = column;
+        const figure = price ? format.roubles(price.total) : '—';
         const variant = winners.includes(column) ? 'primary' : 'secondary';
-        // Else the winner's button could show a higher total than its neighbour's, unexplained.
-        const lower = winners.includes(column) && price && price.totalWithoutGift < price.total;
-        const lowerTotal = lower
-          ? t('withoutGift', { total: format.roubles(price.totalWithoutGift) })
-          : '';
-        const ownVenue = price?.blockers.some(({ code }) => code === 'own_venue');
+        const text = { centred: true, tone: buttonInk(variant) };
         return (
           <Tap
             key={venue.id}
-            aria-label={`${t('dinner.orderHere')} ${figure} ${lowerTotal}, ${venue.name}`}
-            disabled={pricing.updating || !price || ownVenue}
-            onPress={() => orderDinner(venue, baskets[column]?.items ?? [])}
+            aria-label={`${t('order.here')} ${figure}, ${venue.name}`}
+            disabled={updating || !canGoToCart(column)}
+            onPress={() => onOrder(dinner)}
             style={tw.style(
-              'min-h-14 flex-1 justify-center rounded-2xl px-1 py-1.5',
+              'min-h-12 justify-center rounded-2xl px-1 py-1',
+              abreast && 'flex-1',
               buttonGrounds[variant],
             )}
           >
-            <AppText {...label} variant="small" tone={buttonInk(variant)}>
-              {t('dinner.orderHere')}
+            <AppText {...text} variant="small">
+              {abreast ? t('order.short') : t('order.at', { venue: venue.name })}
             </AppText>
-            <AppText
-              {...label}
-              variant={reason ? 'small' : 'body'}
-              weight="semibold"
-              tone={reason ? 'warning' : buttonInk(variant)}
-            >
+            <AppText {...text} weight="semibold">
               {figure}
             </AppText>
-            {lower && (
-              <AppText {...label} variant="small" tone={buttonInk(variant)}>
-                {lowerTotal}
-              </AppText>
-            )}
           </Tap>
         );
       })}

@@ -5,7 +5,7 @@ import type { VenueColumn } from '@/core/compare/venue-columns';
 import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
 import { PagedRows } from '@/presentation/shared/components/paged-rows';
 import { QueryState } from '@/presentation/shared/components/query-state';
-import { ServerPicture } from '@/presentation/shared/components/server-picture';
+import { VenueLogo } from '@/presentation/shared/components/venue-logo';
 import { ListRow } from '@/presentation/theme/components/list-row';
 import { SearchField } from '@/presentation/theme/components/search-field';
 
@@ -48,7 +48,7 @@ export function VenueChoice({ label, compared, onPick }: VenueChoiceProps): Reac
                   key={venue.id}
                   label={venue.name}
                   hint={cuisinesOf(venue)}
-                  leading={<ServerPicture path={venue.logoUrl} size={44} />}
+                  leading={<VenueLogo path={venue.logoUrl} size={44} />}
                   onPress={() => onPick(venue)}
                 />
               )}

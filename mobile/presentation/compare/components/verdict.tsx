@@ -1,32 +1,34 @@
+import type { Cheapest } from '@yuzhny-stol/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findCheapest } from '@/core/compare/cheapest';
+import type { PricedColumn } from '@/core/compare/priced-column';
 import { Notice } from '@/presentation/theme/components/notice';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
-import type { Bill } from '../lib/pricing';
 
 /** One line that names the cheapest venue, and by how much. */
-export function Verdict({ bills }: { bills: readonly Bill[] }): ReactElement {
+export function Verdict({ cheapest }: { cheapest: Cheapest<PricedColumn> }): ReactElement {
   const { t } = useTranslation('compare');
   const format = useFormat();
-  const cheapest = findCheapest(bills);
-  if (cheapest.outcome === 'nobody') {
+  const { winners, margin } = cheapest;
+  const [first] = winners;
+  if (!first) {
     return <Notice tone="warning" title={t('verdict.nobody')} message={t('verdict.nobodyHint')} />;
   }
 
-  const winners = cheapest.winners.flatMap((column) => bills[column] ?? []);
   const values = {
     venues: winners.map(({ venue }) => t('quoted', { name: venue.name })).join(t('and')),
-    total: format.roubles(cheapest.total),
-    margin: cheapest.outcome === 'cheaper' ? format.roubles(cheapest.margin) : '',
+    total: format.roubles(first.total),
+    margin: format.roubles(margin ?? 0),
   };
-  const needsDeclining = winners.some(({ price }) => price && price.total > cheapest.total);
+  const outcome = margin !== null ? 'cheaper' : winners.length > 1 ? 'level' : 'alone';
+  const needsDeclining = winners.some(({ price, total }) => price && price.total > total);
+  const price = t(needsDeclining ? 'verdict.totalWithoutGift' : 'verdict.total', values);
   return (
     <Notice
       tone="success"
       icon="trophy-outline"
-      title={t(`verdict.${cheapest.outcome}`, values)}
-      message={t(needsDeclining ? 'verdict.totalWithoutGift' : 'verdict.total', values)}
+      title={t(`verdict.${outcome}`, values)}
+      message={first.readiness === 'later' ? `${price}\n${t('verdict.preOrder')}` : price}
     />
   );
 }

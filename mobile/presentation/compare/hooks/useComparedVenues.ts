@@ -1,15 +1,15 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { SECOND } from '@yuzhny-stol/contract';
 import { useEffect } from 'react';
 import { withoutEndedPromotions } from '@/core/catalogue/ended-promotions';
 import { fetchComparison } from '@/core/compare/services/compare.service';
 import { venueColumn, type VenueColumn } from '@/core/compare/venue-columns';
 import { queryKeys } from '@/core/query/query-keys';
-import { untilRefreshAt } from '@/core/query/refresh-at';
 import { persisted } from '@/core/query/saved-queries';
 import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
 import { useNow } from '@/presentation/clock/hooks/useNow';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 import { retireVenue } from '../lib/tick-actions';
 import { useComparison } from '../store/useComparison';
 
@@ -35,13 +35,12 @@ export function useComparedVenues(): ComparedVenues {
     error,
     isFetching,
     refetch,
-  } = useQuery({
+  } = useLiveQuery({
     ...persisted,
     queryKey: queryKeys.venues.comparison(venueIds),
     queryFn: ({ signal }) => fetchComparison({ venueIds }, signal),
     enabled: venueIds.length > 0,
     staleTime: 0,
-    refetchInterval: untilRefreshAt,
     placeholderData: keepPreviousData,
   });
   const profiles = data?.items.map(({ venue }) => venue);
@@ -49,7 +48,7 @@ export function useComparedVenues(): ComparedVenues {
   // A saved answer must not untick a venue that has come back since.
   const isNews = isFetchedAfterMount && !isPlaceholderData && !error;
   useEffect(() => {
-    if (isNews) profiles?.filter((venue) => !venue.takesOrders).forEach(retireVenue);
+    if (isNews) profiles?.filter((venue) => !venue.active).forEach(retireVenue);
   }, [isNews, profiles]);
 
   const columns = venueIds
@@ -61,7 +60,7 @@ export function useComparedVenues(): ComparedVenues {
           { items: profiles, receivedAt: dataUpdatedAt },
         ) ?? [],
     )
-    .map((venue) => withoutEndedPromotions(venue, now));
+    .map((venue) => withoutEndedPromotions(venue, ({ endsAt }) => Date.parse(endsAt) <= now));
   const unknown = ticked.filter(({ id }) => !columns.some((venue) => venue.id === id));
   const ready = unknown.length === 0 || (!online && catalogue.data !== undefined);
 

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useMe } from '@/presentation/auth/hooks/useMe';
 import { useComparison } from '../store/useComparison';
-import { setDishSearch } from '../store/useDishSearch';
 
 /** A comparison belongs to one city, and starts afresh in another. */
 export function useTicksFollowCity(): void {
@@ -10,6 +9,5 @@ export function useTicksFollowCity(): void {
   useEffect(() => {
     if (tickedIn === cityId) return;
     useComparison.setState({ ...useComparison.getInitialState(), cityId });
-    setDishSearch('');
   }, [tickedIn, cityId]);
 }

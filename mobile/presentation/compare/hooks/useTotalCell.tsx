@@ -1,33 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { payable, type PricedColumn } from '@/core/compare/priced-column';
 import type { SideBySideCell } from '@/presentation/shared/components/side-by-side';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { payable, type Bill } from '../lib/pricing';
 import { useObstacleText } from './useObstacleText';
 
 /** Makes a column's total: the figure, the gift beside it, and why the venue cannot win. */
-export function useTotalCell(): (bill: Bill, best: boolean) => SideBySideCell {
+export function useTotalCell(): (column: PricedColumn, best: boolean) => SideBySideCell {
   const { t } = useTranslation('compare');
   const format = useFormat();
   const reasonsOf = useObstacleText();
 
-  return (bill, best) => {
-    const reasons = reasonsOf(bill);
-    const price = payable(bill);
+  function wordOtherTotal(
+    { declinedGift, total }: PricedColumn,
+    shown: number,
+  ): string | undefined {
+    if (declinedGift) {
+      return t('declinedGift', { ...declinedGift, total: format.roubles(declinedGift.total) });
+    }
+    return total < shown ? t('withoutGift', { total: format.roubles(total) }) : undefined;
+  }
+
+  return (column, best) => {
+    const reasons = reasonsOf(column);
+    const price = payable(column);
     const total = price && format.roubles(price.total);
-    const gift = bill.venue.promotions.find(({ id }) => id === price?.promotionId)?.gift?.name;
-    const withoutGift =
-      price && price.totalWithoutGift < price.total
-        ? t('withoutGift', { total: format.roubles(price.totalWithoutGift) })
-        : undefined;
+    const gift = price && column.gift;
+    const otherTotal = price && wordOtherTotal(column, price.total);
     const ink = best ? 'success' : reasons.length > 0 ? 'muted' : 'default';
 
     return {
       best,
-      text: [total, gift && t('withGift', { name: gift }), withoutGift, ...reasons]
+      text: [total, gift && t('withGift', { name: gift }), otherTotal, ...reasons]
         .filter(Boolean)
         .join(', '),
       content: (
@@ -50,9 +57,9 @@ export function useTotalCell(): (bill: Bill, best: boolean) => SideBySideCell {
               </AppText>
             </View>
           ) : null}
-          {withoutGift ? (
-            <AppText variant="small" weight="semibold" tone={ink}>
-              {withoutGift}
+          {otherTotal ? (
+            <AppText variant="small" tone={ink}>
+              {otherTotal}
             </AppText>
           ) : null}
           {reasons.map((reason) => (

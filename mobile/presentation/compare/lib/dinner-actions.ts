@@ -1,47 +1,50 @@
-import type { Dish } from '@yuzhny-stol/contract';
+import { limits } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import { routes } from '@/constants/routes';
-import type { CartItem } from '@/core/cart/cart-items';
-import type { Course } from '@/core/compare/dinner';
+import { withDish, type Course, type NamedDish } from '@/core/compare/dinner';
+import { i18n } from '@/core/i18n/i18n';
 import { haptics } from '@/helpers/haptics';
-import { replaceCart, setGiftDeclined } from '@/presentation/cart/lib/cart-actions';
-import type { CartVenue } from '@/presentation/cart/store/useCart';
-import { useComparison } from '../store/useComparison';
+import { confirm } from '@/presentation/theme/components/confirm-dialog';
+import { showToast } from '@/presentation/theme/components/toast';
+import { useComparison, type TickedVenue } from '../store/useComparison';
 
-/** The dishes that were on the screen are kept, whatever the menus come to offer later. */
-export function addCourse(text: string, dishes: readonly Dish[]): void {
-  const picks = Object.fromEntries(dishes.map(({ venueId, id }) => [venueId, id]));
-  const [title = text] = dishes.map(({ name }) => name).sort((a, b) => a.length - b.length);
-  haptics.tick();
-  useComparison.setState(({ dinner }) => {
-    const id = Math.max(0, ...dinner.map((course) => course.id)) + 1;
-    return { dinner: [...dinner, { id, text, title, qty: 1, picks }] };
-  });
+export function addToDinner(dish: NamedDish): void {
+  const dinner = withDish(useComparison.getState().dinner, dish);
+  if (dinner) {
+    haptics.tick();
+    useComparison.setState({ dinner });
+    return;
+  }
+  haptics.refusal();
+  showToast(i18n.t('compare:dinner.full', { lines: limits.cartLines, qty: limits.quantity }));
 }
 
 /** A quantity of 0 removes the course. */
-export function editCourse(id: number, change: Partial<Pick<Course, 'qty' | 'picks'>>): void {
+export function saveCourse(course: Course): void {
   useComparison.setState(({ dinner }) => ({
-    dinner: dinner
-      .map((course) =>
-        course.id === id
-          ? { ...course, ...change, picks: { ...course.picks, ...change.picks } }
-          : course,
-      )
-      .filter(({ qty }) => qty > 0),
+    dinner: dinner.map((held) => (held.id === course.id ? course : held)).filter(({ qty }) => qty),
   }));
 }
 
-export function declineGiftAt(venueId: string, declined: boolean): void {
-  useComparison.setState(({ giftDeclined }) => ({
-    giftDeclined: { ...giftDeclined, [venueId]: declined },
-  }));
+export async function askToClearDinner(): Promise<void> {
+  const agreed = await confirm({
+    title: i18n.t('compare:dinner.clearTitle'),
+    confirmLabel: i18n.t('clear'),
+    destructive: true,
+  });
+  if (agreed) useComparison.setState({ dinner: [] });
 }
 
-/** The choice about the gift goes along, so that the cart's total is the column's. */
-export async function orderDinner(venue: CartVenue, items: CartItem[]): Promise<void> {
-  if (!(await replaceCart(venue, items))) return;
-  setGiftDeclined(useComparison.getState().giftDeclined[venue.id] ?? false);
-  haptics.success();
-  router.navigate(routes.cart);
+/** Opens the table on these venues and this dinner. Another dinner that it held can be brought back. */
+export function openInTable(venues: readonly TickedVenue[], dinner: Course[]): void {
+  const before = useComparison.getState();
+  const ticked = venues.map(({ id, name, logoUrl }) => ({ id, name, logoUrl }));
+  useComparison.setState({ ticked, dinner, departed: [] });
+  router.push({ pathname: routes.compare, params: { mode: 'dinner' } });
+
+  if (before.dinner.every(({ dishId }) => dinner.some((course) => course.dishId === dishId)))
+    return;
+  showToast(i18n.t('compare:dinner.replaced'), {
+    action: { label: i18n.t('compare:undo'), onPress: () => useComparison.setState(before) },
+  });
 }

@@ -1,5 +1,6 @@
 import type { Venue } from '@yuzhny-stol/contract';
 import type { Course } from '@/core/compare/dinner';
+import { upgradeDinner, type FirstReleaseCourse } from '@/core/compare/first-release-dinner';
 import { createDeviceStore } from '@/presentation/shared/store/create-device-store';
 
 export type TickedVenue = Pick<Venue, 'id' | 'name' | 'logoUrl'>;
@@ -15,13 +16,21 @@ export interface ComparisonState {
   /** The food's worth for "what I would pay". */
   amount: number | null;
   dinner: Course[];
-  /** The venues whose dinner is priced, and ordered, without a gift. */
-  giftDeclined: Record<string, boolean>;
+}
+
+interface FirstReleaseState extends Omit<ComparisonState, 'dinner'> {
+  dinner: FirstReleaseCourse[];
+  /** Every dinner now declines a gift that would raise its total, and the cart offers it again. */
+  giftDeclined: unknown;
+}
+
+function migrate({ dinner, giftDeclined, ...unchanged }: FirstReleaseState): ComparisonState {
+  return { ...unchanged, dinner: upgradeDinner(dinner) };
 }
 
 /** Ticks and the dinner are changed through `lib/`. */
 export const useComparison = createDeviceStore<ComparisonState>(
-  { name: 'comparison', version: 1 },
+  { name: 'comparison', version: 2, migrate },
   () => ({
     cityId: null,
     ticked: [],
@@ -29,6 +38,5 @@ export const useComparison = createDeviceStore<ComparisonState>(
     differencesOnly: false,
     amount: 1500,
     dinner: [],
-    giftDeclined: {},
   }),
 );

@@ -1,8 +1,8 @@
-import type { Estimate } from '@yuzhny-stol/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { findCheapest, type Estimate } from '@yuzhny-stol/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { findCheapest } from '@/core/compare/cheapest';
+import { payable, type PricedColumn } from '@/core/compare/priced-column';
 import { useOfferText } from '@/presentation/promotions/hooks/useOfferText';
 import {
   SideBySide,
@@ -16,30 +16,36 @@ import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useTotalCell } from '../hooks/useTotalCell';
-import { payable, type Pricing } from '../lib/pricing';
 import { entriesCell } from './cell-entries';
 import { Verdict } from './verdict';
 
-interface BillsProps {
-  columns: readonly string[];
-  pricing: Pricing;
-  /** Rows of the caller's own, under the totals. */
-  children?: ReactNode;
+/** Every column's total, from one answer. */
+export interface Totals {
+  columns: PricedColumn[] | undefined;
+  /** The columns are still those of the amount or the dinner before the last change. */
+  updating: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
+interface TotalsTableProps {
+  names: readonly string[];
+  totals: Totals;
 }
 
 /** The verdict, each column's total, and then what the total is made of. */
-export function Bills({ columns, pricing, children }: BillsProps): ReactElement {
+export function TotalsTable({ names, totals }: TotalsTableProps): ReactElement {
   const { t } = useTranslation(['compare', 'common', 'errors']);
   const format = useFormat();
   const offerText = useOfferText();
   const totalCell = useTotalCell();
   const online = useOnline();
-  const { bills, updating, error, retry } = pricing;
+  const { columns, updating, error, retry } = totals;
 
   if (!online) {
-    const cells = columns.map((): SideBySideCell => ({ text: t('errors:offline'), tone: 'muted' }));
+    const cells = names.map((): SideBySideCell => ({ text: t('errors:offline'), tone: 'muted' }));
     return (
-      <SideBySide label={t('bill')} columns={columns}>
+      <SideBySide label={t('totals')} columns={names}>
         <SideBySideRow label={t('rows.total')} cells={cells} />
       </SideBySide>
     );
@@ -50,26 +56,25 @@ export function Bills({ columns, pricing, children }: BillsProps): ReactElement 
       <Notice tone="danger" title={t('notPriced')} message={errorMessage(error)} action={action} />
     );
   }
-  if (!bills) return <Skeleton height={72} count={3} />;
+  if (!columns) return <Skeleton height={72} count={3} />;
 
-  const cheapest = findCheapest(bills);
-  const marked: number[] = bills.length > cheapest.winners.length ? cheapest.winners : [];
+  const cheapest = findCheapest(columns);
+  const marked = columns.length > cheapest.winners.length ? cheapest.winners : [];
   const dash: SideBySideCell = { text: '—', tone: 'muted' };
   const cellsOf = (cellOf: (price: Estimate) => SideBySideCell): SideBySideCell[] =>
-    bills.map(payable).map((price) => (price ? cellOf(price) : dash));
+    columns.map(payable).map((price) => (price ? cellOf(price) : dash));
 
   return (
     <View aria-busy={updating} style={tw.style('gap-1', updating && 'opacity-50')}>
-      {bills.length > 1 && <Verdict bills={bills} />}
-      <SideBySide label={t('bill')} columns={columns}>
+      {columns.length > 1 && <Verdict cheapest={cheapest} />}
+      <SideBySide label={t('totals')} columns={names}>
         <SideBySideRow
           label={t('rows.total')}
-          cells={bills.map((bill, column) => totalCell(bill, marked.includes(column)))}
+          cells={columns.map((column) => totalCell(column, marked.includes(column)))}
         />
-        {children}
         <SideBySideRow
           label={t('rows.food')}
-          cells={bills.map(({ price }) =>
+          cells={columns.map(({ price }) =>
             price ? { text: format.roubles(price.subtotal) } : dash,
           )}
         />

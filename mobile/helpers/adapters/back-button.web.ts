@@ -1,0 +1,4 @@
+/** A browser's back button belongs to its history. */
+export function takeBackButton(_onBack: () => void): () => void {
+  return () => undefined;
+}
