@@ -3,7 +3,7 @@ import { newCity, newCustomer, newPromotion, newVenue } from '../support/arrange
 import { expect, test } from '../support/fixtures';
 import { enlargeText, layoutFaults, smallPhone } from '../support/layout-audit';
 import { cartOffers, compareOffers, offerCards, offerCells } from '../support/offers';
-import { cartPill, fillCart } from '../support/ordering';
+import { cartPill } from '../support/ordering';
 
 const dishes = {
   set: { name: 'Сет', price: 1500 },
@@ -20,7 +20,7 @@ test('no screen claims more than checkout gives, at 320 px with large text', asy
   const gift = { type: 'gift_dish', giftDishId: venue.dishes.roll.id, minOrder: 1600 } as const;
   await newPromotion(venue, { title: 'Ужин', type: 'percent', value: 15 });
   await newPromotion(venue, { title: 'Курьер', type: 'free_delivery' });
-  await newPromotion(venue, { title: 'Ролл', ...gift });
+  const roll = await newPromotion(venue, { title: 'Ролл', ...gift });
   await newPromotion(other, { title: 'Всё меню', type: 'percent', value: 10 });
   const page = await signedInPage(await newCustomer(city), '/promotions');
   await enlargeText(page);
@@ -39,7 +39,13 @@ test('no screen claims more than checkout gives, at 320 px with large text', asy
   await expect(page.getByRole('cell', { name: /лучш/i })).toContainText(['240 ₽', '1 585 ₽']);
   expect(await layoutFaults(page)).toEqual([]);
 
-  await fillCart(page, venue, [{ dish: venue.dishes.set }]);
+  await page.goto(`/venue/${venue.id}?promotion=${roll.id}`);
+  await page.getByRole('button', { name: 'Добавить: Сет' }).click();
+  await expect(page.getByRole('group', { name: 'Акции заведения' })).toContainText(
+    /заменит акцию «Ужин».*Итог вырастет: 1\s825\s₽/,
+  );
+
+  await cartPill(page).click();
   await expect(cartOffers(page)).toContainText('Вместо акции «Ужин»: выгода больше на 65 ₽');
   await expect(cartOffers(page)).toContainText('Итог вырастет: 1 825 ₽ вместо 1 500 ₽');
   await expect(cartOffers(page)).toContainText('Выгода та же: 225 ₽');

@@ -121,7 +121,7 @@ test('the cart says why a gift beat the chosen offer, and lets it be declined', 
   await expect(page.getByRole('button', { pressed: true, name: /доставка/ })).toBeVisible();
 
   await fillCart(page, venue, [{ dish: pilaf }]);
-  await expect(cartOffers(page)).toContainText(/Добавьте на 100\s₽.*доставка.*Выгода 150\s₽/);
+  await expect(cartOffers(page)).toContainText(/добавить ещё на 100\s₽.*доставка.*Выгода 150\s₽/);
   await expect(cartOffers(page)).toContainText('итог меньше: 700 ₽ вместо 750 ₽');
 
   await page.getByRole('button', { name: 'Больше: Плов' }).click();

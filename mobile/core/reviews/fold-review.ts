@@ -16,5 +16,5 @@ export function foldReview(stored: string): { whole: string; start: string | nul
   const letters = Array.from(lines.slice(0, LINES).join('\n'));
   const cut = letters.slice(0, LETTERS).join('');
   const start = letters.length > LETTERS ? cut.replace(/\s\S{0,30}$/u, '') : cut;
-  return { whole, start: start === whole ? null : `${start.trimEnd()}…` };
+  return { whole, start: start === whole ? null : `${start.replace(/[\s.,;:]+$/, '')}…` };
 }

@@ -77,7 +77,7 @@ export function AdministeredCities({
   return (
     <List
       data={cityRows(cities, search)}
-      separator="none"
+      separator="line"
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => typeof row}
       onRefresh={onRefresh}

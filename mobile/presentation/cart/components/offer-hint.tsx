@@ -28,8 +28,6 @@ export function OfferHint({ quote }: { quote: Quote }): ReactElement | null {
 
   const displaced = quotedOffer(quote, quote.promotionId)?.promotion;
   const gain = format.roubles(hint.gain);
-  const totals = { total: format.roubles(hint.total), now: format.roubles(total) };
-  const change = hint.total < total ? 'lower' : hint.total > total ? 'higher' : 'same';
   return (
     <View style={tw.style('gap-2', displaced && 'border-t border-line pt-3')}>
       <View>
@@ -49,12 +47,8 @@ export function OfferHint({ quote }: { quote: Quote }): ReactElement | null {
             ? t('cart.hint.instead', { title: displaced.title, gain })
             : t('standing.applied', { saving: gain })}
         </AppText>
-        <AppText
-          variant="detail"
-          weight="medium"
-          tone={change === 'higher' ? 'default' : 'success'}
-        >
-          {t(`cart.hint.${change}`, totals)}
+        <AppText variant="detail" weight="medium" tone={hint.total > total ? 'default' : 'success'}>
+          {text.totalChange(hint.total, total)}
         </AppText>
       </View>
       {hint.additions.map((addition) => (

@@ -23,24 +23,26 @@ export function VenueCard({ venue, wantsFreeDelivery }: VenueCardProps): ReactEl
     wantsFreeDelivery && type === 'free_delivery';
   return (
     <View testID="venue-card">
-      <Card onPress={() => router.push(routes.venue(venue.id))}>
+      <Card
+        onPress={() => router.push(routes.venue(venue.id))}
+        footer={
+          <View style={tw`-my-2.5 flex-row flex-wrap items-center justify-between gap-x-3`}>
+            <View style={tw`max-w-full py-2`}>
+              <OpeningTag venue={venue} />
+            </View>
+            <CompareTick venue={venue} />
+          </View>
+        }
+      >
         <VenueIdentity venue={venue}>
-          <AppText variant="subheading" aria-level={2} numberOfLines={2}>
+          <AppText variant="subheading" aria-level={2} numberOfLines={4}>
             {venue.name}
           </AppText>
         </VenueIdentity>
         <VenueTerms venue={venue} />
-        <View style={tw`gap-2`}>
-          <OfferTag promotions={venue.promotions.filter(wanted)} />
-          <OfferTag promotions={venue.promotions.filter((offer) => !wanted(offer))} />
-          <View style={tw`max-w-3/5`}>
-            <OpeningTag venue={venue} />
-          </View>
-        </View>
+        <OfferTag promotions={venue.promotions.filter(wanted)} />
+        <OfferTag promotions={venue.promotions.filter((offer) => !wanted(offer))} />
       </Card>
-      <View style={tw`absolute bottom-2 right-4 max-w-1/3`}>
-        <CompareTick venue={venue} />
-      </View>
     </View>
   );
 }

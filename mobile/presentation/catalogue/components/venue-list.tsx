@@ -48,7 +48,7 @@ export function VenueList({ venues, onRefresh }: VenueListProps): ReactElement {
         keyExtractor={(venue) => venue.id}
         renderItem={({ item }) => <VenueCard venue={item} wantsFreeDelivery={wantsFreeDelivery} />}
         onRefresh={onRefresh}
-        ListHeaderComponentStyle={tw`flex-row items-center justify-between gap-3`}
+        ListHeaderComponentStyle={tw`flex-row flex-wrap items-center justify-between gap-x-3`}
         ListHeaderComponent={
           shown.length > 0 ? (
             <>

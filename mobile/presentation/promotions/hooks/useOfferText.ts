@@ -27,6 +27,8 @@ export interface OfferText {
   price: (promotion: PromotionKind, deliveryFee: number) => string | null;
   /** Выгода 120 ₽, Нужно ещё 300 ₽ */
   standing: (offer: Offer) => string;
+  /** Итог вырастет: 1 750 ₽ вместо 1 425 ₽ */
+  totalChange: (total: number, now: number) => string;
   /** Which offer checkout applies in this one's place, and why. */
   rival: (offer: Offer) => string | null;
 }
@@ -71,6 +73,11 @@ export function useOfferText(): OfferText {
         missing: format.roubles(offer.missing),
       });
     },
+    totalChange: (total, now) =>
+      t(`total.${total < now ? 'lower' : total > now ? 'higher' : 'same'}`, {
+        total: format.roubles(total),
+        now: format.roubles(now),
+      }),
     rival: (offer) => {
       const why = whyOutranked(offer);
       return why && offer.rival && t(`rival.${why}`, { benefit: benefit(offer.rival) });

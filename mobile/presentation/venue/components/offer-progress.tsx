@@ -18,12 +18,19 @@ export function OfferProgress({ promotion }: { promotion: PromotionListing }): R
   const text = useOfferText();
   const quote = useCartQuote(useTrailingCart()).data;
   const offer = quote && quotedOffer(quote, promotion.id);
-  const rival = offer && text.rival(offer);
   const applied = offer?.standing === 'applied';
+  const wouldWin = offer?.standing === 'needs_more' && !offer.rival;
+  const note =
+    quote && wouldWin
+      ? text.totalChange(offer.totalWhenReached, quote.total)
+      : offer && text.rival(offer);
 
   function describe(): string {
     if (applied) return t('venue.applied', { saving: format.roubles(offer.saving) });
-    if (offer?.standing === 'needs_more') {
+    if (wouldWin && quote?.promotion) {
+      return t('venue.instead', { needs: text.standing(offer), title: quote.promotion.title });
+    }
+    if (wouldWin) {
       const saving = format.roubles(offer.savingWhenReached);
       return `${text.standing(offer)}, ${t('thenSaves', { saving })}`;
     }
@@ -45,7 +52,7 @@ export function OfferProgress({ promotion }: { promotion: PromotionListing }): R
         <AppText variant="detail" weight="medium" tone={applied ? 'success' : 'default'}>
           {describe()}
         </AppText>
-        {rival ? <AppText variant="small">{rival}</AppText> : null}
+        {note ? <AppText variant="small">{note}</AppText> : null}
       </View>
     </View>
   );
