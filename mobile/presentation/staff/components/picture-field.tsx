@@ -13,10 +13,12 @@ import { usePictureUpload } from '../hooks/usePictureUpload';
 interface PictureFieldProps {
   label: string;
   value: string | null | undefined;
+  /** For a logo, which is shown whole. */
+  fit?: 'contain';
   onChange: (path: string | null) => void;
 }
 
-export function PictureField({ label, value, onChange }: PictureFieldProps): ReactElement {
+export function PictureField({ label, value, fit, onChange }: PictureFieldProps): ReactElement {
   const { t } = useTranslation(['menuEditor', 'common']);
   const { choose, uploading, error } = usePictureUpload((path) => onChange(path));
   const action = t(value ? 'picture.replace' : 'picture.choose');
@@ -25,6 +27,7 @@ export function PictureField({ label, value, onChange }: PictureFieldProps): Rea
       <ServerPicture
         path={value}
         size={96}
+        fit={fit}
         icon="image-outline"
         label={value ? label : undefined}
       />
