@@ -27,14 +27,20 @@ function outer(first: Term, second: Term): Term {
   return ranks.indexOf(second.rank ?? '') > ranks.indexOf(first.rank ?? '') ? second : first;
 }
 
+const isAdjective = ({ words }: Said): boolean =>
+  words.length === 1 && /(ыи|ои|ая|ое|ые|ски)$/.test(words[0]?.spelling ?? '');
+
+/** «Рисовая» may be noodles or porridge, and «кофейный» a cake. «Мороженое» is a noun. */
+const onlyDescribes = (said: Said): boolean =>
+  said.term.role === 'kind' && isAdjective(said) && !/(ое|ая)$/.test(said.term.id);
+
 function kindInName(heads: readonly Term[]): Term | undefined {
   const said = withRole(heads, 'kind');
   const firm = heads.flatMap(({ isFirm, suggests }) =>
     isFirm && suggests ? termOf(suggests) : [],
   );
-  // «Торт Капучино» is a cake, but «Кофейный чизкейк» is no coffee.
-  const isAdjective = (kind: Term): boolean => kind.rank === 'part' || kind.id === 'кофе';
-  const kinds = said.every(isAdjective) ? [...firm, ...said] : said;
+  // «Торт Капучино» is a cake, but «Рамен-лапша» is a soup.
+  const kinds = said.every(({ rank }) => rank === 'part') ? [...firm, ...said] : said;
   return kinds.length > 0 ? kinds.reduce(outer) : undefined;
 }
 
@@ -89,6 +95,18 @@ function isRoll(terms: readonly Term[], { pieces = 0 }: DishSize): boolean {
   return pieces >= FEWEST_PIECES_OF_A_ROLL || terms.some(({ role }) => role === 'name');
 }
 
+/** What a kind's word means among these neighbours. */
+function inContext(named: Term, terms: readonly Term[], category: Category): Term | undefined {
+  const filed = category.kind;
+  if (filed && yieldsTo(filed, named, terms)) return filed;
+  const isFish = terms.some(({ id }) => lineageOf(id).includes('рыба'));
+  if (named.id === 'стейк' && isFish) return termOf('шашлык');
+  const isFastFood = category.terms.some(({ id }) => ['бургер', 'шаурма', 'сэндвич'].includes(id));
+  if (named.id === 'ролл' && isFastFood) return termOf('врап');
+  // «Картошка» among the desserts.
+  return named.course === 'гарнир' && category.course === 'десерт' ? undefined : named;
+}
+
 /** The kind comes from the name or, failing that, from the category. */
 export function chooseKind(
   said: readonly Said[],
@@ -96,16 +114,20 @@ export function chooseKind(
   size: DishSize,
 ): Term | undefined {
   const terms = said.map(({ term }) => term);
-  const heads = said.filter(({ isHead }) => isHead).map(({ term }) => term);
+  const head = said.filter(({ isHead }) => isHead);
+  const heads = head.filter((one) => !onlyDescribes(one)).map(({ term }) => term);
   const named = kindInName(heads);
-  const filed = category.kind;
-  const isFish = terms.some(({ id }) => lineageOf(id).includes('рыба'));
-  if (named?.id === 'стейк' && isFish && filed?.rank !== 'holder') return termOf('шашлык');
-  if (named) return filed && yieldsTo(filed, named, terms) ? filed : named;
+  if (named) return inContext(named, terms, category);
+
+  // «Крабовый» or «С тунцом» needs its heading to make sense.
+  const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);
   if (filed) return filed.id === 'суши' && isRoll(terms, size) ? termOf('ролл') : filed;
+  const described = head.find(onlyDescribes)?.term;
+  if (described && !head.every(isAdjective)) return described;
   return (
     suggestedKind(heads, category) ??
     suggestedKind(category.isMixed ? [] : category.terms, category) ??
-    kindByMaking(terms, category, size)
+    kindByMaking(terms, category, size) ??
+    described
   );
 }

@@ -35,6 +35,8 @@ export function tellingFillings(
   const isUsual = ({ id }: Term): boolean => ofName.includes(id) || ofKind.includes(id);
 
   const unusual = fillings.filter((term) => term.isProtein || !isUsual(term));
+  // «Курица с овощами» is chicken, but «грибы с овощами» are not just mushrooms.
+  if (fillings.some(({ isProtein }) => isProtein)) plain.push('овощи');
   const main = unusual.filter((term) => !isGarnish(term) && !plain.includes(term.id));
   const telling = main.length > 0 ? main : unusual;
   const proteins = telling.filter(({ isProtein }) => isProtein);

@@ -9,6 +9,8 @@ export interface Category {
   /** Only where it names one class of food: «Пицца и паста» leaves the kind open. */
   kind?: Term;
   course?: string;
+  /** Of a category that names several, such as «Салаты и закуски», its only kind. */
+  likelyKind?: Term;
   /** Whether it names several. */
   isMixed: boolean;
   terms: readonly Term[];
@@ -31,7 +33,8 @@ export const readCategory = remembering((name: string): Category => {
 
   const allCourses = new Set([...kinds.map((kind) => kind.course), ...courses.map(({ id }) => id)]);
   const [course] = allCourses.size === 1 ? allCourses : [];
-  return { kind: isMixed ? undefined : kinds[0], course, isMixed, terms, size };
+  const likelyKind = kinds.length === 1 ? kinds[0] : undefined;
+  return { kind: isMixed ? undefined : kinds[0], likelyKind, course, isMixed, terms, size };
 });
 
 /** «Запечённые роллы», «Холодные напитки». «Мангал» says how its fish is cooked, but not its bread. */
@@ -58,8 +61,9 @@ export function addedByCategory(
   const added = cookingOf(category, terms, kind);
   if (terms.some(({ role }) => role === 'name')) return added;
 
-  const animals = category.terms.filter(({ isProtein, parent }) => isProtein && parent);
-  if (animals.length === 1 && !terms.some(({ isProtein }) => isProtein)) added.push(...animals);
+  const animals = category.terms.filter(({ isProtein }) => isProtein);
+  const isOneAnimal = animals.length === 1 && animals[0]?.parent;
+  if (isOneAnimal && !terms.some(({ isProtein }) => isProtein)) added.push(...animals);
   // A category that the lexicon lacks may be the dish's very name: «С курицей» in «Момо».
   const isUnplaced = !kind && !category.course;
   const names = withRole(category.terms, 'name');

@@ -32,12 +32,20 @@ interface Parts {
 /** The words as this kind of dish means them: a «горячий» roll is in tempura. */
 function asMeant(terms: Term[], kind: Term | undefined): Term[] {
   const { reads, alone } = habits[kind?.id ?? ''] ?? {};
-  const isAlone = !terms.some(
-    ({ id, role }) => !alone?.[id] && (role === 'filling' || role === 'name'),
-  );
-  return terms.flatMap((term) => {
-    const [instead, also] = [reads?.[term.id], isAlone && alone?.[term.id]];
-    return [instead ? termOf(instead) : term, ...(also ? [termOf(also)] : [])];
+  const isAllThatIsSaid = (id: string, also: Term): boolean =>
+    terms.every(
+      (other) =>
+        other.id === id ||
+        also.usual.includes(other.id) ||
+        (other.role !== 'filling' && other.role !== 'name'),
+    );
+  return terms.flatMap((term, at) => {
+    // «С жареным лососем» is about the salmon.
+    const isOfFilling = term.id === 'жареный' && terms[at + 1]?.isProtein;
+    const instead = isOfFilling ? undefined : reads?.[term.id];
+    const also = alone?.[term.id];
+    const meant = instead ? termOf(instead) : term;
+    return also && isAllThatIsSaid(term.id, termOf(also)) ? [meant, termOf(also)] : [meant];
   });
 }
 
@@ -70,7 +78,9 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
 function detailsOf(parts: Parts, category: Category): Meaning['details'] {
   const facets: Record<string, Term[]> = {
     sauce: parts.sauces,
-    protein: parts.usualFillings.filter(({ isProtein, parent }) => isProtein && parent),
+    protein: parts.usualFillings.filter(
+      ({ isProtein, id }) => isProtein && id !== 'мясо' && id !== 'рыба',
+    ),
   };
   for (const term of withRole(parts.terms, 'detail')) (facets[term.facet ?? ''] ??= []).push(term);
   // With nothing but a name to go by, the categories must not disagree.
@@ -96,6 +106,7 @@ function impliedBy({ kind, names, fillings, usualFillings }: Parts, category: Ca
   return [
     ...ofName.filter(({ isProtein, role }) => (isProtein ? !namesProtein : role !== 'cooking')),
     ...ofKind.filter(({ isProtein }) => isProtein && !namesProtein),
+    ...(kind?.id === 'шашлык' ? [termOf('мангал')] : []),
     // Which of «Кофе и чай» a dish is, only its name can say.
     ...category.terms.filter(({ role, id }) => role !== 'kind' || (!kind && id !== SAUCE)),
   ];

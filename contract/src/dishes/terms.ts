@@ -92,6 +92,7 @@ export function readLexicon(): Entry[] {
     ...parseEach(fillings.proteins, (parent) => ({ role: 'filling', isProtein: true, parent })),
     ...parse(fillings.bonyCuts, { role: 'filling' }, 'animal'),
     ...parse(fillings.softCuts, { role: 'detail', facet: 'cut' }, 'animal'),
+    ...parse(fillings.doughs, { role: 'detail', facet: 'dough' }),
     ...parse(fillings.looseFillings, { role: 'filling' }),
     ...parseEach(fillings.otherFillings, (parent) => ({ role: 'filling', parent })),
     ...parse(fillings.sauces, { role: 'sauce' }),

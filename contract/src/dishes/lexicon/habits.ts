@@ -9,7 +9,7 @@ export interface Habit {
   anySauce?: true;
   /** A bare number beside it counts pieces, or centimetres. */
   number?: 'pieces' | 'centimetres';
-  /** What a word stands for when it is all that the name says. */
+  /** What a word says as well, when the name says nothing else. */
   alone?: Record<string, string>;
 }
 
@@ -23,10 +23,14 @@ const sushi: Habit = {
 
 /** What holds for some kinds only. */
 export const habits: Record<string, Habit> = {
+  // Dishes of no kind, such as «Креветки в кляре».
+  '': { reads: { темпура: 'фри' }, number: 'pieces' },
   пицца: {
-    borrows: 'бургер, шаурма, шашлык, хот дог, тако, буррито, лазанья, торт, оджахури, чахохбили',
-    plain: 'сыр, томат',
+    borrows:
+      'бургер, шаурма, шашлык, хот дог, тако, буррито, лазанья, торт, оджахури, чахохбили, тарелка, люля',
+    plain: 'сыр, томат, тарелка',
     reads: { домашний: 'фирменный', вегетарианский: 'овощи', морской: 'морепродукты' },
+    alone: { ананас: 'гавайская' },
     number: 'centimetres',
   },
   пирог: { number: 'centimetres' },
@@ -38,6 +42,7 @@ export const habits: Record<string, Habit> = {
       теплый: 'темпура',
       жареный: 'темпура',
       фри: 'темпура',
+      гриль: 'опаленный',
       сливки: 'сыр',
       вегетарианский: 'овощи',
     },
@@ -53,10 +58,20 @@ export const habits: Record<string, Habit> = {
     plain: 'салат',
     reads: { вегетарианский: 'овощи', морской: 'морепродукты', теплый: 'подогретый' },
     alone: { свежий: 'овощи' },
+    anySauce: true,
   },
   суп: { plain: 'лапша, яйцо, сливки', alone: { лапша: 'курица' } },
-  лапша: { reads: { гречка: 'соба', пшеница: 'удон', вегетарианский: 'овощи' }, anySauce: true },
-  рис: { reads: { вок: 'жареный' }, anySauce: true },
+  лапша: {
+    reads: {
+      гречка: 'соба',
+      рис: 'рисовая лапша',
+      яйцо: 'яичная лапша',
+      пшеница: 'удон',
+      вегетарианский: 'овощи',
+    },
+    anySauce: true,
+  },
+  рис: { reads: { вок: 'тяхан', жареный: 'тяхан' }, anySauce: true },
   паста: { plain: 'сыр, сливки', anySauce: true },
   ризотто: { plain: 'сыр, сливки' },
   картофель: {
