@@ -8,7 +8,7 @@ import {
   type OrderRequest,
   type VenueDraft,
 } from '@yuzhny-stol/contract';
-import { newCity, newCustomer, newOrder, newVenue } from '../support/arrange';
+import { administrator, newCity, newCustomer, newOrder, newVenue } from '../support/arrange';
 import { expect, test } from '../support/fixtures';
 import {
   cartPill,
@@ -290,4 +290,24 @@ test('an order that never arrives is said not to have, until the customer has re
   await page.goto('/cart');
   await notice.getByRole('button', { name: 'Понятно' }).click();
   await expect(notice).toBeHidden();
+});
+
+test('a customer who is blocked during checkout is told why, and cannot confirm', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/403/);
+  const { customer, reachCheckout } = await arrange();
+  const page = await signedInPage(customer);
+  await reachCheckout(page);
+  await fillAddress(page);
+  await page.route('**/api/orders', async (route) => {
+    const body = { blocked: true, reason: 'Ложные заказы' };
+    await (await administrator()).call(endpoints.blockUser, { params: { id: customer.id }, body });
+    await route.continue();
+  });
+
+  await confirmButton(page).click();
+  await expect(page.getByRole('alert')).toContainText('Ложные заказы');
+  await expect(confirmButton(page)).toBeDisabled();
 });

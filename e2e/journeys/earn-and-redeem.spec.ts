@@ -37,7 +37,8 @@ test('Acceptance check 7: Earn on delivery', async ({ signedInPage }) => {
   const order = await orderDish(page, customer, 'Утка');
 
   const card = incomingCard(kitchen, order);
-  await expect(card).toContainText(/1 ×Утка.*Садовая, 1.*Получить наличными1\s080\s₽.*Анна/);
+  await card.getByRole('button', { expanded: false }).click();
+  await expect(card).toContainText(/1 ×Утка.*Садовая, 1.*Получить наличными: 1\s080\s₽.*Анна/);
   await expect.poll(isRinging).toBe(true);
   await card.getByRole('button', { name: 'Принять' }).click();
   await expect.poll(isRinging).toBe(false);
@@ -69,6 +70,7 @@ test('Acceptance check 8: Redeem', async ({ signedInPage }) => {
 
   const kitchen = await signedInPage(venue.operator, '/work');
   const card = incomingCard(kitchen, order);
+  await card.getByRole('button', { expanded: false }).click();
   await expect(card.getByRole('list', { name: 'Блюда' })).toHaveText(/Пирог.*За баллы/);
   await card.getByRole('button', { name: 'Отклонить' }).click();
   const reject = kitchen.getByRole('button', { name: 'Отклонить заказ' });

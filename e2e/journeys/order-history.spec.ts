@@ -85,7 +85,7 @@ test('a customer cancels, gets the points back, and the operator is told', async
   await expect(page.getByRole('status')).toContainText(/Заказ отменён.*Вернули 600\sбаллов/);
   await expect(page.getByRole('button', { name: 'Отменить заказ' })).toBeHidden();
 
-  await expect(alertSaying(kitchen, `Клиент отменил заказ № ${order.number}`)).toBeVisible();
+  await expect(kitchen.getByText(`Клиент отменил заказ № ${order.number}`)).toBeVisible();
   await expect(incomingCard(kitchen, order)).toBeHidden();
 });
 

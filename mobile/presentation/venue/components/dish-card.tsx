@@ -42,8 +42,9 @@ export function DishCard({ venue, row, groups, access, onOpen }: DishCardProps):
     from ? t('from', { price: format.roubles(amount) }) : format.roubles(amount);
   const wordPoints = ({ amount, from }: LowestPrice): string =>
     from ? t('fromPoints', { count: amount }) : format.points(amount);
-  const points = facts.points && wordPoints(facts.points);
-  const charge = (forPoints && points) || wordRoubles(facts.price);
+  const wordOffer = ({ amount, from }: LowestPrice): string =>
+    t(from ? 'orPointsFrom' : 'orPoints', { amount: format.number(amount) });
+  const charge = forPoints && facts.points ? wordPoints(facts.points) : wordRoubles(facts.price);
   const measures = sizes
     .map(({ portion, weightG }) => portion ?? (weightG && format.weight(weightG)))
     .filter(Boolean)
@@ -54,7 +55,7 @@ export function DishCard({ venue, row, groups, access, onOpen }: DishCardProps):
     .join(' · ');
   const remarks = [
     soldOut && ({ tone: 'warning', text: t('soldOut') } as const),
-    !forPoints && points && ({ tone: 'accent', text: points } as const),
+    !forPoints && facts.points && ({ tone: 'accent', text: wordOffer(facts.points) } as const),
     !plain && inCart > 0 && ({ tone: 'success', text: t('dish.inCart', { qty: inCart }) } as const),
   ].filter((remark) => !!remark);
 
