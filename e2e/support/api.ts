@@ -9,7 +9,7 @@ import {
 
 export type Call = <E extends Endpoint>(
   endpoint: E,
-  input?: EndpointInput<E>,
+  input?: Omit<EndpointInput<E>, 'headers'> & Pick<CallParts, 'headers'>,
 ) => Promise<EndpointResult<E>>;
 
 /** A user as they were at sign-in, with a way to call the API as them. */

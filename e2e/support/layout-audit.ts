@@ -25,7 +25,10 @@ function findLayoutFaults(): string[] {
   const SLACK = 2;
   const LONGEST_WORD = 16;
   const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  // A tab that was left lies under the open one.
+  const coveredScreens = [...layer.querySelectorAll('[aria-hidden=true]')].filter(({ clientHeight }) => clientHeight > innerHeight / 2);
   const isDrawn = (element: Element) =>
+    !coveredScreens.some((screen) => screen.contains(element)) &&
     element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
   const ancestry = (element: Element | null): Element[] =>
     element ? [element, ...ancestry(element.parentElement)] : [];
@@ -53,7 +56,7 @@ function findLayoutFaults(): string[] {
     const scroller = around.find(scrolls);
     const frames = around
       .slice(0, scroller && around.indexOf(scroller))
-      .filter((frame) => getComputedStyle(frame).overflow === 'hidden');
+      .filter((frame) => /hidden|clip/.test(getComputedStyle(frame).overflow));
 
     for (const { 0: text, index } of node.data.matchAll(/[\p{L}\p{N}₽]+/gu)) {
       const range = new Range();
