@@ -115,6 +115,9 @@ const tours: Record<
     user: ({ venue }) => venue.operator,
     stops: [
       { route: '/work', shows: DISH },
+      { route: '/operator/hours', shows: /Нерабочие даты|Closed dates/ },
+      { route: '/operator/ended-orders', shows: /^(Доставлен|Delivered)$/ },
+      { route: '/operator/statement', shows: /Лучший день|Best day/ },
       { route: '/operator/menu', shows: DISH },
       { route: '/operator/categories', shows: 'Горячее' },
       {
