@@ -98,6 +98,7 @@ const tours: Record<
         shows: DISH,
       },
       { route: '/cart', shows: OFFER },
+      { route: '/cheaper-elsewhere', shows: DISH },
       { route: '/checkout', shows: /1\s275/ },
       { route: '/orders', shows: VENUE },
       { route: '/order/[id]', address: ({ delivered }) => `/order/${delivered.id}`, shows: DISH },
