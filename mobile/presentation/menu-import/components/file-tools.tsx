@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exportMenu } from '@/core/menu-import/services/menu-file.service';
+import { showError } from '@/presentation/shared/lib/errors';
+import { WriteButton } from '@/presentation/staff/components/write-button';
+import { AppText } from '@/presentation/theme/components/app-text';
+import { Card } from '@/presentation/theme/components/card';
+import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
+import { DishPhotos } from './dish-photos';
+
+/** What the screen offers before a file is picked. The photos and the export need a menu. */
+export function FileTools({ venueId }: { venueId: string }): ReactElement {
+  const { t } = useTranslation('menuImport');
+  const menu = useVenuePage(venueId).data?.categories ?? [];
+  const exporting = useMutation({ mutationFn: exportMenu, onError: showError });
+
+  return (
+    <>
+      <Card variant="filled">
+        <AppText variant="subheading">{t('intro.title')}</AppText>
+        <AppText variant="detail" tone="muted">
+          {t('intro.hint')}
+        </AppText>
+      </Card>
+      {menu.some(({ dishes }) => dishes.length > 0) && (
+        <>
+          <DishPhotos menu={menu} />
+          <Card>
+            <AppText variant="subheading">{t('export.title')}</AppText>
+            <AppText variant="detail" tone="muted">
+              {t('export.hint')}
+            </AppText>
+            <WriteButton
+              label={t('export.save')}
+              icon="download-outline"
+              variant="secondary"
+              size="medium"
+              loading={exporting.isPending}
+              onPress={() => exporting.mutate(venueId)}
+            />
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
