@@ -24,7 +24,10 @@ async function arrange(opens: string, closes: string) {
 test('a customer sees when a paused venue is back, and "opens at" skips a closed date', async ({
   service,
   signedInPage,
+  browserErrors,
 }) => {
+  // The evening passes in an instant, and access tokens run out with it.
+  browserErrors.allow(/401/);
   await service.setClock('2027-03-05T19:00');
   const { venue, customer, place } = await arrange('10:00', '22:00');
   const saturdays = await place(1, '2027-03-06T13:00');

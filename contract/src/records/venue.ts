@@ -135,13 +135,13 @@ export const venueDraftSchema = z.object({
 });
 export type VenueDraft = z.infer<typeof venueDraftSchema>;
 
-export const MOST_CLOSED_DATES = 100;
+const MOST_CLOSED_DATES = 100;
 
 /** What an operator may change of a venue. */
 export const scheduleChangeSchema = z
   .object({
-    /** Null ends a pause. */
-    pausedUntil: instantField.nullable(),
+    /** Null ends a pause. Deadlines are counted on from it, so it stops well short of the year 9999. */
+    pausedUntil: instantField.regex(/^[12]/).nullable(),
     closedDates: z
       .array(dateField)
       .max(MOST_CLOSED_DATES)

@@ -1,8 +1,9 @@
-import { SECOND } from '@yuzhny-stol/contract';
+import { SECOND, type Venue } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isPaused, pauseEnd, pauseLengths } from '@/core/staff/pauses';
+import { useCities } from '@/presentation/cities/hooks/useCities';
 import { useNow } from '@/presentation/clock/hooks/useNow';
 import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
 import { AppText } from '@/presentation/theme/components/app-text';
@@ -19,9 +20,16 @@ function PauseChoices({ onDone }: { onDone: () => void }): ReactElement {
   const format = useFormat();
   const now = useNow(10 * SECOND);
   const { venue, venues, choose } = useOperatedVenue();
+  const cities = useCities().data;
   const { mutate, isPending } = usePause();
   if (!venue) return <Skeleton height={48} count={3} />;
 
+  // The branches of a chain share a name.
+  const labelOf = ({ name, cityId }: Venue): string => {
+    const isShared = venues.some((other) => other.name === name && other.cityId !== cityId);
+    const city = cities?.find(({ id }) => id === cityId);
+    return isShared && city ? `${name}, ${city.name}` : name;
+  };
   const pauseUntil = (until: number | null): void =>
     mutate({ venueId: venue.id, until }, { onSuccess: onDone });
   return (
@@ -29,7 +37,7 @@ function PauseChoices({ onDone }: { onDone: () => void }): ReactElement {
       {venues.length > 1 && (
         <ChipRow
           label={t('venue')}
-          options={venues.map(({ id, name }) => ({ value: id, label: name }))}
+          options={venues.map((one) => ({ value: one.id, label: labelOf(one) }))}
           value={venue.id}
           onChange={choose}
         />
