@@ -12,7 +12,6 @@ import { Icon } from '@/presentation/theme/components/icon';
 import { Tap } from '@/presentation/theme/components/tap';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
-import { useOtherCity } from '../hooks/useOtherCity';
 import { usePricedCart } from '../hooks/usePricedCart';
 import { useTextRoom } from '../hooks/useTextRoom';
 import { useTrailingCart } from '../hooks/useTrailingCart';
@@ -25,7 +24,6 @@ export function CartPill(): ReactElement | null {
   const cart = useTrailingCart();
   const { venue, items } = cart;
   const { current, shown, changes } = usePricedCart(cart);
-  const city = useOtherCity();
   const room = useTextRoom();
   if (!venue) return null;
 
@@ -36,7 +34,6 @@ export function CartPill(): ReactElement | null {
     !online && t('errors:offline'),
     changes.length > 0 && t('pill.changed'),
     needsMending && t('pill.mend'),
-    city && t('pill.otherCity', { city }),
     missing > 0 && t('pill.missing', { missing: format.roubles(missing) }),
   ];
 
