@@ -121,6 +121,7 @@ const tours: Record<
       { route: '/operator/statement', shows: /Лучший день|Best day/ },
       { route: '/operator/menu', shows: DISH },
       { route: '/operator/categories', shows: 'Горячее' },
+      { route: '/operator/menu-file', shows: /Скачать XLSX|Download XLSX/ },
       {
         route: '/operator/dish',
         address: ({ venue }) => `/operator/dish?dishId=${venue.dishes.roll.id}`,
