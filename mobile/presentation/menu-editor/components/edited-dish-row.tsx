@@ -93,7 +93,7 @@ export function EditedDishRow({ sizes, groups, onQuickEdit }: EditedDishRowProps
         sizes.map((size, index) => (
           // By place, since the list reuses this row for other dishes.
           <View key={index} style={tw`flex-row items-center gap-3 pl-16`}>
-            <View style={tw`flex-1`}>
+            <View style={tw`flex-1 py-1`}>
               <SizeFacts size={size} groups={groups} />
             </View>
             {switchOf(size)}

@@ -54,7 +54,6 @@ export function GroupEditor({ venue, group }: GroupEditorProps): ReactElement {
         value={dishIds.value}
         onChange={dishIds.onChange}
       />
-      <OptionList control={control} />
       <FormField
         control={control}
         name="min"
@@ -69,6 +68,7 @@ export function GroupEditor({ venue, group }: GroupEditorProps): ReactElement {
         hint={t('group.maxHint')}
         inputMode="numeric"
       />
+      <OptionList control={control} />
       {group && (
         <RemoveButton
           label={t('group.remove')}
