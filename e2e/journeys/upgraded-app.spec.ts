@@ -44,7 +44,8 @@ test("the first release's storage draws offline, and its unanswered order is fou
   cutConnection,
   browserErrors,
 }) => {
-  browserErrors.allow(/404/);
+  // The stored user also operated a venue, and the device names others that this server lacks.
+  browserErrors.allow(/403|404/);
   const city = await newCity();
   const venue = await newVenue(city, {
     dishes: {

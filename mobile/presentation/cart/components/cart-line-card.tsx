@@ -103,7 +103,7 @@ export function CartLineCard({
       }
     >
       <Tap
-        aria-label={t('line.edit', { name: spokenName, price: each })}
+        accessibilityHint={t('line.change')}
         onPress={onEdit}
         style={tw`mr-9 min-h-11 flex-row gap-3`}
       >

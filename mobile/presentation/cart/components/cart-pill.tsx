@@ -30,12 +30,13 @@ export function CartPill(): ReactElement | null {
   const count = items.reduce((sum, item) => sum + item.qty, 0);
   const missing = missingToMinimum(shown);
   const needsMending = shown?.blockers.some(isLineBlocker);
-  const remarks = [
+  const dishes = t('common:dishes', { count });
+  const remark = [
     !online && t('errors:offline'),
     changes.length > 0 && t('pill.changed'),
     needsMending && t('pill.mend'),
     missing > 0 && t('pill.missing', { missing: format.roubles(missing) }),
-  ];
+  ].find(Boolean);
 
   return (
     <Tap
@@ -47,11 +48,11 @@ export function CartPill(): ReactElement | null {
     >
       {room === 'wide' && <Icon name="bag-handle-outline" size={22} tone="inverse" />}
       <View style={tw`flex-1`}>
-        <AppText weight="medium" tone="inverse" numberOfLines={1}>
-          {t('title')} · {t('common:dishes', { count })}
+        <AppText weight="medium" tone="inverse">
+          {room === 'wide' ? `${t('title')} · ${dishes}` : t('title')}
         </AppText>
-        <AppText variant="small" tone="inverse" numberOfLines={1}>
-          {remarks.find(Boolean) || venue.name}
+        <AppText variant="small" tone="inverse" numberOfLines={remark ? undefined : 1}>
+          {remark || (room === 'wide' ? venue.name : dishes)}
         </AppText>
       </View>
       <AppText

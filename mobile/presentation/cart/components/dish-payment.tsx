@@ -23,14 +23,12 @@ export function DishPayment({ choice }: { choice: DishChoice }): ReactElement | 
       <Card rows role="radiogroup" aria-label={t('dish.payment')}>
         <OptionRow
           label={t('dish.forRoubles')}
-          icon="wallet-outline"
           value={format.roubles(dish.price)}
           selected={!item.paidWithPoints}
           onPress={() => setForPoints(false)}
         />
         <OptionRow
           label={t('forPoints')}
-          icon="sparkles-outline"
           value={format.points(price)}
           selected={item.paidWithPoints}
           disabled={affordable < 1}

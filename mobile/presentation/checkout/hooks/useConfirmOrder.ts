@@ -12,6 +12,16 @@ import { mayHavePlacedOrder, submitOrder, submitting } from '../lib/submit-order
 import { useCheckoutDraft } from '../store/useCheckoutDraft';
 import type { DeliveryForm } from './useDeliveryForm';
 
+/** Each gets a notice or the changed-terms sheet, which a toast would only cover. */
+const toldOnScreen = [
+  'too_many_waiting_orders',
+  'account_blocked',
+  'dish_unavailable',
+  'option_unavailable',
+  'paid_option_with_points',
+  'choice_needed',
+] as const;
+
 interface OrderConfirmation {
   /** Give it the quote that is on screen: the order is placed at those figures or not at all. */
   confirmOrder: (shown: Quote) => void;
@@ -37,8 +47,7 @@ export function useConfirmOrder(
     }
     onTrouble();
     if (mayHavePlacedOrder(error) || showFieldProblems(form, error)) return;
-    // These two have a notice of their own, which stays.
-    if (!hasErrorCode(error, 'too_many_waiting_orders', 'account_blocked')) showError(error);
+    if (!hasErrorCode(error, ...toldOnScreen)) showError(error);
     // A new quote brings the blocker, with the button that mends it.
     for (const queryKey of [queryKeys.quotes.all, queryKeys.me, queryKeys.venues.all]) {
       void client.invalidateQueries({ queryKey });
