@@ -13,7 +13,7 @@ interface ClockedService {
 export const test = base.extend<object, { service: ClockedService }>({
   service: [
     async ({}, use) => {
-      const server = fork(new URL('clocked-server.ts', import.meta.url), {
+      const server = fork(new URL('../../server/testing/clocked-server.ts', import.meta.url), {
         execArgv: ['--import', 'tsx'],
         env: {},
       });

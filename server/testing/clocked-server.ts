@@ -1,14 +1,14 @@
-// Run by `clocked-service.ts`: the real app on an empty database, with a clock that its parent sets.
+// For browser journeys: the real app on an empty database, with a clock that its parent sets.
 import type { AddressInfo } from 'node:net';
 import { demoSignIn } from '@yuzhny-stol/contract';
-import { buildApp } from '../../server/src/app';
-import { openEmbeddedEngine } from '../../server/src/database/embedded-engine';
-import { fixedCode } from '../../server/src/demo/fixed-code';
-import { jobs } from '../../server/src/jobs/jobs';
-import { runJobs } from '../../server/src/jobs/run-jobs';
-import { randomToken } from '../../server/src/platform/digest';
-import { readEnvironment, settingsFrom } from '../../server/src/platform/environment';
-import { webBuildFolder } from '../../server/src/platform/paths';
+import { buildApp } from '../src/app';
+import { openEmbeddedEngine } from '../src/database/embedded-engine';
+import { fixedCode } from '../src/demo/fixed-code';
+import { jobs } from '../src/jobs/jobs';
+import { runJobs } from '../src/jobs/run-jobs';
+import { randomToken } from '../src/platform/digest';
+import { readEnvironment, settingsFrom } from '../src/platform/environment';
+import { webBuildFolder } from '../src/platform/paths';
 
 let lead = 0;
 const { db, changes } = await openEmbeddedEngine();
