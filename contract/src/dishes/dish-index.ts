@@ -1,9 +1,10 @@
 import type { DishReading, Meaning } from './meaning';
 import { hasAskedSize, readQuery, type Query, type Wanted } from './read-query';
-import { ONLY_A_FLAVOUR, searchCostsOf } from './search-costs';
+import { MOST_FOR_A_WORD, searchCostsOf } from './search-costs';
 import { termOf } from './vocabulary';
+import { WordList } from './word-list';
 
-const MISSED_OPTIONAL = 1;
+const MISSED_OPTIONAL = 10;
 /** A query of nothing but a size fits a good part of any city. */
 const MOST_BY_SIZE_ALONE = 200;
 
@@ -13,6 +14,8 @@ interface Entry<Dish> {
   weight: number;
   dishes: Dish[];
 }
+
+type Costs<Dish> = Map<Entry<Dish>, number>;
 
 export interface Hit<Dish> {
   meaning: Meaning;
@@ -27,39 +30,72 @@ export interface Found<Dish> {
   isAskedSize(dish: DishReading): boolean;
 }
 
-function keyOf({ identity, course, details, asides, implied, isHouseRecipe }: Meaning): string {
-  return [identity, course, Object.entries(details), asides, implied, isHouseRecipe].join('|');
+/** The entries that one term finds, and what finding each by it costs. */
+interface Postings<Dish> {
+  entries: Entry<Dish>[];
+  costs: number[];
+}
+
+const isSameList = (a: readonly string[], b: readonly string[]): boolean =>
+  a === b || a.join() === b.join();
+
+/** For two of one identity. */
+function readsAlike(a: Meaning, b: Meaning): boolean {
+  return (
+    a.course === b.course &&
+    a.isHouseRecipe === b.isHouseRecipe &&
+    isSameList(a.asides, b.asides) &&
+    isSameList(a.implied, b.implied) &&
+    isSameList(Object.values(a.details), Object.values(b.details))
+  );
 }
 
 /** Finds dishes by what they are. A search costs by the meanings that it finds, not by all dishes. */
 export class DishIndex<Dish extends DishReading> {
-  private readonly entries = new Map<string, Entry<Dish>>();
-  /** For each term, the entries that it finds, and what finding them by it costs. */
-  private readonly byTerm = new Map<string, Map<Entry<Dish>, number>>();
-  private readonly ownWords = new Set<string>();
+  private readonly byIdentity = new Map<string, Entry<Dish>[]>();
+  private readonly byTerm = new Map<string, Postings<Dish>>();
+  private readonly ownWords = new WordList();
 
   /** Dishes that read alike are given one `meaning` object, so that a city's take little memory. */
   add(dish: Dish): void {
-    const key = keyOf(dish.meaning);
-    const entry = this.entries.get(key) ?? this.addEntry(key, dish.meaning);
-    dish.meaning = entry.meaning;
-    entry.dishes.push(dish);
+    const alike = this.byIdentity.get(dish.meaning.identity) ?? [];
+    const known = alike.find(({ meaning }) => readsAlike(meaning, dish.meaning));
+    if (known) {
+      dish.meaning = known.meaning;
+      known.dishes.push(dish);
+      return;
+    }
+    const { weight, terms } = searchCostsOf(dish.meaning);
+    const entry = { meaning: dish.meaning, weight, dishes: [dish] };
+    this.byIdentity.set(dish.meaning.identity, alike.concat(entry));
+    for (const [term, cost] of terms) {
+      const postings = this.byTerm.get(term);
+      postings?.entries.push(entry);
+      postings?.costs.push(cost);
+      if (postings) continue;
+      this.byTerm.set(term, { entries: [entry], costs: [cost] });
+      if (termOf(term).isUnknown) this.ownWords.add(term);
+    }
   }
 
+  /** The dish must be in the index. */
   remove(dish: Dish): void {
-    const key = keyOf(dish.meaning);
-    const entry = this.entries.get(key);
-    const at = entry?.dishes.indexOf(dish) ?? -1;
-    if (!entry || at < 0) return;
-    entry.dishes.splice(at, 1);
+    const { identity } = dish.meaning;
+    const alike = this.byIdentity.get(identity) ?? [];
+    const entry = alike.find(({ meaning }) => meaning === dish.meaning) as Entry<Dish>;
+    entry.dishes.splice(entry.dishes.indexOf(dish), 1);
     if (entry.dishes.length > 0) return;
-    this.entries.delete(key);
+
+    alike.splice(alike.indexOf(entry), 1);
+    if (alike.length === 0) this.byIdentity.delete(identity);
     for (const term of searchCostsOf(entry.meaning).terms.keys()) {
-      const found = this.byTerm.get(term);
-      found?.delete(entry);
-      if (found?.size !== 0) continue;
+      const { entries, costs } = this.byTerm.get(term) as Postings<Dish>;
+      const at = entries.indexOf(entry);
+      entries.splice(at, 1);
+      costs.splice(at, 1);
+      if (entries.length > 0) continue;
       this.byTerm.delete(term);
-      this.ownWords.delete(term);
+      if (termOf(term).isUnknown) this.ownWords.delete(term);
     }
   }
 
@@ -73,56 +109,53 @@ export class DishIndex<Dish extends DishReading> {
     return { hits, isAskedSize };
   }
 
-  private addEntry(key: string, meaning: Meaning): Entry<Dish> {
-    const { weight, terms } = searchCostsOf(meaning);
-    const entry = { meaning, weight, dishes: [] };
-    this.entries.set(key, entry);
-    for (const [term, cost] of terms) {
-      const found = this.byTerm.get(term) ?? new Map<Entry<Dish>, number>();
-      this.byTerm.set(term, found.set(entry, cost));
-      if (termOf(term).isUnknown) this.ownWords.add(term);
-    }
-    return entry;
-  }
-
   /** The entries that answer one word of a query, each at its lowest cost. */
-  private answering({ terms }: Wanted): ReadonlyMap<Entry<Dish>, number> {
-    const known = [...terms].filter(([term]) => this.byTerm.has(term));
-    const [only] = known;
-    if (only?.[1] === 0 && known.length === 1) return this.byTerm.get(only[0]) ?? new Map();
-    const lowest = new Map<Entry<Dish>, number>();
-    for (const [term, extra] of known) {
-      this.byTerm.get(term)?.forEach((cost, entry) => {
-        if (cost + extra < (lowest.get(entry) ?? Infinity)) lowest.set(entry, cost + extra);
+  private answering({ terms }: Wanted, among?: Costs<Dish>): Costs<Dish> {
+    const lowest: Costs<Dish> = new Map();
+    for (const [term, extra] of terms) {
+      const { entries = [], costs = [] } = this.byTerm.get(term) ?? {};
+      entries.forEach((entry, at) => {
+        if (among && !among.has(entry)) return;
+        lowest.set(entry, Math.min((costs[at] ?? 0) + extra, lowest.get(entry) ?? Infinity));
       });
     }
     return lowest;
   }
 
   private byWords(wanted: Wanted[]): Hit<Dish>[] {
-    const words = wanted.map((word) => ({
-      found: this.answering(word),
-      isOptional: word.isOptional,
-    }));
-    const required = words
-      .filter(({ isOptional }) => !isOptional)
-      .sort((a, b) => a.found.size - b.found.size);
+    const breadth = ({ terms }: Wanted): number =>
+      [...terms.keys()].reduce(
+        (sum, term) => sum + (this.byTerm.get(term)?.entries.length ?? 0),
+        0,
+      );
+    const required = wanted.filter(({ isOptional }) => !isOptional);
+    const rarest = required.reduce((a, b) => (breadth(b) < breadth(a) ? b : a));
+    const found = this.answering(rarest);
+    const others = wanted
+      .filter((word) => word !== rarest)
+      .map((word) => ({
+        costs: this.answering(word, found),
+        missed: word.isOptional ? MISSED_OPTIONAL : Infinity,
+      }));
+
     const hits: Hit<Dish>[] = [];
-    for (const entry of required[0]?.found.keys() ?? []) {
-      let cost = entry.weight;
-      for (const { found, isOptional } of words) {
-        cost += found.get(entry) ?? (isOptional ? MISSED_OPTIONAL : Infinity);
-      }
-      if (cost < (ONLY_A_FLAVOUR - 10) * required.length)
+    found.forEach((ownCost, entry) => {
+      let cost = entry.weight + ownCost;
+      for (const { costs, missed } of others) cost += costs.get(entry) ?? missed;
+      if (cost < MOST_FOR_A_WORD * required.length)
         hits.push({ meaning: entry.meaning, dishes: entry.dishes, cost });
-    }
+    });
     return hits;
+  }
+
+  private *allEntries(): Generator<Entry<Dish>> {
+    for (const alike of this.byIdentity.values()) yield* alike;
   }
 
   private bySizeAlone(query: Query): Hit<Dish>[] {
     const hits: Hit<Dish>[] = [];
     if (query.numbers.length + Object.keys(query.size).length === 0) return hits;
-    for (const entry of this.entries.values()) {
+    for (const entry of this.allEntries()) {
       const dishes = entry.dishes.filter(({ size }) => hasAskedSize(query, size));
       if (dishes.length > 0) hits.push({ meaning: entry.meaning, dishes, cost: entry.weight });
       if (hits.length === MOST_BY_SIZE_ALONE) break;

@@ -17,8 +17,12 @@ export interface DishMatch {
 const distances: Record<Likeness, number> = { same: 0, other_size: 1000, similar: 2000 };
 const LARGEST_GAP = 9;
 
-const shared = (a: readonly string[], b: readonly string[]): number =>
-  a.reduce((count, id) => count + Number(b.includes(id)), 0);
+function shared(a: readonly string[], b: readonly string[]): number {
+  let count = 0;
+  for (const id of a) if (b.includes(id)) count += 1;
+  return count;
+}
+
 const differing = (a: readonly string[], b: readonly string[]): number =>
   a.length + b.length - 2 * shared(a, b);
 
@@ -38,7 +42,7 @@ function isRelated(a: Meaning, b: Meaning): boolean {
 
 /** «Лапша» agrees with «Удон» and with «Соба», which do not agree with each other. */
 export function detailsAgree(a: Meaning['details'], b: Meaning['details']): boolean {
-  return Object.keys(a).every((facet) => (b[facet] ?? a[facet]) === a[facet]);
+  return a === b || Object.keys(a).every((facet) => (b[facet] ?? a[facet]) === a[facet]);
 }
 
 function isSameFood(asked: DishReading, offered: DishReading): boolean {
@@ -52,11 +56,15 @@ function isSameFood(asked: DishReading, offered: DishReading): boolean {
 
 /** How far a stand-in is from what was asked. A shared name counts most, then a shared filling. */
 function foodGap(a: Meaning, b: Meaning): number {
-  const inside = (one: Meaning): string[] => [...one.fillings, ...one.asides, ...one.implied];
+  const sharedFillings =
+    shared(a.fillings, b.fillings) +
+    shared(a.fillings, b.asides) +
+    shared(a.fillings, b.implied) +
+    shared(b.fillings, a.implied);
   return (
     400 -
     60 * Math.min(3, shared(a.ownName, b.ownName)) -
-    30 * Math.min(3, shared(a.fillings, inside(b)) + shared(b.fillings, a.implied)) +
+    30 * Math.min(3, sharedFillings) +
     10 *
       (differing(a.ownName, b.ownName) +
         differing(a.fillings, b.fillings) +
@@ -75,12 +83,13 @@ export function matchDish(asked: DishReading, offered: DishReading, qty = 1): Di
   }
   const likeness = fit.fits ? 'same' : 'other_size';
   // Of two that fit, the one that is also worded alike: «Удон» for «Удон», before «Лапша».
-  const wording = Object.keys({ ...a.details, ...b.details }).filter(
-    (facet) => a.details[facet] !== b.details[facet],
-  );
+  const wording =
+    fit.fits && a.details !== b.details
+      ? differing(Object.values(a.details), Object.values(b.details))
+      : 0;
   return {
     likeness,
     qty: fit.qty,
-    distance: distances[likeness] + gap + (fit.fits ? wording.length : 0),
+    distance: distances[likeness] + gap + wording,
   };
 }

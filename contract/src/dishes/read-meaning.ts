@@ -4,15 +4,24 @@ import { habits } from './lexicon/habits';
 import type { Meaning } from './meaning';
 import { addedByCategory, withRole, type Category } from './read-category';
 import { SAUCE, type Said } from './read-terms';
+import { remembering } from './remembering';
 import type { Term } from './terms';
 import { termOf } from './vocabulary';
 
-// Shared, since most lists of most dishes are empty.
 const NONE: readonly string[] = [];
-const NO_DETAILS = {};
+
+// A city has few different lists and details, so equal ones are one object.
+const sharedList = remembering((ids): readonly string[] =>
+  ids.split('\n').map((id) => termOf(id).id),
+);
+const sharedDetails = remembering((pairs): Meaning['details'] =>
+  Object.fromEntries(JSON.parse(pairs)),
+);
 
 function idsOf(terms: readonly Term[]): readonly string[] {
-  return terms.length > 0 ? [...new Set(terms.map(({ id }) => id))].sort() : NONE;
+  return terms.length > 0
+    ? sharedList([...new Set(terms.map(({ id }) => id))].sort().join('\n'))
+    : NONE;
 }
 
 /** A name's terms by the part that each plays. */
@@ -88,8 +97,8 @@ function detailsOf(parts: Parts, category: Category): Meaning['details'] {
     facets.category = category.terms.filter(({ role }) => role === 'course' || role === 'name');
   }
   const named = Object.entries(facets).filter(([, terms]) => terms.length > 0);
-  if (named.length === 0) return NO_DETAILS;
-  return Object.fromEntries(named.map(([facet, terms]) => [facet, idsOf(terms).join()]).sort());
+  const pairs = named.map(([facet, terms]) => [facet, idsOf(terms).join()]);
+  return sharedDetails(JSON.stringify(pairs.sort()));
 }
 
 function isHouseRecipe({ kind, terms, names, fillings, usualFillings, cooking }: Parts): boolean {

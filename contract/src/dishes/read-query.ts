@@ -1,11 +1,12 @@
-import { editDistance } from './edit-distance';
 import { takeMeasures, type DishSize } from './measures';
 import { readTerms, type Said } from './read-terms';
 import { anyFlavourOf } from './search-costs';
 import { vocabulary } from './vocabulary';
+import type { WordList } from './word-list';
 import type { Word } from './words';
 
-const costs = { completed: 0.5, completedKnownWord: 8, typo: 1, byMaking: 2, anyFlavour: 3 };
+/** On the scale of search-costs.ts. */
+const costs = { completed: 5, completedKnownWord: 80, typo: 10, byMaking: 20, anyFlavour: 30 };
 /** Longer queries are pasted text, and would only cost time. */
 const MOST_WORDS = 8;
 
@@ -24,33 +25,30 @@ export interface Query {
 }
 
 /** Words of the searched menus that the lexicon lacks, as stems. */
-type OwnWords = ReadonlySet<string>;
+type OwnWords = WordList;
+
+const SHORTEST_WITH_A_TYPO = 4;
+const SHORTEST_WITH_TWO_TYPOS = 8;
 
 function completions({ spelling }: Word, ownWords: OwnWords): string[] {
-  const found = vocabulary().spellings.filter((known) => known.spelling.startsWith(spelling));
-  const ids = found.map(({ term }) => term.id);
-  for (const stem of ownWords) if (stem.startsWith(spelling)) ids.push(stem);
-  return ids;
+  const { words, idOfWord } = vocabulary();
+  return [...words.startingWith(spelling).map(idOfWord), ...ownWords.startingWith(spelling)];
 }
 
-/** The nearest words, one slip away in a short word and two in a long one. */
-function corrections({ spelling, stem }: Word, ownWords: OwnWords): string[] {
-  if (spelling.length < 4) return [];
-  let most = spelling.length < 8 ? 1 : 2;
-  let ids: string[] = [];
-  const consider = (typed: string, known: string, id: string): void => {
-    if (known.length < 4 || (known[0] !== typed[0] && known[1] !== typed[1])) return;
-    const slips = editDistance(typed, known, most);
-    if (slips < most) ids = [];
-    if (slips <= most) ids.push(id);
-    most = Math.min(most, slips);
-  };
-  for (const known of vocabulary().spellings) {
-    consider(spelling, known.spelling, known.term.id);
-    consider(stem, known.stem, known.term.id);
-  }
-  for (const known of ownWords) consider(stem, known, known);
-  return ids;
+function corrections({ spelling, stem }: Word, ownWords: OwnWords, slips = 1): string[] {
+  if (spelling.length < SHORTEST_WITH_A_TYPO) return [];
+  const { words, idOfWord } = vocabulary();
+  // Two short words that differ by a letter are two words.
+  const isLong = (word: string): boolean => word.length >= SHORTEST_WITH_A_TYPO;
+  const known = [...new Set([spelling, stem])]
+    .filter(isLong)
+    .flatMap((typed) => words.within(slips, typed));
+  const ids = [
+    ...known.filter(isLong).map(idOfWord),
+    ...ownWords.within(slips, stem).filter(isLong),
+  ];
+  const mayHaveTwo = ids.length === 0 && slips === 1 && spelling.length >= SHORTEST_WITH_TWO_TYPOS;
+  return mayHaveTwo ? corrections({ spelling, stem }, ownWords, 2) : ids;
 }
 
 function want({ term, words }: Said, isLast: boolean, ownWords: OwnWords): Wanted {

@@ -7,18 +7,21 @@ import { lineageOf, termOf } from './vocabulary';
 // weight, so «цезарь» finds the plain one first. A term that is found only indirectly costs more.
 
 const weights = {
-  kind: 1,
-  set: 3,
-  extra: 4,
-  name: 0.8,
-  variety: 1.5,
-  unknownName: 1.2,
-  filling: 0.7,
-  cooking: 0.9,
+  kind: 10,
+  set: 30,
+  extra: 40,
+  name: 8,
+  variety: 15,
+  unknownName: 12,
+  filling: 7,
+  cooking: 9,
+  /** «Креветки» are cooked somehow, while a roll need not be. */
+  cookingOfNoKind: 4,
 };
-const costs = { guessedKind: 0.3, wider: 2.5, implied: 2, course: 1, borrowedName: 3, side: 4 };
+const costs = { guessedKind: 3, wider: 25, implied: 20, course: 10, borrowedName: 30, side: 40 };
 /** «Кофейный торт» is found by «кофейный торт», but «кофе» alone never finds it. */
-export const ONLY_A_FLAVOUR = 50;
+const ONLY_A_FLAVOUR = 500;
+export const MOST_FOR_A_WORD = 400;
 
 /** Stands for any flavour of a drink whose name gives none: «Сок в ассортименте». */
 export const anyFlavourOf = (kind: string): string => `${kind}*`;
@@ -69,9 +72,9 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
   else if (course === EXTRA) weight += weights.extra;
   for (const id of ownName) add(id, costOfPlace(id, kind), nameWeight(id));
   // A dish of no kind is its fillings: «Креветки в кляре».
-  const fillingWeight = weights.filling + (kind ? 0 : weights.kind / fillings.length);
+  const fillingWeight = weights.filling + (kind ? 0 : Math.ceil(weights.kind / fillings.length));
   for (const id of fillings) add(id, costOfPlace(id, kind), fillingWeight);
-  for (const id of cooking) add(id, 0, weights.cooking);
+  for (const id of cooking) add(id, 0, kind ? weights.cooking : weights.cookingOfNoKind);
   for (const id of asides) add(id, costOfPlace(id, kind));
   for (const id of implied) {
     const { role, isProtein } = termOf(id);

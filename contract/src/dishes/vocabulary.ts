@@ -1,5 +1,7 @@
 import { compoundEndings, shorthand } from './lexicon/small-words';
+import { remembering } from './remembering';
 import { listed, readLexicon, type Term } from './terms';
+import { WordList } from './word-list';
 import { stemOf, toWords, type Word } from './words';
 
 const LONGEST_PHRASE = 4;
@@ -25,8 +27,10 @@ export class Vocabulary {
   private readonly bySound = new Map<string, readonly Term[]>();
   private readonly phraseStarts = new Set<string>();
   private readonly endings = compoundEndings.flatMap(toWords);
-  /** Every word and phrase without its spaces, for completing and correcting a query. */
-  readonly spellings: { spelling: string; stem: string; term: Term }[] = [];
+  private readonly ids = new Map<string, string>();
+  /** Every word and phrase without its spaces, and its stem, for completing and correcting. */
+  readonly words = new WordList();
+  readonly idOfWord = (word: string): string => this.ids.get(word) ?? word;
 
   constructor() {
     const entries = readLexicon();
@@ -63,7 +67,10 @@ export class Vocabulary {
     const spelling = words.map((word) => word.spelling).join('');
     const joined = { spelling, stem: stemOf(spelling) };
     this.bySpelling.set(spellingOf(words), terms);
-    this.spellings.push({ ...joined, term: terms.at(-1) as Term });
+    for (const word of written.startsWith('=') ? [spelling] : [spelling, joined.stem]) {
+      if (!this.ids.has(word)) this.words.add(word);
+      this.ids.set(word, terms.at(-1)?.id ?? word);
+    }
     if (words.length > 1) this.phraseStarts.add(words[0]?.stem ?? '');
     if (written.startsWith('=')) return;
     this.byStem.set(stemsOf(words), terms);
@@ -122,7 +129,7 @@ export const vocabulary = (): Vocabulary => (arranged ??= new Vocabulary());
 export const termOf = (id: string): Term => vocabulary().term(id);
 
 /** The term, and all that it is a sort of: «салями», «колбаса», «мясо». */
-export function lineageOf(id: string): string[] {
+export const lineageOf = remembering((id: string): readonly string[] => {
   const { parent } = termOf(id);
   return parent ? [id, ...lineageOf(parent)] : [id];
-}
+});

@@ -10,18 +10,19 @@ import {
   type FoundDish,
   type Hit,
 } from '@yuzhny-stol/contract';
-import type { Context } from '../database/context';
 import { digest } from '../platform/digest';
+import { jsonBytes, listJson, type JsonBytes } from '../platform/json-bytes';
+import { oncePer } from '../platform/once-per';
 import { toVenueBrief } from '../venues/venue-rows';
-import { readCityMenus, type CityMenus } from './city-menus';
+import type { CityMenus } from './city-menus';
 import { gatherSameDishes, splitBySize } from './group-dishes';
-import type { IndexedDish } from './venue-menu';
+import type { IndexedDish, VenueMenu } from './venue-menu';
 
 type Search = EndpointInput<typeof endpoints.searchDishes>['query'];
 type Results = EndpointResult<typeof endpoints.searchDishes>;
 type Group = Omit<DishGroup, 'name' | 'dishCount'> & { dishes: IndexedDish[] };
 
-const MOST_ITEMS = 40;
+const MOST_ITEMS = 30;
 /** Across a city, fewer dishes leave room to show several venues for each. */
 const MOST_DISHES = 10;
 const MOST_GROUPS = 20;
@@ -72,29 +73,34 @@ function shareOut(groups: readonly Group[], room: number): number[] {
   return counts;
 }
 
-function toFoundDish(dish: IndexedDish, groupId: string): FoundDish {
-  const { row } = dish.menu.venue;
-  return Object.assign(dish.unpack(), {
+/** Opening hours are most of an item, and the same in every answer. */
+const venueJson = oncePer(({ venue: { row } }: VenueMenu) =>
+  jsonBytes({
     venueId: row.id,
+    venue: { ...toVenueBrief(row), deliveryMinutes: row.deliveryMinutes },
+  }),
+);
+
+function ownFields(dish: IndexedDish, groupId: string): Omit<FoundDish, 'venue' | 'venueId'> {
+  return Object.assign(dish.unpack(), {
     available: true,
     needsChoice: needsChoice(dish.groups),
     size: dish.size,
     unitPrice: unitPriceOf(dish.price, dish.size),
     groupId,
-    venue: Object.assign(toVenueBrief(row), { deliveryMinutes: row.deliveryMinutes }),
   });
 }
 
 /** «Индейка» means dumplings only under its heading, so then the heading comes along. */
-function standaloneName(dish: IndexedDish): string {
+const standaloneName = oncePer((dish: IndexedDish): string => {
   const { name: fullName, categoryName } = dish.unpack();
   const { name } = splitPortion(fullName);
   const standsAlone = readDish({ name }).meaning.identity === dish.meaning.identity;
   return standsAlone ? name : `${categoryName}: ${name}`;
-}
+});
 
-export async function searchDishes(context: Context, search: Search): Promise<Results> {
-  const found = findGroups(await readCityMenus(context, search.cityId), search);
+export function searchCity(city: CityMenus, search: Search): JsonBytes<Results> {
+  const found = findGroups(city, search);
   const groups = search.groupId ? found.filter(({ id }) => id === search.groupId) : found;
   const counts = shareOut(groups, search.groupId ? MOST_OF_ONE_GROUP : MOST_ITEMS);
   const names = new Map<string, string>();
@@ -104,10 +110,12 @@ export async function searchDishes(context: Context, search: Search): Promise<Re
   } of found) {
     if (cheapest && !names.has(dishKey)) names.set(dishKey, standaloneName(cheapest));
   }
-  return {
-    items: groups.flatMap(({ id, dishes }, at) =>
-      dishes.slice(0, counts[at]).map((dish) => toFoundDish(dish, id)),
-    ),
+  const items = groups.flatMap(({ id, dishes }, at) =>
+    dishes
+      .slice(0, counts[at])
+      .map((dish) => ({ ready: venueJson(dish.menu), more: ownFields(dish, id) })),
+  );
+  return listJson(items, {
     groups: groups.map(({ id, dishKey, size, dishes }) => ({
       id,
       dishKey,
@@ -115,5 +123,5 @@ export async function searchDishes(context: Context, search: Search): Promise<Re
       size,
       dishCount: dishes.length,
     })),
-  };
+  });
 }

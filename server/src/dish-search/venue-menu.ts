@@ -63,9 +63,24 @@ export function readRow(row: StoredRow): ReadRow {
   return Object.assign(row, readDish({ name, category, portion, weightG }));
 }
 
+function nearest(dishes: IndexedDish[], asked: DishReading, qty: number): MenuMatch | undefined {
+  let best: MenuMatch | undefined;
+  for (const dish of dishes) {
+    const match = matchDish(asked, dish, qty);
+    if (!match) continue;
+    const order =
+      best &&
+      (match.distance - best.distance || dish.price * match.qty - best.dish.price * best.qty);
+    if (order === undefined || order < 0) best = Object.assign(match, { dish });
+  }
+  return best;
+}
+
 /** The dishes that a venue has in stock, by what they are. */
 export class VenueMenu {
   readonly dishes: readonly IndexedDish[];
+  /** The dishes' kinds in one array, which is far quicker to go through than the dishes. */
+  private readonly kinds: readonly (string | null)[];
   private readonly categories: Category[] = [];
   /** A line of JSON for each dish. */
   private readonly packed: Buffer;
@@ -92,19 +107,23 @@ export class VenueMenu {
       bytes += Buffer.byteLength(line);
       return dish;
     });
+    this.kinds = rows.map(({ meaning }) => meaning.kind);
     this.packed = Buffer.alloc(bytes, lines.join(''));
   }
 
-  /** What could stand in for `qty` of the asked dish: the nearest first, then the cheapest. */
-  matches(asked: DishReading, qty: number): MenuMatch[] {
-    const matches: MenuMatch[] = [];
-    for (const dish of this.dishes) {
-      const match = matchDish(asked, dish, qty);
-      if (match) matches.push({ dish, ...match });
-    }
-    return matches.sort(
-      (a, b) => a.distance - b.distance || a.dish.price * a.qty - b.dish.price * b.qty,
+  /** What best stands in for `qty` of the asked dish: the nearest, and of those the cheapest. */
+  bestMatch(asked: DishReading, qty: number): MenuMatch | undefined {
+    const { kind, identity } = asked.meaning;
+    const related = this.dishes.filter(
+      (_, at) => !kind || !this.kinds[at] || this.kinds[at] === kind,
     );
+    const alike = related.filter(({ meaning }) => meaning.identity === identity);
+    const best = nearest(alike, asked, qty);
+    return best && best.likeness !== 'similar' ? best : nearest(related, asked, qty);
+  }
+
+  matches(asked: DishReading, qty: number): MenuMatch[] {
+    return [this.bestMatch(asked, qty) ?? []].flat();
   }
 
   private pack(row: DishRow): PackedDish {
