@@ -1,6 +1,7 @@
-import { HOUR, MINUTE, toIso } from '@yuzhny-stol/contract';
-import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { HOUR, MINUTE, SECOND, toIso } from '@yuzhny-stol/contract';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/engine';
+import { rowsOf } from '../database/raw-rows';
 import { signInCodes, signInFailures } from '../database/tables/auth';
 import { tooManyRequests, type Refusal } from '../platform/refusal';
 import type { Settings } from '../platform/settings';
@@ -30,24 +31,24 @@ async function refusalBy(
   limits: Limit[],
   now: number,
 ): Promise<Refusal | undefined> {
-  let longest = { what: '', wait: 0 };
-  for (const { what, rows, most, window = LIMIT_WINDOW } of limits) {
-    const [oldestThatCounts] = await tx
-      .select({ at: table.createdAt })
-      .from(table)
-      .where(and(rows, gt(table.createdAt, toIso(now - window))))
-      .orderBy(desc(table.createdAt))
-      .offset(most - 1)
-      .limit(1);
-    const wait = oldestThatCounts ? Date.parse(oldestThatCounts.at) + window - now : 0;
-    if (wait > longest.wait) longest = { what, wait };
-  }
-  return longest.wait > 0 ? tooManyRequests(longest.what, longest.wait) : undefined;
+  const waits = limits.map(
+    ({ what, rows, most, window = LIMIT_WINDOW }) => sql`(
+      select ${what}::text as what,
+        extract(epoch from ${table.createdAt} - ${toIso(now - window)}::timestamptz)::float8 as seconds
+      from ${table} where ${rows} and ${gt(table.createdAt, toIso(now - window))}
+      order by ${table.createdAt} desc offset ${most - 1} limit 1)`,
+  );
+  const [longest] = await rowsOf<{ what: string; seconds: number }>(
+    tx,
+    sql`${sql.join(waits, sql` union all `)} order by seconds desc limit 1`,
+  );
+  return longest && tooManyRequests(longest.what, longest.seconds * SECOND);
 }
 
-/** Makes the requests that share a limit take turns across all processes. */
-async function takeTurn(tx: Database, key: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+/** Makes the requests that share a limit take turns across all processes. Locks in this order. */
+async function takeTurns(tx: Database, keys: string[]): Promise<void> {
+  const locks = keys.map((key) => sql`pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  await tx.execute(sql`select ${sql.join(locks, sql`, `)}`);
 }
 
 /** Why no code may be sent now, if so. The answer holds until the transaction ends. */
@@ -70,12 +71,12 @@ export async function refusalToSend(
       most: Math.max(codesAnHour.fromOneAddress, Math.ceil(rateLimit / REQUESTS_PER_CODE)),
     },
   ];
-  await takeTurn(tx, addressHash);
-  await takeTurn(tx, phoneHash);
+  const turns = [addressHash, phoneHash];
   if (toNewcomer) {
-    await takeTurn(tx, 'newcomers');
+    turns.push('newcomers');
     limits.push({ what: 'sign-ups', rows: sql`${signInCodes.toNewcomer}`, most: codesPerHour });
   }
+  await takeTurns(tx, turns);
   return refusalBy(tx, signInCodes, limits, now);
 }
 
@@ -92,6 +93,6 @@ export async function refusalToTry(
     { what, rows: and(atPhone, fromAddress), most: missesAnHour.fromOneAddress },
     { what, rows: atPhone, most: missesAnHour.inAll },
   ];
-  await takeTurn(tx, phoneHash);
+  await takeTurns(tx, [phoneHash]);
   return refusalBy(tx, signInFailures, limits, now);
 }

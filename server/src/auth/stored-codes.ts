@@ -1,5 +1,5 @@
 import { CODE_LIFE, toIso } from '@yuzhny-stol/contract';
-import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/engine';
 import { signInCodes, signInFailures } from '../database/tables/auth';
 import { keyedDigest } from '../platform/digest';
@@ -26,8 +26,8 @@ export function claimantOf(settings: Settings, phone: string, address: string): 
 }
 
 /**
- * The codes that this claimant may still try, whichever address asked for them: a phone changes
- * networks. A new code replaces only its own address's, and not one that may still be on its way.
+ * The codes that this claimant may still try, newest first, whichever address asked for them: a
+ * phone changes networks. A new code replaces only its own address's, and not one that is late.
  */
 export async function triableCodes(
   tx: Database,
@@ -47,12 +47,14 @@ export async function triableCodes(
     .where(
       and(eq(signInFailures.phoneHash, phoneHash), eq(signInFailures.addressHash, addressHash)),
     );
-  return latest.filter(
-    ({ seq, codeHash, wrongTries }) =>
-      codeHash !== null &&
-      wrongTries < TRIES_PER_CODE &&
-      misses.filter(({ newestCodeSeq }) => newestCodeSeq >= seq).length < TRIES_PER_ADDRESS,
-  );
+  return latest
+    .filter(
+      ({ seq, codeHash, wrongTries }) =>
+        codeHash !== null &&
+        wrongTries < TRIES_PER_CODE &&
+        misses.filter(({ newestCodeSeq }) => newestCodeSeq >= seq).length < TRIES_PER_ADDRESS,
+    )
+    .sort((a, b) => b.seq - a.seq);
 }
 
 export async function recordMiss(
@@ -69,6 +71,23 @@ export async function recordMiss(
   await tx
     .insert(signInFailures)
     .values({ ...claimant, newestCodeSeq: Math.max(...seqs), createdAt: toIso(now) });
+}
+
+export async function renameCodes(
+  tx: Database,
+  { phoneHash, addressHash }: Claimant,
+  name: string,
+): Promise<void> {
+  await tx
+    .update(signInCodes)
+    .set({ name })
+    .where(
+      and(
+        eq(signInCodes.phoneHash, phoneHash),
+        eq(signInCodes.addressHash, addressHash),
+        isNotNull(signInCodes.codeHash),
+      ),
+    );
 }
 
 /** Spends the phone's codes and drops the names typed with them. The rows still count for caps. */

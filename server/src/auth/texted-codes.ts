@@ -6,7 +6,7 @@ import {
   type CodeRequest,
   type CodeTerms,
 } from '@yuzhny-stol/contract';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../database/context';
 import { onlyRow } from '../database/queries';
 import { signInCodes } from '../database/tables/auth';
@@ -15,7 +15,14 @@ import { invalidInput, Refusal } from '../platform/refusal';
 import { refusalToSend, refusalToTry, RESEND_WAIT } from './code-limits';
 import { UnconfirmedSend, type CodeSender } from './code-senders';
 import { wrongCode, type SignInCodes } from './sign-in';
-import { claimantOf, forgetCodes, hashOf, recordMiss, triableCodes } from './stored-codes';
+import {
+  claimantOf,
+  forgetCodes,
+  hashOf,
+  recordMiss,
+  renameCodes,
+  triableCodes,
+} from './stored-codes';
 
 const codeLength = 6;
 
@@ -45,18 +52,9 @@ async function reserveCode(
   const claimant = { ...claimantOf(settings, phone, address), toNewcomer };
   const outcome = await db.transaction(async (tx) => {
     const refusal = await refusalToSend(tx, settings, claimant, now);
-    // A corrected name counts even when it comes too soon for a new code.
-    await tx
-      .update(signInCodes)
-      .set({ name })
-      .where(
-        and(
-          eq(signInCodes.phoneHash, claimant.phoneHash),
-          eq(signInCodes.addressHash, claimant.addressHash),
-          isNotNull(signInCodes.codeHash),
-        ),
-      );
     if (refusal) {
+      // A corrected name counts even when it comes too soon for a new code.
+      await renameCodes(tx, claimant, name);
       const inHand = await triableCodes(tx, claimant, now);
       return inHand.length > 0 ? withCodeToEnter(refusal) : refusal;
     }
