@@ -31,7 +31,7 @@ test('one tap finds the same dinner for less, and one more orders it at that tot
   await card(page, bakery).scrollIntoViewIfNeeded();
   await expect(card(page, bakery)).toContainText('Нет такого блюда');
 
-  const order = page.getByRole('button', { name: /^Заказать: Печь/ });
+  const order = page.getByRole('button', { name: /^Заказать выгоднее .*Печь$/ });
   await expect(order).toContainText('1 654 ₽');
   await order.click();
   await page.getByRole('button', { name: 'Вернуть', exact: true }).click();

@@ -6,9 +6,9 @@ import { pizzaStreet } from '../support/pizza-street';
 const FIELD = { name: 'Блюдо или заведение' };
 
 for (const { size, rows, total } of [
-  { size: '25 см', rows: [/400\s₽Ларёк/, /430\s₽Печь/], total: '400 ₽' },
+  { size: '25 см', rows: [/^Ларёк.*400\s₽/, /^Печь.*430\s₽/], total: '400 ₽' },
   // The cheapest of these asks for a choice of dough first.
-  { size: '30 см', rows: [/555\s₽Печь/, /580\s₽Пекарня/, /620\s₽Чайка/], total: '654 ₽' },
+  { size: '30 см', rows: [/^Печь.*555\s₽/, /^Пекарня.*580\s₽/, /^Чайка.*620\s₽/], total: '654 ₽' },
 ]) {
   test(`the cheapest ${size} Margherita is in the cart in five taps and a word`, async ({
     signedInPage,

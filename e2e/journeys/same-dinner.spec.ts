@@ -87,10 +87,11 @@ test('at night the cheapest takes a pre-order, on a small phone with large text 
     await admin.call(endpoints.editVenue, { params, body: { hours } });
   }
   const page = await signedInPage(customer);
-  await page.setViewportSize(smallPhone);
   await enlargeText(page);
   await page.reload();
+  await page.setViewportSize({ ...smallPhone, height: 2000 });
   await layDinner(page, [gull, stove, stall]);
+  await page.setViewportSize(smallPhone);
 
   await expect(page.getByText('Дешевле на 146 ₽: «Печь»')).toBeVisible();
   await expect(cell(page, TOTAL, stove)).toContainText(new RegExp(`привезёт .* ${inHours(5)}`));

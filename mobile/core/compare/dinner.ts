@@ -31,6 +31,7 @@ export function withSwap(course: Course, venueId: string, swap: Swap): Course {
   return { ...course, picks };
 }
 
+/** Undefined while a column's answer is on its way. */
 type Match = Dinner['matches'][number] | undefined;
 
 /**
@@ -45,7 +46,7 @@ export function withColumnSwap(
 ): Course {
   const swapped = withSwap(course, venueId, swap);
   const stillServed = otherColumns.some(
-    (match) => match && (match.likeness === 'same' || match.dishId === course.dishId),
+    (match) => match === undefined || match?.likeness === 'same' || match?.dishId === course.dishId,
   );
   if (typeof swap === 'string' || swap.id === course.dishId || stillServed) return swapped;
   const title = dishTitle(swap.name, swap.portion);

@@ -54,10 +54,12 @@ export default function CheaperElsewhereRoute(): ReactElement {
   const updating = query.isPlaceholderData;
   const verdict = judgeCart(answer?.items ?? [], cart.venue.id);
   const winner = verdict.outcome === 'nobody' ? undefined : verdict.winner;
+  const orderLabel = t(verdict.outcome === 'cheaper' ? 'elsewhere.order' : 'order.short');
   const mainButton =
     winner && !isAsAsked(winner, courses) ? (
       <Button
-        label={t('order.at', { venue: winner.venue.name })}
+        label={orderLabel}
+        aria-label={`${orderLabel} ${format.roubles(winner.quote.total)}, ${winner.venue.name}`}
         detail={format.roubles(winner.quote.total)}
         size="large"
         disabled={updating}

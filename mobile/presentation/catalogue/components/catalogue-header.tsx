@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import { useMe } from '@/presentation/auth/hooks/useMe';
+import { useTextRoom } from '@/presentation/cart/hooks/useTextRoom';
 import { useCities } from '@/presentation/cities/hooks/useCities';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
@@ -15,11 +16,12 @@ export function CatalogueHeader(): ReactElement {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
   const { cityId, pointsBalance } = useMe();
+  const wide = useTextRoom() === 'wide';
   const cities = useCities().data;
   // A retired city is no longer listed.
   const city = cities ? (cities.find(({ id }) => id === cityId)?.name ?? t('pickCity')) : '…';
   return (
-    <View style={tw`flex-row items-center justify-between gap-3 pt-4`}>
+    <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 pt-4`}>
       <Tap
         aria-label={t('changeCity', { city })}
         onPress={() => router.push(routes.city)}
@@ -27,7 +29,12 @@ export function CatalogueHeader(): ReactElement {
       >
         <AppText variant="small">{t('deliveryIn')}</AppText>
         <View style={tw`flex-row items-center gap-1`}>
-          <AppText variant="heading" aria-level={1} numberOfLines={2} style={tw`shrink`}>
+          <AppText
+            variant={wide ? 'heading' : 'subheading'}
+            aria-level={1}
+            numberOfLines={2}
+            style={tw`shrink`}
+          >
             {city}
           </AppText>
           <Icon name="chevron-down" size={18} />

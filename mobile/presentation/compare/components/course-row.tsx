@@ -7,6 +7,7 @@ import type { Swap } from '@/core/compare/dinner';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { ServerPicture } from '@/presentation/shared/components/server-picture';
 import { SideBySideRow, type SideBySideCell } from '@/presentation/shared/components/side-by-side';
+import { useStackedColumns } from '@/presentation/shared/hooks/useStackedColumns';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Icon } from '@/presentation/theme/components/icon';
 import { Stepper } from '@/presentation/theme/components/stepper';
@@ -19,27 +20,31 @@ import { saveCourse } from '../lib/dinner-actions';
 import { AcceptButton } from './accept-button';
 import type { SwapTarget } from './swap-sheet';
 
-function MatchTile({ match }: { match: DinnerMatch }): ReactElement {
+function MatchTile({ match, stacked }: { match: DinnerMatch; stacked: boolean }): ReactElement {
   const format = useFormat();
   const { measures, notes, difference } = useMatchText()(match);
-  const details = [...measures, ...notes];
+  const details = [measures.join(stacked ? ' · ' : '\n'), ...notes].filter(Boolean);
+  const swapIcon = <Icon name="swap-horizontal" size={18} tone="outline" />;
   return (
-    <>
-      <View style={tw`flex-row items-center gap-2 pb-0.5`}>
+    <View style={stacked ? tw`flex-row items-center gap-2.5` : tw`gap-1`}>
+      <View style={tw`flex-row items-center gap-2`}>
         <ServerPicture path={match.photoUrl} size={40} />
-        <Icon name="swap-horizontal" size={18} tone="outline" />
+        {!stacked && swapIcon}
       </View>
-      <AppText variant="small" tone="default" numberOfLines={4}>
-        {match.name}
-      </AppText>
-      <AppText weight="semibold">{format.roubles(match.amount)}</AppText>
-      {details.length > 0 && <AppText variant="small">{details.join('\n')}</AppText>}
-      {difference ? (
-        <AppText variant="small" weight="medium" tone={isStandIn(match) ? 'warning' : 'accent'}>
-          {difference}
+      <View style={tw.style('gap-0.5', stacked && 'flex-1')}>
+        <AppText variant="small" tone="default" numberOfLines={4}>
+          {match.name}
         </AppText>
-      ) : null}
-    </>
+        <AppText weight="semibold">{format.roubles(match.amount)}</AppText>
+        {details.length > 0 && <AppText variant="small">{details.join('\n')}</AppText>}
+        {difference ? (
+          <AppText variant="small" weight="medium" tone={isStandIn(match) ? 'warning' : 'accent'}>
+            {difference}
+          </AppText>
+        ) : null}
+      </View>
+      {stacked && swapIcon}
+    </View>
   );
 }
 
@@ -59,6 +64,7 @@ export function CourseRow({
 }: CourseRowProps): ReactElement {
   const { t } = useTranslation('compare');
   const matchText = useMatchText();
+  const stacked = useStackedColumns(venues.length);
   const { title } = course;
   // A smaller pizza is not a better price.
   const best = bestValues(
@@ -79,7 +85,7 @@ export function CourseRow({
           style={tw`min-h-11 grow gap-0.5 rounded-xl`}
         >
           {match ? (
-            <MatchTile match={match} />
+            <MatchTile match={match} stacked={stacked} />
           ) : (
             <>
               <AppText variant="small" weight="medium" tone="warning">

@@ -39,7 +39,6 @@ export interface DinnerCardProps {
 }
 
 function Heading({ dinner, difference }: DinnerCardProps): ReactElement {
-  const { t } = useTranslation('compare');
   const format = useFormat();
   const { venue, quote } = dinner;
   return (
@@ -55,15 +54,13 @@ function Heading({ dinner, difference }: DinnerCardProps): ReactElement {
           <Rating venue={venue} />
         </View>
       </Tap>
-      <View accessible style={tw`grow items-end`}>
-        <AppText variant="subheading" role="none" weight="semibold" tabular>
+      <View style={tw`ml-auto items-end`}>
+        <AppText variant="subheading" role="none" weight="semibold">
           {format.roubles(quote.total)}
         </AppText>
         {difference ? (
-          <AppText variant="small" weight="medium" tone={difference < 0 ? 'success' : 'muted'}>
-            {t(difference < 0 ? 'elsewhere.less' : 'elsewhere.more', {
-              amount: format.roubles(Math.abs(difference)),
-            })}
+          <AppText variant="detail" weight="medium" tone={difference < 0 ? 'success' : 'muted'}>
+            {`${difference > 0 ? '+' : ''}${format.roubles(difference)}`}
           </AppText>
         ) : null}
       </View>

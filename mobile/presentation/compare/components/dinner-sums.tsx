@@ -14,7 +14,7 @@ function Sum({ label, value, tone }: { label: string; value: string; tone?: Ink 
       <AppText variant="detail" tone="muted" style={tw`shrink`}>
         {label}
       </AppText>
-      <AppText variant="detail" weight="medium" tone={tone} tabular>
+      <AppText variant="detail" weight="medium" tone={tone}>
         {value}
       </AppText>
     </View>

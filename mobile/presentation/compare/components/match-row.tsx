@@ -23,7 +23,7 @@ function ServedDish({ match }: { match: DinnerMatch }): ReactElement {
         <AppText variant="detail" weight="medium" style={tw`shrink grow basis-28`}>
           {match.name}
         </AppText>
-        <AppText variant="detail" weight="medium" tabular>
+        <AppText variant="detail" weight="medium">
           {format.roubles(match.amount)}
         </AppText>
       </View>
@@ -78,7 +78,7 @@ export function MatchRow({ target, onChoose, onSwap }: MatchRowProps): ReactElem
         <Icon name="swap-horizontal" size={18} tone="outline" />
       </Tap>
       {match && isStandIn(match) && (
-        <View style={tw`flex-row flex-wrap items-center justify-between gap-2 pb-1`}>
+        <View style={tw`flex-row flex-wrap items-center justify-between gap-2 py-1`}>
           <View style={tw`shrink grow basis-36`}>
             <Tag
               tone="warning"

@@ -57,16 +57,9 @@ export function FoundDishRow({
   }
 
   return (
-    <View testID="found-dish" style={tw`flex-row items-center gap-2 border-t border-divider py-3`}>
+    <View testID="found-dish" style={tw`flex-row gap-3 border-t border-divider py-3`}>
       <Tap onPress={openDish} style={tw`flex-1 gap-1 rounded-xl`}>
-        <View style={tw`flex-row flex-wrap items-baseline gap-x-2`}>
-          <AppText weight="semibold" tone={cheapest ? 'success' : 'default'} tabular>
-            {price}
-          </AppText>
-          <AppText variant="detail" weight="medium" style={tw`shrink`}>
-            {venue.name}
-          </AppText>
-        </View>
+        <AppText weight="medium">{venue.name}</AppText>
         <View>
           {facts.length > 0 && <AppText variant="small">{facts.join(' · ')}</AppText>}
           <AppText variant="small">{terms.join(' · ')}</AppText>
@@ -80,14 +73,19 @@ export function FoundDishRow({
           )}
         </View>
       </Tap>
-      {venue.takesOrders && (
-        <RoundButton
-          icon="add"
-          label={t('add', { dish: dish.name, price, venue: venue.name })}
-          variant={cheapest ? 'primary' : 'secondary'}
-          onPress={add}
-        />
-      )}
+      <View style={tw`items-end gap-1`}>
+        <AppText weight="semibold" tone={cheapest ? 'success' : 'default'}>
+          {price}
+        </AppText>
+        {venue.takesOrders && (
+          <RoundButton
+            icon="add"
+            label={t('add', { dish: dish.name, price, venue: venue.name })}
+            variant={cheapest ? 'primary' : 'secondary'}
+            onPress={add}
+          />
+        )}
+      </View>
     </View>
   );
 }

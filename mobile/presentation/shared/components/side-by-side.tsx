@@ -57,15 +57,21 @@ function Cell({ row, column, stacked, text, content, onPress, ...cell }: CellPro
       style={tw.style(
         'gap-1 rounded-xl px-1.5 py-2',
         !stacked && 'flex-1',
+        stacked && !content && 'flex-row flex-wrap items-center justify-between gap-x-3',
         cell.best && 'bg-tint-success',
       )}
     >
-      {stacked && <AppText variant="small">{column}</AppText>}
+      {stacked && (
+        <AppText variant="small" style={tw`shrink`}>
+          {column}
+        </AppText>
+      )}
       {content ?? (
         <AppText
           variant="detail"
           weight={cell.best ? 'semibold' : 'medium'}
           tone={cell.best ? 'success' : cell.tone}
+          style={stacked && tw`shrink`}
         >
           {text}
         </AppText>
