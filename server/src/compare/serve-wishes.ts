@@ -21,7 +21,7 @@ function findDish(
   const own = dish.venueId === venueId && dish.orderable ? dish : undefined;
   // A pick that sells out is not replaced unasked.
   const picked = picks.has(venueId) ? picks.get(venueId) : own;
-  if (picked === undefined) return menu.matches(dish, qty)[0];
+  if (picked === undefined) return menu.bestMatch(dish, qty);
   if (picked === null) return undefined;
   if (picked === dish) return { dish, qty, likeness: 'same' };
   return { dish: picked, ...(matchDish(dish, picked, qty) ?? { qty, likeness: 'similar' }) };
