@@ -1,7 +1,7 @@
 import { habits } from './lexicon/habits';
 import type { DishSize } from './measures';
 import { withRole, type Category } from './read-category';
-import { SAUCE, type Said } from './read-terms';
+import { isAdjective, onlyDescribes, SAUCE, type Said } from './read-terms';
 import { listed, type Term } from './terms';
 import { lineageOf, termOf } from './vocabulary';
 
@@ -26,13 +26,6 @@ function outer(first: Term, second: Term): Term {
   if (borrows(first, second)) return first;
   return ranks.indexOf(second.rank ?? '') > ranks.indexOf(first.rank ?? '') ? second : first;
 }
-
-const isAdjective = ({ words }: Said): boolean =>
-  words.length === 1 && /(ыи|ои|ая|ое|ые|ски)$/.test(words[0]?.spelling ?? '');
-
-/** «Рисовая» may be noodles or porridge, and «кофейный» a cake. «Мороженое» is a noun. */
-const onlyDescribes = (said: Said): boolean =>
-  said.term.role === 'kind' && isAdjective(said) && !/(ое|ая)$/.test(said.term.id);
 
 function kindInName(heads: readonly Term[]): Term | undefined {
   const said = withRole(heads, 'kind');
@@ -83,6 +76,9 @@ function kindByMaking(
   const isBareCut = terms.every((term) => term.isProtein || term.animal || term.role === 'aside');
   const isByAnimal = !category.course && category.terms.some(({ isProtein }) => isProtein);
   if (isByAnimal && isBareCut && cooking.length === 0) return termOf('шашлык');
+  const isStill = terms.some(({ id }) => id === 'негазированный');
+  if (category.course === DRINK && fillings.length === 0 && (has('газированный') || isStill))
+    return termOf('вода');
   if (size.centimetres) return termOf('пицца');
   if (fillings.length > 0) return undefined;
   if (terms.some(({ role }) => role === 'name')) return undefined;
@@ -93,6 +89,17 @@ function kindByMaking(
 /** Many venues file all their rolls under «Суши». */
 function isRoll(terms: readonly Term[], { pieces = 0 }: DishSize): boolean {
   return pieces >= FEWEST_PIECES_OF_A_ROLL || terms.some(({ role }) => role === 'name');
+}
+
+/** A sushi bar's headings leave the word out: «Темпура», «Запечённые». «Креветки темпура» are no roll. */
+function isRollByHeading(said: readonly Said[], { terms }: Category): boolean {
+  const isForRolls = ({ id, suggests }: Term): boolean =>
+    suggests === 'ролл' || id === 'темпура' || id === 'запеченный';
+  const isOnlyCooked = terms.every((term) => term.role === 'cooking' || isForRolls(term));
+  const [first] = said;
+  const isSeafoodItself =
+    first?.isHead && first.term.isProtein && /(ки|ры|ди)$/.test(first.words[0]?.spelling ?? '');
+  return isOnlyCooked && terms.some(isForRolls) && !isSeafoodItself;
 }
 
 /** What a kind's word means among these neighbours. */
@@ -119,9 +126,11 @@ export function chooseKind(
   const named = kindInName(heads);
   if (named) return inContext(named, terms, category);
 
+  if (heads.some(({ id }) => id === EXTRA)) return undefined;
   // «Крабовый» or «С тунцом» needs its heading to make sense.
   const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);
   if (filed) return filed.id === 'суши' && isRoll(terms, size) ? termOf('ролл') : filed;
+  if (isRollByHeading(said, category)) return termOf('ролл');
   const described = head.find(onlyDescribes)?.term;
   if (described && !head.every(isAdjective)) return described;
   return (

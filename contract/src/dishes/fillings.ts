@@ -43,6 +43,8 @@ export function tellingFillings(
   if (!proteins.every(isUsual)) return telling;
   // «Филадельфия с авокадо» still has its salmon, but «Хинкали с сыром» have no meat.
   const isImplied =
-    proteins.length === telling.length || proteins.every(({ id }) => ofName.includes(id));
+    habits[kind?.id ?? '']?.keepsMeat ||
+    proteins.length === telling.length ||
+    proteins.every(({ id }) => ofName.includes(id));
   return isImplied ? telling.filter(({ isProtein }) => !isProtein) : telling;
 }

@@ -31,6 +31,7 @@ const measurePattern = new RegExp(
   'gi',
 );
 const halfPattern = /(?<![\d/])(?:1[/⁄]2|½|0[.,]5(?=\s?порц))(?![\d/])(?:\s?порц[а-я]*\.?)?/gi;
+const caloriesPattern = /\d+\s?(?:к?кал|kcal)[а-я]*/gi;
 /** The trade's «250/50» and «1/250», which leave out the grams. */
 const yieldPattern = /(?<![\d.,])(?:\d{2,4}(?:\/\d{1,3}){1,4}|1\/\d{2,4})(?![\d.,])/g;
 
@@ -61,6 +62,7 @@ export function takeMeasures(text: string): Measured {
     return ' ';
   };
   const rest = text
+    .replace(caloriesPattern, ' ')
     .replace(halfPattern, (label) => {
       size.grade = -2;
       return take(label);

@@ -1,6 +1,6 @@
 import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
-import { readTerms } from './read-terms';
+import { onlyDescribes, readTerms } from './read-terms';
 import { remembering } from './remembering';
 import type { Role, Term } from './terms';
 
@@ -27,7 +27,9 @@ export const readCategory = remembering((name: string): Category => {
   const heads = [...new Set(said.filter(({ isHead }) => isHead).map(({ term }) => term))];
   const kinds = withRole(heads, 'kind');
   const courses = withRole(heads, 'course');
-  const isMixed = kinds.length + courses.length > 1;
+  // «Чайные напитки» are one class.
+  const isMixed =
+    kinds.length > 1 || (kinds.length + courses.length > 1 && !said.some(onlyDescribes));
   const [grade] = withRole(terms, 'grade');
   if (grade && kinds.length === 1) size.grade = grade.grade;
 

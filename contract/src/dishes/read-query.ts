@@ -78,7 +78,9 @@ export function readQuery(text: string, ownWords: OwnWords): Query {
 
   const kind = said.find(({ term }) => term.role === 'kind')?.term.id;
   said.forEach(({ term }, at) => {
-    const isFlavour = term.role === 'filling' || term.role === 'detail';
+    // Plain «Чай» is black or green, but has no thyme in it.
+    const isFlavour =
+      term.role === 'detail' || (term.role === 'filling' && kind !== 'чай' && kind !== 'кофе');
     if (kind && isFlavour) wanted[at]?.terms.set(anyFlavourOf(kind), costs.anyFlavour);
     if (term.role === 'grade') size.grade = term.grade;
   });

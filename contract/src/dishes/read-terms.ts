@@ -14,6 +14,13 @@ export interface Said {
 
 export const SAUCE = 'соус';
 
+export const isAdjective = ({ words }: Said): boolean =>
+  words.length === 1 && /(ыи|ои|ая|ое|ые|ски)$/.test(words[0]?.spelling ?? '');
+
+/** «Рисовая» may be noodles or porridge, and «кофейный» a cake. «Мороженое» is a noun. */
+export const onlyDescribes = (said: Said): boolean =>
+  said.term.role === 'kind' && isAdjective(said) && !/(ое|ая)$/.test(said.term.id);
+
 function markSauce(clause: Said[], opensName: boolean): void {
   const at = clause.findIndex(({ term }) => term.id === SAUCE);
   if (at < 0) return;

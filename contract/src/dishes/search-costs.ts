@@ -12,7 +12,8 @@ const weights = {
   extra: 40,
   name: 8,
   variety: 15,
-  unknownName: 12,
+  unknownName: 16,
+  houseRecipe: 16,
   filling: 7,
   cooking: 9,
   /** «Креветки» are cooked somehow, while a roll need not be. */
@@ -33,11 +34,10 @@ export interface SearchCosts {
   terms: Map<string, number>;
 }
 
-function kindWeight({ kind, course, ownName }: Meaning): number {
+function kindWeight({ kind, course }: Meaning): number {
   if (course === EXTRA) return weights.extra;
   if (kind === SET) return weights.set;
-  const isItsUsualKind = ownName.some((id) => termOf(id).suggests === kind);
-  return kind && !isItsUsualKind ? weights.kind : 0;
+  return weights.kind;
 }
 
 function nameWeight(id: string): number {
@@ -49,17 +49,20 @@ function nameWeight(id: string): number {
 
 /** What it costs that the term is not what the dish is: «Цезарь» as a pizza, rice as a side. */
 function costOfPlace(id: string, kind: string | null): number {
-  const { role, rank, suggests, isFirm } = termOf(id);
+  const { role, rank, course, suggests, isFirm } = termOf(id);
+  if (role === 'course') return costs.implied;
   if (role === 'name' && suggests && suggests !== kind)
     return costs.borrowedName * (isFirm ? 2 : 1);
   if (role !== 'kind' || lineageOf(kind ?? '').includes(id)) return 0;
+  // «Соки и лимонады» is one line of a short menu.
+  if (course === DRINK && kind && termOf(kind).course === DRINK) return costs.side;
   return id !== SAUCE && (rank === 'part' || !kind || kind === SET) ? costs.side : ONLY_A_FLAVOUR;
 }
 
 export function searchCostsOf(meaning: Meaning): SearchCosts {
   const { kind, course, ownName, fillings, cooking, asides, implied } = meaning;
   const terms = new Map<string, number>();
-  let weight = 0;
+  let weight = meaning.isHouseRecipe && ownName.length === 0 ? weights.houseRecipe : 0;
   const add = (id: string, cost: number, ownWeight = 0): void => {
     weight += ownWeight;
     lineageOf(id).forEach((term, steps) => {
@@ -82,7 +85,12 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
     add(id, isSide ? ONLY_A_FLAVOUR : costs.implied);
   }
   if (course) add(course, costs.course);
-  if (kind && course === DRINK && ownName.length + fillings.length === 0 && !meaning.details[kind])
+  if (
+    kind &&
+    course === DRINK &&
+    ownName.length + fillings.length + cooking.length === 0 &&
+    !meaning.details[kind]
+  )
     add(anyFlavourOf(kind), 0);
   return { weight, terms };
 }

@@ -5,6 +5,8 @@ export interface Habit {
   plain?: string;
   /** Words that mean something else here. */
   reads?: Record<string, string>;
+  /** It has its usual meat whatever else is named: «Шаурма с сыром». */
+  keepsMeat?: true;
   /** A sauce on one side only makes no difference. */
   anySauce?: true;
   /** A bare number beside it counts pieces, or centimetres. */
@@ -51,8 +53,14 @@ export const habits: Record<string, Habit> = {
   суши: sushi,
   гункан: sushi,
   сет: { number: 'pieces' },
-  бургер: { plain: 'томат, огурец, котлета, салат' },
-  шаурма: { plain: 'томат, огурец, капуста', reads: { вегетарианский: 'овощи' }, anySauce: true },
+  бургер: { keepsMeat: true, plain: 'томат, огурец, котлета, салат' },
+  шаурма: {
+    borrows: 'бургер',
+    keepsMeat: true,
+    plain: 'томат, огурец, капуста',
+    reads: { вегетарианский: 'овощи' },
+    anySauce: true,
+  },
   сэндвич: { plain: 'томат, огурец, салат' },
   салат: {
     plain: 'салат',

@@ -1,1 +1,0 @@
-export { inBothSizes as render } from './resize';
