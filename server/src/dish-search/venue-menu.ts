@@ -122,10 +122,6 @@ export class VenueMenu {
     return best && best.likeness !== 'similar' ? best : nearest(related, asked, qty);
   }
 
-  matches(asked: DishReading, qty: number): MenuMatch[] {
-    return [this.bestMatch(asked, qty) ?? []].flat();
-  }
-
   private pack(row: DishRow): PackedDish {
     const { id, name, portion, weightG, photoUrl, pointsPrice, categoryId, categoryName } = row;
     let category = this.categories.findLastIndex((known) => known.categoryId === categoryId);
