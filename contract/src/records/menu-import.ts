@@ -10,6 +10,7 @@ export const menuColumnFields = [
   'description',
   'weight',
   'size',
+  'unit',
   'available',
   'soldOut',
   'pointsPrice',

@@ -304,6 +304,37 @@ test('descriptions lose their markup, and the other columns are read', async () 
   ]);
 });
 
+test('a unit may stand in a column of its own', async () => {
+  const lines = [
+    'Название;Цена с НДС;Количество;Единицы измерения',
+    'Борщ;450;350;грамм',
+    'Морс;90;0,5;литр',
+    'Манты;300;5;штук',
+  ];
+  expect(await dishesOf(lines)).toEqual([
+    'Борщ | 350g | 450',
+    'Морс | 0,5 л | 90',
+    'Манты | 5 шт | 300',
+  ]);
+  const soldByPiece = ['Название;Цена за ед.;Вес;Ед. изм.;Кол-во', 'Борщ;450;350;шт;12'];
+  expect(await dishesOf(soldByPiece)).toEqual(['Борщ | 350g | 450']);
+});
+
+test('ingredients under a name are its description, and a name may run over two lines', async () => {
+  const { dishes } = await read([
+    'Наименование и состав;Цена',
+    '"Оливье\n(картофель, яйцо, горошек)";280',
+    '"Блины\nс творогом";220',
+    'Винегрет;150',
+    'свёкла, огурцы',
+  ]);
+  expect(dishes.map(({ name, description }) => [name, description])).toEqual([
+    ['Оливье', 'картофель, яйцо, горошек'],
+    ['Блины с творогом', undefined],
+    ['Винегрет', 'свёкла, огурцы'],
+  ]);
+});
+
 test('each row that cannot be taken is reported, with its number and the reason', async () => {
   const faulty = {
     kopecks: 'Супы;Уха;199,50',

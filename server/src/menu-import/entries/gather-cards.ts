@@ -1,4 +1,4 @@
-import { limits, menuNameKey } from '@yuzhny-stol/contract';
+import { limits, menuNameKey, type RowProblem } from '@yuzhny-stol/contract';
 import { groupBy } from '../group-by';
 import type { FileDish } from './entry';
 import { Fault, rowProblem, type Findings } from './problems';
@@ -23,6 +23,11 @@ export function withSizeApart<Dish extends Pick<FileDish, 'name' | 'portion' | '
     portion: read.portion ?? dish.portion,
     weightG: dish.weightG ?? read.weightG,
   };
+}
+
+function repeatOf(first: FileDish, repeat: FileDish): RowProblem {
+  const place = first.sheet === repeat.sheet ? String(first.row) : `${first.row} (${first.sheet})`;
+  return rowProblem(repeat, new Fault('repeat', place));
 }
 
 /** Sizes share one spelling of the name and a description, and each has a label to be picked by. */
@@ -55,8 +60,7 @@ export function gatherCards(dishes: FileDish[]): Findings<FileDish> {
   for (const card of groupBy(rows, ({ apart }) => cardKey(apart.category, apart.name)).values()) {
     const bySize = groupBy(card, ({ apart }) => `${sizeKey(apart.portion)} ${apart.weightG}`);
     const sizes = [...bySize.values()].flatMap(([first, ...repeats]) => {
-      const repeat = new Fault('repeat', String(first?.dish.row));
-      for (const { dish } of repeats) found.problems.push(rowProblem(dish, repeat));
+      for (const { dish } of repeats) found.problems.push(repeatOf(first?.dish ?? dish, dish));
       return first ?? [];
     });
     const [only] = sizes;

@@ -3,7 +3,10 @@ import type { Entry } from './entry';
 import { Fault } from './problems';
 import { isSize } from './sizes';
 
-const otherCurrency = /[$€₴₸₹£]|грн|тг|тенге|сум|usd|eur/i;
+const otherCurrency =
+  /[$€₴₸₹£]|(?<!\p{L})(?:грн|тг|тенге|сум|сом|byn|usd|eur|kzt|uah|inr)(?!\p{L})/iu;
+export const otherCurrencyIn = (text: string): string | undefined => otherCurrency.exec(text)?.[0];
+
 /** «780.-», «450=», «450 руб./шт», and the «?» that Windows-1251 leaves of «₽». */
 const trimmings =
   /\s?(?:[.,]?[-–—=]|\?|(?<=\D)\s?\/\s?(?:шт|порц[а-я]*)\.?)$|^(?:руб\.?|rub|р\.)\s?/i;
@@ -15,7 +18,7 @@ export function hasThreeDecimals({ price }: Entry): boolean {
 
 export function readPrice(written: string, threeDecimals: boolean): number | Fault {
   if (written === '') return new Fault('no_price');
-  const currency = otherCurrency.exec(written)?.[0];
+  const currency = otherCurrencyIn(written);
   if (currency) return new Fault('currency', currency);
 
   const text = written

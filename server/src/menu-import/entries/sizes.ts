@@ -2,7 +2,7 @@ import { menuNameKey, readDish, splitPortion, type DishSize } from '@yuzhny-stol
 
 const SIZE_WORD =
   '(?:мал(?:еньк|)(?:ая|ий|ый|ое|ые|ие)|средн(?:яя|ий|ее|ие)|больш(?:ая|ой|ое|ие)|стандарт(?:н(?:ая|ый|ое))?' +
-  '|семейн(?:ая|ый)|мал\\.?|ср(?:ед)?\\.?|бол\\.?|мини|макси|small|medium|large|regular|half|full|xs|s|m|l|xx?l)' +
+  '|семейн(?:ая|ый)|мал\\.?|ср(?:ед)?\\.?|бол\\.?|мини|макси|целая|половинк?а|small|medium|large|regular|half|full|xs|s|m|l|xx?l)' +
   '(?: (?:порция|размер))?';
 const onlySizeWord = new RegExp(`^${SIZE_WORD}$`, 'i');
 const lastSizeWord = new RegExp(`^(.+?)[\\s,(–—-]+(${SIZE_WORD})\\)?$`, 'i');
@@ -12,7 +12,8 @@ const ANY_NAME = '§';
 /** Whether the text is a size and nothing else: «30 см», «0,5 л», «Большая», «S (25 см)». */
 export function isSize(text: string): boolean {
   if (text.length > 40) return false;
-  if (onlySizeWord.test(text)) return true;
+  const beforeInches = text.replace(/[\s(]*\d{1,2} ?(?:"|″|inch|дюйм[а-я]*)\)?$/i, '');
+  if (onlySizeWord.test(beforeInches) || (beforeInches === '' && text !== '')) return true;
   const { name, portion } = splitPortion(`${ANY_NAME} ${text}`);
   const rest = name.slice(ANY_NAME.length).trim();
   // Without a unit, «110/229» may as well be two prices.

@@ -16,6 +16,6 @@ export function isWords(cell: string): boolean {
     /\p{L}{3}/u.test(cell) &&
     !isPriceLike(cell) &&
     !isSize(cell) &&
-    !/^https?:|\.(?:jpe?g|png|webp)$/i.test(cell)
+    !/^https?:|^[\da-f-]{20,}$|\.(?:jpe?g|png|webp)$/i.test(cell)
   );
 }

@@ -1,8 +1,9 @@
 import type { MenuColumnField } from '@yuzhny-stol/contract';
 import { readAvailability } from '../entries/read-availability';
+import { otherCurrencyIn } from '../entries/read-price';
 import { isBlank, isPriceLike, isWords } from './cells';
 import type { Row } from './sheet';
-import { FIT, otherCurrency, readHeading, unitIn, type Heading } from './headings';
+import { FIT, isQuantity, readHeading, unitIn, type Heading } from './headings';
 
 export interface Column extends Heading {
   index: number;
@@ -37,7 +38,7 @@ function readColumn(index: number, title: string, rows: Row[], choice?: MenuColu
   const values = rows.map(({ cells }) => cells[index] ?? '').filter((cell) => !isBlank(cell));
   const column = { ...readHeading(title), index, title, values };
   if (choice) {
-    const [unit, currency] = [column.unit ?? unitIn(title), otherCurrency.exec(title)?.[0]];
+    const [unit, currency] = [column.unit ?? unitIn(title), otherCurrencyIn(title)];
     return { ...column, unit, currency, field: choice, fit: FIT.chosen };
   }
   return isBorneOut(column) ? column : { ...column, field: 'ignored' };
@@ -108,6 +109,14 @@ function choosePrices(columns: Column[]): void {
   }
 }
 
+/** «350 | грамм», as a map service's price list has it. */
+function takeQuantityWithUnits(columns: Column[]): void {
+  const [units] = holding(columns, 'unit');
+  const quantity = columns.find(({ title, fit }) => fit < FIT.chosen && isQuantity(title));
+  const areMeasures = units?.values.some((cell) => unitIn(cell) === 'г' || unitIn(cell) === 'мл');
+  if (quantity && areMeasures) quantity.field = 'size';
+}
+
 /** Says what each column holds, by the caller's choice or else by its heading. */
 export function chooseColumns(
   titles: string[],
@@ -129,6 +138,7 @@ export function chooseColumns(
   ] as const) {
     askWhich(keepBest(holding(columns, field)));
   }
+  takeQuantityWithUnits(columns);
   chooseCategories(columns, rows);
   choosePrices(columns);
   return columns;
@@ -141,9 +151,10 @@ export function guessMissing(columns: Column[]): void {
   );
   const couldBeNames = (column: Column): boolean =>
     mostly(column, isWords) && distinct(column) * 4 > column.values.length;
+  const couldBePrices = (column: Column): boolean =>
+    mostly(column, (cell) => isPriceLike(cell) && /[1-9]/.test(cell));
   const name = holding(columns, 'name')[0] ?? free.find(couldBeNames);
-  const price =
-    holding(columns, 'price')[0] ?? free.findLast((column) => mostly(column, isPriceLike));
+  const price = holding(columns, 'price')[0] ?? free.findLast(couldBePrices);
   if (!name || !price) return;
   if (name.field !== 'name') Object.assign(name, { field: 'name', unclear: true });
   if (price.field !== 'price') Object.assign(price, { field: 'price', unclear: true });

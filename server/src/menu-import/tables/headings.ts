@@ -1,5 +1,6 @@
 import type { MenuColumnField } from '@yuzhny-stol/contract';
 import type { Unit } from '../entries/entry';
+import { otherCurrencyIn } from '../entries/read-price';
 import { isSize, sizeIn } from '../entries/sizes';
 
 /** The column of dishes' ids in an exported menu. */
@@ -35,73 +36,52 @@ const foreignLanguage = words(
   'en$|eng|англ|kz$|kk$|каз$|uz$|ua$|uk$|de$|fr$|es$|zh$|tr$|ar$|латин',
 );
 
-/** The first that matches decides. The name comes late, since «цена блюда» names a dish too. */
+/** The first that matches decides. The name comes late, since «название категории» is no dish's. */
 const rules: [RegExp, MenuColumnField, fit: number][] = [
   [/^код в южном столе$/, 'id', FIT.exact],
-  [
-    words(
-      'u?id$|ид$|код$|code$|артикул|sku$|идентиф|url$|ссылк|link|фото|photo|картин|изображ|image|img$|picture|seo$|meta$|slug|сорт|sort|порядок|время|time$|ндс$|vat$|налог|tax$|валюта|currency|ккал|калор|kcal|calor|белк|жир|углевод|ценность|срок|ед$|единиц|упаковк|модификатор|modifi',
-    ),
-    'ignored',
-    0,
-  ],
+  [words('u?id$|ид$|код$|code$|идентиф|url$|ссылк|link|seo$|meta$|slug'), 'ignored', 0],
+  [words('фото|photo|картин|изображ|image|img$|picture|валюта|currency'), 'ignored', 0],
   [words('начисл|earn|cashback|к[еэ]шб[еэ]к'), 'ignored', 0],
   [words('балл|бонус|points?$'), 'pointsPrice', FIT.exact],
+  // Prices that no customer pays.
+  [words('стар|old$|прежн|прошл|без скидки|до скидки|зачеркн|compare at|оптов'), 'ignored', 0],
   [
-    words(
-      'стар|old$|прежн|прошл|без скидки|до скидки|зачеркн|compare at|закуп|себест|purchase|cost price|food cost|оптов|общая стоим|итого|total',
-    ),
+    words('закуп|себест|purchase|cost price|food cost|общая стоим|итого|total|тип цен'),
     'ignored',
     0,
   ],
   [words('цен[аы]$|стоимость|prices?$'), 'price', FIT.exact],
   [only('руб(?:лей|ли)?|р|₽|rub|cost|rate|прайс'), 'price', FIT.qualified],
   [only('сумма(?: руб)?'), 'price', FIT.loose],
-  [
-    words('стоп$|на стопе|нет в наличии|недоступ|скрыт|sold ?out|out of stock|unavailable|hidden'),
-    'soldOut',
-    FIT.exact,
-  ],
+  [words('сортир|sort|порядок|время|time$|срок|упаковк|модификатор|modifi'), 'ignored', 0],
+  [words('ккал|калор|kcal|calor|белк|жир|углевод|ценность'), 'ignored', 0],
+  [only('ед(?:иниц[аы])?(?: изм[а-я]*)?|units?(?: of measure)?'), 'unit', FIT.exact],
+  [words('стоп$|на стопе|нет в наличии|недоступ|скрыт'), 'soldOut', FIT.exact],
+  [words('sold ?out|out of stock|unavailable|hidden'), 'soldOut', FIT.exact],
   [words('наличи|доступ|в продаже|availab|in stock'), 'available', FIT.exact],
-  [
-    only('актив[а-я]*|(?:is )?active|enabled|статус|status|остат(?:ок|ки)|stock|опубликован[оа]?'),
-    'available',
-    FIT.loose,
-  ],
-  [
-    words('под ?(?:категор|раздел|групп)|sub ?(?:categ|section|group)|child cat|дочерн'),
-    'subcategory',
-    FIT.exact,
-  ],
-  [
-    only(
-      '(?:название |наименование )?(?:категори[яи]|раздела?|групп[аы])(?: блюд| товаров)?|(?:cat|categor(?:y|ies)|section|group)(?: name| title)?',
-    ),
-    'category',
-    FIT.exact,
-  ],
+  [only('актив[а-я]*|статус|остат(?:ок|ки)|опубликован[оа]?'), 'available', FIT.loose],
+  [only('(?:is )?active|enabled|status|stock'), 'available', FIT.loose],
+  [words('под ?(?:категор|раздел|групп)|дочерн'), 'subcategory', FIT.exact],
+  [words('sub ?(?:categ|section|group)|child cat'), 'subcategory', FIT.exact],
+  [only('(?:на[а-я]+ние )?(?:категори[яи]|раздела?|групп[аы])(?: блюд)?'), 'category', FIT.exact],
+  [only('(?:cat|categor(?:y|ies)|section|group)(?: name| title)?'), 'category', FIT.exact],
   [words('родител|parent cat|main cat'), 'category', FIT.exact],
   [words('категор|раздел|групп|рубрик|cat$|categ|section'), 'category', FIT.qualified],
   [/^menu items?$/, 'name', FIT.exact],
   [only('меню|menu|(?:тип|вид)(?: блюда)?|type|course'), 'category', FIT.loose],
+  [only('наз[а-я]*ние|наим[а-я]*|name|title|блюд[оа]|dish(?:es)?|номенклатура'), 'name', FIT.exact],
+  [/^(?:название|наименование|блюдо) /, 'name', FIT.qualified],
   [only('описание|desc|descr|description'), 'description', FIT.exact],
   [words('описан|desc|состав$|ингр[еи]диент|ingredient|composition'), 'description', FIT.qualified],
   [only('text|текст|details|подробно'), 'description', FIT.loose],
-  [
-    words('вес$|масса|выход|об[ъь]ем|грамм|порци[яи]$|нетто|weight|volume|portion|serving size'),
-    'weight',
-    FIT.exact,
-  ],
+  [words('вес$|масса|выход|об[ъь]ем|грамм|порци[яи]$|нетто'), 'weight', FIT.exact],
+  [words('weight|volume|portion|serving size'), 'weight', FIT.exact],
   [only('гр?|кг|мл|л|g|gr|grams?|kg|ml'), 'weight', FIT.exact],
   [words('размер|диаметр|size$|diameter|кусоч|штук$|pieces|pcs$'), 'size', FIT.exact],
   [only('вариант|variant|variation|editions|(?:кол во|количество) шт'), 'size', FIT.qualified],
-  [only('наз[а-я]*ние|наим[а-я]*|name|title|блюд[оа]|dish(?:es)?|номенклатура'), 'name', FIT.exact],
   [words('наз[а-я]*ние$|наимен|name$|title$'), 'name', FIT.qualified],
-  [
-    only('товары?|позици[яи]|продукт|продукция|изделие|напиток|имя|заголовок|items?|product|food'),
-    'name',
-    FIT.loose,
-  ],
+  [only('товары?|позици[яи]|продукт|продукция|изделие|напиток|имя|заголовок'), 'name', FIT.loose],
+  [only('items?|product|food'), 'name', FIT.loose],
 ];
 
 const units: [RegExp, Unit][] = [
@@ -140,9 +120,11 @@ export function unitIn(heading: string): Unit | undefined {
 }
 
 const LONGEST_HEADING = 60;
-export const otherCurrency =
-  /[$€₴₸₹£]|(?<!\p{L})(?:грн|тг|тенге|сум|сом|byn|usd|eur|kzt|uah|inr)(?!\p{L})/iu;
 const UNKNOWN: Heading = { field: 'ignored', fit: 0 };
+
+/** «Количество» is a size only beside a column of units. Otherwise it may be the stock, or an order. */
+export const isQuantity = (heading: string): boolean =>
+  /^(?:кол во|количество|quantity)$/.test(toWords(heading));
 
 export function readHeading(heading: string): Heading {
   if (heading === '' || heading.length > LONGEST_HEADING) return UNKNOWN;
@@ -155,7 +137,7 @@ export function readHeading(heading: string): Heading {
   if (!field || !fit) return UNKNOWN;
   if (field === 'price') {
     if (/по запросу|уточн|договорн|указан|действ/.test(text)) return UNKNOWN;
-    return { field, fit, size: sizeIn(heading), currency: otherCurrency.exec(heading)?.[0] };
+    return { field, fit, size: sizeIn(heading), currency: otherCurrencyIn(heading) };
   }
   if (field === 'weight' || field === 'size') {
     const size = sizeIn(heading);

@@ -152,7 +152,7 @@ class SheetReader {
   private readDish(row: RowCells): void {
     const { prices, isExported } = row;
     this.enterSection(row);
-    const written = row.line('name');
+    const { name: written, ingredients } = row.nameAndIngredients();
     const hasMeasures = prices.some(({ measures }) => measures.some(({ text }) => text !== ''));
     const card =
       !isExported && (written === '' ? hasMeasures : isSize(written)) ? this.card : undefined;
@@ -161,8 +161,10 @@ class SheetReader {
       !isExported &&
       this.card &&
       menuNameKey(splitPortion(name).name) === menuNameKey(this.card.name);
-    const description =
-      row.text('description') || (isOfCard && this.card?.description) || row.text('description');
+    const own = ingredients
+      ? [ingredients, row.text('description')].join('\n')
+      : row.text('description');
+    const description = own || (isOfCard && this.card?.description) || own;
 
     this.lastEntries = prices.map(({ measures, ...price }) => ({
       ...this.placeOf(row),

@@ -1,7 +1,8 @@
-import { visibleLine, type MenuColumnField } from '@yuzhny-stol/contract';
-import type { Entry, Measure } from '../entries/entry';
+import { limits, visibleLine, type MenuColumnField } from '@yuzhny-stol/contract';
+import type { Entry, Measure, Unit } from '../entries/entry';
 import { isBlank } from './cells';
 import { holding, pairedMeasures, type Column } from './choose-columns';
+import { isQuantity, unitIn } from './headings';
 import type { Row } from './sheet';
 
 export interface LoneCell {
@@ -42,6 +43,19 @@ export class RowCells {
     return visibleLine(this.text(field) ?? '');
   }
 
+  /** A printed menu lists the ingredients under the name, or after it in brackets. */
+  nameAndIngredients(): { name: string; ingredients?: string } {
+    const cell = this.text('name') ?? '';
+    const cut = cell.search(cell.length > limits.name ? /[(\n]/ : /\n/);
+    const rest = cell.slice(cut).trim();
+    if (cut < 1 || this.isExported || rest.split(', ').length < 3)
+      return { name: visibleLine(cell) };
+    return {
+      name: visibleLine(cell.slice(0, cut)),
+      ingredients: rest.replace(/^\(([^()]*)\)$/, '$1'),
+    };
+  }
+
   private findLoneCell(): LoneCell | undefined {
     const { cells } = this.row;
     const column = cells.findIndex((cell) => !isBlank(cell));
@@ -72,13 +86,13 @@ export class RowCells {
         const field = column.field === 'size' ? 'size' : 'weight';
         const text = this.at(column);
         if (filled.length === 1 || own.includes(column) || column.size)
-          return { field, text, unit: column.unit };
+          return { field, text, unit: this.unitOf(column) };
         // One cell for several prices: «450/600» has a part for each, and «450» is nobody's.
         const parts = text.split(/[/\n]/);
         return {
           field,
           text: parts.length === filled.length ? (parts[place] ?? '').trim() : '',
-          unit: column.unit,
+          unit: this.unitOf(column),
         };
       });
       const sizeInHeading: Measure[] = price.size ? [{ field: 'size', text: price.size }] : [];
@@ -88,6 +102,12 @@ export class RowCells {
         measures: [...sizeInHeading, ...measures],
       };
     });
+  }
+
+  /** A column of units often says «шт» or «кг» of how a dish is sold, which is not its weight's unit. */
+  private unitOf({ unit, title }: Column): Unit | undefined {
+    const beside = unitIn(this.text('unit') ?? '');
+    return isQuantity(title) || beside === 'мл' || beside === 'л' ? (beside ?? unit) : unit;
   }
 
   private at({ index }: Column): string {
