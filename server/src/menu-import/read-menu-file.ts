@@ -40,6 +40,7 @@ async function readEntries(
       'The file is in the old XLS format or has a password. Save it as XLSX, without one',
     );
   }
+  if (start === '') throw notAMenu('no_dishes', 'The file is empty');
   if (start === '%PDF') throw unknownFormat();
 
   const text = decodeText(bytes, encoding);

@@ -304,6 +304,22 @@ test('descriptions lose their markup, and the other columns are read', async () 
   ]);
 });
 
+test('numbers are read as a spreadsheet may leave them', async () => {
+  const lines = [
+    'Название;Вес, г;Цена',
+    'Борщ;3,5E+02;4.5E+02',
+    'Сет;1.200;１９９０',
+    'Уха;#ДЕЛ/0!;390',
+    'Щи;300;#Н/Д',
+  ];
+  expect(await dishesOf(lines)).toEqual([
+    'Борщ | 350g | 450',
+    'Сет | 1200g | 1990',
+    'Уха | 390',
+    '5: no_price',
+  ]);
+});
+
 test('a unit may stand in a column of its own', async () => {
   const lines = [
     'Название;Цена с НДС;Количество;Единицы измерения',

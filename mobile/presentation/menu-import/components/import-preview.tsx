@@ -1,5 +1,6 @@
 import {
   importOutcomes,
+  type MenuColumn,
   type MenuImport,
   type PreviewedDish,
   type RowProblem,
@@ -8,10 +9,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WriteButton } from '@/presentation/staff/components/write-button';
-import { Button } from '@/presentation/theme/components/button';
 import { Chip } from '@/presentation/theme/components/chip';
+import { Divider } from '@/presentation/theme/components/divider';
 import { List } from '@/presentation/theme/components/list';
+import { ListRow } from '@/presentation/theme/components/list-row';
 import { Notice } from '@/presentation/theme/components/notice';
+import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Toggle } from '@/presentation/theme/components/toggle';
 import { Screen } from '@/presentation/theme/layout/screen';
 import { tw } from '@/presentation/theme/lib/tailwind';
@@ -27,6 +30,18 @@ interface ImportPreviewProps {
   fileName: string;
   preview: MenuImport;
   importing: MenuImporting;
+}
+
+const HEADINGS_SHOWN = 4;
+
+/** The first few filled columns that are left out, so that a heading which was not known is noticed. */
+function unreadHeadings(columns: MenuColumn[]): string {
+  const headings = columns
+    .filter(({ field, heading, samples }) => field === 'ignored' && heading && samples.length > 0)
+    .map(({ heading }) => heading);
+  return (
+    headings.slice(0, HEADINGS_SHOWN).join(', ') + (headings.length > HEADINGS_SHOWN ? '…' : '')
+  );
 }
 
 export function ImportPreview({ fileName, preview, importing }: ImportPreviewProps): ReactElement {
@@ -59,51 +74,12 @@ export function ImportPreview({ fileName, preview, importing }: ImportPreviewPro
     ({ outcome, available }) => outcome === 'absent' && available,
   ).length;
   const hasWork = preview.added + preview.changed > 0 || markAbsent;
-  const unread = preview.columns.filter(
-    ({ field, heading, samples }) => field === 'ignored' && heading && samples.length > 0,
-  );
+  const unread = unreadHeadings(preview.columns);
 
   const header = (
     <>
       {preview.added + preview.changed === 0 && preview.unchanged > 0 && (
         <Notice tone="success" message={t('upToDate')} />
-      )}
-      {unread.length > 0 && (
-        <Notice
-          message={t('unread', {
-            headings:
-              unread
-                .slice(0, 4)
-                .map(({ heading }) => heading)
-                .join(', ') + (unread.length > 4 ? '…' : ''),
-          })}
-        />
-      )}
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        {preview.columns.length > 0 && (
-          <Button
-            label={t('columns.title')}
-            icon="grid-outline"
-            variant="secondary"
-            size="small"
-            onPress={() => setEditsColumns(true)}
-          />
-        )}
-        <Button
-          label={t('pickAnother')}
-          icon="document-outline"
-          variant="secondary"
-          size="small"
-          onPress={importing.pick}
-        />
-      </View>
-      {onSale > 0 && (
-        <Toggle
-          label={t('markAbsent')}
-          hint={t('markAbsentHint', { count: onSale })}
-          checked={markAbsent}
-          onChange={setMarkAbsent}
-        />
       )}
       <View role="group" aria-label={t('groups')} style={tw`flex-row flex-wrap gap-x-2`}>
         {filled.map((group) => (
@@ -117,6 +93,22 @@ export function ImportPreview({ fileName, preview, importing }: ImportPreviewPro
           />
         ))}
       </View>
+      {onSale > 0 && (
+        <Toggle
+          label={t('markAbsent')}
+          hint={t('markAbsentHint', { count: onSale })}
+          checked={markAbsent}
+          onChange={setMarkAbsent}
+        />
+      )}
+      {preview.columns.length > 0 && (
+        <ListRow
+          label={t('columns.title')}
+          hint={unread && t('unread', { headings: unread })}
+          onPress={() => setEditsColumns(true)}
+        />
+      )}
+      <Divider />
     </>
   );
   const footer = (
@@ -134,11 +126,21 @@ export function ImportPreview({ fileName, preview, importing }: ImportPreviewPro
   );
 
   return (
-    <Screen title={t('title')} subtitle={fileName} back scroll={false} footer={footer}>
+    <Screen
+      title={t('title')}
+      subtitle={fileName}
+      back
+      action={
+        <RoundButton icon="folder-open-outline" label={t('pickAnother')} onPress={importing.pick} />
+      }
+      scroll={false}
+      footer={footer}
+    >
       <List
         data={rows}
         separator="line"
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={tw`gap-1`}
         getItemType={(row) => ('reason' in row ? 'problem' : 'dish')}
         renderItem={({ item }) =>
           'reason' in item ? <ProblemRow problem={item} /> : <PreviewedDishRow dish={item} />

@@ -1,5 +1,6 @@
 import { limits, visibleLine } from '@yuzhny-stol/contract';
 import type { FileDish, Measure, Unit } from './entry';
+import { plainDigits } from './plain-digits';
 import { Fault } from './problems';
 import { measuresIn, sizeKey } from './sizes';
 
@@ -17,14 +18,14 @@ function unitOf(amount: number, { field, unit }: Measure): Unit | undefined {
 
 /** The cell as a label, with the unit that its heading gave. Empty where it holds no measure. */
 function labelOf(measure: Measure): string {
-  const text = visibleLine(measure.text)
+  const text = plainDigits(visibleLine(measure.text))
     .replace(calories, '')
     .replace(/^(?:размер|size|вес|об[ъь][её]м|диаметр):\s*/i, '')
     .replace(/^(\d{1,2}) (\d{3})(?!\d)/, '$1$2')
     .replace(/^(\d+)[.,]0+(?![\d/])/, '$1');
   if (!bareNumbers.test(text)) return text;
   // Nobody weighs a dish to a thousandth of a gram, so «1,200» of them is a thousand and more.
-  if (measure.unit === 'г' && /^[1-9],\d{3}$/.test(text)) return `${text.replace(',', '')} г`;
+  if (measure.unit === 'г' && /^[1-9][.,]\d{3}$/.test(text)) return `${text.replace(/[.,]/, '')} г`;
   const amount = parseFloat(text.replace(',', '.'));
   if (amount === 0) return '';
   const unit = text === '1/2' ? undefined : unitOf(amount, measure);

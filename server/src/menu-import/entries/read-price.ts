@@ -1,5 +1,6 @@
 import { limits, readTypedNumber } from '@yuzhny-stol/contract';
 import type { Entry } from './entry';
+import { plainDigits } from './plain-digits';
 import { Fault } from './problems';
 import { isSize } from './sizes';
 
@@ -21,7 +22,7 @@ export function readPrice(written: string, threeDecimals: boolean): number | Fau
   const currency = otherCurrencyIn(written);
   if (currency) return new Fault('currency', currency);
 
-  const text = written
+  const text = plainDigits(written)
     .replace(trimmings, '')
     // An accountant's «450-00», and thousands parted by a dot or an apostrophe before decimals.
     .replace(/^(\d+)[-=](\d{2})$/, '$1,$2')

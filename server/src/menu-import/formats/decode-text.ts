@@ -1,6 +1,6 @@
 import { isAscii, isUtf8 } from 'node:buffer';
 import { invalidInput, type Refusal } from '../../platform/refusal';
-import { notAMenu, unknownFormat } from '../not-a-menu';
+import { notAMenu } from '../not-a-menu';
 
 const advice = {
   'utf-8': 'It is UTF-8',
@@ -19,7 +19,9 @@ function likelyEncoding(bytes: Buffer): keyof typeof advice {
 
 function wrongEncoding(bytes: Buffer, tried: string): Refusal {
   const encoding = likelyEncoding(bytes);
-  if (!encoding.startsWith('utf-16') && bytes.includes(0)) return unknownFormat();
+  if (!encoding.startsWith('utf-16') && bytes.includes(0)) {
+    return notAMenu('format', 'The file holds NUL bytes, so it is not XLSX, CSV or a YML feed');
+  }
   const message = `The file's encoding is not ${tried.toUpperCase()}. ${advice[encoding]}: send it with encoding=${encoding}`;
   return notAMenu('encoding', message, { encoding });
 }

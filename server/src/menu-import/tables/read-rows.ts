@@ -102,7 +102,7 @@ class SheetReader {
       this.card = undefined;
     } else if (lone) {
       this.readLoneRow(lone, { ...place, name: lone.text }, hasCategoryCells);
-    } else if (row.row.cells.some(isWords)) {
+    } else if (name || row.row.cells.some(isWords)) {
       this.enterSection(row);
       this.found.problems.push(rowProblem(place, name ? 'no_price' : 'no_name'));
       this.card = name ? { name } : undefined;
