@@ -1,7 +1,11 @@
+import { SET } from './choose-kind';
+import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
+import { withRole } from './read-category';
 import { readTerms, type Said } from './read-terms';
 import { anyFlavourOf } from './search-costs';
-import { vocabulary } from './vocabulary';
+import type { Term } from './terms';
+import { termOf, vocabulary } from './vocabulary';
 import type { WordList } from './word-list';
 import type { Word } from './words';
 
@@ -51,47 +55,80 @@ function corrections({ spelling, stem }: Word, ownWords: OwnWords, slips = 1): s
   return mayHaveTwo ? corrections({ spelling, stem }, ownWords, 2) : ids;
 }
 
-function want({ term, words }: Said, isLast: boolean, ownWords: OwnWords): Wanted {
-  const terms = new Map([[term.id, 0]]);
-  const offer = (ids: string[], cost: number): void =>
-    ids.forEach((id) => terms.set(id, terms.get(id) ?? cost));
-  // «Вок» finds noodles too.
-  if (term.role === 'cooking' && term.suggests) offer([term.suggests], costs.byMaking);
-  const [word] = words;
-  if (word && words.length === 1 && term.role !== 'number') {
-    if (term.isUnknown && !term.id.startsWith('без ')) {
-      const completed = completions(word, ownWords);
-      offer(completed, costs.completed);
-      if (completed.length === 0) offer(corrections(word, ownWords), costs.typo);
-    } else if (isLast && term.role !== 'kind' && !term.suggests) {
-      // «Сыр» may be on its way to «сырники». A whole dish's name, such as «суп», is not.
-      offer(completions(word, ownWords), costs.completedKnownWord);
-    }
+/** What else a word may be: the start of another, or a typo. */
+function guesses(
+  { term, words: [word, ...more] }: Said,
+  isLast: boolean,
+  ownWords: OwnWords,
+): [ids: string[], cost: number] {
+  if (!word || more.length > 0 || term.role === 'number' || term.id.startsWith('без '))
+    return [[], 0];
+  if (term.isUnknown) {
+    const completed = completions(word, ownWords);
+    return completed.length > 0
+      ? [completed, costs.completed]
+      : [corrections(word, ownWords), costs.typo];
   }
-  return { terms, isOptional: ['aside', 'house', 'grade', 'number'].includes(term.role) };
+  // «Сыр» may be on its way to «сырники». A whole dish's name, such as «суп», is not.
+  const mayGoOn = isLast && term.role !== 'kind' && !term.suggests;
+  return [mayGoOn ? completions(word, ownWords) : [], costs.completedKnownWord];
+}
+
+/** What else answers a word, given the kind of dish that the query names. */
+function standIns({ id, role, suggests }: Term, kind = ''): [id: string, cost: number][] {
+  const found: [string, number][] = [];
+  const meant = habits[kind]?.reads?.[id];
+  if (meant) found.push([meant, 0]);
+  // «Вок» finds noodles too.
+  if (role === 'cooking' && suggests) found.push([suggests, costs.byMaking]);
+  // Plain «Чай» is black or green, but has no thyme in it.
+  const isFlavour = role === 'detail' || (role === 'filling' && kind !== 'чай' && kind !== 'кофе');
+  if (kind && isFlavour) found.push([anyFlavourOf(kind), costs.anyFlavour]);
+  return found;
+}
+
+/** Whether menus may leave it unsaid: «борщ со сметаной», «шаурма в лаваше», «сет роллов». */
+function goesWithoutSaying(term: Term, all: readonly Term[], kind = ''): boolean {
+  if (habits[kind]?.reads?.[term.id]) return false;
+  if (['aside', 'house', 'grade', 'number'].includes(term.role)) return true;
+  if (kind === SET) return term.id === 'ролл' || term.id === 'суши';
+  const dishes = all.flatMap((one) =>
+    one.isFirm && one.suggests ? [one, termOf(one.suggests)] : one,
+  );
+  return (
+    !term.isProtein && term.role !== 'name' && dishes.some(({ usual }) => usual.includes(term.id))
+  );
 }
 
 export function readQuery(text: string, ownWords: OwnWords): Query {
   const { size, rest } = takeMeasures(text);
   const said = readTerms(rest).slice(0, MOST_WORDS);
-  const wanted = said.map((one, at) => want(one, at === said.length - 1, ownWords));
+  const all = said.map(({ term }) => term);
+  const kinds = withRole(all, 'kind').map(({ id }) => id);
+  const kind = kinds.includes(SET) ? SET : kinds[0];
 
-  const kind = said.find(({ term }) => term.role === 'kind')?.term.id;
-  said.forEach(({ term }, at) => {
-    // Plain «Чай» is black or green, but has no thyme in it.
-    const isFlavour =
-      term.role === 'detail' || (term.role === 'filling' && kind !== 'чай' && kind !== 'кофе');
-    if (kind && isFlavour) wanted[at]?.terms.set(anyFlavourOf(kind), costs.anyFlavour);
-    if (term.role === 'grade') size.grade = term.grade;
+  const wanted = said.map((one, at): Wanted => {
+    const { term } = one;
+    const isLast = at === said.length - 1;
+    const [guessed, cost] = guesses(one, isLast, ownWords);
+    // A letter or two of the next word must not empty the list.
+    const isJustBegun = isLast && at > 0 && term.isUnknown === true && term.id.length < 3;
+    return {
+      terms: new Map([
+        ...guessed.map((id) => [id, cost] as const),
+        ...standIns(term, kind),
+        [term.id, 0],
+      ]),
+      isOptional: isJustBegun || goesWithoutSaying(term, all, kind),
+    };
   });
-  const numbers = said
-    .filter(({ term }) => term.role === 'number')
-    .map(({ term }) => Number(term.id));
   // With nothing else to go by, «домашний» is what is asked for.
   if (wanted.every(({ isOptional }) => isOptional)) {
-    wanted.forEach((one, at) => (one.isOptional = said[at]?.term.role === 'number'));
+    wanted.forEach((one, at) => (one.isOptional = all[at]?.role === 'number'));
   }
-  return { wanted, size, numbers };
+  const [graded] = withRole(all, 'grade');
+  if (graded) size.grade = graded.grade;
+  return { wanted, size, numbers: withRole(all, 'number').map(({ id }) => Number(id)) };
 }
 
 /** Whether the dish is of the size that the query names. True where it names none. */

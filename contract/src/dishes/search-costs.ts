@@ -10,8 +10,9 @@ const weights = {
   kind: 10,
   set: 30,
   extra: 40,
-  name: 8,
-  variety: 15,
+  name: 7,
+  /** «Лимонад» is a house lemonade before it is a cola. */
+  soda: 20,
   unknownName: 16,
   houseRecipe: 16,
   filling: 7,
@@ -34,16 +35,17 @@ export interface SearchCosts {
   terms: Map<string, number>;
 }
 
-function kindWeight({ kind, course }: Meaning): number {
+function kindWeight({ kind, course, fillings }: Meaning): number {
+  // «Терияки» is the sauce itself, but «сырный» is more likely a soup or a pizza.
+  if (kind === SAUCE && fillings.some((id) => termOf(id).role === 'sauce')) return 0;
   if (course === EXTRA) return weights.extra;
   if (kind === SET) return weights.set;
   return weights.kind;
 }
 
 function nameWeight(id: string): number {
-  const { isUnknown, isFirm } = termOf(id);
-  // «Лимонад» is a house lemonade before it is a cola.
-  if (isFirm) return weights.variety;
+  const { isUnknown, isFirm, suggests } = termOf(id);
+  if (isFirm && suggests === 'лимонад') return weights.soda;
   return isUnknown ? weights.unknownName : weights.name;
 }
 
@@ -85,12 +87,7 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
     add(id, isSide ? ONLY_A_FLAVOUR : costs.implied);
   }
   if (course) add(course, costs.course);
-  if (
-    kind &&
-    course === DRINK &&
-    ownName.length + fillings.length + cooking.length === 0 &&
-    !meaning.details[kind]
-  )
-    add(anyFlavourOf(kind), 0);
+  const isPlain = ownName.length + fillings.length + cooking.length === 0;
+  if (kind && course === DRINK && isPlain && !meaning.details[kind]) add(anyFlavourOf(kind), 0);
   return { weight, terms };
 }
