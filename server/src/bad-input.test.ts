@@ -137,7 +137,7 @@ test('past a limit the refusal names the field and the limit', async () => {
     edit({ price: 100_001 }),
     edit({ pointsPrice: 0 }),
     edit({ name: 'я'.repeat(121) }),
-    edit({ description: 'я'.repeat(501) }),
+    edit({ description: 'я'.repeat(2501) }),
     customer.refusal(endpoints.compare, { query: { venueIds: Array(4).fill(venue.id) } }),
     customer.refusal(endpoints.placeOrder, {
       body: (await venue.submission(customer, [line(dish)])).body,
@@ -152,7 +152,7 @@ test('past a limit the refusal names the field and the limit', async () => {
     'price must be at most 100000',
     'pointsPrice must be at least 1',
     'name must have at most 120 characters',
-    'description must have at most 500 characters',
+    'description must have at most 2500 characters',
     'venueIds must have at most 3 items',
     'idempotency-key is required',
   ]);
