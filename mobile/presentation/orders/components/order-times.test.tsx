@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { MINUTE, type Order, type OrderStatus } from '@yuzhny-stol/contract';
+import type { ReactElement } from 'react';
 import '@/core/i18n/i18n';
 import { LedgerRow } from '@/presentation/points/components/ledger-row';
 import { orderIn } from '@/testing/orders';
@@ -17,8 +18,14 @@ function preOrder(status: OrderStatus, fields: Partial<Order> = {}): Order {
   return orderIn(status, { ...quoteWith(), lines: [], venue, ...times, ...fields });
 }
 
+/** An icon draws again once its font is known. */
+async function show(parts: ReactElement) {
+  render(parts);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
 function showEverywhere(order: Order) {
-  render(
+  return show(
     <>
       <StatusBanner order={order} />
       <DeliveryFacts order={order} />
@@ -30,8 +37,8 @@ function showEverywhere(order: Order) {
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-07T23:59:00+03:00') }));
 afterEach(() => jest.useRealTimers());
 
-test("an order and its row in History call tomorrow's slot today's after midnight", () => {
-  showEverywhere(preOrder('accepted'));
+test("an order and its row in History call tomorrow's slot today's after midnight", async () => {
+  await showEverywhere(preOrder('accepted'));
   expect(screen.getAllByText(/завтра.*12:00/)).toHaveLength(3);
 
   act(() => jest.advanceTimersByTime(2 * MINUTE));
@@ -39,23 +46,26 @@ test("an order and its row in History call tomorrow's slot today's after midnigh
   expect(screen.getByText(/вчера 23:40/)).toBeTruthy();
 });
 
-test("the ledger's today becomes yesterday at midnight", () => {
+test("the ledger's today becomes yesterday at midnight", async () => {
   const unlinked = { orderId: null, orderNumber: null, venueName: null };
   const entry = { ...unlinked, id: 'entry', userId: 'anna', amount: 1000, createdAt };
-  render(<LedgerRow entry={{ ...entry, reason: 'signup' }} />);
+  await show(<LedgerRow entry={{ ...entry, reason: 'signup' }} />);
   expect(screen.getByText('сегодня 23:40')).toBeTruthy();
 
   act(() => jest.advanceTimersByTime(2 * MINUTE));
   expect(screen.getByText('вчера 23:40')).toBeTruthy();
 });
 
-test.each(['rejected', 'cancelled'] as const)('a %s order shows no delivery time', (status) => {
-  showEverywhere(preOrder(status));
-  expect(screen.queryByText(/12:00/)).toBeNull();
-});
+test.each(['rejected', 'cancelled'] as const)(
+  'a %s order shows no delivery time',
+  async (status) => {
+    await showEverywhere(preOrder(status));
+    expect(screen.queryByText(/12:00/)).toBeNull();
+  },
+);
 
-test('a time that the venue has moved is called so, and takes the place of the slot', () => {
-  showEverywhere(
+test('a time that the venue has moved is called so, and takes the place of the slot', async () => {
+  await showEverywhere(
     preOrder('cooking', { dueAt: '2027-03-08T12:30:00+03:00', dueMovedAt: createdAt }),
   );
   expect(screen.getByText(/перенесло время доставки.*12:30/)).toBeTruthy();
