@@ -15,6 +15,9 @@ jest.mock(
   'expo-secure-store/build/ExpoSecureStore',
   () => jest.requireActual('./keychain').keychainModule,
 );
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: jest.requireActual('node:crypto').randomBytes,
+}));
 // The libraries' source, as Metro takes it. Worklets cannot run from their CommonJS builds.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>

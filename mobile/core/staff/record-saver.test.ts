@@ -1,8 +1,6 @@
 import { ApiError } from '@/core/api/api-error';
 import { createRecordSaver } from './record-saver';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 /** Keeps keys as the server does, and loses as many replies as it is told to. */
 function forgetfulServer(lostReplies: number) {
   const records: string[] = [];

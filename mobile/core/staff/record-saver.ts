@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { hasErrorCode } from '@/core/api/api-error';
+import { randomId } from '@/helpers/random-id';
 
 export interface RecordWrites<Draft, Saved> {
   /** Of the record that the form edits. Without it, the form makes a new one. */
@@ -16,13 +16,13 @@ export type RecordSaver = <Draft, Saved>(
 
 /** Saves one form. However many replies are lost, it makes one record, with the last values sent. */
 export function createRecordSaver(): RecordSaver {
-  let key = randomUUID();
+  let key = randomId();
   let madeId: string | undefined;
 
   return async function save({ id = madeId, add, edit }, draft) {
     try {
       const saved = await (id ? edit(id, draft) : add(draft, { 'idempotency-key': key }));
-      key = randomUUID();
+      key = randomId();
       madeId = undefined;
       return saved;
     } catch (error) {

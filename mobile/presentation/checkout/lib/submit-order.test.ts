@@ -12,10 +12,6 @@ import { useSubmission } from '@/presentation/cart/store/useSubmission';
 import { settleOrder } from './settle-order';
 import { submitOrder } from './submit-order';
 
-jest.mock('expo-crypto', () => ({
-  getRandomBytes: (count: number) => jest.requireActual('node:crypto').randomBytes(count),
-}));
-
 const borscht = { id: 'borscht', name: 'Борщ', portion: null, price: 450, pointsPrice: null };
 const request: OrderRequest = {
   venueId: 'venue',

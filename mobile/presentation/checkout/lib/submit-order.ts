@@ -1,18 +1,13 @@
 import type { OrderRequest } from '@yuzhny-stol/contract';
-import { getRandomBytes } from 'expo-crypto';
 import { ApiError } from '@/core/api/api-error';
 import { placeOrder } from '@/core/checkout/services/checkout.service';
 import { deviceMemory } from '@/core/device/device-memory';
 import { queryClient } from '@/core/query/query-client';
 import { queryKeys } from '@/core/query/query-keys';
+import { randomId } from '@/helpers/random-id';
 import { useSubmission } from '@/presentation/cart/store/useSubmission';
 
 export const submitting = { mutationKey: ['submit-order'] } as const;
-
-/** Not `randomUUID`, which a browser withholds from a page served over plain HTTP. */
-function newKey(): string {
-  return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
 
 /** No reply, a failure on the way back, or an earlier request that got there first. */
 export function mayHavePlacedOrder(error: unknown): boolean {
@@ -25,7 +20,7 @@ export function mayHavePlacedOrder(error: unknown): boolean {
 /** The order is handed to `useOrderArrival`, which treats a reply and a later find alike. */
 export async function submitOrder(request: OrderRequest): Promise<void> {
   const before = useSubmission.getState();
-  const key = before.key ?? newKey();
+  const key = before.key ?? randomId();
   useSubmission.setState({ key, unanswered: { request, sentAt: Date.now() }, neverArrived: false });
   try {
     await deviceMemory.saved();

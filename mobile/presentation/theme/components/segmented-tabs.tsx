@@ -32,7 +32,7 @@ export function SegmentedTabs<Value extends string>({
           >
             <View
               style={tw.style(
-                'min-h-10 grow flex-row items-center justify-center gap-1.5 rounded-full border px-2',
+                'min-h-10 grow flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-full border px-2',
                 selected ? 'border-line bg-canvas' : 'border-transparent',
               )}
             >
