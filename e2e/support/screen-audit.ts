@@ -64,7 +64,8 @@ async function barriersOn(page: Page): Promise<string[]> {
  * Names and reviews are Russian in either language, so a word that the server sent is no fault.
  */
 export async function auditScreens(page: Page, language: Language) {
-  const serverWords = new Set<string>();
+  // The language switch names each language in its own words.
+  const serverWords = new Set(['русский']);
   await page.addInitScript(axe.source);
   await page.route('**/api/**', async (route) => {
     const response = await route.fetch();
