@@ -1,5 +1,5 @@
 import type { DishReading, Meaning } from './meaning';
-import { hasAskedSize, readQuery, type Query, type Wanted } from './read-query';
+import { hasAskedSize, namesSize, readQuery, type Query, type Wanted } from './read-query';
 import { MOST_FOR_A_WORD, searchCostsOf } from './search-costs';
 import { termOf } from './vocabulary';
 import { WordList } from './word-list';
@@ -101,7 +101,8 @@ export class DishIndex<Dish extends DishReading> {
 
   search(text: string): Found<Dish> {
     const query = readQuery(text, this.ownWords);
-    const isAskedSize = ({ size }: DishReading): boolean => hasAskedSize(query, size);
+    const isAnySize = !namesSize(query);
+    const isAskedSize = ({ size }: DishReading): boolean => isAnySize || hasAskedSize(query, size);
     const hits = query.wanted.every(({ isOptional }) => isOptional)
       ? this.bySizeAlone(query)
       : this.byWords(query.wanted);
@@ -154,7 +155,7 @@ export class DishIndex<Dish extends DishReading> {
 
   private bySizeAlone(query: Query): Hit<Dish>[] {
     const hits: Hit<Dish>[] = [];
-    if (query.numbers.length + Object.keys(query.size).length === 0) return hits;
+    if (!namesSize(query)) return hits;
     for (const entry of this.allEntries()) {
       const dishes = entry.dishes.filter(({ size }) => hasAskedSize(query, size));
       if (dishes.length > 0) hits.push({ meaning: entry.meaning, dishes, cost: entry.weight });

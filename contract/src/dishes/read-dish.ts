@@ -5,6 +5,7 @@ import { takeMeasures, type DishSize } from './measures';
 import { readCategory } from './read-category';
 import { readMeaning } from './read-meaning';
 import { readTerms, type Said } from './read-terms';
+import { remembering } from './remembering';
 import type { Term } from './terms';
 
 const within = (number: number, low: number, high: number): boolean =>
@@ -41,20 +42,14 @@ function bareNumber(said: readonly Said[]): Said | undefined {
     : undefined;
 }
 
-/** Reads what a dish is, and how large, from all that its menu says of it. */
-export function readDish({
-  name,
-  category: categoryName = '',
-  portion,
-  weightG,
-}: DishFacts): DishReading {
+function read(name: string, categoryName: string, portion: string): DishReading {
   const category = readCategory(categoryName);
   const inName = takeMeasures(name);
-  const inPortion = takeMeasures(portion ?? '');
+  const inPortion = takeMeasures(portion);
   const size = { ...category.size, ...inName.size, ...inPortion.size };
   const ofName = readTerms(inName.rest);
   // A portion may be more than a size: «большая, с курицей».
-  const ofPortion = portion ? readTerms(inPortion.rest) : [];
+  const ofPortion = readTerms(inPortion.rest);
   const isNumber = ({ term }: Said): boolean => term.role === 'number';
   const kind = chooseKind(ofName, category, size);
 
@@ -67,8 +62,15 @@ export function readDish({
   }
   const grade = said.findLast(({ term }) => term.role === 'grade')?.term.grade;
   if (grade !== undefined) size.grade = grade;
-  if (weightG) size.grams = weightG;
   // A pizza's slices are not portions to be evened out.
   if (kind?.id === 'пицца') delete size.pieces;
   return { meaning: readMeaning(said, kind, category), size };
+}
+
+const readOnce = remembering((texts) => read(...(JSON.parse(texts) as Parameters<typeof read>)));
+
+/** Reads what a dish is, and how large, from all that its menu says of it. */
+export function readDish({ name, category = '', portion, weightG }: DishFacts): DishReading {
+  const { meaning, size } = readOnce(JSON.stringify([name, category, portion ?? '']));
+  return { meaning, size: weightG ? { ...size, grams: weightG } : size };
 }

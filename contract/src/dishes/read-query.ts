@@ -131,15 +131,23 @@ export function readQuery(text: string, ownWords: OwnWords): Query {
   return { wanted, size, numbers: withRole(all, 'number').map(({ id }) => Number(id)) };
 }
 
-/** Whether the dish is of the size that the query names. True where it names none. */
+export const namesSize = ({ size, numbers }: Query): boolean =>
+  numbers.length + Object.keys(size).length > 0;
+
+/** Whether the dish is of the size that the query names. */
 export function hasAskedSize({ size: asked, numbers }: Query, size: DishSize): boolean {
-  const { grams, millilitres = grams, pieces, centimetres, grade } = size;
-  const measures = [grams, millilitres, pieces, centimetres];
-  const known: DishSize = { grams: grams ?? millilitres, millilitres, pieces, centimetres, grade };
+  const amount = size.millilitres ?? size.grams;
+  const agrees = (wanted?: number, given?: number): boolean =>
+    wanted === undefined || wanted === given;
+  const isMeasure = (number: number): boolean =>
+    [amount, size.grams, size.pieces, size.centimetres].includes(number) ||
+    amount === Math.round(number * 1000);
   return (
-    (Object.keys(asked) as (keyof DishSize)[]).every((unit) => asked[unit] === known[unit]) &&
-    numbers.every(
-      (number) => measures.includes(number) || millilitres === Math.round(number * 1000),
-    )
+    agrees(asked.centimetres, size.centimetres) &&
+    agrees(asked.pieces, size.pieces) &&
+    agrees(asked.millilitres, amount) &&
+    agrees(asked.grams, size.grams ?? amount) &&
+    agrees(asked.grade, size.grade) &&
+    numbers.every(isMeasure)
   );
 }

@@ -1,6 +1,6 @@
-const MOST_REMEMBERED = 10_000;
+const MOST_REMEMBERED = 5000;
 
-/** Menus repeat their words and categories endlessly. When it is full, it starts again. */
+/** Menus repeat their words, categories and names endlessly. When it is full, it starts again. */
 export function remembering<Value>(work: (text: string) => Value): (text: string) => Value {
   const known = new Map<string, Value>();
   return (text) => {

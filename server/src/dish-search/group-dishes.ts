@@ -5,6 +5,7 @@ import {
   type Hit,
   type Meaning,
 } from '@yuzhny-stol/contract';
+import { oncePer } from '../platform/once-per';
 import type { IndexedDish } from './venue-menu';
 
 /** One dish in all its sizes, wherever it is sold. */
@@ -17,7 +18,6 @@ export interface SameDishes {
 export interface SameSize {
   key: string;
   size: DishSize;
-  /** The cheapest first. */
   dishes: IndexedDish[];
 }
 
@@ -56,32 +56,38 @@ export function gatherSameDishes(hits: readonly Hit<IndexedDish>[], most: number
 }
 
 /** The measure that a customer picks by. Weights differ everywhere, so they stay together. */
-function pickedBy({ centimetres, pieces, millilitres, grade }: DishSize): DishSize {
-  if (centimetres) return { centimetres };
-  if (pieces) return { pieces };
-  if (millilitres) return { millilitres };
-  return grade === undefined ? {} : { grade };
-}
+const pickedBy = oncePer((size: DishSize): Pick<SameSize, 'key' | 'size'> => {
+  const measures = ['centimetres', 'pieces', 'millilitres', 'grade'] as const;
+  const measure = measures.find((name) => size[name] !== undefined);
+  if (!measure) return { key: '', size: {} };
+  return { key: measure.charAt(0) + size[measure], size: { [measure]: size[measure] } };
+});
 
 /** The size that the query names first, then the commonest. */
 export function splitBySize({ hits }: SameDishes, { isAskedSize }: Found<IndexedDish>): SameSize[] {
-  const groups = new Map<string, SameSize & { isAsked: boolean }>();
-  // Equal sizes are one object, so each is looked at once.
-  const groupOfSize = new Map<DishSize, SameSize>();
-  const groupFor = (dish: IndexedDish): SameSize => {
-    const size = pickedBy(dish.size);
-    const isAsked = isAskedSize(dish);
-    const key = `${Object.entries(size).join()}/${isAsked}`;
-    const group = groups.get(key) ?? { key, size, isAsked, dishes: [] };
-    groups.set(key, group);
-    groupOfSize.set(dish.size, group);
-    return group;
-  };
+  const asked = new Map<string, SameSize>();
+  const others = new Map<string, SameSize>();
   for (const { dishes } of hits) {
-    for (const dish of dishes) (groupOfSize.get(dish.size) ?? groupFor(dish)).dishes.push(dish);
+    for (const dish of dishes) {
+      const { key, size } = pickedBy(dish.size);
+      const groups = isAskedSize(dish) ? asked : others;
+      const group = groups.get(key);
+      if (group) group.dishes.push(dish);
+      else groups.set(key, { key: groups === asked ? key : `${key}x`, size, dishes: [dish] });
+    }
   }
-  for (const { dishes } of groups.values()) dishes.sort((a, b) => a.price - b.price);
-  return [...groups.values()].sort(
-    (a, b) => Number(b.isAsked) - Number(a.isAsked) || b.dishes.length - a.dishes.length,
+  return [asked, others].flatMap((groups) =>
+    [...groups.values()].sort((a, b) => b.dishes.length - a.dishes.length),
   );
+}
+
+/** The `count` cheapest, in order. A popular dish has thousands, of which a few are shown. */
+export function cheapestOf(dishes: readonly IndexedDish[], count: number): IndexedDish[] {
+  const cheapest: IndexedDish[] = [];
+  for (const dish of dishes) {
+    if (dish.price >= (cheapest[count - 1]?.price ?? Infinity)) continue;
+    cheapest.splice(cheapest.findLastIndex(({ price }) => price <= dish.price) + 1, 0, dish);
+    if (cheapest.length > count) cheapest.pop();
+  }
+  return cheapest;
 }

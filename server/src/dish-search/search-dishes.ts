@@ -15,20 +15,21 @@ import { jsonBytes, listJson, type JsonBytes } from '../platform/json-bytes';
 import { oncePer } from '../platform/once-per';
 import { toVenueBrief } from '../venues/venue-rows';
 import type { CityMenus } from './city-menus';
-import { gatherSameDishes, splitBySize } from './group-dishes';
+import { cheapestOf, gatherSameDishes, splitBySize } from './group-dishes';
 import type { IndexedDish, VenueMenu } from './venue-menu';
 
 type Search = EndpointInput<typeof endpoints.searchDishes>['query'];
 type Results = EndpointResult<typeof endpoints.searchDishes>;
-type Group = Omit<DishGroup, 'name' | 'dishCount'> & { dishes: IndexedDish[] };
+type Group = Omit<DishGroup, 'name' | 'dishCount'> & {
+  namedAfter: IndexedDish;
+  dishes: IndexedDish[];
+};
 
 const MOST_ITEMS = 30;
 /** Across a city, fewer dishes leave room to show several venues for each. */
 const MOST_DISHES = 10;
 const MOST_GROUPS = 20;
 const MOST_OF_ONE_GROUP = 200;
-
-const idFor = (key: string): string => digest(key).slice(0, 12);
 
 function atVenues(
   city: CityMenus,
@@ -52,9 +53,10 @@ function findGroups(city: CityMenus, { q, venueId: venueIds = [] }: Search): Gro
   for (const same of gatherSameDishes(hits, isCityWide ? MOST_DISHES : MOST_ITEMS)) {
     const sizes = splitBySize(same, found).slice(0, room);
     if (groups.length + sizes.length > room) break;
-    const dishKey = idFor(same.key);
+    const dishKey = digest(same.key).slice(0, 10);
+    const namedAfter = same.hits[0]?.dishes[0] as IndexedDish;
     for (const { key, size, dishes } of sizes) {
-      groups.push({ id: idFor(same.key + key), dishKey, size, dishes });
+      groups.push({ id: `${dishKey}.${key}`, dishKey, namedAfter, size, dishes });
     }
   }
   return groups;
@@ -103,23 +105,15 @@ export function searchCity(city: CityMenus, search: Search): JsonBytes<Results> 
   const found = findGroups(city, search);
   const groups = search.groupId ? found.filter(({ id }) => id === search.groupId) : found;
   const counts = shareOut(groups, search.groupId ? MOST_OF_ONE_GROUP : MOST_ITEMS);
-  const names = new Map<string, string>();
-  for (const {
-    dishKey,
-    dishes: [cheapest],
-  } of found) {
-    if (cheapest && !names.has(dishKey)) names.set(dishKey, standaloneName(cheapest));
-  }
-  const items = groups.flatMap(({ id, dishes }, at) =>
-    dishes
-      .slice(0, counts[at])
-      .map((dish) => ({ ready: venueJson(dish.menu), more: ownFields(dish, id) })),
+  const shown = groups.map(({ dishes }, at) => cheapestOf(dishes, counts[at] ?? 0));
+  const items = groups.flatMap(({ id }, at) =>
+    (shown[at] ?? []).map((dish) => ({ ready: venueJson(dish.menu), more: ownFields(dish, id) })),
   );
   return listJson(items, {
-    groups: groups.map(({ id, dishKey, size, dishes }) => ({
+    groups: groups.map(({ id, dishKey, namedAfter, size, dishes }) => ({
       id,
       dishKey,
-      name: names.get(dishKey) ?? '',
+      name: standaloneName(namedAfter),
       size,
       dishCount: dishes.length,
     })),

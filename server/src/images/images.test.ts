@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { DAY, endpoints, limits } from '@yuzhny-stol/contract';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { describe, expect, test } from 'vitest';
 import type { TestClient } from '../../testing/test-client';
 import { useTestServer } from '../../testing/test-server';
@@ -77,6 +77,17 @@ describe('a picture', () => {
   test("of a phone's full 8160 × 6144 is taken", async () => {
     const picture = await download(await urlOf(await blank(8160, 6144).jpeg().toBuffer()));
     expect(await picture.metadata()).toMatchObject({ width: 900, height: 678 });
+  });
+
+  test.each<[string, () => Sharp]>([
+    ['CMYK', () => blank(60, 40).toColourspace('cmyk').jpeg()],
+    ['a progressive JPEG', () => blank(60, 40).jpeg({ progressive: true })],
+    ['16 bits a channel', () => blank(60, 40).toColourspace('rgb16').png()],
+    ['a palette', () => blank(60, 40).png({ palette: true })],
+  ])('saved as %s keeps its colours', async (_, saved) => {
+    const picture = await download(await urlOf(await saved().toBuffer()));
+    const [red, green, blue] = await picture.raw().toBuffer();
+    expect(red! - Math.max(green!, blue!)).toBeGreaterThan(150);
   });
 
   test('keeps its transparency, also when grey', async () => {

@@ -67,7 +67,7 @@ export const varieties = {
   лимонад: `
     кола, =cola, кока кола, coca cola, =coke, =coca, =кока, кул кола, cool cola, добрый кола, кола добрый, добрый cola, evervess cola, эвервесс кола
     мохито, mojito: мята, лайм
-    пепси, pepsi, пепси кола, pepsi cola < кола; спрайт, sprite; фанта, fanta: апельсин; миринда, mirinda: апельсин
+    rc, rc cola, rc кола < кола; пепси, pepsi, пепси кола, pepsi cola < кола; спрайт, sprite; фанта, fanta: апельсин; миринда, mirinda: апельсин
     7 up, 7 ап, севен ап, seven up; маунтин дью, mountain dew; доктор пеппер, dr pepper; фрустайл, frustyle; ирн брю`,
   энергетик: `ред булл, red bull; адреналин, адреналин раш, adrenaline, adrenaline rush; =берн, =burn; монстр, monster; горилла, gorilla`,
   торт: `чизкейк, чиз кейк, cheesecake, чискейк: нью йорк, ваниль, сливки`,
