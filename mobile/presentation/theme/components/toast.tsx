@@ -12,8 +12,6 @@ interface ToastOptions {
   tone?: Tint;
   detail?: string;
   action?: Action;
-  /** Above the main button instead, where `action` must not land under a finger that taps again. */
-  low?: boolean;
 }
 
 /** The one with this message, or else all. */
@@ -26,10 +24,9 @@ function ToastCard({
   tone = 'accent',
   detail,
   action,
-  low,
 }: ToastOptions & { message: string }): ReactElement {
   return (
-    <View style={tw.style('w-full max-w-120 self-center px-4', low && 'pb-6')}>
+    <View style={tw`w-full max-w-120 self-center px-4`}>
       <View
         role="alert"
         style={[
@@ -71,7 +68,6 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   void motion.load().then((parts) =>
     parts?.toast.custom(<ToastCard message={message} {...options} />, {
       id: message,
-      position: options.low ? 'bottom-center' : 'top-center',
     }),
   );
 }
