@@ -10,8 +10,8 @@ import {
   type Dish,
   type OptionGroup,
 } from '@yuzhny-stol/contract';
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
+import { randomId } from '@/helpers/random-id';
 
 const sizeFormSchema = dishCardDraftSchema.shape.sizes.element.required().extend({
   price: typedNumber(priceField),
@@ -41,7 +41,7 @@ export type ParsedDish = z.output<typeof dishFormSchema>;
 /** Without an id, it is a new size. */
 export function typedSize(size: Partial<Dish>): TypedDish['sizes'][number] {
   return {
-    id: size.id ?? randomUUID(),
+    id: size.id ?? randomId(),
     portion: size.portion ?? '',
     price: String(size.price ?? ''),
     weightG: String(size.weightG ?? ''),
