@@ -53,7 +53,10 @@ test('A service is launched from an empty database, with acceptance check 5 thro
   await test.step('a customer orders the dish, and the total is 450', async () => {
     const page = await register(phones.customer, 'Анна');
     await button(page, /^Тихий дворик/).click();
-    await expect(button(page, /^Уха/).locator('img')).toHaveJSProperty('naturalWidth', 240);
+    await expect(page.getByTestId('dish-card').locator('img')).toHaveJSProperty(
+      'naturalWidth',
+      240,
+    );
     await button(page, /^Добавить.*Уха/).click();
     await cartPill(page).click();
     await checkOut(page);

@@ -30,13 +30,13 @@ export function ProfileCard(): ReactElement {
       <ListRow
         icon="location-outline"
         label={t('city')}
-        value={city?.name}
+        hint={city?.name}
         onPress={() => router.push(routes.city)}
       />
       <ListRow
         icon="language-outline"
         label={t('language')}
-        value={t('languageName')}
+        hint={t('languageName')}
         onPress={() => languageSheet.show()}
       />
       <ListRow icon="key-outline" label={t('devices.title')} onPress={() => devicesSheet.show()} />

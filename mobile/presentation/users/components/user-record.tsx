@@ -19,6 +19,8 @@ export function UserRecord({ user }: { user: AdministeredUser }): ReactElement {
   const ledger = useUserLedger(user.id);
   return (
     <List
+      // No row takes the focus, so a keyboard could not scroll it otherwise.
+      tabIndex={0}
       data={ledger.data}
       separator="line"
       keyExtractor={({ id }) => id}
