@@ -35,9 +35,9 @@ export const readOptions = oncePer((group: OptionGroup): ReadOption[] =>
 
 export type SameOptionTest = (wanted: ReadOption, offered: ReadOption) => boolean;
 
+const sameId: SameOptionTest = (a, b) => a.id === b.id;
+const sameWords: SameOptionTest = (a, b) => a.words === b.words;
+const sameMeaning: SameOptionTest = (a, b) => matchDish(a.reading, b.reading)?.likeness === 'same';
+
 /** The surest first: all options try one test before any tries the next. */
-export const sameOptionTests: SameOptionTest[] = [
-  (a, b) => a.id === b.id,
-  (a, b) => a.words === b.words,
-  (a, b) => matchDish(a.reading, b.reading)?.likeness === 'same',
-];
+export const sameOptionTests = [sameId, sameWords, sameMeaning];
