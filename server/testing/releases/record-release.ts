@@ -25,7 +25,7 @@ function markNewValues(calls: RecordedCall[], stored: string): RecordedCall[] {
   return JSON.parse(text);
 }
 
-const checkout = resolve(process.argv[2] ?? '..');
+const checkout = resolve(process.argv[2] ?? '.');
 const { version } = JSON.parse(readFileSync(join(checkout, 'package.json'), 'utf8'));
 const recording = new Recording(version);
 mkdirSync(recording.folder);
