@@ -125,16 +125,19 @@ test('the sorting stays after a short pull down, and closes after a long one', a
   await sortButton.click();
 
   async function pullDown(by: number) {
-    const option = page.getByRole('radio', { name: 'По времени доставки' });
+    const option = page.getByRole('radio', { name: 'По рейтингу' });
     await option.hover();
     const { x, y, width, height } = (await option.boundingBox())!;
     await page.mouse.down();
     await page.mouse.move(x + width / 2, y + height / 2 + by, { steps: 8 });
+    // A flick closes the sheet from any height, so the finger comes to rest before it is lifted.
+    await page.waitForTimeout(400);
+    await page.mouse.move(x + width / 2 + 1, y + height / 2 + by);
     await page.mouse.up();
   }
   await pullDown(40);
   await expect(page.getByRole('radio', { name: 'Сначала открытые' })).toBeChecked();
-  await pullDown(90);
+  await pullDown(190);
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(sortButton).toBeVisible();
 });

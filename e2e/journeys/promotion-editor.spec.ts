@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { DAY, endpoints, HOUR, moscowClock, toIso } from '@yuzhny-stol/contract';
 import { newCity, newCustomer, newPromotion, newVenue } from '../support/arrange';
 import { expect, test } from '../support/fixtures';
-import { compareOffers, offerCards, offerCells } from '../support/offers';
+import { cartOffers, compareOffers, offerCards, offerCells } from '../support/offers';
 import { cartPill, checkOut } from '../support/ordering';
 
 const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name });
@@ -69,7 +69,7 @@ test('an operator creates each kind; a customer compares them, reaches one and o
   const progress = page.getByRole('progressbar', { name: 'Сумма для акции «Десерт»' });
   await expect(progress).toHaveAttribute('aria-valuenow', '85');
   await cartPill(page).click();
-  await expect(page.getByText('Итог вырастет: 1 550 ₽ вместо 1 200 ₽')).toBeVisible();
+  await expect(cartOffers(page)).toContainText('Итог вырастет: 1 550 ₽ вместо 1 200 ₽');
   await press(page, 'Добавить для акции: Тёплый медовик');
   await expect(page.getByText('Применена акция «Десерт»')).toBeVisible();
 
