@@ -5,11 +5,11 @@ import { PagedRows } from '@/presentation/shared/components/paged-rows';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { WriteButton } from '@/presentation/staff/components/write-button';
 import { AppText } from '@/presentation/theme/components/app-text';
-import { Card } from '@/presentation/theme/components/card';
 import { ListRow } from '@/presentation/theme/components/list-row';
 import { Meter } from '@/presentation/theme/components/meter';
 import { Notice } from '@/presentation/theme/components/notice';
 import { useDishPhotos } from '../hooks/useDishPhotos';
+import { ToolCard } from './tool-card';
 
 export function DishPhotos({ menu }: { menu: MenuSection[] }): ReactElement {
   const { t } = useTranslation('menuImport');
@@ -18,11 +18,7 @@ export function DishPhotos({ menu }: { menu: MenuSection[] }): ReactElement {
     progress && t('photos.attached', { attached: progress.attached, picked: progress.picked });
 
   return (
-    <Card>
-      <AppText variant="subheading">{t('photos.title')}</AppText>
-      <AppText variant="detail" tone="muted">
-        {t('photos.hint')}
-      </AppText>
+    <ToolCard title={t('photos.title')} hint={t('photos.hint')}>
       <WriteButton
         label={t('photos.pick')}
         icon="images-outline"
@@ -60,6 +56,6 @@ export function DishPhotos({ menu }: { menu: MenuSection[] }): ReactElement {
           </PagedRows>
         </>
       ) : null}
-    </Card>
+    </ToolCard>
   );
 }

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { exportMenu } from '@/core/menu-import/services/menu-file.service';
 import { showError } from '@/presentation/shared/lib/errors';
 import { WriteButton } from '@/presentation/staff/components/write-button';
-import { AppText } from '@/presentation/theme/components/app-text';
-import { Card } from '@/presentation/theme/components/card';
 import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { DishPhotos } from './dish-photos';
+import { ToolCard } from './tool-card';
 
 /** What the screen offers before a file is picked. The photos and the export need a menu. */
 export function FileTools({ venueId }: { venueId: string }): ReactElement {
@@ -17,20 +16,11 @@ export function FileTools({ venueId }: { venueId: string }): ReactElement {
 
   return (
     <>
-      <Card variant="filled">
-        <AppText variant="subheading">{t('intro.title')}</AppText>
-        <AppText variant="detail" tone="muted">
-          {t('intro.hint')}
-        </AppText>
-      </Card>
+      <ToolCard variant="filled" title={t('intro.title')} hint={t('intro.hint')} />
       {menu.some(({ dishes }) => dishes.length > 0) && (
         <>
           <DishPhotos menu={menu} />
-          <Card>
-            <AppText variant="subheading">{t('export.title')}</AppText>
-            <AppText variant="detail" tone="muted">
-              {t('export.hint')}
-            </AppText>
+          <ToolCard title={t('export.title')} hint={t('export.hint')}>
             <WriteButton
               label={t('export.save')}
               icon="download-outline"
@@ -39,7 +29,7 @@ export function FileTools({ venueId }: { venueId: string }): ReactElement {
               loading={exporting.isPending}
               onPress={() => exporting.mutate(venueId)}
             />
-          </Card>
+          </ToolCard>
         </>
       )}
     </>

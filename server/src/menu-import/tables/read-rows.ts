@@ -6,7 +6,7 @@ import { isPriceLike, isWords } from './cells';
 import { holding, type Column } from './choose-columns';
 import type { Table } from './find-tables';
 import { RowCells, type LoneCell } from './row-cells';
-import { Sections, type SectionRow } from './sections';
+import { inCapitals, isDishOf, Sections, type SectionRow } from './sections';
 import type { Row } from './sheet';
 
 /** A table, with those after it whose headers only name a section and its sizes. */
@@ -33,6 +33,19 @@ function columnsUnder({ headings, titles }: Table, columns: Column[]): Column[] 
     if (heading && heading.fit > 0) return { ...blank, ...heading };
     return column?.field === 'price' ? { ...column, size: undefined } : (column ?? blank);
   });
+}
+
+/** «Маргарита» without a price, above «30 см | 590» or «Маргарита 30 см | 590». */
+function headsSizes(row: RowCells, next: RowCells, hasCategoryCells: boolean): boolean {
+  const [priced] = next.prices;
+  const nextName = next.line('name');
+  if (!priced) return false;
+  if (nextName === '') return priced.measures.some(({ text }) => text !== '');
+  if (isSize(nextName)) return true;
+  // «Чай» alone above «Чай 0,3 л» may as well open a section.
+  if (row.lone && !hasCategoryCells) return false;
+  const { name, portion } = splitPortion(nextName);
+  return portion !== null && menuNameKey(name) === menuNameKey(row.line('name'));
 }
 
 /** Reads one sheet downward, since a row takes its category, and at times its name, from those above. */
@@ -94,7 +107,7 @@ class SheetReader {
       this.found.problems.push(rowProblem(place, 'total'));
     } else if (prices.length > 0) {
       this.readDish(row);
-    } else if (name && next && this.headsSizes(name, next)) {
+    } else if (name && next && headsSizes(row, next, hasCategoryCells)) {
       this.enterSection(row);
       this.card = { name, description: row.text('description') };
     } else if (!name && (row.line('category') || row.line('subcategory'))) {
@@ -110,24 +123,6 @@ class SheetReader {
     }
   }
 
-  /** «Маргарита» without a price, above «30 см | 590» or «Маргарита 30 см | 590». */
-  private headsSizes(name: string, next: RowCells): boolean {
-    const [priced] = next.prices;
-    const nextName = next.line('name');
-    if (!priced) return false;
-    if (nextName === '') return priced.measures.some(({ text }) => text !== '');
-    const { name: bare, portion } = splitPortion(nextName);
-    return (
-      isSize(nextName) ||
-      (portion !== null && menuNameKey(bare) === menuNameKey(name) && !this.isFirstSection(next))
-    );
-  }
-
-  /** «Чай» above «Чай 0,3 л» opens a section, when the sheet has none yet. */
-  private isFirstSection(next: RowCells): boolean {
-    return !this.hasDishes && this.waiting.length === 0 && next.text('category') === undefined;
-  }
-
   private readLoneRow(lone: LoneCell, place: Place, hasCategoryCells: boolean): void {
     const describes = lone.field === 'description' || /^\(|^\p{Ll}.*,/u.test(lone.text);
     if (describes && this.lastEntries.length > 0) {
@@ -137,16 +132,19 @@ class SheetReader {
     }
     this.lastEntries = [];
     this.card = undefined;
-    // Among the names it is a dish without a price, unless this sheet puts its sections there.
-    const { columns } = this.sections;
-    const sectionsStandHere = !hasCategoryCells && (!this.hasDishes || columns.has(lone.column));
-    const isSection =
-      lone.text.length <= LONGEST_SECTION &&
-      (lone.field !== 'name' ||
-        sectionsStandHere ||
-        (lone.text === lone.text.toUpperCase() && !hasCategoryCells));
-    if (isSection) this.waiting.push({ ...lone, ...place });
+    if (this.isSection(lone, hasCategoryCells)) this.waiting.push({ ...lone, ...place });
     else this.giveUpOn([place]);
+  }
+
+  /** Among the names a lone cell is a dish without a price, unless this sheet puts sections there. */
+  private isSection({ text, column, field }: LoneCell, hasCategoryCells: boolean): boolean {
+    if (text.length > LONGEST_SECTION) return false;
+    if (field !== 'name') return true;
+    if (hasCategoryCells) return false;
+    if (inCapitals(text)) return true;
+    const above = this.waiting.at(-1)?.text ?? this.sections.category;
+    if (above && isDishOf(above, text)) return false;
+    return !this.hasDishes || this.sections.columns.has(column);
   }
 
   private readDish(row: RowCells): void {

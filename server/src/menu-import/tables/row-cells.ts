@@ -61,8 +61,10 @@ export class RowCells {
     const column = cells.findIndex((cell) => !isBlank(cell));
     const text = cells[column];
     // A formula that was drawn down the whole sheet leaves its zero in the rows of sections too.
+    const isFormulaZero = (cell: string, index: number): boolean =>
+      this.columns[index]?.field === 'ignored' && /^0(?:[.,]0+)?$/.test(cell);
     const isOnly = cells.every(
-      (cell) => isBlank(cell) || cell === text || /^0(?:[.,]0+)?$/.test(cell),
+      (cell, index) => isBlank(cell) || cell === text || isFormulaZero(cell, index),
     );
     if (!text || !isOnly || !/\p{L}/u.test(text)) return undefined;
     return { text: visibleLine(text), column, field: this.columns[column]?.field ?? 'ignored' };

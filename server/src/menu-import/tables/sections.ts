@@ -1,3 +1,4 @@
+import { readDish } from '@yuzhny-stol/contract';
 import { categoryName } from '../entries/category-name';
 
 export interface SectionRow {
@@ -5,13 +6,31 @@ export interface SectionRow {
   column: number;
 }
 
+export const inCapitals = (text: string): boolean => text === text.toUpperCase();
+
 /** What sets one level of headings apart from another: its column, capitals, or a number such as «1.2». */
 function styleOf({ text, column }: SectionRow): string {
   const depth = /^(?:\d+\.)+\d*/.exec(text)?.[0].split('.').filter(Boolean).length ?? 0;
-  return [column, text === text.toUpperCase(), depth].join();
+  return [column, inCapitals(text), depth].join();
 }
 
 const titleOf = ({ text }: SectionRow): string => text.replace(/^(?:\d+\.)+\d* |\s*:$/g, '');
+
+/** «Компот» above «СУПЫ» is a dish without a price, and not a wider section. */
+function isPlainRowAbove(above: SectionRow, below: SectionRow): boolean {
+  return above.column > below.column || (inCapitals(below.text) && !inCapitals(above.text));
+}
+
+const startsInPlural = /^(?:\S+ )?\p{L}{3,}[ыи]е?(?: |$)/u;
+
+/** «Солянка» in «Супы» is one of the soups, where «Холодные супы» would be the next section. */
+export function isDishOf(section: string, text: string): boolean {
+  const [wide, narrow] = [readDish({ name: section }).meaning, readDish({ name: text }).meaning];
+  const isParticular = ({ ownName, fillings }: typeof wide): boolean =>
+    ownName.length + fillings.length > 0;
+  const isOneKind = wide.kind !== null && wide.kind === narrow.kind;
+  return isOneKind && !isParticular(wide) && isParticular(narrow) && !startsInPlural.test(text);
+}
 
 /** The category that holds while a sheet is read downward, from its columns or from rows of its own. */
 export class Sections {
@@ -41,7 +60,7 @@ export class Sections {
       before !== undefined &&
       styleOf(before) !== styleOf(last) &&
       (this.parentStyle ?? styleOf(before)) === styleOf(before) &&
-      !this.isPlainRowAbove(before, last);
+      !isPlainRowAbove(before, last);
     this.columns.add(last.column);
     if (hasParent) {
       [this.parent, this.parentStyle] = [titleOf(before), styleOf(before)];
@@ -50,11 +69,5 @@ export class Sections {
       this.child = titleOf(last);
     else [this.parent, this.child] = [titleOf(last), ''];
     return rows.slice(0, hasParent ? -2 : -1);
-  }
-
-  /** «Компот» above «СУПЫ» is a dish without a price, and not a wider section. */
-  private isPlainRowAbove(above: SectionRow, below: SectionRow): boolean {
-    const inCapitals = ({ text }: SectionRow): boolean => text === text.toUpperCase();
-    return above.column > below.column || (inCapitals(below) && !inCapitals(above));
   }
 }
