@@ -74,8 +74,10 @@ function kindByMaking(
   if (has('гриль') && fillings.length > 0 && !isMeat) return termOf('шашлык');
   // A bare cut under «Свинина», or a bare fish under «Рыба», is how a grill writes its menu.
   const isBareCut = terms.every((term) => term.isProtein || term.animal || term.role === 'aside');
-  const isByAnimal = !category.course && category.terms.some(({ isProtein }) => isProtein);
-  if (isByAnimal && isBareCut && cooking.length === 0) return termOf('шашлык');
+  const isAnimal = ({ id, isProtein }: Term): boolean =>
+    isProtein === true && !lineageOf(id).includes('морепродукты');
+  if (isBareCut && category.terms.length > 0 && category.terms.every(isAnimal))
+    return termOf('шашлык');
   const isStill = terms.some(({ id }) => id === 'негазированный');
   if (category.course === DRINK && fillings.length === 0 && (has('газированный') || isStill))
     return termOf('вода');
@@ -126,6 +128,7 @@ export function chooseKind(
   const named = kindInName(heads);
   if (named) return inContext(named, terms, category);
 
+  // «Доп. сыр» among the pizzas.
   if (heads.some(({ id }) => id === EXTRA)) return undefined;
   // «Крабовый» or «С тунцом» needs its heading to make sense.
   const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);

@@ -23,6 +23,8 @@ export interface Hit<Dish> {
   cost: number;
 }
 
+type Among<Dish> = (alike: Omit<Hit<Dish>, 'cost'>) => readonly Dish[];
+
 export interface Found<Dish> {
   /** Best first, and of equally good ones the commonest. */
   hits: Hit<Dish>[];
@@ -99,31 +101,32 @@ export class DishIndex<Dish extends DishReading> {
     }
   }
 
-  search(text: string): Found<Dish> {
+  /** @param among Narrows the dishes that read alike, such as to those of one venue. */
+  search(text: string, among: Among<Dish> = ({ dishes }) => dishes): Found<Dish> {
     const query = readQuery(text, this.ownWords);
     const isAnySize = !namesSize(query);
     const isAskedSize = ({ size }: DishReading): boolean => isAnySize || hasAskedSize(query, size);
     const hits = query.wanted.every(({ isOptional }) => isOptional)
-      ? this.bySizeAlone(query)
-      : this.byWords(query.wanted);
+      ? this.bySizeAlone(query, among)
+      : this.byWords(query.wanted, among);
     hits.sort((a, b) => a.cost - b.cost || b.dishes.length - a.dishes.length);
     return { hits, isAskedSize };
   }
 
   /** The entries that answer one word of a query, each at its lowest cost. */
-  private answering({ terms }: Wanted, among?: Costs<Dish>): Costs<Dish> {
+  private answering({ terms }: Wanted, within?: Costs<Dish>): Costs<Dish> {
     const lowest: Costs<Dish> = new Map();
     for (const [term, extra] of terms) {
       const { entries = [], costs = [] } = this.byTerm.get(term) ?? {};
       entries.forEach((entry, at) => {
-        if (among && !among.has(entry)) return;
+        if (within && !within.has(entry)) return;
         lowest.set(entry, Math.min((costs[at] ?? 0) + extra, lowest.get(entry) ?? Infinity));
       });
     }
     return lowest;
   }
 
-  private byWords(wanted: Wanted[]): Hit<Dish>[] {
+  private byWords(wanted: Wanted[], among: Among<Dish>): Hit<Dish>[] {
     const breadth = ({ terms }: Wanted): number =>
       [...terms.keys()].reduce(
         (sum, term) => sum + (this.byTerm.get(term)?.entries.length ?? 0),
@@ -141,10 +144,12 @@ export class DishIndex<Dish extends DishReading> {
 
     const hits: Hit<Dish>[] = [];
     found.forEach((ownCost, entry) => {
+      const dishes = among(entry);
+      if (dishes.length === 0) return;
       let cost = entry.weight + ownCost;
       for (const { costs, missed } of others) cost += costs.get(entry) ?? missed;
       if (cost < MOST_FOR_A_WORD * required.length)
-        hits.push({ meaning: entry.meaning, dishes: entry.dishes, cost });
+        hits.push({ meaning: entry.meaning, dishes, cost });
     });
     return hits;
   }
@@ -153,11 +158,11 @@ export class DishIndex<Dish extends DishReading> {
     for (const alike of this.byIdentity.values()) yield* alike;
   }
 
-  private bySizeAlone(query: Query): Hit<Dish>[] {
+  private bySizeAlone(query: Query, among: Among<Dish>): Hit<Dish>[] {
     const hits: Hit<Dish>[] = [];
     if (!namesSize(query)) return hits;
     for (const entry of this.allEntries()) {
-      const dishes = entry.dishes.filter(({ size }) => hasAskedSize(query, size));
+      const dishes = among(entry).filter(({ size }) => hasAskedSize(query, size));
       if (dishes.length > 0) hits.push({ meaning: entry.meaning, dishes, cost: entry.weight });
       if (hits.length === MOST_BY_SIZE_ALONE) break;
     }

@@ -7,8 +7,9 @@ import {
   type EndpointInput,
   type EndpointResult,
   type endpoints,
+  type Found,
   type FoundDish,
-  type Hit,
+  type Meaning,
 } from '@yuzhny-stol/contract';
 import { digest } from '../platform/digest';
 import { jsonBytes, listJson, type JsonBytes } from '../platform/json-bytes';
@@ -31,26 +32,23 @@ const MOST_DISHES = 10;
 const MOST_GROUPS = 20;
 const MOST_OF_ONE_GROUP = 200;
 
-function atVenues(
-  city: CityMenus,
-  hits: Hit<IndexedDish>[],
-  venueIds: string[],
-): Hit<IndexedDish>[] {
-  const dishes = [...new Set(venueIds)].flatMap((id) => city.menus.get(id)?.dishes ?? []);
-  const meanings = new Set(dishes.map(({ meaning }) => meaning));
-  return hits
-    .filter(({ meaning }) => meanings.has(meaning))
-    .map((hit) => ({ ...hit, dishes: dishes.filter(({ meaning }) => meaning === hit.meaning) }));
+function searchVenues(city: CityMenus, q: string, venueIds: string[]): Found<IndexedDish> {
+  const byMeaning = new Map<Meaning, IndexedDish[]>();
+  for (const dish of [...new Set(venueIds)].flatMap((id) => city.menus.get(id)?.dishes ?? [])) {
+    const alike = byMeaning.get(dish.meaning);
+    if (alike) alike.push(dish);
+    else byMeaning.set(dish.meaning, [dish]);
+  }
+  return city.index.search(q, ({ meaning }) => byMeaning.get(meaning) ?? []);
 }
 
 /** Whole dishes, with all their sizes, for as long as there is room. */
 function findGroups(city: CityMenus, { q, venueId: venueIds = [] }: Search): Group[] {
-  const found = city.index.search(q);
   const isCityWide = venueIds.length === 0;
-  const hits = isCityWide ? found.hits : atVenues(city, found.hits, venueIds);
+  const found = isCityWide ? city.index.search(q) : searchVenues(city, q, venueIds);
   const room = isCityWide ? MOST_GROUPS : MOST_ITEMS;
   const groups: Group[] = [];
-  for (const same of gatherSameDishes(hits, isCityWide ? MOST_DISHES : MOST_ITEMS)) {
+  for (const same of gatherSameDishes(found.hits, isCityWide ? MOST_DISHES : MOST_ITEMS)) {
     const sizes = splitBySize(same, found).slice(0, room);
     if (groups.length + sizes.length > room) break;
     const dishKey = digest(same.key).slice(0, 10);
