@@ -82,8 +82,9 @@ test('Delivered hits the order that was aimed at, whatever has just changed, and
   });
   const [arrived] = await changes;
   await page.getByText(`Новый заказ № ${arrived.number}`).waitFor();
-  for (const _tap of [1, 2])
-    await page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+  const tap = () => page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+  await tap();
+  await tap();
   await expect(button(incomingCard(page, aimed), 'Вернуть')).toBeVisible();
   await expect(page.getByText(`Заказ № ${aimed.number}: «Доставлен»`)).toBeVisible();
 

@@ -42,8 +42,8 @@ function EndedOrder({ order, ...row }: EndedOrderProps): ReactElement {
     <OrderRow
       {...row}
       order={order}
-      figure={<AppText variant="detail">{format.roubles(order.total)}</AppText>}
-      summary={format.dayAndTime(order.updatedAt)}
+      figure={<AppText variant="detail">{format.dayAndTime(order.updatedAt)}</AppText>}
+      summary={format.roubles(order.total)}
       trailing={
         <View style={tw`self-end pr-2`}>
           <StatusTag status={order.status} />
