@@ -2,9 +2,11 @@ import writeExcelFile, { type SheetData } from 'write-excel-file/node';
 import type { CallInput } from './test-client';
 
 /** An XLSX file with a sheet for each name. */
-export function workbook(sheets: Record<string, SheetData>): Promise<Buffer> {
+export function workbook(sheets: Record<string, SheetData>, hidden?: string): Promise<Buffer> {
+  const hide = (xml: string) => xml.replace(`name="${hidden}"`, '$& state="hidden"');
   return writeExcelFile(
     Object.entries(sheets).map(([sheet, data]) => ({ sheet, data })),
+    { features: [{ files: { transform: { 'xl/workbook.xml': { transform: hide } } } }] },
   ).toBuffer();
 }
 
