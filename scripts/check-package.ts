@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { demoSignIn, type SignedIn } from '@yuzhny-stol/contract';
 import { ServerProcess } from '../server/testing/server-process';
 import { root, run, scratchFolder } from './project';
 
@@ -11,6 +12,19 @@ async function read(address: string): Promise<string> {
   const response = await fetch(address);
   assert.equal(response.status, 200, address);
   return response.text();
+}
+
+/** Files are read by a bundle of their own, which only this starts. */
+async function checkReadsMenus(api: string): Promise<void> {
+  const signIn = JSON.stringify({ phone: demoSignIn.phones.operator, code: demoSignIn.code });
+  const session = await fetch(`${api}/auth/verify`, { method: 'POST', body: signIn });
+  const { accessToken, user } = (await session.json()) as SignedIn;
+  const headers = { authorization: `Bearer ${accessToken}` };
+  const venue = `${api}/operator/venues/${user.operatedVenueIds[0]}`;
+  const body = new FormData();
+  body.set('file', await (await fetch(`${venue}/menu.xlsx`, { headers })).blob());
+  const preview = await fetch(`${venue}/menu-import`, { method: 'POST', headers, body });
+  assert.match(await preview.text(), /^{"added":0,"changed":0,"unchanged":[1-9]/);
 }
 
 async function checkServes(server: ServerProcess, demo: boolean): Promise<void> {
@@ -21,6 +35,7 @@ async function checkServes(server: ServerProcess, demo: boolean): Promise<void> 
   const assets = (await read(origin + script)).match(/(?<=")\/assets\/[^"]+\.\w+(?=")/g) ?? [];
   assert.ok(assets.length > 0, 'The web app names no fonts');
   for (const asset of assets) await read(origin + asset);
+  if (demo) await checkReadsMenus(`${origin}/api`);
   assert.equal(await server.stop(), 0, server.output);
 }
 
