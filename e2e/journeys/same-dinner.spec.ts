@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { endpoints, moscowClock, HOUR, weekdays } from '@yuzhny-stol/contract';
+import { endpoints, moscowClock, HOUR, SECOND, weekdays } from '@yuzhny-stol/contract';
 import { administrator } from '../support/arrange';
 import { addDinnerDish, cell, openCompare, orderAt, tickVenues } from '../support/compare';
 import { expect, test } from '../support/fixtures';
 import { enlargeText, layoutFaults, smallPhone } from '../support/layout-audit';
-import { checkOut } from '../support/ordering';
+import { checkOut, confirmButton, fillAddress, openedOrderId } from '../support/ordering';
 import { pizzaStreet } from '../support/pizza-street';
 
 const TOTAL = 'Итого с доставкой';
@@ -24,6 +24,8 @@ test('a dinner is ordered at the total shown, and a double tap stops at the cart
 }) => {
   const { customer, gull, stall } = await pizzaStreet();
   const page = await signedInPage(customer);
+  await page.clock.install();
+  await page.reload();
   await layDinner(page, [gull, stall]);
 
   await expect(cell(page, PIZZA, stall)).toContainText('Другой размер');
@@ -33,13 +35,22 @@ test('a dinner is ordered at the total shown, and a double tap stops at the cart
   await expect(orderAt(page, gull)).toBeEnabled();
   const button = (await orderAt(page, gull).boundingBox())!;
   const tap = () => page.mouse.click(button.x + button.width / 2, button.y + button.height / 2);
+  // The clock is held, so that a slow machine cannot stretch the two taps apart.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5 * SECOND);
   await tap();
-  await page.waitForURL('/cart');
-  await tap();
+  await page.clock.runFor(200);
   await expect(page.getByRole('button', { name: /^К оформлению/ })).toContainText('1 800 ₽');
+  await tap();
+  await page.clock.runFor(SECOND);
   await expect(page).toHaveURL('/cart');
 
-  const order = await customer.call(endpoints.order, { params: { id: await checkOut(page) } });
+  // The same place does lead on, once the cart has been seen.
+  await page.clock.resume();
+  await tap();
+  await fillAddress(page);
+  await confirmButton(page).click();
+  const id = await openedOrderId(page);
+  const order = await customer.call(endpoints.order, { params: { id } });
   expect(order.total).toBe(1800);
   expect(order.lines.filter(({ isGift }) => isGift)).toEqual([]);
 });

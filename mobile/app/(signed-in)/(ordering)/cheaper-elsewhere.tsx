@@ -54,7 +54,7 @@ export default function CheaperElsewhereRoute(): ReactElement {
   const updating = query.isPlaceholderData;
   const verdict = judgeCart(answer?.items ?? [], cart.venue.id);
   const winner = verdict.outcome === 'nobody' ? undefined : verdict.winner;
-  const orderLabel = t(verdict.outcome === 'cheaper' ? 'elsewhere.order' : 'order.short');
+  const orderLabel = t(verdict.outcome === 'cheaper' ? 'elsewhere.order' : 'order.when.now');
   const mainButton =
     winner && !isAsAsked(winner, courses) ? (
       <Button

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { VenueColumn } from '@/core/compare/venue-columns';
 import { queryClient } from '@/core/query/query-client';
+import { useTextRoom } from '@/presentation/cart/hooks/useTextRoom';
 import { AmountTable } from '@/presentation/compare/components/amount-table';
 import { ColumnHeads } from '@/presentation/compare/components/column-heads';
 import { ColumnSheet } from '@/presentation/compare/components/column-sheet';
@@ -19,6 +20,7 @@ import { useTableDinner } from '@/presentation/compare/hooks/useTableDinner';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
+import { Button } from '@/presentation/theme/components/button';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { RoundButton } from '@/presentation/theme/components/round-button';
 import { Screen } from '@/presentation/theme/layout/screen';
@@ -33,6 +35,7 @@ export default function CompareRoute(): ReactElement {
   const dinner = useTableDinner(venues, mode === 'dinner');
   const online = useOnline();
   const pins = useRoomToPin(venues.length);
+  const wide = useTextRoom() === 'wide';
   const scroller = useRef<ScrollView>(null);
   const sheet = useSheetFor<VenueColumn>();
   const add = { label: t('column.add'), onPress: () => sheet.show() };
@@ -44,6 +47,7 @@ export default function CompareRoute(): ReactElement {
   }
 
   const hasVenues = venues.length > 0;
+  const canAdd = hasVenues && venues.length < limits.comparedVenues;
   const tabs = <ModeTabs mode={mode} onChange={switchTo} />;
   const heads = <ColumnHeads venues={venues} onEdit={sheet.show} />;
   // During a search the keyboard and the matches need the room.
@@ -61,9 +65,7 @@ export default function CompareRoute(): ReactElement {
     <Screen
       title={t('title')}
       back
-      action={
-        hasVenues && venues.length < limits.comparedVenues && <RoundButton icon="add" {...add} />
-      }
+      action={canAdd && wide && <RoundButton icon="add" {...add} />}
       toolbar={
         hasVenues &&
         pins.columns && (
@@ -83,6 +85,7 @@ export default function CompareRoute(): ReactElement {
           hasVenues ? (
             <>
               {!pins.columns && heads}
+              {canAdd && !wide && <Button icon="add" variant="secondary" size="small" {...add} />}
               {!pins.tabs && tabs}
               {mode === 'terms' && <TermsTable venues={venues} />}
               {mode === 'amount' && <AmountTable venues={venues} />}

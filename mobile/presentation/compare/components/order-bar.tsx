@@ -31,11 +31,14 @@ export function OrderBar({ dinners, updating, abreast, onOrder }: OrderBarProps)
         const { venue, price, dinner } = column;
         const figure = price ? format.roubles(price.total) : '—';
         const variant = winners.includes(column) ? 'primary' : 'secondary';
+        // Else a total below the winner's would stand there unexplained.
+        const label = t(`order.when.${column.readiness}`);
         const text = { centred: true, tone: buttonInk(variant) };
         return (
           <Tap
             key={venue.id}
             aria-label={`${t('order.here')} ${figure}, ${venue.name}`}
+            accessibilityHint={label}
             disabled={updating || !canGoToCart(column)}
             onPress={() => onOrder(dinner)}
             style={tw.style(
@@ -45,7 +48,7 @@ export function OrderBar({ dinners, updating, abreast, onOrder }: OrderBarProps)
             )}
           >
             <AppText {...text} variant="small">
-              {abreast ? t('order.short') : t('order.at', { venue: venue.name })}
+              {abreast ? label : `${label}: ${venue.name}`}
             </AppText>
             <AppText {...text} weight="semibold">
               {figure}
