@@ -5,7 +5,13 @@ import { termOf } from './vocabulary';
 import { WordList } from './word-list';
 
 const MISSED_OPTIONAL = 10;
-/** A query of nothing but a size fits a good part of any city. */
+/**
+ * «Мясо» finds a good part of a huge city, and ranking it all would hold up other requests. The
+ * commonest dishes are among the first that were added, so those are the ones ranked.
+ */
+const MOST_ENTRIES = 12_000;
+/** A query of nothing but a size has no term to go by, and looks at the dishes themselves. */
+const MOST_LOOKED_AT = 40_000;
 const MOST_BY_SIZE_ALONE = 200;
 
 /** All the dishes that read alike. */
@@ -113,15 +119,19 @@ export class DishIndex<Dish extends DishReading> {
     return { hits, isAskedSize };
   }
 
-  /** The entries that answer one word of a query, each at its lowest cost. */
-  private answering({ terms }: Wanted, within?: Costs<Dish>): Costs<Dish> {
+  /** The wanted entries that answer one word of a query, each at its lowest cost. */
+  private answering({ terms }: Wanted, isWanted: (entry: Entry<Dish>) => boolean): Costs<Dish> {
     const lowest: Costs<Dish> = new Map();
-    for (const [term, extra] of terms) {
+    // The nearest meanings of the word first, in case there is no room for all.
+    for (const [term, extra] of [...terms].sort((a, b) => a[1] - b[1])) {
       const { entries = [], costs = [] } = this.byTerm.get(term) ?? {};
-      entries.forEach((entry, at) => {
-        if (within && !within.has(entry)) return;
-        lowest.set(entry, Math.min((costs[at] ?? 0) + extra, lowest.get(entry) ?? Infinity));
-      });
+      for (let at = 0; at < entries.length; at += 1) {
+        const entry = entries[at] as Entry<Dish>;
+        if (!isWanted(entry)) continue;
+        const known = lowest.get(entry);
+        if (known === undefined && lowest.size === MOST_ENTRIES) return lowest;
+        lowest.set(entry, Math.min((costs[at] ?? 0) + extra, known ?? Infinity));
+      }
     }
     return lowest;
   }
@@ -132,24 +142,25 @@ export class DishIndex<Dish extends DishReading> {
         (sum, term) => sum + (this.byTerm.get(term)?.entries.length ?? 0),
         0,
       );
-    const required = wanted.filter(({ isOptional }) => !isOptional);
-    const rarest = required.reduce((a, b) => (breadth(b) < breadth(a) ? b : a));
-    const found = this.answering(rarest);
-    const others = wanted
-      .filter((word) => word !== rarest)
-      .map((word) => ({
-        costs: this.answering(word, found),
-        missed: word.isOptional ? MISSED_OPTIONAL : Infinity,
-      }));
+    const [rarest, ...required] = wanted
+      .filter(({ isOptional }) => !isOptional)
+      .sort((a, b) => breadth(a) - breadth(b));
+    const found = this.answering(rarest as Wanted, (entry) => among(entry).length > 0);
+    for (const word of [...required, ...wanted.filter(({ isOptional }) => isOptional)]) {
+      if (found.size === 0) break;
+      const costs = this.answering(word, (entry) => found.has(entry));
+      found.forEach((cost, entry) => {
+        const more = costs.get(entry) ?? (word.isOptional ? MISSED_OPTIONAL : undefined);
+        if (more === undefined) found.delete(entry);
+        else found.set(entry, cost + more);
+      });
+    }
 
     const hits: Hit<Dish>[] = [];
-    found.forEach((ownCost, entry) => {
-      const dishes = among(entry);
-      if (dishes.length === 0) return;
-      let cost = entry.weight + ownCost;
-      for (const { costs, missed } of others) cost += costs.get(entry) ?? missed;
-      if (cost < MOST_FOR_A_WORD * required.length)
-        hits.push({ meaning: entry.meaning, dishes, cost });
+    const most = MOST_FOR_A_WORD * (1 + required.length);
+    found.forEach((ofWords, entry) => {
+      const cost = entry.weight + ofWords;
+      if (cost < most) hits.push({ meaning: entry.meaning, dishes: among(entry), cost });
     });
     return hits;
   }
@@ -161,10 +172,12 @@ export class DishIndex<Dish extends DishReading> {
   private bySizeAlone(query: Query, among: Among<Dish>): Hit<Dish>[] {
     const hits: Hit<Dish>[] = [];
     if (!namesSize(query)) return hits;
+    let lookedAt = 0;
     for (const entry of this.allEntries()) {
       const dishes = among(entry).filter(({ size }) => hasAskedSize(query, size));
       if (dishes.length > 0) hits.push({ meaning: entry.meaning, dishes, cost: entry.weight });
-      if (hits.length === MOST_BY_SIZE_ALONE) break;
+      lookedAt += among(entry).length;
+      if (hits.length === MOST_BY_SIZE_ALONE || lookedAt > MOST_LOOKED_AT) break;
     }
     return hits;
   }

@@ -12,7 +12,7 @@ import type { Word } from './words';
 /** On the scale of search-costs.ts. */
 const costs = { completed: 5, completedKnownWord: 80, typo: 10, byMaking: 20, anyFlavour: 30 };
 /** Longer queries are pasted text, and would only cost time. */
-const MOST_WORDS = 8;
+const MOST_WORDS = 6;
 
 /** One word of a query: the terms that answer it, and what each costs. */
 export interface Wanted {
