@@ -25,6 +25,7 @@ const serverLayers = [
 const mobileLayers = [['app'], ['presentation'], ['core'], ['helpers'], ['constants']];
 const presentationLayers = [
   ['navigation'],
+  ['work'],
   ['account', 'admin', 'venue', 'catalogue'],
   ['dish-search', 'incoming', 'push', 'statements', 'users', 'menu-import'],
   ['checkout', 'compare', 'orders', 'points', 'menu-editor', 'promotion-editor', 'venue-hours'],

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '@/presentation/auth/hooks/useMe';
-import { StationWarnings } from '@/presentation/incoming/components/station-warnings';
 import { useWorkTabBadge } from '@/presentation/incoming/hooks/useWorkTabBadge';
 import { screenLayout } from '@/presentation/navigation/components/screen-layout';
 import { tabBarOptions, tabOptions } from '@/presentation/navigation/components/tab-options';
+import { staffOnly } from '@/presentation/work/components/staff-only';
+
+const StationWarnings = staffOnly('StationWarnings', null);
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation('common', { keyPrefix: 'tabs' });

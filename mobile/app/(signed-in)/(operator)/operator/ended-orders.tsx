@@ -1,1 +1,3 @@
-export { EndedOrders as default } from '@/presentation/incoming/components/ended-orders';
+import { staffOnly } from '@/presentation/work/components/staff-only';
+
+export default staffOnly('EndedOrders');

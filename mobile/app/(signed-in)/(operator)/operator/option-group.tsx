@@ -1,27 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { GroupEditor } from '@/presentation/menu-editor/components/group-editor';
-import { QueryState } from '@/presentation/shared/components/query-state';
-import { useFirstSeen } from '@/presentation/staff/hooks/useFirstSeen';
-import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
-import { EmptyState } from '@/presentation/theme/components/empty-state';
-import { Screen } from '@/presentation/theme/layout/screen';
-import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
+import { staffOnly } from '@/presentation/work/components/staff-only';
 
-export default function OptionGroupRoute(): ReactElement {
-  const { t } = useTranslation('menuEditor');
-  const { venueId, groupId } = useLocalSearchParams<{ venueId?: string; groupId?: string }>();
-  const operated = useOperatedVenue();
-  const page = useVenuePage(venueId ?? operated.venueId);
-  const group = useFirstSeen(page.data?.optionGroups.find(({ id }) => id === groupId));
-
-  if (page.data && (group || !groupId)) return <GroupEditor venue={page.data} group={group} />;
-  return (
-    <Screen title={t('group.title')} back>
-      <QueryState query={page}>
-        {() => <EmptyState icon="options-outline" title={t('group.gone')} />}
-      </QueryState>
-    </Screen>
-  );
-}
+export default staffOnly('OptionGroupScreen');

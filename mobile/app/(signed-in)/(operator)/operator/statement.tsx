@@ -1,1 +1,3 @@
-export { StatementScreen as default } from '@/presentation/statements/components/statement-screen';
+import { staffOnly } from '@/presentation/work/components/staff-only';
+
+export default staffOnly('StatementScreen');

@@ -1,0 +1,22 @@
+// All that only operators and the administrator see. A customer's browser never downloads it.
+export { EndedOrders } from '@/presentation/incoming/components/ended-orders';
+export { IncomingWatcher } from '@/presentation/incoming/components/incoming-watcher';
+export { StationWarnings } from '@/presentation/incoming/components/station-warnings';
+export { StatementScreen } from '@/presentation/statements/components/statement-screen';
+export { CategoriesScreen } from './categories';
+export { CitiesScreen } from './cities';
+export { DishEditorScreen } from './dish-editor';
+export { HoursScreen } from './hours';
+export { LegalEditorScreen } from './legal-editor';
+export { MenuEditorScreen } from './menu-editor';
+export { MenuFileScreen } from './menu-file';
+export { ModerationScreen } from './moderation';
+export { OptionGroupScreen } from './option-group';
+export { OptionsScreen } from './options';
+export { PromotionEditorScreen } from './promotion-editor';
+export { PromotionsEditorScreen } from './promotions-editor';
+export { UserScreen } from './user';
+export { UsersScreen } from './users';
+export { VenueEditorScreen } from './venue-editor';
+export { VenuesScreen } from './venues';
+export { WorkScreen } from './work';
