@@ -1,114 +1,100 @@
-import type { VenuePage } from '@yuzhny-stol/contract';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { fakeServer, refusal } from '@/testing/fake-server';
-import { keychain } from '@/testing/keychain';
-import { menuOf } from '@/testing/menu';
-import { quoteWith } from '@/testing/quotes';
-import { signedInAs } from '@/testing/signed-in';
+import { endpoints } from '@yuzhny-stol/contract';
+import { device, SERVICE_ORIGIN } from '@/testing/phone/device';
+import { launchApp } from '@/testing/phone/launch-app';
+import { useRealServer } from '@/testing/phone/real-server';
+import * as arrange from '../../../e2e/support/arrange';
 
-// The libraries' source, as Metro takes it. Worklets cannot run from their CommonJS builds.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 // Metro leaves a style sheet out of a phone's bundle.
 jest.mock('./covered-screens.css', () => ({}));
-// Jest has no native half for sound and notifications, and lays nothing out for a list to measure.
-jest.mock('expo-audio', () => ({}));
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: () => undefined,
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
-}));
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height: number) => () => ({ x: 0, y: 0, width: 360, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(740),
-    measureFirstChildLayout: box(740),
-    measureItemLayout: box(100),
-  };
-});
 
-const session = signedInAs('anna');
-const venue: VenuePage = {
-  id: 'venue',
-  cityId: 'city',
-  name: 'Тихий дворик',
-  logoUrl: null,
-  phone: '+78610000000',
-  cuisines: ['russian'],
-  minOrder: 0,
-  deliveryFee: 150,
-  deliveryMinutes: 40,
-  hours: {},
-  ratingAvg: null,
-  reviewCount: 0,
-  starCounts: [0, 0, 0, 0, 0],
-  active: true,
-  openNow: false,
-  takesOrders: true,
-  closedDates: [],
-  pausedUntil: null,
-  promotions: [],
-  categories: menuOf({ Супы: [{ id: 'borscht', name: 'Борщ', price: 450 }] }),
-  refreshAt: null,
-};
-const nothing = { items: [], nextCursor: null, refreshAt: null };
+useRealServer({ PUBLIC_URL: SERVICE_ORIGIN });
 
-const replies: Record<string, unknown> = {
-  '/health': { demo: false },
-  '/auth/passkey': { domain: 'example.org' },
-  '/auth/request-code': { codeLength: 6, resendInSeconds: 60 },
-  '/auth/verify': session,
-  '/me': session.user,
-  '/me/devices': {},
-  '/me/addresses': nothing,
-  '/cities': { items: [{ id: 'city', name: 'Азов', region: 'rostov', active: true }] },
-  '/venues': { ...nothing, items: [venue] },
-  '/venues/venue': venue,
-  '/venues/venue/slots': nothing,
-  '/promotions': nothing,
-  '/orders': nothing,
-  '/orders/pulse': nothing,
-  '/orders/quote': quoteWith(),
-};
-
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function type(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+async function arrangePizzeria() {
+  const city = await arrange.newCity();
+  const venue = await arrange.newVenue(city, {
+    name: 'Тихий дворик',
+    deliveryFee: 150,
+    dishes: {
+      small: { name: 'Пепперони', portion: '25 см', price: 490 },
+      large: { name: 'Пепперони', portion: '30 см', price: 590 },
+    },
+  });
+  await arrange.newGroup(venue, {
+    name: 'Добавки',
+    min: 0,
+    max: 2,
+    options: [{ name: 'Сырный борт', price: 120 }],
+    dishIds: [venue.dishes.large.id],
+  });
+  return { venue, customer: await arrange.newCustomer(city) };
 }
 
 // The long limit is for a first run, in which Jest compiles the whole app inside the test.
-test('the real screens lead from sign-in to checkout on a phone', async () => {
+test('on a phone, from sign-in through an order to its points, and on without a signal', async () => {
+  const { venue, customer } = await arrangePizzeria();
   const errors = jest.spyOn(console, 'error');
-  const calls = fakeServer(({ url = '' }) =>
-    url in replies ? { data: replies[url] } : refusal('not_found'),
-  );
-  renderRouter('./app');
+  let app = launchApp();
 
-  await type('Телефон', '8 (900) 000-00-01');
-  await type('Имя', 'Анна');
-  await press('Получить код');
-  await type('Код из СМС', '123456');
+  await app.type('Телефон', `8${customer.phone.slice(2)}`);
+  await app.type('Имя', 'Анна');
+  await app.press('Получить код');
+  await app.type('Код из СМС', '0000');
+  await app.press(/Тихий дворик/);
+  expect(device.keychain.get('credentials')?.value).toContain(customer.id);
 
-  await press(/Тихий дворик/);
-  expect([...keychain.values()][0]?.value).toContain(session.refreshToken);
-  await press('Добавить: Борщ');
-  await press(/^Корзина/);
-  await press('К оформлению');
+  await app.press('Позвонить');
+  expect(device.dialed).toEqual([`tel:${venue.phone}`]);
 
-  expect(await screen.findByLabelText('Улица')).toBeTruthy();
-  expect(screen.getByRole('button', { name: 'Подтвердить' })).toHaveTextContent(/600\s₽/);
-  expect(JSON.parse(calls.find(({ url }) => url === '/orders/quote')?.data)).toMatchObject({
-    venueId: 'venue',
-    lines: [{ dishId: 'borscht', qty: 1 }],
-  });
-  expect(calls.map(({ url = '' }) => url).filter((url) => !(url in replies))).toEqual([]);
+  await app.press('Выбрать: Пепперони');
+  await app.press(/30.см/, 'radio');
+  await app.press(/Сырный борт/, 'checkbox');
+  await app.see('710 ₽');
+  await app.press('Добавить');
+  await app.press(/^Корзина/);
+  await app.press(/К оформлению/);
+  await app.type('Улица', 'Садовая');
+  await app.type('Дом', '12');
+  await app.see('860 ₽');
+  await app.wait(1000);
+  await app.press('Подтвердить');
+  await app.until(() => expect(app.path()).toMatch(/^\/order\//));
+
+  const [order, call] = (await customer.call(endpoints.orders, { query: {} })).items;
+  expect([order!.total, call!.status]).toEqual([860, 'logged']);
+  await app.until(() => expect(device.allowsNotifications).toBe(true));
+  await app.press('Назад');
+  await app.act(() => arrange.deliver(venue, order!));
+  await app.until(() => expect(device.tray.get(order!.id)?.title).toMatch(/доставлен$/));
+  await app.act(async () => device.tapNotification(order!.id));
+  await app.see(/Сырный борт/);
+  await app.press('Назад');
+  await app.press('Назад');
+  await app.press('Профиль');
+  await app.see(/^1\s043/);
+
+  await app.press(/Вход и устройства/);
+  await app.press(/Добавить ключ доступа/);
+  await app.see(/^Добавлен /);
+  await app.quit();
+
+  device.hasSignal = false;
+  app = launchApp();
+  await app.see(/^Офлайн/);
+  await app.press(/Тихий дворик/);
+  await app.see('Пепперони');
+  await app.press('Назад');
+  await app.press('Заказы');
+  await app.see(/^860\s₽/);
+
+  device.hasSignal = true;
+  await app.press('Профиль');
+  await app.press('Выйти');
+  await app.press('Выйти');
+  await app.until(() => expect(app.path()).toBe('/sign-in'));
+  expect([device.keychain.has('credentials'), device.tray.size]).toEqual([false, 0]);
+
+  await app.press('Войти с ключом доступа');
+  await app.see('Тихий дворик');
+  await app.quit();
   expect(errors).not.toHaveBeenCalled();
 }, 600_000);
