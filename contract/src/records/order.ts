@@ -50,6 +50,8 @@ export const orderSchema = totalsSchema.extend({
   payMethod: z.enum(payMethods).nullable(),
   /** The courier brings change from this sum. */
   changeFrom: roubles.nullable(),
+  /** The customer asked for no gift, so a repeat of the order asks the same. */
+  declineGift: z.boolean(),
   /** Unless the venue answers before this, the order is rejected. Null for a phone stub. */
   respondBy: instant.nullable(),
   /** The slot, or the time of the order plus the venue's delivery time, until the venue moves it. */

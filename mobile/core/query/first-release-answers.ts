@@ -39,7 +39,7 @@ const comparedVenue = record(schedule, {
 export const plainLine = { portion: null, options: [], optionIds: [] };
 const lines = each(record(plainLine));
 export const upgradeReceipt = record({}, { lines });
-const order = record({ changeFrom: null, dueMovedAt: null }, { lines });
+const order = record({ changeFrom: null, declineGift: false, dueMovedAt: null }, { lines });
 
 const feed: Upgrade = (saved) => {
   const { items } = saved as { items: PromotionListing[] };

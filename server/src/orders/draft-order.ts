@@ -39,6 +39,7 @@ export function draftOrder(
     address: request.address,
     payMethod: request.payMethod,
     changeFrom: changeFromOf(request, receipt.total),
+    declineGift: request.declineGift ?? false,
     scheduledAt,
     respondBy: toIso(responseDeadline(venue, now, scheduledAt)),
     dueAt: scheduledAt ?? toIso(now + venue.deliveryMinutes * MINUTE),

@@ -43,6 +43,7 @@ const orderFields = {
   scheduledAt: orders.scheduledAt,
   payMethod: orders.payMethod,
   changeFrom: orders.changeFrom,
+  declineGift: orders.declineGift,
   subtotal: orders.subtotal,
   discount: orders.discount,
   deliveryFee: orders.deliveryFee,

@@ -213,7 +213,7 @@ test('the quote, the order, the feed and the estimate agree on any cart', async 
       ([field]) => field in endpoints.order.response.shape,
     );
     const order = await venue.order(buyer, rest, { declineGift });
-    expect(order).toMatchObject(Object.fromEntries(receipt));
+    expect(order).toMatchObject({ ...Object.fromEntries(receipt), declineGift });
     expect(await buyer.call(endpoints.order, { params: order })).toEqual(order);
     placed += 1;
   });

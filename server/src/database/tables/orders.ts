@@ -59,6 +59,7 @@ export const orders = pgTable(
     scheduledAt: instant(),
     payMethod: payMethod(),
     changeFrom: integer(),
+    declineGift: boolean().notNull().default(false),
     subtotal: integer().notNull().default(0),
     discount: integer().notNull().default(0),
     deliveryFee: integer().notNull().default(0),
