@@ -60,6 +60,7 @@ ALTER TABLE "order_lines" ADD COLUMN "portion" text;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "options" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "option_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "change_from" integer;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "decline_gift" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "due_moved_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "promotions" ADD COLUMN "ended_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "reported" boolean DEFAULT false NOT NULL;--> statement-breakpoint
