@@ -54,6 +54,14 @@ test.each([
   expect(nameField.parse(typed)).toBe('Горячий Ключ');
 });
 
+test('a pile of accents on one letter is cut short, also when hidden characters part it', () => {
+  expect(nameField.parse(`ж${'\u0301'.repeat(25_000)}${'\u0316'.repeat(25_000)}`)).toBe(
+    `ж${'\u0301'.repeat(4)}`,
+  );
+  expect(nameField.parse(`ж${'\u0301\u200B'.repeat(50)}`)).toHaveLength(5);
+  expect(nameField.parse('Phở bò, за́мок'.normalize('NFD'))).toBe('Phở bò, за́мок');
+});
+
 test('blank lines collapse to one', () => {
   expect(reviewText.parse(`Вкусно${' \r\n'.repeat(990)}и быстро`)).toBe('Вкусно\n\nи быстро');
 });
