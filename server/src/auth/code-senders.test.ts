@@ -22,6 +22,7 @@ const gateway = Fastify({ forceCloseConnections: true })
     else if (outcome === 'error') reply.send({ status: 'ERROR' });
     else if (outcome !== 'hang') reply.code(Number(outcome)).header('location', '/own/200').send();
   })
+  .post<Asked>('/says', async ({ query }) => query.answer)
   // Two providers' formats. Both answer a failure with status 200.
   .get<Asked>('/sms/send', async ({ query: { api_id, to = '', msg } }) => {
     if (api_id !== 'key')
@@ -76,6 +77,28 @@ describe("the deployer's own gateway", () => {
     await expect(sending).rejects.toMatchObject(refusedBecause(why));
     await expect(sending).rejects.not.toBeInstanceOf(UnconfirmedSend);
   });
+
+  const saying = (answer: string, ok?: string) =>
+    senderFor(`http://${host}/says?answer=${encodeURIComponent(answer)}`, ok)(PHONE, CODE);
+
+  test.each([
+    '{"status":"ERROR"}',
+    '{ "result": "failed" }',
+    '{"success":false}',
+    '{"error":"no money","error_code":3}',
+    '{"error":{"code":3}}',
+    'ERROR = 3 (no money)',
+  ])('that answers 200 %s has not sent, with no CODE_GATEWAY_OK', async (answer) => {
+    await expect(saying(answer)).rejects.toMatchObject(refusedBecause('reported a failure'));
+  });
+
+  test.each(['', 'OK', '{"status":"queued","error":null}', '{"ok":true,"error":"","failed":0}'])(
+    'that answers 200 %j has sent',
+    (answer) => expect(saying(answer)).resolves.toBeUndefined(),
+  );
+
+  test('is judged by CODE_GATEWAY_OK alone, once that is set', () =>
+    expect(saying('{"id":7,"error":"none"}', '"id"')).resolves.toBeUndefined());
 
   test('that times out may still have sent the code', async () => {
     const sending = senderFor(`http://${host}/own/hang`, undefined, 20)(PHONE, CODE);

@@ -48,10 +48,26 @@ function requestTo(address: string, message: Message): Request {
   return new Request(url, { method: 'POST', headers, body: JSON.stringify(message) });
 }
 
+/** Gateways often pass their provider's refusal on with status 200. */
+const failureReports = [
+  /^\s*(error|fail)/i,
+  /"(status|result)"\s*:\s*"(error|fail)/i,
+  /"(ok|success)"\s*:\s*false/,
+  /"error"\s*:\s*(true|"[^"]|\{\s*")/,
+];
+
+function checkAnswer(answer: string, ok: RegExp | undefined): void {
+  if (ok) {
+    if (!ok.test(answer)) throw notSent('gave an answer that CODE_GATEWAY_OK does not match');
+  } else if (failureReports.some((report) => report.test(answer))) {
+    throw notSent('reported a failure in its answer');
+  }
+}
+
 interface Gateway {
   /** A template is filled in and fetched; any other gets a POST. A login becomes Basic auth. */
   address: string;
-  /** What the answer matches when the message is sent. */
+  /** What the answer matches when the message is sent. Without it, any but a plain failure. */
   ok?: RegExp;
   timeoutMs?: number;
 }
@@ -67,7 +83,7 @@ export function gatewaySender({ address, ok, timeoutMs = 5 * SECOND }: Gateway):
     }).catch(failWithoutAnswer);
     const answer = await response.text().catch(failWithoutAnswer);
     if (!response.ok) throw notSent(`answered ${response.status}`);
-    if (ok && !ok.test(answer)) throw notSent('gave an answer that CODE_GATEWAY_OK does not match');
+    checkAnswer(answer, ok);
   };
 }
 
