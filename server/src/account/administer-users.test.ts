@@ -61,6 +61,20 @@ describe('a blocked user', () => {
     await second.call(endpoints.deleteMe);
     expect((await server.person({ phone })).user.blocked).toBe(false);
   });
+
+  test('stays with a deleted phone that is linked to a venue and unlinked', async () => {
+    const [venue, customer] = [await TestVenue.open(server), await server.person()];
+    const { phone } = customer.user;
+    await setBlock(customer.user, { blocked: true, reason });
+    await customer.call(endpoints.deleteMe);
+    const linking = { params: venue.record, body: { phone } };
+    const { userId } = await server.admin.call(endpoints.linkOperator, linking);
+    await server.admin.call(endpoints.unlinkOperator, { params: { id: venue.id, userId } });
+    expect((await server.person({ phone })).user).toMatchObject({
+      blocked: true,
+      blockReason: reason,
+    });
+  });
 });
 
 test("the week's top earners come with their venues and their ledgers", async () => {

@@ -67,6 +67,19 @@ test('after a deletion no table holds the name, the phone, a push token or an ad
   expect((await otherDevice.refusal(endpoints.orders)).status).toBe(401);
 });
 
+test('the answer kept for a retried link loses the operator too', async () => {
+  const { venue, customer, name } = await scene();
+  const { phone } = customer.user;
+  await server.admin.call(endpoints.linkOperator, {
+    params: venue.record,
+    headers: { 'idempotency-key': randomUUID() },
+    body: { phone },
+  });
+  expect(await tablesHolding(server, phone.slice(2))).toEqual(['idempotency_keys', 'users']);
+  await customer.call(endpoints.deleteMe);
+  for (const text of [name, phone.slice(2)]) expect(await tablesHolding(server, text)).toEqual([]);
+});
+
 test('an accepted order finishes, and loses its address when it ends', async () => {
   const { venue, customer, street, order } = await scene();
   const accepted = await venue.move(await order(), 'accepted');

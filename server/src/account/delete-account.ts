@@ -1,10 +1,11 @@
 import { DAY, toIso, type User } from '@yuzhny-stol/contract';
-import { and, eq, exists, isNotNull, lte, not } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, lte, not, sql } from 'drizzle-orm';
 import { leaveBlockWithPhone } from '../auth/blocked-phones';
 import { forgetCodes } from '../auth/stored-codes';
 import { lockUser, readUser } from '../auth/users';
 import type { Context } from '../database/context';
 import { passkeyChallenges, passkeys, sessions } from '../database/tables/auth';
+import { idempotencyKeys } from '../database/tables/idempotency';
 import { isLive, orders } from '../database/tables/orders';
 import { users } from '../database/tables/users';
 import { venueOperators } from '../database/tables/venues';
@@ -33,6 +34,8 @@ export function deleteAccount(context: Context, userId: string): Promise<User> {
     for (const table of [sessions, passkeys, passkeyChallenges, venueOperators]) {
       await tx.delete(table).where(eq(table.userId, userId));
     }
+    // The answer kept for a retry of the call that linked an operator has their phone and name.
+    await tx.delete(idempotencyKeys).where(sql`${idempotencyKeys.answer}->>'userId' = ${userId}`);
     await forgetCodes(tx, context.settings, phone);
     if (lastSeen.blocked) await leaveBlockWithPhone(tx, phone, lastSeen.blockReason);
     await tx

@@ -1,5 +1,6 @@
 import { toIso, type LinkedOperator } from '@yuzhny-stol/contract';
 import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { leaveBlockWithPhone } from '../auth/blocked-phones';
 import { reserveUser } from '../auth/users';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
@@ -56,6 +57,10 @@ export function unlinkOperator(db: Database, venueId: string, userId: string): P
     found(link, 'operator of this venue');
     // A number that never signed in, a mistyped one perhaps, is not ours to keep.
     const unlinked = notExists(tx.select().from(venueOperators).where(ofUser));
-    await tx.delete(users).where(and(eq(users.id, userId), isNull(users.name), unlinked));
+    const [gone] = await tx
+      .delete(users)
+      .where(and(eq(users.id, userId), isNull(users.name), unlinked))
+      .returning();
+    if (gone?.blocked && gone.phone) await leaveBlockWithPhone(tx, gone.phone, gone.blockReason);
   });
 }
