@@ -61,7 +61,7 @@ test('three unanswered orders pause the venue, and the operator is told why on a
   await service.setClock('2027-03-05T19:00');
   const { venue, customer, place } = await arrange('10:00', '22:00');
   await Promise.all([place(), place(), place()]);
-  await service.setClock('2027-03-05T19:11');
+  await service.setClock('2027-03-05T19:10:30');
   const isOpen = async () =>
     (await customer.call(endpoints.venue, { params: { id: venue.id } })).openNow;
   await expect.poll(isOpen).toBe(false);

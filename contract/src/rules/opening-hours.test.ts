@@ -192,6 +192,13 @@ describe('a pause', () => {
     expect(orderTaking(paused, at('Fri', '19:40'))).toBe('now');
   });
 
+  test("that ends just before closing leaves tomorrow's pre-order to the morning", () => {
+    const paused = pausedUntil(at('Fri', '21:55'));
+    expect(responseDeadline(paused, at('Fri', '21:30'), toIso(at('Sat', '12:00')))).toBe(
+      at('Sat', '10:10'),
+    );
+  });
+
   test('that outlasts the day ends at the opening after it', () => {
     const state = openingState(
       pausedUntil(fromMoscowClock('2027-06-01T23:00')),
@@ -221,6 +228,14 @@ test('the next opening follows the period under way, or is midnight where none e
   expect(nextOpening(venue(tenToTen), at('Fri', '12:00'))).toBe(at('Sat', '10:00'));
   expect(nextOpening(venue(tenToTen), at('Fri', '09:00'))).toBe(at('Fri', '10:00'));
   expect(nextOpening(venue(daily('00:00', '24:00')), at('Fri', '12:00'))).toBe(at('Sat', '00:00'));
+});
+
+test.each([
+  ['2027-12-31', at('Sat', '00:00')],
+  ['2027-03-06', at('Sun', '00:00')],
+])('round the clock but for %s, the next opening is the first working midnight', (date, opens) => {
+  const always = venue(daily('00:00', '00:00'), { closedDates: [date] });
+  expect(nextOpening(always, at('Fri', '12:00'))).toBe(opens);
 });
 
 test.each([

@@ -104,11 +104,19 @@ export function openingState(venue: Schedule, at: number): OpeningState {
   return { open: true, closesAt: endless ? firstBreak(venue, from) : period.end };
 }
 
-/** The start of the period after the one under way. Midnight, for a venue that never closes. */
+/** When an open venue closes, if that is at most a day away. A later closing is not today's. */
+export function closingInSight(state: OpeningState, at: number): number | null {
+  return state.open && state.closesAt !== null && state.closesAt - at <= DAY
+    ? state.closesAt
+    : null;
+}
+
+/** The start of the period after the one under way. Midnight, with no closing in sight. */
 export function nextOpening(venue: Schedule, at: number): number {
   const state = openingState(venue, at);
   if (!state.open) return state.opensAt ?? nextMoscowMidnight(at);
-  return state.closesAt === null ? nextMoscowMidnight(at) : nextOpening(venue, state.closesAt);
+  const closing = closingInSight(state, at);
+  return closing === null ? nextMoscowMidnight(at) : nextOpening(venue, closing);
 }
 
 export type DeliverySchedule = Schedule & { deliveryMinutes: number };
@@ -147,8 +155,9 @@ export function responseDeadline(
   scheduledAt?: string | null,
 ): number {
   const state = openingState(venue, submittedAt);
-  if (!state.open) return (state.opensAt ?? submittedAt) + RESPONSE_WINDOW;
   const deadline = submittedAt + RESPONSE_WINDOW;
+  if (!state.open)
+    return state.opensAt === null ? deadline : responseDeadline(venue, state.opensAt, scheduledAt);
   const closesAt = state.closesAt ?? Infinity;
   const waits = scheduledAt && deadline > closesAt && Date.parse(scheduledAt) >= closesAt;
   return waits ? responseDeadline(venue, closesAt) : deadline;

@@ -1,4 +1,10 @@
-import { DAY, moscowDate, openingState, weekdayAt, type Schedule } from '@yuzhny-stol/contract';
+import {
+  closingInSight,
+  moscowDate,
+  openingState,
+  weekdayAt,
+  type Schedule,
+} from '@yuzhny-stol/contract';
 import type { TFunction } from 'i18next';
 import { createFormat } from '@/core/i18n/format';
 
@@ -10,10 +16,8 @@ export function wordOpening(t: TFunction, venue: Schedule, now: number): string 
   const format = createFormat(t);
   if (state.open) {
     if (!venue.takesOrders) return t('opening.byPhone', { ns });
-    // A closing time more than a day away would be read as today's.
-    return state.closesAt === null || state.closesAt - now > DAY
-      ? t('openNow')
-      : t('opening.until', { ns, time: format.time(state.closesAt) });
+    const closing = closingInSight(state, now);
+    return closing === null ? t('openNow') : t('opening.until', { ns, time: format.time(closing) });
   }
   if (state.opensAt === null) return t('closed');
   const cause = state.paused ? 'paused' : 'closed';

@@ -1,5 +1,5 @@
 import {
-  DAY,
+  closingInSight,
   HOUR,
   MINUTE,
   nextMoscowMidnight,
@@ -18,7 +18,7 @@ export function isPaused({ pausedUntil }: Schedule, now: number): boolean {
 function endOfWorkingDay(venue: Schedule, now: number): number {
   const state = openingState(venue, now);
   const midnight = nextMoscowMidnight(now);
-  if (state.open) return state.closesAt && state.closesAt - now <= DAY ? state.closesAt : midnight;
+  if (state.open) return closingInSight(state, now) ?? midnight;
   return state.opensAt && state.opensAt < midnight
     ? endOfWorkingDay(venue, state.opensAt)
     : midnight;

@@ -8,6 +8,10 @@ import { venues } from '../database/tables/venues';
 import { venueRowJson } from '../venues/venue-rows';
 import { editVenue } from '../venues/venues';
 
+/** The timer rejects an order within seconds. One that it reached later ran out while we were down. */
+const ranOutWhileUp = sql`${orders.updatedAt} between ${orders.respondBy}
+  and ${orders.respondBy} + interval '1 minute'`;
+
 /** When the earliest of the venue's last few unanswered orders ran out, if there are enough. */
 async function startOfSilence(
   db: Database,
@@ -25,7 +29,7 @@ async function startOfSilence(
         eq(orders.venueId, venueId),
         hasEnded(orders.status),
         eq(orders.status, 'rejected'),
-        gte(orders.updatedAt, orders.respondBy),
+        ranOutWhileUp,
         timeBeganSincePause,
       ),
     )

@@ -161,17 +161,28 @@ describe('a venue that does not answer', () => {
     },
   );
 
+  test('is not blamed for orders that ran out while the service was down', async () => {
+    const kitchen = await kitchenAt('18:00');
+    const orders = [await kitchen.order(), await kitchen.order(), await kitchen.order()];
+    await kitchen.passUntil(friday('18:30'));
+    for (const order of orders) expect((await kitchen.reread(order)).status).toBe('rejected');
+
+    await kitchen.ignore(2);
+    expect((await kitchen.asOperatorSeesIt())?.pausedUntil).toBeNull();
+  });
+
   test('is resumed by its operator, and the orders that were waiting do not pause it again', async () => {
     const kitchen = await kitchenAt('18:00');
     for (const minute of [0, 1, 2, 3, 4, 5]) {
       server.now = friday('18:00') + minute * MINUTE;
       await kitchen.order();
     }
+    await kitchen.passUntil(friday('18:10'));
     await kitchen.passUntil(friday('18:12'));
     expect((await kitchen.asOperatorSeesIt())?.pausedAutomatically).toBe(true);
 
     await kitchen.change({ pausedUntil: null });
-    await kitchen.passUntil(friday('18:20'));
+    for (const time of ['18:13', '18:14', '18:15']) await kitchen.passUntil(friday(time));
     expect(await kitchen.asOperatorSeesIt()).toMatchObject({
       pausedUntil: null,
       pausedAutomatically: false,
