@@ -1,3 +1,4 @@
+import { isBonyCut } from './fillings';
 import { habits } from './lexicon/habits';
 import type { DishSize } from './measures';
 import { withRole, type Category } from './read-category';
@@ -46,6 +47,10 @@ function yieldsTo(holder: Term, named: Term, terms: readonly Term[]): boolean {
   return borrows(holder, named) || (isFilling && isBare);
 }
 
+/** Pizzas are named after places and sauces, like much else: «Баварские колбаски» are no pizza. */
+const isNamedAfterItsMeat = (head: readonly Said[]): boolean =>
+  head.some((one) => (one.term.isProtein || one.term.animal) && !isAdjective(one));
+
 function suggestedKind(heads: readonly Term[], { course }: Category): Term | undefined {
   const fits = (kind: Term): boolean =>
     !course ||
@@ -68,10 +73,11 @@ function kindByMaking(
   if (suggested) return termOf(suggested);
 
   const fillings = withRole(terms, 'filling');
-  const isMeat = fillings.some(({ id, animal }) => animal || lineageOf(id).includes('мясо'));
+  const isWholeMeat =
+    !fillings.some(isBonyCut) && fillings.some(({ id }) => lineageOf(id).includes('мясо'));
   const has = (id: string): boolean => cooking.some((term) => term.id === id);
-  // Grilled fish and vegetables are one dish whatever the fire. A grilled chicken is not.
-  if (has('гриль') && fillings.length > 0 && !isMeat) return termOf('шашлык');
+  // Grilled fish, ribs and vegetables are one dish whatever the fire. A grilled chicken is not.
+  if (has('гриль') && fillings.length > 0 && !isWholeMeat) return termOf('шашлык');
   // A bare cut under «Свинина», or a bare fish under «Рыба», is how a grill writes its menu.
   const isBareCut = terms.every((term) => term.isProtein || term.animal || term.role === 'aside');
   const isAnimal = ({ id, isProtein }: Term): boolean =>
@@ -136,8 +142,11 @@ export function chooseKind(
   if (isRollByHeading(said, category)) return termOf('ролл');
   const described = head.find(onlyDescribes)?.term;
   if (described && !head.every(isAdjective)) return described;
+  const telling = isNamedAfterItsMeat(head)
+    ? heads.filter(({ suggests }) => suggests !== 'пицца')
+    : heads;
   return (
-    suggestedKind(heads, category) ??
+    suggestedKind(telling, category) ??
     suggestedKind(category.isMixed ? [] : category.terms, category) ??
     kindByMaking(terms, category, size) ??
     described

@@ -8,6 +8,9 @@ const GARNISHES = listed(garnishes);
 
 export const isGarnish = ({ id }: Term): boolean => GARNISHES.includes(id);
 
+export const isBonyCut = ({ role, animal }: Term): boolean =>
+  role === 'filling' && animal !== undefined;
+
 /** «Крылья» are a chicken's, and «сыр сулугуни» or «рыба сибас» is one filling. */
 export function fillingsIn(terms: readonly Term[], kind: Term | undefined): Term[] {
   const kinds = lineageOf(kind?.id ?? '');

@@ -1,6 +1,8 @@
 import { coursesApart } from './choose-kind';
+import { isBonyCut } from './fillings';
 import type { DishReading, Meaning } from './meaning';
 import { fitSize } from './sizes';
+import { termOf } from './vocabulary';
 
 export const likenesses = ['same', 'other_size', 'similar'] as const;
 export type Likeness = (typeof likenesses)[number];
@@ -33,6 +35,10 @@ function isRelated(a: Meaning, b: Meaning): boolean {
   if (a.course !== b.course && (isApart(a) || isApart(b))) return false;
   // With no kind to go by, «Курица карри» stands in for «Курица терияки», but a pizza does not.
   if (!a.kind && !b.kind) return shared(a.ownName, b.ownName) + shared(a.fillings, b.fillings) > 0;
+  // Wings from the grill stand in for wings from the snacks.
+  if ((a.kind ?? b.kind) === 'шашлык') {
+    return a.fillings.some((id) => b.fillings.includes(id) && isBonyCut(termOf(id)));
+  }
   return (
     a.ownName.length > 0 &&
     differing(a.ownName, b.ownName) === 0 &&

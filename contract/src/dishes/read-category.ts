@@ -3,13 +3,14 @@ import { takeMeasures, type DishSize } from './measures';
 import { onlyDescribes, readTerms } from './read-terms';
 import { remembering } from './remembering';
 import type { Role, Term } from './terms';
+import { lineageOf } from './vocabulary';
 
 /** What a category says of every dish in it. */
 export interface Category {
   /** Only where it names one class of food: «Пицца и паста» leaves the kind open. */
   kind?: Term;
   course?: string;
-  /** Of a category that names several, such as «Салаты и закуски», its only kind. */
+  /** Of a category that names several, such as «Салаты и закуски», the kind of a mere adjective. */
   likelyKind?: Term;
   /** Whether it names several. */
   isMixed: boolean;
@@ -20,6 +21,14 @@ export interface Category {
 export const withRole = (terms: readonly Term[], role: Role): Term[] =>
   terms.filter((term) => term.role === role);
 
+/** «Вок и салаты» are two classes of food, while «Рис вок» and «Шашлык и гриль» are one. */
+function listsAnotherKind(name: string, heads: readonly Term[]): boolean {
+  const kinds = withRole(heads, 'kind').flatMap(({ id }) => lineageOf(id));
+  const isAnother = ({ role, suggests }: Term): boolean =>
+    role === 'cooking' && suggests !== undefined && !kinds.includes(suggests);
+  return kinds.length > 0 && /\sи\s|[,&+/\\]/i.test(name) && heads.some(isAnother);
+}
+
 export const readCategory = remembering((name: string): Category => {
   const { size, rest } = takeMeasures(name);
   const said = readTerms(rest);
@@ -29,13 +38,16 @@ export const readCategory = remembering((name: string): Category => {
   const courses = withRole(heads, 'course');
   // «Чайные напитки» are one class.
   const isMixed =
-    kinds.length > 1 || (kinds.length + courses.length > 1 && !said.some(onlyDescribes));
+    kinds.length > 1 ||
+    listsAnotherKind(rest, heads) ||
+    (kinds.length + courses.length > 1 && !said.some(onlyDescribes));
   const [grade] = withRole(terms, 'grade');
   if (grade && kinds.length === 1) size.grade = grade.grade;
 
   const allCourses = new Set([...kinds.map((kind) => kind.course), ...courses.map(({ id }) => id)]);
   const [course] = allCourses.size === 1 ? allCourses : [];
-  const likelyKind = kinds.length === 1 ? kinds[0] : undefined;
+  // Under «Кофе и чай», every coffee has a name of its own, and «Зелёный» is a tea.
+  const likelyKind = kinds.length === 1 ? kinds[0] : kinds.find(({ id }) => id === 'чай');
   return { kind: isMixed ? undefined : kinds[0], likelyKind, course, isMixed, terms, size };
 });
 

@@ -1,4 +1,5 @@
 import { coursesApart, SET } from './choose-kind';
+import { homelandsIn, isEpithet } from './epithets';
 import { fillingsIn, isGarnish, tellingFillings } from './fillings';
 import { habits } from './lexicon/habits';
 import type { Meaning } from './meaning';
@@ -29,6 +30,7 @@ interface Parts {
   kind: Term | undefined;
   terms: Term[];
   names: Term[];
+  homelands: Term[];
   cooking: Term[];
   /** Those that tell it from others of its kind and name. */
   fillings: Term[];
@@ -39,7 +41,7 @@ interface Parts {
 }
 
 /** The words as this kind of dish means them: a «горячий» roll is in tempura. */
-function asMeant(terms: Term[], kind: Term | undefined): Term[] {
+function asMeant(terms: Term[], kind: Term | undefined, isFillingFried: boolean): Term[] {
   const { reads, alone } = habits[kind?.id ?? ''] ?? {};
   const isAllThatIsSaid = (id: string, also: Term): boolean =>
     terms.every(
@@ -48,24 +50,37 @@ function asMeant(terms: Term[], kind: Term | undefined): Term[] {
         also.usual.includes(other.id) ||
         (other.role !== 'filling' && other.role !== 'name'),
     );
-  return terms.flatMap((term, at) => {
-    // «С жареным лососем» is about the salmon.
-    const isOfFilling = term.id === 'жареный' && terms[at + 1]?.isProtein;
-    const instead = isOfFilling ? undefined : reads?.[term.id];
+  return terms.flatMap((term) => {
+    const instead = isFillingFried && term.id === 'жареный' ? undefined : reads?.[term.id];
     const also = alone?.[term.id];
     const meant = instead ? termOf(instead) : term;
     return also && isAllThatIsSaid(term.id, termOf(also)) ? [meant, termOf(also)] : [meant];
   });
 }
 
+/** «С жареным лососем» is about the salmon, but «Жареный с лососем» is about the roll. */
+const friesFilling = (said: readonly Said[]): boolean =>
+  said.some(({ term, isHead }, at) => {
+    const next = said[at + 1];
+    return term.id === 'жареный' && next?.term.isProtein && next.isHead === isHead;
+  });
+
 function sortOut(said: readonly Said[], kind: Term | undefined, category: Category): Parts {
-  const isSauce = ({ isSauce, term }: Said): boolean => isSauce && term.role === 'filling';
-  const own = said.filter((one) => !isSauce(one)).map(({ term }) => term);
-  const terms = asMeant([...own, ...addedByCategory(category, own, kind)], kind);
+  const isSauce = ({ isSauce, term }: Said): boolean =>
+    isSauce && (term.role === 'filling' || term.isUnknown === true);
+  const own = said
+    .filter((one, at) => !isSauce(one) && !isEpithet(said, at))
+    .map(({ term }) => term);
+  const terms = asMeant(
+    [...own, ...addedByCategory(category, own, kind)],
+    kind,
+    friesFilling(said),
+  );
 
   const names = terms.filter(({ role }) => role === 'name' || role === 'number');
   const usual = [...names.flatMap((name) => name.usual), ...(kind?.usual ?? NONE)];
   const isUnusual = ({ id }: Term): boolean => !usual.includes(id);
+  const homelands = homelandsIn(names, kind);
   const inside = fillingsIn(terms, kind);
   const sauces = [...withRole(terms, 'sauce'), ...said.filter(isSauce).map(({ term }) => term)];
 
@@ -76,7 +91,8 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   return {
     kind,
     terms,
-    names: names.filter(isUnusual),
+    names: names.filter((name) => isUnusual(name) && !homelands.includes(name)),
+    homelands: homelands.filter(isUnusual),
     cooking: withRole(terms, 'cooking').filter(isUnusual),
     fillings,
     usualFillings: inside.filter((term) => !fillings.includes(term)),
@@ -87,6 +103,7 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
 function detailsOf(parts: Parts, category: Category): Meaning['details'] {
   const facets: Record<string, Term[]> = {
     sauce: parts.sauces,
+    homeland: parts.homelands,
     protein: parts.usualFillings.filter(
       ({ isProtein, id }) => isProtein && id !== 'мясо' && id !== 'рыба',
     ),

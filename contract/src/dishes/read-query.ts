@@ -2,15 +2,22 @@ import { SET } from './choose-kind';
 import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
 import { withRole } from './read-category';
-import { readTerms, type Said } from './read-terms';
-import { anyFlavourOf } from './search-costs';
+import { isAdjective, readTerms, type Said } from './read-terms';
+import { anyFlavourOf, MAIN_COURSE } from './search-costs';
 import type { Term } from './terms';
-import { termOf, vocabulary } from './vocabulary';
+import { lineageOf, termOf, vocabulary } from './vocabulary';
 import type { WordList } from './word-list';
 import type { Word } from './words';
 
 /** On the scale of search-costs.ts. */
-const costs = { completed: 5, completedKnownWord: 80, typo: 10, byMaking: 20, anyFlavour: 30 };
+const costs = {
+  completed: 5,
+  completedKnownWord: 80,
+  typo: 10,
+  byMaking: 20,
+  grilledFish: 60,
+  anyFlavour: 30,
+};
 /** Longer queries are pasted text, and would only cost time. */
 const MOST_WORDS = 6;
 
@@ -75,12 +82,19 @@ function guesses(
 }
 
 /** What else answers a word, given the kind of dish that the query names. */
-function standIns({ id, role, suggests }: Term, kind = ''): [id: string, cost: number][] {
+function standIns(
+  { id, role, suggests }: Term,
+  all: readonly Term[],
+  kind = '',
+): [id: string, cost: number][] {
   const found: [string, number][] = [];
   const meant = habits[kind]?.reads?.[id];
   if (meant) found.push([meant, 0]);
   // «Вок» finds noodles too.
   if (role === 'cooking' && suggests) found.push([suggests, costs.byMaking]);
+  // A fish steak is read as grilled fish.
+  const isFish = all.some((term) => lineageOf(term.id).includes('рыба'));
+  if (id === 'стейк' && isFish) found.push(['шашлык', costs.grilledFish]);
   // Plain «Чай» is black or green, but has no thyme in it.
   const isFlavour = role === 'detail' || (role === 'filling' && kind !== 'чай' && kind !== 'кофе');
   if (kind && isFlavour) found.push([anyFlavourOf(kind), costs.anyFlavour]);
@@ -116,7 +130,7 @@ export function readQuery(text: string, ownWords: OwnWords): Query {
     return {
       terms: new Map([
         ...guessed.map((id) => [id, cost] as const),
-        ...standIns(term, kind),
+        ...standIns(term, all, kind),
         [term.id, 0],
       ]),
       isOptional: isJustBegun || goesWithoutSaying(term, all, kind),
@@ -125,6 +139,9 @@ export function readQuery(text: string, ownWords: OwnWords): Query {
   // With nothing else to go by, «домашний» is what is asked for.
   if (wanted.every(({ isOptional }) => isOptional)) {
     wanted.forEach((one, at) => (one.isOptional = all[at]?.role === 'number'));
+  }
+  if (said.length === 1 && said.every((one) => one.term.isProtein && !isAdjective(one))) {
+    wanted.push({ terms: new Map([[MAIN_COURSE, 0]]), isOptional: true });
   }
   const [graded] = withRole(all, 'grade');
   if (graded) size.grade = graded.grade;

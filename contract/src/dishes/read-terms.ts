@@ -14,8 +14,9 @@ export interface Said {
 
 export const SAUCE = 'соус';
 
+/** «Колбаски», «сосиски» and «закуски» only end like «греческий». */
 export const isAdjective = ({ words }: Said): boolean =>
-  words.length === 1 && /(ыи|ои|ая|ое|ые|ски)$/.test(words[0]?.spelling ?? '');
+  words.length === 1 && /(ыи|ои|ая|ое|ые|(?<!ба|си|ку)ски)$/.test(words[0]?.spelling ?? '');
 
 /** «Рисовая» may be noodles or porridge, and «кофейный» a cake. «Мороженое» is a noun. */
 export const onlyDescribes = (said: Said): boolean =>

@@ -20,13 +20,24 @@ const weights = {
   /** «Креветки» are cooked somehow, while a roll need not be. */
   cookingOfNoKind: 4,
 };
-const costs = { guessedKind: 3, wider: 25, implied: 20, course: 10, borrowedName: 30, side: 40 };
+const costs = {
+  guessedKind: 3,
+  wider: 25,
+  fowlAsMeat: 10,
+  implied: 20,
+  course: 10,
+  borrowedName: 30,
+  side: 40,
+};
 /** «Кофейный торт» is found by «кофейный торт», but «кофе» alone never finds it. */
 const ONLY_A_FLAVOUR = 500;
 export const MOST_FOR_A_WORD = 400;
 
 /** Stands for any flavour of a drink whose name gives none: «Сок в ассортименте». */
 export const anyFlavourOf = (kind: string): string => `${kind}*`;
+
+/** Stands for any main course of meat or fish, which is what a bare «рыба» or «курица» asks for. */
+export const MAIN_COURSE = '*';
 
 export interface SearchCosts {
   /** The cost if the query asked for none of it. */
@@ -61,6 +72,11 @@ function costOfPlace(id: string, kind: string | null): number {
   return id !== SAUCE && (rank === 'part' || !kind || kind === SET) ? costs.side : ONLY_A_FLAVOUR;
 }
 
+function isMainCourse({ kind, course, fillings }: Meaning): boolean {
+  const isAboutFilling = kind ? kind === 'шашлык' || kind === 'стейк' : course !== EXTRA;
+  return isAboutFilling && fillings.some((id) => termOf(id).isProtein);
+}
+
 export function searchCostsOf(meaning: Meaning): SearchCosts {
   const { kind, course, ownName, fillings, cooking, asides, implied } = meaning;
   const terms = new Map<string, number>();
@@ -68,7 +84,8 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
   const add = (id: string, cost: number, ownWeight = 0): void => {
     weight += ownWeight;
     lineageOf(id).forEach((term, steps) => {
-      const total = cost + steps * costs.wider - ownWeight;
+      const unlikely = id === 'курица' && term === 'мясо' ? costs.fowlAsMeat : 0;
+      const total = cost + steps * costs.wider + unlikely - ownWeight;
       terms.set(term, Math.min(total, terms.get(term) ?? Infinity));
     });
   };
@@ -87,6 +104,7 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
     add(id, isSide ? ONLY_A_FLAVOUR : costs.implied);
   }
   if (course) add(course, costs.course);
+  if (isMainCourse(meaning)) terms.set(MAIN_COURSE, -costs.implied);
   const isPlain = ownName.length + fillings.length + cooking.length === 0;
   if (kind && course === DRINK && isPlain && !meaning.details[kind]) add(anyFlavourOf(kind), 0);
   return { weight, terms };

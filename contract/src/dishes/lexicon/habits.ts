@@ -17,10 +17,14 @@ export interface Habit {
 
 const counted: Habit = { number: 'pieces', anySauce: true };
 const iced = { холодный: 'айс', лед: 'айс' };
+const minced = { фарш: 'мясо' };
+/** «Кунсей» is smoked salmon, unless another filling is named. */
+const smoked = { копченый: 'лосось' };
 const sushi: Habit = {
   number: 'pieces',
   plain: 'рис',
   reads: { гриль: 'запеченный', горячий: 'запеченный', сливки: 'сыр' },
+  alone: smoked,
 };
 
 /** What holds for some kinds only. */
@@ -35,7 +39,12 @@ export const habits: Record<string, Habit> = {
     alone: { ананас: 'гавайская' },
     number: 'centimetres',
   },
-  пирог: { number: 'centimetres' },
+  пирог: { reads: minced, number: 'centimetres' },
+  пирожок: { reads: minced },
+  беляш: { reads: minced },
+  чебурек: { reads: minced },
+  самса: { reads: minced },
+  торт: { reads: { кусок: 'порция' } },
   ролл: {
     borrows: 'тартар из, бургер, торт',
     plain: 'рис',
@@ -48,12 +57,13 @@ export const habits: Record<string, Habit> = {
       сливки: 'сыр',
       вегетарианский: 'овощи',
     },
+    alone: smoked,
     number: 'pieces',
   },
   суши: sushi,
   гункан: sushi,
   сет: { number: 'pieces' },
-  бургер: { keepsMeat: true, plain: 'томат, огурец, котлета, салат' },
+  бургер: { keepsMeat: true, plain: 'томат, огурец, котлета, салат', alone: { сыр: 'чизбургер' } },
   шаурма: {
     borrows: 'бургер',
     keepsMeat: true,
@@ -86,7 +96,7 @@ export const habits: Record<string, Habit> = {
     reads: { мангал: 'гриль', айдахо: 'деревенский', дольки: 'деревенский' },
     anySauce: true,
   },
-  шашлык: { plain: 'стейк', anySauce: true },
+  шашлык: { plain: 'стейк, томат', anySauce: true },
   люля: { anySauce: true },
   стейк: { anySauce: true },
   котлета: { anySauce: true },
@@ -101,7 +111,7 @@ export const habits: Record<string, Habit> = {
   долма: counted,
   сырники: counted,
   драники: counted,
-  блин: { number: 'pieces' },
+  блин: { reads: minced, number: 'pieces' },
   чай: { reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced } },
   кофе: { borrows: 'торт, синнабон', reads: { черный: 'американо', ...iced } },
   матча: { reads: iced },
