@@ -1,25 +1,26 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DOUBLE_TAP, useLastTap } from '../lib/double-tap';
+import { DOUBLE_TAP, swallowTap, useLastTap } from '../lib/double-tap';
 
 const { ms, reach } = DOUBLE_TAP;
 
 /** Covers the place of the last tap for a moment, so that whatever has moved there is not hit. */
 export function DoubleTapShield(): ReactElement | null {
-  const point = useLastTap((state) => state.point);
+  const { point, doubled } = useLastTap();
 
   // Counted from the drawing, not from the tap: a slow screen must not use the moment up.
   useEffect(() => {
     if (!point) return;
     const timer = setTimeout(() => useLastTap.setState({ point: null }), ms);
     return () => clearTimeout(timer);
-  }, [point]);
+  }, [point, doubled]);
 
   if (!point) return null;
   return (
     <View
       aria-hidden
       onStartShouldSetResponder={() => true}
+      onResponderGrant={swallowTap}
       style={{
         position: 'absolute',
         left: point.x - reach,
