@@ -94,6 +94,23 @@ test('a dish that sells out at Confirm is left out of the new total, and what wa
   expect(await orders()).toEqual([]);
 });
 
+test('a cart with a sold-out dish shows no total or offer that counts it', async ({
+  signedInPage,
+}) => {
+  const { venue, duck, pie, customer } = await arrange();
+  await newPromotion(venue, { title: 'Десятка', type: 'percent', value: 10, minOrder: 1000 });
+  await venue.operator.call(endpoints.editDish, { params: duck, body: { available: false } });
+  const page = await signedInPage(customer);
+  await fillCart(page, venue, [{ dish: duck }, { dish: pie }]);
+
+  await expect(receiptRow(page, 'Итого')).toHaveText('Итого за остальное450 ₽');
+  await expect(receiptRow(page, 'Утка')).toBeHidden();
+  await expect(page.getByText('Десятка')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Убрать из корзины' }).click();
+  await expect(receiptRow(page, 'Итого')).toHaveText('Итого450 ₽');
+});
+
 test('an open menu follows a changed price, and points spent elsewhere, within a poll', async ({
   signedInPage,
 }) => {

@@ -6,6 +6,11 @@ export function isLineBlocker(blocker: Blocker): blocker is LineBlocker {
   return 'dishId' in blocker;
 }
 
+/** The line cannot be had as it is, so the quote's total and offers are not what anyone would get. */
+export function losesLine(blocker: Blocker): boolean {
+  return isLineBlocker(blocker) && blocker.code !== 'choice_needed';
+}
+
 export function blocksLine(blocker: Blocker, line: LineIdentity): blocker is LineBlocker {
   if (!isLineBlocker(blocker) || blocker.dishId !== line.dishId) return false;
   if (blocker.code !== 'dish_unavailable') return blocker.lineKey === lineKey(line);

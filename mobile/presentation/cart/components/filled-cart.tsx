@@ -5,7 +5,7 @@ import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { quantityOf, type CartItem } from '@/core/cart/cart-items';
-import { isLineBlocker } from '@/core/receipt/line-blockers';
+import { isLineBlocker, losesLine } from '@/core/receipt/line-blockers';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
 import { Button } from '@/presentation/theme/components/button';
 import { List } from '@/presentation/theme/components/list';
@@ -130,7 +130,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
                 />
               ))}
               <CartLinks onPickSlot={editors.pickSlot} />
-              {shown && <CartOffers quote={shown} />}
+              {shown && !blockers.some(losesLine) && <CartOffers quote={shown} />}
               <CartReceipt priced={listed} />
             </>
           }

@@ -20,6 +20,8 @@ interface ReceiptViewProps {
   receipt: Receipt;
   /** The figures are of an earlier cart, and new ones are awaited. */
   updating?: boolean;
+  /** It leaves out what the cart holds but cannot be had. */
+  ofRest?: boolean;
   stage?: ReceiptStage;
 }
 
@@ -27,6 +29,7 @@ interface ReceiptViewProps {
 export function ReceiptView({
   receipt,
   updating = false,
+  ofRest = false,
   stage = 'expected',
 }: ReceiptViewProps): ReactElement {
   const { t } = useTranslation('receipt');
@@ -56,7 +59,11 @@ export function ReceiptView({
         />
         <ReceiptRow label={t('serviceFee')} value={roubles(0)} />
         <Divider />
-        <ReceiptRow large label={t('total')} value={roubles(receipt.total)} />
+        <ReceiptRow
+          large
+          label={t(ofRest ? 'change.totalOfRest' : 'total')}
+          value={roubles(receipt.total)}
+        />
         {receipt.saving > 0 && (
           <ReceiptRow label={t('saved')} value={roubles(receipt.saving)} tone="success" />
         )}
