@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toCartItem } from '@/core/cart/cart-items';
+import { hintedTotal } from '@/core/promotions/hinted-total';
 import { quotedOffer } from '@/core/promotions/quoted-offer';
 import { dishTitle } from '@/core/receipt/line-words';
 import { haptics } from '@/helpers/haptics';
@@ -27,6 +28,7 @@ export function OfferHint({ quote }: { quote: Quote }): ReactElement | null {
   if (!hint || !promotion) return null;
 
   const displaced = quotedOffer(quote, quote.promotionId)?.promotion;
+  const newTotal = hintedTotal(hint, total);
   const gain = format.roubles(hint.gain);
   return (
     <View style={tw.style('gap-2', displaced && 'border-t border-line pt-3')}>
@@ -47,8 +49,8 @@ export function OfferHint({ quote }: { quote: Quote }): ReactElement | null {
             ? t('cart.hint.instead', { title: displaced.title, gain })
             : t('standing.applied', { saving: gain })}
         </AppText>
-        <AppText variant="detail" weight="medium" tone={hint.total > total ? 'default' : 'success'}>
-          {text.totalChange(hint.total, total)}
+        <AppText variant="detail" weight="medium" tone={newTotal > total ? 'default' : 'success'}>
+          {text.totalChange(newTotal, total)}
         </AppText>
       </View>
       {hint.additions.map((addition) => (
