@@ -143,6 +143,21 @@ test('on a small phone with large text, a missing choice is pointed at and nothi
   expect(await layoutFaults(page)).toEqual([]);
 });
 
+test('at 360 px the quantity and the button of a dish share one row', async ({ signedInPage }) => {
+  const { venue, customer } = await arrangePizzeria();
+  const page = await signedInPage(customer, `/venue/${venue.id}/dish/${venue.dishes.roll.id}`);
+  await page.setViewportSize({ width: 360, height: 640 });
+  const sheet = dishSheet(page, 'Филадельфия');
+  const more = sheet.getByRole('button', { name: /^Больше/ });
+  await more.click({ clickCount: 9 });
+
+  const add = sheet.getByRole('button', { name: /^Добавить/ });
+  await expect(add).toContainText('13 000 ₽');
+  const [stepper, button] = await Promise.all([more.boundingBox(), add.boundingBox()]);
+  expect(stepper!.x + stepper!.width).toBeLessThan(button!.x);
+  expect(await layoutFaults(page)).toEqual([]);
+});
+
 test('Repeat says which options differ and asks again, and one tap mends a line', async ({
   signedInPage,
 }) => {

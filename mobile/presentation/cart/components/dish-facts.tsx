@@ -9,6 +9,7 @@ import { Tag } from '@/presentation/theme/components/tag';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useDishesInCart } from '../hooks/useCartQuantity';
+import { useTextRoom } from '../hooks/useTextRoom';
 
 /** The sheet's title may cut a longer name short. */
 const SHORT_NAME = 40;
@@ -40,6 +41,7 @@ function Description({ text }: { text: string }): ReactElement {
 export function DishFacts({ dish, editing }: { dish: Dish; editing: boolean }): ReactElement {
   const { t } = useTranslation('venue');
   const format = useFormat();
+  const room = useTextRoom();
   const paid = useDishesInCart([dish], false);
   const forPoints = useDishesInCart([dish], true);
   const measures = [dish.portion, dish.weightG && format.weight(dish.weightG)].filter(Boolean);
@@ -49,7 +51,10 @@ export function DishFacts({ dish, editing }: { dish: Dish; editing: boolean }): 
         <ServerPicture
           path={dish.photoUrl}
           large
-          style={tw`aspect-3/2 w-full max-w-100 self-center`}
+          style={tw.style(
+            'aspect-3/2 w-full self-center',
+            room === 'wide' ? 'max-w-100' : 'max-w-52',
+          )}
         />
       )}
       <View style={tw`gap-1`}>

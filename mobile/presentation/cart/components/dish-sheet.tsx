@@ -14,6 +14,7 @@ import { useFormat } from '@/presentation/theme/hooks/useFormat';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useCartAccess } from '../hooks/useCartAccess';
 import { useDishChoice, type DishStart } from '../hooks/useDishChoice';
+import { useTextRoom } from '../hooks/useTextRoom';
 import { addToCart, replaceLine } from '../lib/cart-actions';
 import { DishFacts } from './dish-facts';
 import { DishPayment } from './dish-payment';
@@ -33,6 +34,7 @@ function DishForm({
 }: DishSheetProps & { sizes: DishSizes }): ReactElement {
   const { t } = useTranslation(['venue', 'common']);
   const format = useFormat();
+  const room = useTextRoom();
   const access = useCartAccess(venue);
   const choice = useDishChoice(venue, sizes, start);
   const { dish, groups, unmet, item } = choice;
@@ -85,7 +87,7 @@ function DishForm({
             size="large"
             disabled={disabled}
             onPress={putInCart}
-            style={tw`min-w-52 flex-1 px-5`}
+            style={room === 'wide' ? tw`min-w-48 flex-1 px-4` : tw`w-full px-5`}
           />
         </View>
       }
