@@ -62,7 +62,7 @@ export const dishSearchEndpoints = {
       /** One venue, or up to three with commas. */
       venueId: listInQuery(z.array(idField).max(limits.comparedVenues)).optional(),
       /** Asks for the rest of one group that this query found. */
-      groupId: z.string().max(40).optional(),
+      groupId: text(1, 40).optional(),
     }),
     response: listOf(foundDishSchema).extend({ groups: z.array(dishGroupSchema) }),
   },
