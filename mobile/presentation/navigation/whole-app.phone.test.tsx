@@ -1,13 +1,13 @@
 import { endpoints } from '@yuzhny-stol/contract';
 import { device, SERVICE_ORIGIN } from '@/testing/phone/device';
 import { launchApp } from '@/testing/phone/launch-app';
-import { useRealServer } from '@/testing/phone/real-server';
+import { runRealServer } from '@/testing/phone/real-server';
 import * as arrange from '../../../e2e/support/arrange';
 
 // Metro leaves a style sheet out of a phone's bundle.
 jest.mock('./covered-screens.css', () => ({}));
 
-useRealServer({ PUBLIC_URL: SERVICE_ORIGIN });
+runRealServer({ PUBLIC_URL: SERVICE_ORIGIN });
 
 async function arrangePizzeria() {
   const city = await arrange.newCity();

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { runInThisContext } from 'node:vm';
 
 /** Runs the demo, which is the real server, as a process of its own for the tests of one file. */
-export function useRealServer(settings: Record<string, string>) {
+export function runRealServer(settings: Record<string, string>) {
   let stop: () => Promise<unknown>;
 
   beforeAll(async () => {
