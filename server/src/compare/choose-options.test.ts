@@ -1,6 +1,8 @@
-import type { OptionGroup } from '@yuzhny-stol/contract';
-import { expect, test } from 'vitest';
+import { matchDish, type OptionGroup } from '@yuzhny-stol/contract';
+import { expect, test, vi } from 'vitest';
 import { chooseOptions, wantedOptions } from './choose-options';
+
+vi.mock('@yuzhny-stol/contract', { spy: true });
 
 let groupsMade = 0;
 
@@ -8,14 +10,12 @@ let groupsMade = 0;
 function group(text: string, bounds: Partial<OptionGroup> = {}): OptionGroup {
   const [name, list] = text.split(': ') as [string, string];
   const id = String((groupsMade += 1));
-  const options = list
-    .split(', ')
-    .map((option, place) => ({
-      id: id + option,
-      name: option,
-      price: 10 * place,
-      available: true,
-    }));
+  const options = list.split(', ').map((option, place) => ({
+    id: id + option,
+    name: option,
+    price: 10 * place,
+    available: true,
+  }));
   return { id, venueId: 'venue', name, min: 0, max: options.length, options, ...bounds };
 }
 
@@ -54,4 +54,12 @@ test('a required choice goes to the required group, though an extra has its name
   const required = group('Соус: Устричный, Терияки', { min: 1, max: 1 });
   const choice = choose(group('Соус: Терияки', { min: 1 }), group('Добавки: Терияки'), required);
   expect(choice.options.map(({ id }) => id)).toEqual([required.options[1]?.id]);
+});
+
+test('an option is held only against those that could be the same', () => {
+  const asked = group('Добавки: Грибы, Бекон, Ветчина, Лук, Оливки');
+  const offered = group('Добавки: Ананас, Курица, Лосось, Креветки, Шампиньоны');
+  vi.mocked(matchDish).mockClear();
+  expect(choose(asked, offered).options).toMatchObject([{ name: 'Шампиньоны' }]);
+  expect(matchDish).toHaveBeenCalledOnce();
 });

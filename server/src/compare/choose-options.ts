@@ -1,5 +1,11 @@
 import type { DishOption, OptionGroup } from '@yuzhny-stol/contract';
-import { readOptions, sameOptionTests, type ReadOption, type SameOptionTest } from './option-names';
+import {
+  optionsLike,
+  readOptions,
+  sameOptionTests,
+  type ReadOption,
+  type SameOptionTest,
+} from './option-names';
 
 /** An option of the dish that was asked for. */
 export interface WantedOption extends ReadOption {
@@ -23,9 +29,11 @@ export function wantedOptions(
   groups: readonly OptionGroup[],
   optionIds: readonly string[] = [],
 ): WantedOption[] {
+  if (optionIds.length === 0) return [];
+  const picked = new Set(optionIds);
   return groups.flatMap((group) =>
     readOptions(group)
-      .filter(({ id }) => optionIds.includes(id))
+      .filter(({ id }) => picked.has(id))
       .map((option, place) => ({ ...option, required: place < group.min })),
   );
 }
@@ -35,9 +43,6 @@ interface Filling {
   taken: DishOption[];
 }
 
-const leftIn = ({ group, taken }: Filling): ReadOption[] =>
-  readOptions(group).filter((option) => option.available && !taken.includes(option));
-
 function takeMatch(
   fillings: readonly Filling[],
   wanted: WantedOption,
@@ -45,20 +50,23 @@ function takeMatch(
 ): boolean {
   // «Терияки» may be both a wok's sauce and an extra cup of it.
   const inRole = ({ group }: Filling): number => Number(group.min > 0 === wanted.required);
-  for (const filling of fillings.toSorted((a, b) => inRole(b) - inRole(a))) {
-    const hasRoom = filling.taken.length < filling.group.max;
-    const option = hasRoom && leftIn(filling).find((offered) => isSame(wanted, offered));
+  const open = fillings.filter(({ group, taken }) => taken.length < group.max);
+  for (const { group, taken } of open.sort((a, b) => inRole(b) - inRole(a))) {
+    const option = optionsLike(wanted, group).find(
+      (offered) => !taken.includes(offered) && isSame(wanted, offered),
+    );
     if (!option) continue;
-    filling.taken.push(option);
+    taken.push(option);
     return true;
   }
   return false;
 }
 
-function takeCheapest(filling: Filling): DishOption[] {
-  const lacking = filling.group.min - filling.taken.length;
+function takeCheapest({ group, taken }: Filling): DishOption[] {
+  const lacking = group.min - taken.length;
   if (lacking <= 0) return [];
-  return leftIn(filling)
+  return readOptions(group)
+    .filter((option) => option.available && !taken.includes(option))
     .sort((a, b) => a.price - b.price)
     .slice(0, lacking);
 }

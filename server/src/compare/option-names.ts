@@ -33,6 +33,20 @@ export const readOptions = oncePer((group: OptionGroup): ReadOption[] =>
   }),
 );
 
+const inStockByIdentity = oncePer((group: OptionGroup) => {
+  const index = new Map<string, ReadOption[]>();
+  for (const option of readOptions(group).filter(({ available }) => available)) {
+    const { identity } = option.reading.meaning;
+    index.set(identity, [...(index.get(identity) ?? []), option]);
+  }
+  return index;
+});
+
+/** The group's options in stock that could pass a test below. Trying them all would be quadratic. */
+export function optionsLike(wanted: ReadOption, group: OptionGroup): readonly ReadOption[] {
+  return inStockByIdentity(group).get(wanted.reading.meaning.identity) ?? [];
+}
+
 export type SameOptionTest = (wanted: ReadOption, offered: ReadOption) => boolean;
 
 const sameId: SameOptionTest = (a, b) => a.id === b.id;

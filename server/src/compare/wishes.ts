@@ -1,15 +1,19 @@
 import {
+  groupsById,
+  groupsOf,
   readDish,
   type DinnerLine,
   type Dish,
   type DishReading,
+  type GroupsById,
   type OptionGroup,
 } from '@yuzhny-stol/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/engine';
+import { jsonObject } from '../database/json';
 import { dishes, inStock, menuCategories, optionGroups } from '../database/tables/menus';
 import { venues } from '../database/tables/venues';
-import { groupsOfVenue } from '../menus/menu-rows';
+import { groupFields } from '../menus/menu-rows';
 import { oncePer } from '../platform/once-per';
 import { found } from '../platform/refusal';
 import { wantedOptions, type WantedOption } from './choose-options';
@@ -48,7 +52,7 @@ const namedDishesQuery = oncePer((db: Database) =>
       venueId,
       cityId: venues.cityId,
       orderable: sql<boolean>`${dishes.archivedAt} is null and ${inStock}`,
-      groups: groupsOfVenue(sql`${optionGroups.id} = any(${dishes.optionGroupIds})`),
+      optionGroupIds: dishes.optionGroupIds,
     })
     .from(dishes)
     .innerJoin(menuCategories, eq(menuCategories.id, dishes.categoryId))
@@ -57,13 +61,37 @@ const namedDishesQuery = oncePer((db: Database) =>
     .prepare('dinner_dishes'),
 );
 
+const groupsQuery = oncePer((db: Database) =>
+  db
+    .select({ group: jsonObject(groupFields) })
+    .from(optionGroups)
+    .where(sql`${optionGroups.id} = any(${sql.placeholder('ids')})`)
+    .prepare('dinner_groups'),
+);
+
+/** Each once, however many of the dishes share it. */
+async function readGroups(
+  db: Database,
+  named: readonly Pick<Dish, 'optionGroupIds'>[],
+): Promise<GroupsById> {
+  const ids = [...new Set(named.flatMap(({ optionGroupIds }) => optionGroupIds))];
+  const rows = ids.length > 0 ? await groupsQuery(db).execute({ ids }) : [];
+  return groupsById(rows.map(({ group }) => group));
+}
+
 export async function readWishes(db: Database, lines: readonly DinnerLine[]): Promise<Wish[]> {
   const ids = lines.flatMap(({ dishId, picks = {} }) => [dishId, ...Object.values(picks)]);
   const rows = await namedDishesQuery(db).execute({ ids: ids.filter(Boolean) });
+  const groups = await readGroups(db, rows);
   const named = new Map<string | null, NamedDish>(
-    rows.map(({ row, category, ...terms }) => [
+    rows.map(({ row, category, optionGroupIds, ...terms }) => [
       row.id,
-      { ...terms, ...readDish({ ...row, category }), unpack: () => row },
+      {
+        ...terms,
+        groups: groupsOf({ optionGroupIds }, groups),
+        ...readDish({ ...row, category }),
+        unpack: () => row,
+      },
     ]),
   );
 
