@@ -17,6 +17,9 @@ CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON option_groups
 CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON options
   FOR EACH ROW EXECUTE FUNCTION announce_part_of_venue();
 --> statement-breakpoint
+CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON legal_texts
+  FOR EACH STATEMENT EXECUTE FUNCTION announce_everything();
+--> statement-breakpoint
 
 -- Locks the customer's row, and says whether one more order may wait. It is a function because its
 -- count then sees the orders that committed while it waited for the lock, which a subquery would not.

@@ -18,7 +18,9 @@ import { operatorOrderRoutes } from './orders/operator-routes';
 import { orderRoutes } from './orders/routes';
 import { answerError } from './platform/answer-error';
 import { installApiPlumbing } from './platform/api-plumbing';
+import { jsonBytes } from './platform/json-bytes';
 import { RequestLog } from './platform/logging';
+import { oncePer } from './platform/once-per';
 import { createRouter } from './platform/router';
 import { webApp } from './platform/web-app';
 import { promotionRoutes } from './promotions/routes';
@@ -54,6 +56,8 @@ const subjects = [
   venueRoutes,
 ];
 
+const openApiJson = oncePer((scope: FastifyInstance) => jsonBytes(scope.swagger()));
+
 async function api(scope: FastifyInstance, { context, codes }: AppParts): Promise<void> {
   await installApiPlumbing(scope, context.settings);
   const serve = createRouter(scope, {
@@ -63,8 +67,8 @@ async function api(scope: FastifyInstance, { context, codes }: AppParts): Promis
   authRoutes(serve, context, codes);
   for (const mount of subjects) mount(serve, context);
   await scope.register(imageRoutes, { context });
-  scope.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
-    scope.swagger(),
+  scope.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, (_, reply) =>
+    reply.type('application/json; charset=utf-8').send(openApiJson(scope)),
   );
 }
 

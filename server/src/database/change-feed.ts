@@ -1,4 +1,4 @@
-/** What the triggers in the migrations announce. A change to a city announces `*`: everything. */
+/** What the triggers in the migrations announce. A city or a legal text announces `*`: everything. */
 export type Topic = `venue:${string}` | `city:${string}` | `user:${string}` | '*';
 
 export const CHANGES_CHANNEL = 'changes';

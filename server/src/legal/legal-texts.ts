@@ -6,8 +6,12 @@ import {
   type LegalTexts,
 } from '@yuzhny-stol/contract';
 import { eq, sql } from 'drizzle-orm';
+import { createAnswerCache } from '../database/answer-cache';
+import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { legalTexts } from '../database/tables/legal';
+import type { SharedAnswer } from '../platform/answers';
+import { jsonBytes } from '../platform/json-bytes';
 import { oncePer } from '../platform/once-per';
 
 const summaryQuery = oncePer((db: Database) =>
@@ -28,12 +32,16 @@ export async function readLegalSummary(db: Database): Promise<LegalSummary> {
   };
 }
 
-export async function readLegalPage(
-  db: Database,
+const cachedPage = createAnswerCache<{ text: string | null }>();
+
+export function readLegalPage(
+  context: Context,
   page: LegalPage,
-): Promise<{ text: string | null }> {
-  const [row] = await db.select().from(legalTexts).where(eq(legalTexts.name, page));
-  return { text: row?.text ?? null };
+): SharedAnswer<{ text: string | null }> {
+  return cachedPage(context, '*', page, async () => {
+    const [row] = await context.db.select().from(legalTexts).where(eq(legalTexts.name, page));
+    return { json: jsonBytes({ text: row?.text ?? null }) };
+  });
 }
 
 export async function editLegalTexts(

@@ -1,6 +1,7 @@
 import { endpoints, HOUR, limits, toIso } from '@yuzhny-stol/contract';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
+import { countStatements } from '../../testing/count-statements';
 import { useTestServer } from '../../testing/test-server';
 import { users } from '../database/tables/users';
 
@@ -36,6 +37,7 @@ test('anyone reads what the administrator entered, and an empty text removes it'
     support: 'help@stol.example',
   });
   expect(await read('terms')).toBe(terms);
+  expect(await countStatements(() => read('terms'))).toBe(0);
 
   expect(await enter({ terms: ' ', support: '' })).toEqual({ pages: ['privacy'], support: null });
   expect(await read('terms')).toBeNull();
