@@ -181,6 +181,15 @@ describe('a session', () => {
     }
   });
 
+  test('keeps only its latest push token', async () => {
+    const device = holderOf(await verify(await ask()));
+    for (const token of ['older token', 'newer token']) {
+      await device.call(endpoints.registerDevice, { body: { token, platform: 'ios' } });
+    }
+    expect(await tablesHolding(server, 'older token')).toEqual([]);
+    expect(await tablesHolding(server, 'newer token')).toEqual(['device_tokens']);
+  });
+
   test('ends at once on sign-out, and takes its push token with it', async () => {
     const tokens = await verify(await ask());
     const device = holderOf(tokens);

@@ -6,7 +6,7 @@ import type { Database } from '../database/engine';
 import { sessions } from '../database/tables/auth';
 import { deviceTokens } from '../database/tables/notifications';
 
-/** A token belongs to whoever signed in on the device last. */
+/** A token belongs to whoever signed in on the device last, and replaces that session's older one. */
 export function registerDevice(
   db: Database,
   { userId, sessionId }: SessionRef,
@@ -21,6 +21,7 @@ export function registerDevice(
       .where(eq(sessions.id, sessionId))
       .for('key share');
     if (!session) throw notSignedIn();
+    await tx.delete(deviceTokens).where(eq(deviceTokens.sessionId, sessionId));
     const owner = { userId, sessionId, platform };
     await tx
       .insert(deviceTokens)
