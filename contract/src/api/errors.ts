@@ -24,6 +24,8 @@ export const errorStatuses = {
   already_reviewed: 409,
   /** `details.limit` is in bytes, or `details.pixels` gives the limit of a picture. */
   too_large: 413,
+  /** `details.pixels` is the limit of an interlaced PNG. */
+  interlaced_too_large: 413,
   /** For a blocker, `details` is the blocker with every one of the cart's in `blockers`. */
   venue_unavailable: 422,
   own_venue: 422,

@@ -35,7 +35,7 @@ export const menuEndpoints = {
     summary: 'Put the listed categories first, in this order',
     access: 'operator',
     params: byId,
-    body: z.object({ categoryIds: z.array(idField).min(1).max(1000) }),
+    body: z.object({ categoryIds: z.array(idField).min(1).max(limits.categoriesPerVenue) }),
     response: listOf(menuCategorySchema),
   },
   editCategory: {

@@ -16,6 +16,7 @@ export const limits = {
   groupsPerDish: 20,
   optionsPerGroup: 60,
   dishesPerVenue: 3000,
+  categoriesPerVenue: 1000,
   groupsPerVenue: 1000,
   /** Live and planned together. */
   promotionsPerVenue: 200,
@@ -27,6 +28,8 @@ export const limits = {
   dinners: 20,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 64_000_000,
+  /** An interlaced PNG is decoded whole, at up to 8 bytes a pixel. */
+  interlacedPixels: 16_000_000,
   photoSide: 16_384,
   menuFileBytes: 10 * 1024 * 1024,
   jsonBytes: 100 * 1024,

@@ -83,6 +83,7 @@ describe('a picture', () => {
     ['CMYK', () => blank(60, 40).toColourspace('cmyk').jpeg()],
     ['a progressive JPEG', () => blank(60, 40).jpeg({ progressive: true })],
     ['16 bits a channel', () => blank(60, 40).toColourspace('rgb16').png()],
+    ['an interlaced PNG', () => blank(60, 40).png({ progressive: true })],
     ['a palette', () => blank(60, 40).png({ palette: true })],
   ])('saved as %s keeps its colours', async (_, saved) => {
     const picture = await download(await urlOf(await saved().toBuffer()));
@@ -155,6 +156,14 @@ describe('an upload is refused', () => {
     expect(response.json().details).toEqual({ pixels: limits.photoPixels });
   });
 
+  test('past the lower limit of an interlaced PNG, which is decoded whole', async () => {
+    const response = await upload(await blank(4000, 4001).png({ progressive: true }).toBuffer());
+    expect(response.json()).toMatchObject({
+      code: 'interlaced_too_large',
+      details: { pixels: limits.interlacedPixels },
+    });
+  });
+
   test.each([
     [2_000_000, 24],
     [24, limits.photoSide + 1],
@@ -200,14 +209,17 @@ describe('an upload is refused', () => {
 
 test('pictures that nothing has shown for a day are cleared', async () => {
   const venue = await TestVenue.open(server);
-  const colours = ['#101', '#202', '#303', '#404', '#505', '#606'];
+  const colours = ['#101', '#202', '#303', '#404', '#505', '#606', '#707'];
   const files = await Promise.all(colours.map((colour) => blank(8, 8, colour).png().toBuffer()));
   const urls = await Promise.all(files.map((file) => urlOf(file)));
-  const [logoUrl, shown, takenLate, sentAgain, ofDeletedDish] = urls;
+  const [logoUrl, shown, takenLate, sentAgain, ofDeletedGift, ofDeletedDish] = urls;
   await venue.edit({ logoUrl });
   await venue.dish(100, { photoUrl: shown, available: false });
-  const { id } = await venue.dish(200, { photoUrl: ofDeletedDish });
-  await venue.operator.call(endpoints.removeDish, { params: { id } });
+  const gift = await venue.dish(150, { photoUrl: ofDeletedGift });
+  await venue.promotion({ type: 'gift_dish', giftDishId: gift.id });
+  for (const { id } of [gift, await venue.dish(200, { photoUrl: ofDeletedDish })]) {
+    await venue.operator.call(endpoints.removeDish, { params: { id } });
+  }
   const keptAfterSweep = async (): Promise<string[]> => {
     await clearUnusedImages(server.context);
     const rows = await server.context.db.select({ id: images.id }).from(images);
@@ -218,7 +230,7 @@ test('pictures that nothing has shown for a day are cleared', async () => {
   await venue.dish(300, { photoUrl: takenLate });
   await urlOf(files[3]!);
   server.now += DAY + 1;
-  expect(await keptAfterSweep()).toEqual([logoUrl, shown, takenLate, sentAgain]);
+  expect(await keptAfterSweep()).toEqual([logoUrl, shown, takenLate, sentAgain, ofDeletedGift]);
 });
 
 test('OpenAPI describes both calls', async () => {

@@ -41,7 +41,9 @@ export async function resizeUpload(file: Buffer): Promise<PictureFiles> {
   // The pixels are counted below, from the header, to give that refusal its own words.
   // Mere warnings pass: many phone cameras write JPEG files that raise one.
   const picture = sharp(file, { limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await picture.metadata().catch(refuseAsNoPicture);
+  const { width, height, format, isProgressive } = await picture
+    .metadata()
+    .catch(refuseAsNoPicture);
   // Decoding keeps thousands of whole rows, so a thin strip can take gigabytes.
   if (Math.max(width, height) > limits.photoSide) {
     throw new Refusal(
@@ -56,6 +58,14 @@ export async function resizeUpload(file: Buffer): Promise<PictureFiles> {
     throw new Refusal('too_large', `The picture must have at most ${limits.photoPixels} pixels`, {
       pixels: limits.photoPixels,
     });
+  }
+  if (format === 'png' && isProgressive && width * height > limits.interlacedPixels) {
+    const pixels = limits.interlacedPixels;
+    throw new Refusal(
+      'interlaced_too_large',
+      `An interlaced PNG must have at most ${pixels} pixels`,
+      { pixels },
+    );
   }
   return inBothSizes(picture).catch(refuseAsNoPicture);
 }

@@ -231,6 +231,10 @@ describe('past a limit nothing is written, and the next file is read', () => {
     file.writeUInt32LE(4e9, file.indexOf('PK\x01\x02', 0, 'latin1') + 24);
     return file;
   }
+  const manyCategories = () => {
+    const rows = Array.from({ length: limits.categoriesPerVenue }, (_, n) => `Супы ${n};Борщ;350`);
+    return ['Категория;Название;Цена', ...rows].join('\n');
+  };
   /** A few kilobytes, which the library spreads into hundreds of millions of empty cells. */
   const sparse = () =>
     workbook({ Меню: [[...Array(16_000).fill(null), 'край'], ...Array(30_000).fill([]), ['низ']] });
@@ -241,6 +245,7 @@ describe('past a limit nothing is written, and the next file is read', () => {
     ['a sheet that exhausts the reader', sparse, 413, 'unpacks'],
     ['too many rows', () => many(20_000), 400, 'rows must have at most 20000'],
     ['too many dishes', () => many(limits.dishesPerVenue + 1), 400, 'at most 3000'],
+    ['too many categories', manyCategories, 400, 'categories must have at most 1000'],
     ['too many together with the menu', () => many(limits.dishesPerVenue), 400, 'at most 3000'],
   ])('%s', async (_, file, status, cause) => {
     await venue.dish(450);

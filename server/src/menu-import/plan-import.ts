@@ -7,6 +7,7 @@ import {
   type DishChange,
   type ImportOutcome,
 } from '@yuzhny-stol/contract';
+import { requireCategoriesWithinLimit } from '../menus/menu-checks';
 import { invalidInput } from '../platform/refusal';
 import type { FileDish } from './entries/entry';
 import { cardKey } from './entries/gather-cards';
@@ -125,8 +126,14 @@ export function planImport(
   const byName = groupBy([...kept.values()], ({ name }) => menuNameKey(name));
   const siblingOf = ({ category, name }: FileDish): PlannedDish | undefined =>
     (category === null ? byName.get(menuNameKey(name)) : byCard.get(cardKey(category, name)))?.[0];
-  return [
+  const plan = [
     ...file.dishes.map((dish) => kept.get(dish) ?? planAddition(dish, siblingOf(dish))),
     ...absent,
   ];
+  const names = [
+    ...menu.categories.map(({ name }) => name),
+    ...plan.map(({ category }) => category),
+  ];
+  requireCategoriesWithinLimit(new Set(names.map(menuNameKey)).size);
+  return plan;
 }

@@ -8,7 +8,7 @@ import { changesTo, onlyRow } from '../database/queries';
 import { dishes, menuCategories } from '../database/tables/menus';
 import { found, invalidInput, Refusal } from '../platform/refusal';
 import { lockMenu, lockMenuOf } from './lock-menu';
-import { categoriesOf, dishesOf } from './menu-checks';
+import { categoriesOf, dishesOf, requireCategoriesWithinLimit } from './menu-checks';
 import { categoryFields } from './menu-rows';
 
 function readCategories(tx: Database, venueId: string): Promise<MenuCategory[]> {
@@ -58,6 +58,7 @@ export function addCategory(
   return db.transaction(async (tx) => {
     await lockMenu(tx, venueId);
     await requireFreeName(tx, venueId, { name });
+    requireCategoriesWithinLimit(1 + (await tx.$count(menuCategories, categoriesOf(venueId))));
     return onlyRow(
       await tx
         .insert(menuCategories)
@@ -110,9 +111,8 @@ export function reorderCategories(
     const ids = new Set([...categoryIds, ...current.map(({ id }) => id)]);
     if (ids.size > current.length)
       throw invalidInput({ field: 'categoryIds', rule: 'other_venue' });
-    const reordered: MenuCategory[] = [];
-    for (const id of ids)
-      reordered.push(await updateCategory(tx, venueId, id, { sort: reordered.length }));
-    return reordered;
+    const sort = sql`array_position(${sql.param([...ids])}::uuid[], ${menuCategories.id}) - 1`;
+    await tx.update(menuCategories).set({ sort }).where(categoriesOf(venueId));
+    return readCategories(tx, venueId);
   });
 }

@@ -1,4 +1,4 @@
-import { endpoints } from '@yuzhny-stol/contract';
+import { endpoints, limits } from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../testing/test-server';
@@ -39,6 +39,17 @@ test('reorderings sent in quick succession all succeed, and one of them stands w
     }),
   );
   expect(orders).toContain(await shown());
+});
+
+test('a menu holds 1,000 categories', async () => {
+  const venue = await TestVenue.open(server);
+  await server.rows(sql`insert into menu_categories (venue_id, name, sort)
+    select ${venue.id}, 'Раздел ' || n, n from generate_series(3, ${limits.categoriesPerVenue}::int) as n`);
+  await venue.category('Последний');
+  const oneMore = { params: venue.record, body: { name: 'Лишний' } };
+  expect((await venue.operator.refusal(endpoints.addCategory, oneMore)).message).toBe(
+    'categories must have at most 1000 items',
+  );
 });
 
 test('a second category of one name already exists, however it is spelled or was stored', async () => {

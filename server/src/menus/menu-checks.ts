@@ -34,6 +34,11 @@ export async function requireOwnParts(
   }
 }
 
+export function requireCategoriesWithinLimit(count: number): void {
+  const limit = limits.categoriesPerVenue;
+  if (count > limit) throw invalidInput({ field: 'categories', rule: 'too_many', limit });
+}
+
 /** For after dishes were added: the refusal rolls them back. */
 export async function requireDishesWithinLimit(tx: Database, venueId: string): Promise<void> {
   if ((await tx.$count(dishes, dishesOf(venueId))) > limits.dishesPerVenue) {

@@ -1,7 +1,7 @@
 import { dishCards, nameField, type MenuSection } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '@/core/api/api-error';
+import { ApiError, hasErrorCode } from '@/core/api/api-error';
 import { categoryWrites, removeCategory } from '@/core/menu-editor/services/menu-editor.service';
 import { createRecordSaver } from '@/core/staff/record-saver';
 import type { SheetControls } from '@/presentation/shared/hooks/useSheetFor';
@@ -22,6 +22,13 @@ export function CategorySheet({ venueId, section, ...sheet }: CategorySheetProps
   const dishes = section?.dishes ?? [];
   const withGiftWarning = useGiftWarning(venueId, dishes);
   const count = dishCards(dishes).length;
+  const wordError = (error: unknown): string => {
+    if (hasErrorCode(error, 'already_exists')) return t('category.exists');
+    const [problem] = error instanceof ApiError ? error.problems : [];
+    return problem?.rule === 'too_many'
+      ? t('limit.categories', { limit: problem.limit })
+      : errorMessage(error);
+  };
   return (
     <PromptSheet
       {...sheet}
@@ -31,9 +38,7 @@ export function CategorySheet({ venueId, section, ...sheet }: CategorySheetProps
       initial={section?.name}
       submitLabel={t(section ? 'common:save' : 'common:add')}
       write={(name) => save(categoryWrites(venueId, section?.id), name)}
-      wordError={(error) =>
-        hasErrorCode(error, 'already_exists') ? t('category.exists') : errorMessage(error)
-      }
+      wordError={wordError}
     >
       {section && (
         <RemoveButton

@@ -6,7 +6,7 @@ import { errorMessage } from '@/presentation/shared/lib/errors';
 import { Notice } from '@/presentation/theme/components/notice';
 import type { MenuImporting } from '../hooks/useMenuImport';
 
-const counted = ['dishes', 'rows', 'columns'] as const;
+const counted = ['dishes', 'categories', 'rows', 'columns'] as const;
 
 /** The general wordings of these errors speak of photos and of forms. */
 export function wordImportError(t: TFunction<'menuImport'>, error: Error): string {
