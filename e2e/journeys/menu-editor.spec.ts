@@ -7,6 +7,7 @@ import {
   newVenue,
   type ArrangedVenue,
 } from '../support/arrange';
+import { untilStored } from '../support/device-storage';
 import { expect, test } from '../support/fixtures';
 import { button, choosePicture, fillIn, somePicture, textbox } from '../support/staff-steps';
 
@@ -47,6 +48,29 @@ test("a dish takes numbers as typed, names kopecks, and is saved as shown over a
   await button(page, 'Удалить').click();
   await expect(button(page, /^Борщ/)).toBeVisible();
   await expect(button(page, /^Уха/)).toBeHidden();
+});
+
+test("a form never starts from the device's copy, which would undo a colleague's edit", async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/429/);
+  const venue = await canteen();
+  const { borsch } = venue.dishes;
+  const page = await signedInPage(venue.operator, `/operator/dish?dishId=${borsch.id}`);
+  await untilStored(page, borsch.id, 'operated');
+  await venue.operator.call(endpoints.editDish, { params: borsch, body: { price: 340 } });
+  await page.reload();
+  await expect(textbox(page, 'Цена')).toHaveValue('340');
+
+  const json = { code: 'too_many_requests', message: 'Too many requests' };
+  await page.route('**/api/operator/venues', (route) => route.fulfill({ status: 429, json }));
+  await page.goto('/operator/hours');
+  await expect(button(page, 'Повторить')).toBeVisible();
+  await expect(button(page, 'Сохранить')).toBeHidden();
+  await page.unrouteAll();
+  await button(page, 'Повторить').click();
+  await expect(button(page, 'Сохранить')).toBeVisible();
 });
 
 test('a refused picture and the Back buttons lose nothing that was typed', async ({

@@ -15,12 +15,9 @@ interface OperatedVenue {
   choose: (venueId: string) => void;
 }
 
-export function useOperatedVenues(options?: {
-  refetchOnMount: 'always';
-}): UseQueryResult<StaffVenue[]> {
+export function useOperatedVenues(): UseQueryResult<StaffVenue[]> {
   return useLiveQuery({
     ...persisted,
-    ...options,
     queryKey: queryKeys.venues.operated,
     queryFn: ({ signal }) => fetchOperatedVenues(signal),
   });

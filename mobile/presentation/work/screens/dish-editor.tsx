@@ -6,6 +6,7 @@ import { useVenuePage } from '@/presentation/venue-facts/hooks/useVenuePage';
 import { DishEditor } from '@/presentation/menu-editor/components/dish-editor';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { useFirstSeen } from '@/presentation/staff/hooks/useFirstSeen';
+import { useOnceFresh } from '@/presentation/staff/hooks/useOnceFresh';
 import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Screen } from '@/presentation/theme/layout/screen';
@@ -15,8 +16,9 @@ export function DishEditorScreen(): ReactElement {
   const params = useLocalSearchParams<{ venueId?: string; categoryId?: string; dishId?: string }>();
   const operated = useOperatedVenue();
   const page = useVenuePage(params.venueId ?? operated.venueId);
+  const fresh = useOnceFresh(page);
   const isAsked = ({ id }: { id: string }): boolean => id === params.dishId;
-  const section = page.data?.categories.find(({ dishes }) => dishes.some(isAsked));
+  const section = fresh.data?.categories.find(({ dishes }) => dishes.some(isAsked));
   const sizes = useFirstSeen(dishCards(section?.dishes ?? []).find((card) => card.some(isAsked)));
 
   if (page.data && (sizes || !params.dishId)) {
@@ -24,7 +26,7 @@ export function DishEditorScreen(): ReactElement {
   }
   return (
     <Screen title={t('dish.title')} back>
-      <QueryState query={page}>
+      <QueryState query={fresh}>
         {() => <EmptyState icon="restaurant-outline" title={t('dish.gone')} />}
       </QueryState>
     </Screen>
