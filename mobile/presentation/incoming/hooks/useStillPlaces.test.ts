@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { toIso, type IncomingOrder, type OrderStatus } from '@yuzhny-stol/contract';
 import { toPlaces } from '@/core/incoming/places';
@@ -58,6 +59,15 @@ test('a button that a colleague turns into Delivered takes no tap at first, and 
   expect(ids()).toEqual(['kitchen', 'k', 'onWay', 'a']);
   expect(result.current.places[1]).toMatchObject({ status: 'on_way' });
   expect(result.current.freshIds).toEqual(['k']);
+});
+
+test('when the offline banner leaves and the list moves up, no order takes a tap at first', () => {
+  onlineManager.setOnline(false);
+  const { result } = show(a, b);
+  act(() => onlineManager.setOnline(true));
+  expect(result.current.freshIds).toEqual(expect.arrayContaining(['a', 'b']));
+  pass(TIME_TO_NOTICE);
+  expect(result.current.freshIds).toEqual([]);
 });
 
 test('a change that moves no order shows at once', () => {

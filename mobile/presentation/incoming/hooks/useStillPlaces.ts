@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { SECOND, type IncomingOrder } from '@yuzhny-stol/contract';
 import { useEffect, useState } from 'react';
 import { displacesAnOrder, firstDifference, isOrder, type Place } from '@/core/incoming/places';
@@ -55,6 +56,15 @@ export function useStillPlaces(wanted: Place[]): StillPlaces {
     const timer = setTimeout(() => setShown((last) => ({ ...last, freshIds: [] })), TIME_TO_NOTICE);
     return () => clearTimeout(timer);
   }, [shown.freshIds]);
+
+  // The offline banner stands above the list, so every order moves just as its button wakes.
+  useEffect(
+    () =>
+      onlineManager.subscribe(() =>
+        setShown((last) => ({ ...last, freshIds: last.places.map(({ id }) => id) })),
+      ),
+    [],
+  );
 
   const placedIds = places.filter(isOrder).map(({ id }) => id);
   return {
