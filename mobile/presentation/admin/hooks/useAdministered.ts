@@ -12,6 +12,7 @@ import {
   fetchOperators,
 } from '@/core/admin/services/venues.service';
 import { queryKeys } from '@/core/query/query-keys';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 import { usePagedQuery } from '@/presentation/shared/hooks/usePagedQuery';
 
 /** Inactive ones too. */
@@ -34,14 +35,14 @@ export function useAdministeredVenue(id: string | undefined): UseQueryResult<Sta
 
 /** Retired ones too. */
 export function useAllCities(): UseQueryResult<City[]> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: queryKeys.cities.administered,
     queryFn: ({ signal }) => fetchAllCities(signal),
   });
 }
 
 export function useOperators(venueId: string): UseQueryResult<LinkedOperator[]> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: queryKeys.venues.operators(venueId),
     queryFn: ({ signal }) => fetchOperators(venueId, signal),
   });

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { promotionPhase, type Dish } from '@yuzhny-stol/contract';
 import { useTranslation } from 'react-i18next';
 import { serverNow } from '@/core/api/server-clock';
 import { fetchEditedPromotions } from '@/core/promotion-editor/services/promotion-editor.service';
 import { queryKeys } from '@/core/query/query-keys';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 
 /** Adds to a question about deleting these dishes which promotions would lose their gift. */
 export function useGiftWarning(
@@ -11,7 +11,7 @@ export function useGiftWarning(
   dishes: readonly Dish[],
 ): (message: string) => string {
   const { t } = useTranslation('menuEditor');
-  const { data: promotions = [] } = useQuery({
+  const { data: promotions = [] } = useLiveQuery({
     queryKey: [...queryKeys.venues.editedPromotions(venueId), 'first-page'],
     // The first page holds every live and planned one.
     queryFn: async ({ signal }) => (await fetchEditedPromotions(venueId, undefined, signal)).items,

@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
 import type { PromotionPreview } from '@yuzhny-stol/contract';
 import { useEffect, useState } from 'react';
 import {
@@ -6,6 +6,7 @@ import {
   type PreviewRequest,
 } from '@/core/promotion-editor/services/promotion-editor.service';
 import { queryKeys } from '@/core/query/query-keys';
+import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -19,7 +20,7 @@ export function usePromotionPreview(
     return () => clearTimeout(pause);
   }, [request]);
 
-  return useQuery({
+  return useLiveQuery({
     queryKey: queryKeys.venues.promotionPreview(settled),
     queryFn: settled ? ({ signal }) => fetchPromotionPreview(settled, signal) : skipToken,
     placeholderData: settled ? keepPreviousData : undefined,
