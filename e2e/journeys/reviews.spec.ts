@@ -81,6 +81,29 @@ test('a review that cannot be sent says why, and its text outlives a restart', a
   await expect(page.getByRole('heading', { name: 'Отзыв опубликован' })).toBeVisible();
 });
 
+test('a customer who is blocked while writing is told why, once, and keeps the text', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/403/);
+  const { customer, order } = await (await arrange()).deliveredTo('Анна');
+  const page = await signedInPage(customer, `/order/${order.id}/review`);
+  const text = page.getByRole('textbox', { name: 'Ваш отзыв' });
+  const publish = page.getByRole('button', { name: 'Опубликовать' });
+  await page.getByRole('radio', { name: '4 звезды из 5' }).click();
+  await text.fill('Вкусно и быстро');
+
+  const body = { blocked: true, reason: 'Накрутка отзывов' };
+  await (await administrator()).call(endpoints.blockUser, { params: { id: customer.id }, body });
+  await publish.click();
+
+  // Well short of a poll.
+  await expect(page.getByText('Причина: Накрутка отзывов')).toBeVisible({ timeout: 8000 });
+  await expect(page.getByText(/Аккаунт заблокирован/)).toHaveCount(1);
+  await expect(publish).toBeDisabled();
+  await expect(text).toHaveValue('Вкусно и быстро');
+});
+
 test('a long review folds and follows midnight; reported, it is listed first and hidden', async ({
   signedInPage,
 }) => {

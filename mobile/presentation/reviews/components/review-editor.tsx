@@ -68,7 +68,7 @@ export function ReviewEditor({ order }: { order: Order }): ReactElement {
       footer={
         <>
           {online ? (
-            error && <Notice tone="danger" message={errorMessage(error)} />
+            error && !blocked && <Notice tone="danger" message={errorMessage(error)} />
           ) : (
             <Notice tone="warning" title={t('errors:offline')} message={t('editor.draftKept')} />
           )}

@@ -48,8 +48,9 @@ export function useReviewForm(order: Order): ReviewForm {
     onSuccess: (review) => showEverywhere(order, review),
     onError: (error) => {
       showFieldProblems(form, error);
-      // An earlier try got through, and only its reply was lost.
-      if (hasErrorCode(error, 'already_reviewed')) void queryClient.invalidateQueries();
+      // Both are news to the app: an earlier try whose reply was lost, or a block since the last poll.
+      if (hasErrorCode(error, 'already_reviewed', 'account_blocked'))
+        void queryClient.invalidateQueries();
     },
   });
 
