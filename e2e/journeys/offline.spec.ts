@@ -93,6 +93,24 @@ test('offline, an order says why it cannot be cancelled, and asks nothing', asyn
   await expect(cancel).toBeEnabled();
 });
 
+test('a Wi-Fi login page brings the banner at the first request that meets it', async ({
+  signedInPage,
+}) => {
+  const { venue, customer } = await arrange();
+  const page = await signedInPage(customer);
+  const name = page.getByRole('heading', { name: venue.name });
+  await expect(name).toBeVisible();
+
+  const loginPage = { contentType: 'text/html', body: '<html>Войдите в сеть</html>' };
+  await page.route('**/api/**', (route) => route.fulfill(loginPage));
+  await name.click();
+  await expect(banner(page)).toBeVisible({ timeout: 5000 });
+
+  await page.unrouteAll();
+  await expect(banner(page)).toBeHidden();
+  await expect(onScreen(page, 'Борщ')).toBeVisible();
+});
+
 test('a catalogue of millions of characters shows offline after a restart', async ({
   signedInPage,
   cutConnection,

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { DAY, endpoints, HOUR, moscowClock, toIso } from '@yuzhny-stol/contract';
+import { DAY, endpoints, HOUR, limits, moscowClock, toIso } from '@yuzhny-stol/contract';
 import { newCity, newCustomer, newPromotion, newVenue } from '../support/arrange';
 import { expect, test } from '../support/fixtures';
 import { cartOffers, compareOffers, offerCards, offerCells } from '../support/offers';
@@ -165,4 +165,27 @@ test("a lost reply makes one promotion, and a colleague's edit does not undo my 
   expect(await stored()).toMatchObject([
     { title: 'Все дни', type: 'percent', value: 10, minOrder: 0 },
   ]);
+});
+
+test('a venue with the most promotions allowed is told so, and keeps its draft', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/400/);
+  const venue = await newVenue(await newCity());
+  for (let made = 0; made < limits.promotionsPerVenue; made += 1) {
+    await newPromotion(venue, { title: `Акция ${made}`, type: 'percent', value: 5 });
+  }
+  const page = await signedInPage(venue.operator, '/operator/promotions');
+  const notice = page
+    .getByText(`уже ${limits.promotionsPerVenue} идущих`)
+    .filter({ visible: true });
+  await expect(notice).toBeVisible();
+
+  await startPromotion(page, 'Скидка', 'Ещё одна', '');
+  await field(page, 'Размер скидки').fill('20');
+  await expect(notice).toBeHidden();
+  await press(page, 'Сохранить');
+  await expect(notice).toBeVisible();
+  await expect(field(page, 'Название')).toHaveValue('Ещё одна');
 });
