@@ -1,3 +1,4 @@
+import { SECOND } from '@yuzhny-stol/contract';
 import { useEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useOnline } from '@/presentation/connection/hooks/useOnline';
@@ -26,11 +27,18 @@ export function downloadedChunk<Code>(download: () => Promise<Code>): Chunk<Code
   };
 }
 
-/** The chunk's code once it is here. It is fetched when `wanted`. */
+const RETRY_EVERY = 5 * SECOND;
+
+/** The chunk's code once it is here. It is fetched when `wanted`, again and again until it comes. */
 export function useChunk<Code>(chunk: Chunk<Code>, wanted = true): Code | undefined {
   const online = useOnline();
+  const code = useStore(chunk.state, (state) => state.code);
   useEffect(() => {
-    if (wanted) void chunk.load();
-  }, [chunk, wanted, online]);
-  return useStore(chunk.state, ({ code }) => code);
+    if (!wanted || code) return;
+    void chunk.load();
+    // Some code has no screen to offer a retry on, such as that which rings for an order.
+    const retries = setInterval(() => chunk.state.getState().failed && chunk.load(), RETRY_EVERY);
+    return () => clearInterval(retries);
+  }, [chunk, wanted, code, online]);
+  return code;
 }
