@@ -71,3 +71,14 @@ test('a time that the venue has moved is called so, and takes the place of the s
   expect(screen.getByText(/перенесло время доставки.*12:30/)).toBeTruthy();
   expect(screen.queryByText(/12:00/)).toBeNull();
 });
+
+test.each([
+  ['2027-03-08T10:10:00+03:00', /ответит после открытия, завтра до 10:10/],
+  ['2027-03-09T10:10:00+03:00', /в выбранное вами время не работает.*9 марта до 10:10/],
+])(
+  'a pre-order to be answered by %s says whether its slot still holds',
+  async (respondBy, words) => {
+    await show(<StatusBanner order={preOrder('submitted', { respondBy })} />);
+    expect(screen.getByText(words)).toBeTruthy();
+  },
+);

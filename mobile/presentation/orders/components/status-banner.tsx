@@ -17,7 +17,7 @@ function useExplanation(order: Order): string[] {
   const { t } = useTranslation(['orders', 'common']);
   const format = useFormat();
   const now = useNow(10 * SECOND);
-  const { status, respondBy, dueAt } = order;
+  const { status, respondBy, dueAt, scheduledAt } = order;
   const moment = (at: string): Record<'day' | 'time', string> => ({
     day: format.day(at),
     time: format.time(at),
@@ -25,7 +25,9 @@ function useExplanation(order: Order): string[] {
 
   if (status === 'logged') return [t('stub', moment(order.createdAt))];
   if (status === 'submitted' && respondBy) {
-    return [t(awaitsOpening(order, now) ? 'deadlineAtOpening' : 'deadline', moment(respondBy))];
+    if (!awaitsOpening(order, now)) return [t('deadline', moment(respondBy))];
+    const missesSlot = scheduledAt && awaitsOpening(order, Date.parse(scheduledAt));
+    return [t(missesSlot ? 'deadlineAfterSlot' : 'deadlineAtOpening', moment(respondBy))];
   }
   if (isLiveStatus(status) && dueAt) {
     if (Date.parse(dueAt) < now) return [t('overdue', moment(dueAt))];
