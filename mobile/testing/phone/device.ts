@@ -47,7 +47,9 @@ export function plugInDevice() {
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
   jest.doMock('expo-secure-store/build/ExpoSecureStore', () => keychainModule);
   jest.doMock('expo-notifications', () => notifications);
+  // Only the staff's screens use these two.
   jest.doMock('expo-audio', () => ({}));
+  jest.doMock('@react-native-community/datetimepicker', () => ({}));
   Object.assign(globalThis.expo.modules, { ReactNativePasskeys: passkeys });
   jest
     .mocked(jest.requireActual('react-native').Linking.openURL)
