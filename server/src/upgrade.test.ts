@@ -16,6 +16,7 @@ import { rowsOf } from './database/raw-rows';
 import { openServerDatabase } from './database/server-database';
 import { openServerEngine } from './database/server-engine';
 import { storedSecret } from './platform/data-folder';
+import { readStatement } from './statements/read-statement';
 
 const scratch = useScratchFolder();
 const versions = readdirSync(join(import.meta.dirname, '../testing/releases')).filter((name) =>
@@ -80,6 +81,23 @@ describe.each(versions)('release %s', (version) => {
       }
       expect([...tables]).toEqual(expect.arrayContaining(['sessions', 'images', 'reviews']));
       await expectSoundBooks(server);
+    });
+
+    test('its orders count in a statement by their own lines and events', async () => {
+      const days = await server.rows(sql`
+        select venue_id, to_char(at at time zone 'Europe/Moscow', 'YYYY-MM-DD') as date,
+          count(distinct orders.id)::int as delivered, sum(amount)::int as subtotal,
+          sum(price_snapshot * qty * is_gift::int)::int as gifts,
+          sum(price_snapshot * qty * paid_with_points::int)::int as "dishesForPoints"
+        from orders join order_lines on order_lines.order_id = orders.id
+        join order_events on order_events.order_id = orders.id and order_events.status = 'delivered'
+        group by 1, 2`);
+      expect(days).not.toEqual([]);
+      for (const { venue_id: id, date, ...figures } of days) {
+        const operator = { userId: '', blocked: false, operatedVenueIds: [id] };
+        const range = { from: date, to: date };
+        expect(await readStatement(server.context.db, operator, id, range)).toMatchObject(figures);
+      }
     });
 
     test('its client gets the answers that it knows, and a lost order is placed once', async () => {

@@ -1,4 +1,5 @@
 import { endpoints } from '@yuzhny-stol/contract';
+import { Platform } from 'react-native';
 import { device, SERVICE_ORIGIN } from '@/testing/phone/device';
 import { launchApp } from '@/testing/phone/launch-app';
 import { runRealServer } from '@/testing/phone/real-server';
@@ -8,6 +9,8 @@ import * as arrange from '../../../e2e/support/arrange';
 jest.mock('./covered-screens.css', () => ({}));
 
 runRealServer({ PUBLIC_URL: SERVICE_ORIGIN });
+
+const TAB = Platform.OS === 'ios' ? 'button' : 'tab';
 
 async function arrangePizzeria() {
   const city = await arrange.newCity();
@@ -69,7 +72,7 @@ test('on a phone, from sign-in through an order to its points, and on without a 
   await app.see(/Сырный борт/);
   await app.press('Назад');
   await app.press('Назад');
-  await app.press('Профиль');
+  await app.press('Профиль', TAB);
   await app.see(/^1\s043/);
 
   await app.press(/Вход и устройства/);
@@ -83,11 +86,11 @@ test('on a phone, from sign-in through an order to its points, and on without a 
   await app.press(/Тихий дворик/);
   await app.see('Пепперони');
   await app.press('Назад');
-  await app.press('Заказы');
+  await app.press('Заказы', TAB);
   await app.see(/^860\s₽/);
 
   device.hasSignal = true;
-  await app.press('Профиль');
+  await app.press('Профиль', TAB);
   await app.press('Выйти');
   await app.press('Выйти');
   await app.until(() => expect(app.path()).toBe('/sign-in'));
