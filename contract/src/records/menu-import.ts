@@ -50,6 +50,7 @@ export const rowReasons = [
   'repeat',
   'total',
   'above_header',
+  'stray_comma',
   'skipped_sheet',
 ] as const;
 export type RowReason = (typeof rowReasons)[number];

@@ -63,7 +63,10 @@ export async function readMenuFile(bytes: Buffer, options: ReadingOptions = {}):
   if (cards.items.length > limits.dishesPerVenue) {
     throw invalidInput({ field: 'dishes', rule: 'too_many', limit: limits.dishesPerVenue });
   }
-  if (items.length === 0) throw notAMenu('no_dishes', 'The file has no dish with a price');
+  if (items.length === 0) {
+    const causes = problems.slice(0, 1).map(({ row, message }) => `Row ${row}: ${message}`);
+    throw notAMenu('no_dishes', ['The file has no dish with a price', ...causes].join('. '));
+  }
 
   const bySheet = new Map([...problems, ...items].map(({ sheet }) => [sheet, [] as RowProblem[]]));
   for (const problem of [...problems, ...cards.problems]) bySheet.get(problem.sheet)?.push(problem);

@@ -1,17 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { workbook } from '../../testing/menu-files';
-import { readMenuFile } from './read-menu-file';
+import { dishesOf, read } from '../../testing/read-menu';
 
 // Every menu here is invented.
 
-const read = (lines, options) =>
-  readMenuFile(Buffer.isBuffer(lines) ? lines : Buffer.from(lines.join('\r\n')), options);
-const shown = ({ category, name, portion, weightG, price }) =>
-  [category, name, portion, weightG && `${weightG}g`, price].filter(Boolean).join(' | ');
-const dishesOf = async (lines, options) => {
-  const { dishes, problems } = await read(lines, options);
-  return [...dishes.map(shown), ...problems.map(({ row, reason }) => `${row}: ${reason}`)];
-};
 const refusalOf = (lines, options) =>
   read(lines, options).then(
     () => 'taken',
@@ -445,10 +437,14 @@ describe('the columns are asked about', () => {
     expect(await dishesOf(lines, { columns })).toEqual(['Борщ | 350g | 450']);
   });
 
-  test('once, where each section heads its own names', async () => {
-    const lines = ['Супы;Выход;Цена', 'Борщ;350;450', 'Салаты;Выход;Цена', 'Оливье;200;280'];
+  test('where two columns could hold the names', async () => {
+    const lines = ['English;Russian;Цена', 'Borscht;Борщ;450'];
     expect(unclear(await refusalOf(lines))).toEqual(['A:name']);
-    expect(await dishesOf(lines, { columns: ['A:name'] })).toEqual([
+  });
+
+  test('but not where only one could, under the heading of each section', async () => {
+    const lines = ['Супы;Выход;Цена', 'Борщ;350;450', 'Салаты;Выход;Цена', 'Оливье;200;280'];
+    expect(await dishesOf(lines)).toEqual([
       'Супы | Борщ | 350g | 450',
       'Салаты | Оливье | 200g | 280',
     ]);

@@ -1,8 +1,9 @@
-import { limits, menuNameKey } from '@yuzhny-stol/contract';
+import { limits, menuNameKey, visibleLine } from '@yuzhny-stol/contract';
+import { plainText } from './plain-text';
 
 /** A shop's export writes a path, «Меню > Пицца», or a list whose first item is the main one. */
 function levelsOf(written: string): string[] {
-  const levels = (written.split(';')[0] ?? '').split(/>+/).map((level) => level.trim());
+  const levels = (plainText(written).split(';')[0] ?? '').split(/>+/).map(visibleLine);
   return levels.filter(
     (level, depth) =>
       level && !(depth < levels.length - 1 && /^(?:меню|menu|каталог)$/i.test(level)),

@@ -34,6 +34,8 @@ const wording: Record<RowReason, (value: string, limit?: number) => string> = {
   repeat: (value) => `The row repeats the dish of row ${value}, in the same size`,
   total: () => 'The row is a total, not a dish',
   above_header: () => 'The row stands above the header',
+  stray_comma: () =>
+    'The row has more cells than the header; put a value that holds a comma in quotation marks',
   skipped_sheet: () => 'The sheet is left out: it is hidden, a sample, or has no names and prices',
 };
 

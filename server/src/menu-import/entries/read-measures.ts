@@ -20,6 +20,9 @@ function unitOf(amount: number, { field, unit }: Measure): Unit | undefined {
 function labelOf(measure: Measure): string {
   const text = plainDigits(visibleLine(measure.text))
     .replace(calories, '')
+    .replace(/ ?(?:±|\+\/?-) ?\d+/, '')
+    // The trade's «1/250» is one portion of that weight.
+    .replace(/^1\/(?=\d{2})/, '')
     .replace(/^(?:размер|size|вес|об[ъь][её]м|диаметр):\s*/i, '')
     .replace(/^(\d{1,2}) (\d{3})(?!\d)/, '$1$2')
     .replace(/^(\d+)[.,]0+(?![\d/])/, '$1');

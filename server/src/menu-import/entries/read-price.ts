@@ -2,15 +2,22 @@ import { limits, readTypedNumber } from '@yuzhny-stol/contract';
 import type { Entry } from './entry';
 import { plainDigits } from './plain-digits';
 import { Fault } from './problems';
-import { isSize } from './sizes';
+import { isSize, withOneUnit } from './sizes';
 
 const otherCurrency =
   /[$€₴₸₹£]|(?<!\p{L})(?:грн|тг|тенге|сум|сом|byn|usd|eur|kzt|uah|inr)(?!\p{L})/iu;
-export const otherCurrencyIn = (text: string): string | undefined => otherCurrency.exec(text)?.[0];
+/** «Цена, коп.» and «тыс. руб.», but not a form's «руб. коп.». */
+const otherScale = /(?<!\p{L})(?:тыс|cents|(?<!(?:\d|руб).{0,6})коп(?:ейк[а-я]+)?)(?!\p{L})/iu;
+export const otherCurrencyIn = (text: string): string | undefined =>
+  (otherCurrency.exec(text) ?? otherScale.exec(text))?.[0];
+
+/** «190/100 г», «190 ₽ за 100 г», «1200 руб./кг». */
+const priceByWeight = /^(\d[^/]{0,15}?) ?(?:\/|за) ?((?:50|100) ?(?:гр?|мл)|1 ?(?:кг|л))\.?$/i;
+export const isPriceByWeight = (cell: string): boolean => priceByWeight.test(withOneUnit(cell));
 
 /** «780.-», «450=», «450 руб./шт», and the «?» that Windows-1251 leaves of «₽». */
 const trimmings =
-  /\s?(?:[.,]?[-–—=]|\?|(?<=\D)\s?\/\s?(?:шт|порц[а-я]*)\.?)$|^(?:руб\.?|rub|р\.)\s?/i;
+  /\s?(?:[.,]?[-–—=]|\?|(?<=\D)\s?\/\s?(?:шт|порц[а-я]*)\.?)$|\s?rur$|\s?00 ?коп\.?$|^(?:руб\.?|ru[br]|р\.)\s?/i;
 
 /** «450,000» can only be three decimals, and shows that «45,000» in the same file is too. */
 export function hasThreeDecimals({ price }: Entry): boolean {
@@ -52,6 +59,9 @@ function labelledPrice(part: string): { size: string; price: string } | undefine
 
 /** «145/180» beside «240 мл/350 мл», or «30 см – 590; 40 см – 790», is an entry for each size. */
 export function splitPrices(entry: Entry): Entry[] {
+  const [, price, size] = priceByWeight.exec(withOneUnit(entry.price)) ?? [];
+  if (price && size) return [{ ...entry, price, measures: [{ field: 'size', text: size }] }];
+
   const prices = partsOf(entry.price);
   const labelled = prices.map(labelledPrice).filter((part) => part !== undefined);
   if (prices.length < 2 && labelled.length === 0) return [entry];

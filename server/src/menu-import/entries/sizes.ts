@@ -20,7 +20,14 @@ export function isSize(text: string): boolean {
   return portion !== null && /[\p{L}½]/u.test(portion) && (rest === '' || onlySizeWord.test(rest));
 }
 
-/** The size in a heading such as «Цена 30 см, руб», «Цена (большая)» or «Цена 30». */
+/** «за кг» and «/л» are for one of them. */
+export const withOneUnit = (text: string): string =>
+  text.replace(/(за |per |\/ ?)(кг|kg|л)(?!\p{L})/iu, '$11 $2');
+
+/** «S» and «XL» are sizes, but also what sets are called. */
+export const isLetterSize = (text: string): boolean => /^(?:xs|s|m|x*l)$/i.test(text);
+
+/** The size in a heading such as «Цена 30 см, руб», «Цена (большая)», «Цена 30» or «Цена за кг». */
 export function sizeIn(heading: string): string | undefined {
   const bare = heading
     .replace(/[\s,(]*(?:руб[а-я]*|₽|rub)\.?\)?/i, ' ')

@@ -1,6 +1,6 @@
 import { isAscii, isUtf8 } from 'node:buffer';
 import { invalidInput, type Refusal } from '../../platform/refusal';
-import { notAMenu } from '../not-a-menu';
+import { damagedFile, notAMenu } from '../not-a-menu';
 
 const advice = {
   'utf-8': 'It is UTF-8',
@@ -17,7 +17,13 @@ function likelyEncoding(bytes: Buffer): keyof typeof advice {
   return isUtf8(bytes) ? 'utf-8' : 'windows-1251';
 }
 
+function endsInsideALetter(bytes: Buffer): boolean {
+  const starts = [1, 2, 3].map((lost) => bytes.subarray(0, -lost));
+  return !isUtf8(bytes) && starts.some((start) => isUtf8(start) && !isAscii(start));
+}
+
 function wrongEncoding(bytes: Buffer, tried: string): Refusal {
+  if (endsInsideALetter(bytes)) return damagedFile('it ends in the middle of a letter');
   const encoding = likelyEncoding(bytes);
   if (!encoding.startsWith('utf-16') && bytes.includes(0)) {
     return notAMenu('format', 'The file holds NUL bytes, so it is not XLSX, CSV or a YML feed');

@@ -39,13 +39,45 @@ function bestSeparator(text: string): string {
   return separators[scores.indexOf(best)] ?? ';';
 }
 
-export function readCsv(text: string): Sheet {
-  const body = text.replace(separatorLine, '');
-  const separator = separatorLine.exec(text)?.[1] ?? bestSeparator(body);
+/** Programs write rows of one width and end each. A last row that does neither may end inside its price. */
+function isCutOff(text: string, grid: string[][]): boolean {
+  const [last = 0, ...others] = grid
+    .map((cells) => cells.length)
+    .filter((width) => width > 1)
+    .reverse();
+  const [usual = 0] = others;
+  const isEven = others.length > 2 && others.every((width) => width === usual);
+  return (
+    isEven && last < usual && grid.at(-1)?.length === last && !/[\r\n]\s*$/.test(text.slice(-9))
+  );
+}
+
+function readGrid(text: string, separator: string): string[][] {
+  let grid;
   try {
-    return toSheet(null, split(body, separator));
+    grid = split(text, separator);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw damagedFile(`a quotation mark in row ${Number(error.records) + 1} is never closed`);
   }
+  if (isCutOff(text, grid)) throw damagedFile(`it ends in the middle of row ${grid.length}`);
+  return grid;
+}
+
+/** Typed between commas, «Кола 0,5» is two cells, and the price is no longer under its heading. */
+function markShiftedRows({ rows }: Sheet, grid: string[][]): void {
+  let headerWidth = Infinity;
+  for (const row of rows) {
+    if (row.cells.some(isPriceLike)) row.isShifted = row.cells.length > headerWidth;
+    else if (countHeadings(row.cells) > 1) headerWidth = grid[row.number - 1]?.length ?? Infinity;
+  }
+}
+
+export function readCsv(text: string): Sheet {
+  const body = text.replace(separatorLine, '');
+  const separator = separatorLine.exec(text)?.[1] ?? bestSeparator(body);
+  const grid = readGrid(body, separator);
+  const sheet = toSheet(null, grid);
+  if (separator === ',') markShiftedRows(sheet, grid);
+  return sheet;
 }

@@ -156,7 +156,9 @@ export function guessMissing(columns: Column[]): void {
   const name = holding(columns, 'name')[0] ?? free.find(couldBeNames);
   const price = holding(columns, 'price')[0] ?? free.findLast(couldBePrices);
   if (!name || !price) return;
-  if (name.field !== 'name') Object.assign(name, { field: 'name', unclear: true });
+  // Beside a heading of price, the only column of words leaves nothing to ask.
+  const unclear = price.field !== 'price' || free.filter(couldBeNames).length > 1;
+  if (name.field !== 'name') Object.assign(name, { field: 'name', unclear });
   if (price.field !== 'price') Object.assign(price, { field: 'price', unclear: true });
 }
 

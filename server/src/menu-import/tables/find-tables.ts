@@ -42,9 +42,9 @@ function tableWithoutKnownHeader(sheet: Sheet): Table[] {
 }
 
 /** «Цены на 1 марта | Кафе „Ромашка“» can pass for a header, until the real one follows. */
-function wasOnlyATitle({ headings, rows }: Table): boolean {
+function wasOnlyATitle({ headings, rows }: Table, next: Row): boolean {
   const fields = headings.map(({ field }) => field);
-  const hasDishes = rows.some(({ cells }) =>
+  const hasDishes = [...rows, next].some(({ cells }) =>
     cells.some((cell, column) => fields[column] === 'price' && isPriceLike(cell)),
   );
   return !hasDishes && !(fields.includes('name') && fields.includes('price') && rows.length > 0);
@@ -60,11 +60,15 @@ export function findTables(sheet: Sheet): Table[] {
       tables.length === 1 &&
       table &&
       table.rows.length < 10 &&
-      wasOnlyATitle(table) &&
+      wasOnlyATitle(table, row) &&
       isHeader(row.cells) &&
       row.cells.some((cell) => readHeading(cell).field === 'name');
 
-    if (!table ? !isHeader(row.cells) : !startsOver && !isNextHeader(row.cells, table.headings)) {
+    if (
+      !table
+        ? !isHeader(row.cells)
+        : !startsOver && !isNextHeader(row.cells, table.titles, table.headings)
+    ) {
       if (!numbersTheColumns(row.cells)) table?.rows.push(row);
       continue;
     }

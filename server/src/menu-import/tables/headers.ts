@@ -6,8 +6,6 @@ const isKnown = (cell: string): boolean => readHeading(cell).fit > 0;
 const filled = (cells: string[]): string[] => cells.filter(Boolean);
 const isSizeAlone = ({ field, fit, size }: Heading): boolean =>
   field === 'price' && fit === FIT.loose && size !== undefined;
-const isPriceHeading = (heading: Heading): boolean =>
-  heading.field === 'price' && !isSizeAlone(heading);
 
 export function countHeadings(cells: string[]): number {
   return cells.length > 1
@@ -30,17 +28,24 @@ export function isHeader(cells: string[]): boolean {
   return fields.has('price') || headings.filter(isSizeAlone).length > (fields.has('name') ? 0 : 1);
 }
 
-/** Further down a dish may look like a header, so a new one has to resemble the one before. */
-export function isNextHeader(cells: string[], before: Heading[]): boolean {
+const plainPrice = /^(?:цена|стоимость|price)?[\s,(]*(?:руб[а-я]*|р|₽|rub)?[.):]*$/i;
+
+/** Further down a dish may look like a header, «Стейк | цена по весу», so a new one has to resemble the one before. */
+export function isNextHeader(cells: string[], titles: string[], before: Heading[]): boolean {
   if (cells.some(isPriceLike) || filled(cells).length < 2) return false;
   const headings = cells.map(readHeading);
-  const named = headings.some(({ field }) => field === 'name');
-  if (named && headings.some(({ field }) => field === 'price')) return true;
-  return headings.some(
-    (heading, column) =>
-      before[column]?.field === 'price' &&
-      (isSizeAlone(heading) || (isPriceHeading(heading) && heading.size === undefined)),
+  const isNamed = headings.some(({ field }) => field === 'name');
+  const headsSameNames = headings.some(
+    ({ field, fit }, column) =>
+      field === 'name' && fit === FIT.exact && before[column]?.field === 'name',
   );
+  return cells.some((cell, column) => {
+    const heading = headings[column] as Heading;
+    if (heading.field !== 'price') return false;
+    if (headsSameNames) return true;
+    const isFamiliar = isSizeAlone(heading) || plainPrice.test(cell) || titles.includes(cell);
+    return isFamiliar && (isNamed || before[column]?.field === 'price');
+  });
 }
 
 /** Forms number their columns under the header: 1, 2, 3. */

@@ -1,7 +1,7 @@
 import type { MenuColumnField } from '@yuzhny-stol/contract';
 import type { Unit } from '../entries/entry';
-import { otherCurrencyIn } from '../entries/read-price';
-import { isSize, sizeIn } from '../entries/sizes';
+import { isPriceByWeight, otherCurrencyIn } from '../entries/read-price';
+import { isSize, sizeIn, withOneUnit } from '../entries/sizes';
 
 /** The column of dishes' ids in an exported menu. */
 export const ID_HEADING = 'Код в «Южном столе»';
@@ -42,6 +42,8 @@ const rules: [RegExp, MenuColumnField, fit: number][] = [
   [words('u?id$|ид$|код$|code$|идентиф|url$|ссылк|link|seo$|meta$|slug'), 'ignored', 0],
   [words('фото|photo|картин|изображ|image|img$|picture|валюта|currency'), 'ignored', 0],
   [words('начисл|earn|cashback|к[еэ]шб[еэ]к'), 'ignored', 0],
+  // Alone, this is what a dish earns, and as its price would give it away.
+  [only('бонусы?'), 'ignored', 0],
   [words('балл|бонус|points?$'), 'pointsPrice', FIT.exact],
   // Prices that no customer pays.
   [words('стар|old$|прежн|прошл|без скидки|до скидки|зачеркн|compare at|оптов'), 'ignored', 0],
@@ -75,7 +77,7 @@ const rules: [RegExp, MenuColumnField, fit: number][] = [
   [words('описан|desc|состав$|ингр[еи]диент|ingredient|composition'), 'description', FIT.qualified],
   [only('text|текст|details|подробно'), 'description', FIT.loose],
   [words('вес$|масса|выход|об[ъь]ем|грамм|порци[яи]$|нетто'), 'weight', FIT.exact],
-  [words('weight|volume|portion|serving size'), 'weight', FIT.exact],
+  [words('weight|volume|portion|serving$'), 'weight', FIT.exact],
   [only('гр?|кг|мл|л|g|gr|grams?|kg|ml'), 'weight', FIT.exact],
   [words('размер|диаметр|size$|diameter|кусоч|штук$|pieces|pcs$'), 'size', FIT.exact],
   [only('вариант|variant|variation|editions|(?:кол во|количество) шт'), 'size', FIT.qualified],
@@ -130,14 +132,15 @@ export function readHeading(heading: string): Heading {
   if (heading === '' || heading.length > LONGEST_HEADING) return UNKNOWN;
   // «30 см» above a column of numbers says whose prices they are.
   const withoutRoubles = heading.replace(/[\s,(]*(?:руб[а-я]*|₽|rub)\.?\)?$/i, '');
-  if (isSize(withoutRoubles)) return { field: 'price', fit: FIT.loose, size: withoutRoubles };
+  if (isSize(withoutRoubles) && !isPriceByWeight(heading))
+    return { field: 'price', fit: FIT.loose, size: withoutRoubles };
 
   const text = toWords(heading);
   const [, field, fit] = rules.find(([pattern]) => pattern.test(text)) ?? [];
   if (!field || !fit) return UNKNOWN;
   if (field === 'price') {
     if (/по запросу|уточн|договорн|указан|действ/.test(text)) return UNKNOWN;
-    return { field, fit, size: sizeIn(heading), currency: otherCurrencyIn(heading) };
+    return { field, fit, size: sizeIn(withOneUnit(heading)), currency: otherCurrencyIn(heading) };
   }
   if (field === 'weight' || field === 'size') {
     const size = sizeIn(heading);

@@ -1,12 +1,14 @@
 import { menuNameKey, splitPortion } from '@yuzhny-stol/contract';
 import type { Entry, Place } from '../entries/entry';
 import { rowProblem, type Findings } from '../entries/problems';
-import { isSize } from '../entries/sizes';
+import { isLetterSize, isSize } from '../entries/sizes';
 import { isPriceLike, isWords } from './cells';
 import { holding, type Column } from './choose-columns';
 import type { Table } from './find-tables';
+import { PricelessRows } from './priceless-rows';
 import { RowCells, type LoneCell } from './row-cells';
-import { inCapitals, isDishOf, Sections, type SectionRow } from './sections';
+import { isNote } from './section-words';
+import { inCapitals, Sections, type SectionRow } from './sections';
 import type { Row } from './sheet';
 
 /** A table, with those after it whose headers only name a section and its sizes. */
@@ -15,7 +17,6 @@ export interface Run {
   columns: Column[];
 }
 
-const LONGEST_SECTION = 60;
 const totals = /^(?:итого|всего|(?:sub|grand )?total|сумма)(?!\p{L})(?:\s*:|\s+(?:по|за|к)\s|$)/iu;
 
 /** A header such as «Напитки | 0,3 л | 0,5 л» brings new prices, and keeps the other columns. */
@@ -54,7 +55,7 @@ class SheetReader {
   /** Rows of one cell since the last dish. The next dish shows which of them are sections. */
   private waiting: (SectionRow & Place)[] = [];
   /** The dish whose further sizes may follow without its name. */
-  private card?: { name: string; description?: string };
+  private card?: { name: string; description?: string; hasPrice?: boolean };
   private lastEntries: Entry[] = [];
   private hasDishes = false;
 
@@ -77,8 +78,8 @@ class SheetReader {
       this.sections.followRows([{ text: title, column: -1 }]);
     }
     this.card = undefined;
-    const hasCategoryCells = rows.some((row) => row.prices.length > 0 && row.line('category'));
-    rows.forEach((row, index) => this.readRow(row, rows[index + 1], hasCategoryCells));
+    const priceless = new PricelessRows(rows);
+    rows.forEach((row, index) => this.readRow(row, rows[index + 1], priceless));
   }
 
   finish(): void {
@@ -99,22 +100,27 @@ class SheetReader {
     }
   }
 
-  private readRow(row: RowCells, next: RowCells | undefined, hasCategoryCells: boolean): void {
+  private readRow(row: RowCells, next: RowCells | undefined, priceless: PricelessRows): void {
     const { prices, lone } = row;
     const name = row.line('name');
     const place = this.placeOf(row);
-    if (!row.isExported && totals.test(name || (row.row.cells.find(Boolean) ?? ''))) {
+    if (row.row.isShifted) {
+      this.found.problems.push(rowProblem(place, 'stray_comma'));
+    } else if (!row.isExported && totals.test(name || (row.row.cells.find(Boolean) ?? ''))) {
       this.found.problems.push(rowProblem(place, 'total'));
     } else if (prices.length > 0) {
       this.readDish(row);
-    } else if (name && next && headsSizes(row, next, hasCategoryCells)) {
+    } else if (name && next && headsSizes(row, next, priceless.hasCategoryCells)) {
       this.enterSection(row);
       this.card = { name, description: row.text('description') };
     } else if (!name && (row.line('category') || row.line('subcategory'))) {
       this.sections.followCells(row.line('category'), row.line('subcategory'));
       this.card = undefined;
     } else if (lone) {
-      this.readLoneRow(lone, { ...place, name: lone.text }, hasCategoryCells);
+      this.readLoneRow(row, lone, priceless);
+    } else if (priceless.isSectionWithNote(row)) {
+      const column = row.row.cells.indexOf(row.text('name') ?? '');
+      this.readLoneRow(row, { text: name, column, field: 'name' }, priceless);
     } else if (name || row.row.cells.some(isWords)) {
       this.enterSection(row);
       this.found.problems.push(rowProblem(place, name ? 'no_price' : 'no_name'));
@@ -123,27 +129,31 @@ class SheetReader {
     }
   }
 
-  private readLoneRow(lone: LoneCell, place: Place, hasCategoryCells: boolean): void {
-    const describes = lone.field === 'description' || /^\(|^\p{Ll}.*,/u.test(lone.text);
-    if (describes && this.lastEntries.length > 0) {
+  private readLoneRow(row: RowCells, lone: LoneCell, priceless: PricelessRows): void {
+    if (priceless.describes(lone) && this.lastEntries.length > 0) {
       for (const entry of this.lastEntries)
         entry.description = [entry.description, lone.text].filter(Boolean).join('\n');
       return;
     }
     this.lastEntries = [];
     this.card = undefined;
-    if (this.isSection(lone, hasCategoryCells)) this.waiting.push({ ...lone, ...place });
+    const place = { ...this.placeOf(row), name: lone.text };
+    if (this.isSection(row, lone, priceless)) this.waiting.push({ ...lone, ...place });
     else this.giveUpOn([place]);
   }
 
   /** Among the names a lone cell is a dish without a price, unless this sheet puts sections there. */
-  private isSection({ text, column, field }: LoneCell, hasCategoryCells: boolean): boolean {
-    if (text.length > LONGEST_SECTION) return false;
+  private isSection(
+    row: RowCells,
+    { text, column, field }: LoneCell,
+    priceless: PricelessRows,
+  ): boolean {
+    if (isNote(text)) return false;
     if (field !== 'name') return true;
-    if (hasCategoryCells) return false;
+    if (priceless.hasCategoryCells) return false;
     if (inCapitals(text)) return true;
     const above = this.waiting.at(-1)?.text ?? this.sections.category;
-    if (above && isDishOf(above, text)) return false;
+    if (above && priceless.isDish(row, above)) return false;
     return !this.hasDishes || this.sections.columns.has(column);
   }
 
@@ -152,8 +162,8 @@ class SheetReader {
     this.enterSection(row);
     const { name: written, ingredients } = row.nameAndIngredients();
     const hasMeasures = prices.some(({ measures }) => measures.some(({ text }) => text !== ''));
-    const card =
-      !isExported && (written === '' ? hasMeasures : isSize(written)) ? this.card : undefined;
+    const namesSize = isSize(written) && !(this.card?.hasPrice && isLetterSize(written));
+    const card = !isExported && (written === '' ? hasMeasures : namesSize) ? this.card : undefined;
     const name = card?.name ?? written;
     const isOfCard =
       !isExported &&
@@ -177,12 +187,14 @@ class SheetReader {
       pointsPrice: row.text('pointsPrice'),
     }));
     this.found.items.push(...this.lastEntries);
-    if (!isOfCard) this.card = name ? { name, description } : undefined;
+    if (!isOfCard) this.card = name ? { name, description, hasPrice: true } : undefined;
   }
 
   private enterSection(row: RowCells): void {
+    const before = this.sections.category;
     this.giveUpOn(this.sections.followRows(this.waiting.splice(0)));
     this.sections.followCells(row.line('category'), row.line('subcategory'));
+    if (this.sections.category !== before) this.card = undefined;
     this.hasDishes = true;
   }
 

@@ -1,5 +1,6 @@
 import { limits, visibleLine, type MenuColumnField } from '@yuzhny-stol/contract';
 import type { Entry, Measure, Unit } from '../entries/entry';
+import { isSize } from '../entries/sizes';
 import { isBlank } from './cells';
 import { holding, pairedMeasures, type Column } from './choose-columns';
 import { isQuantity, unitIn } from './headings';
@@ -97,13 +98,20 @@ export class RowCells {
           unit: this.unitOf(column),
         };
       });
-      const sizeInHeading: Measure[] = price.size ? [{ field: 'size', text: price.size }] : [];
+      const size = price.size ?? (measures.some(({ text }) => text) ? '' : this.amountSold());
+      const pricedSize: Measure[] = size ? [{ field: 'size', text: size }] : [];
       return {
         price: this.at(price),
         currency: price.currency,
-        measures: [...sizeInHeading, ...measures],
+        measures: [...pricedSize, ...measures],
       };
     });
+  }
+
+  /** Where nothing else measures a dish, «кг» or «100 г» among the units is what its price buys. */
+  private amountSold(): string {
+    const unit = this.line('unit').replace(/^(?:кг|kg|л)\.?$/i, '1 $&');
+    return isSize(unit) && !/^1 ?шт/.test(unit) ? unit : '';
   }
 
   /** A column of units often says «шт» or «кг» of how a dish is sold, which is not its weight's unit. */

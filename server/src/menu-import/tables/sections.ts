@@ -1,4 +1,3 @@
-import { readDish } from '@yuzhny-stol/contract';
 import { categoryName } from '../entries/category-name';
 
 export interface SectionRow {
@@ -19,17 +18,6 @@ const titleOf = ({ text }: SectionRow): string => text.replace(/^(?:\d+\.)+\d* |
 /** «Компот» above «СУПЫ» is a dish without a price, and not a wider section. */
 function isPlainRowAbove(above: SectionRow, below: SectionRow): boolean {
   return above.column > below.column || (inCapitals(below.text) && !inCapitals(above.text));
-}
-
-const startsInPlural = /^(?:\S+ )?\p{L}{3,}[ыи]е?(?: |$)/u;
-
-/** «Солянка» in «Супы» is one of the soups, where «Холодные супы» would be the next section. */
-export function isDishOf(section: string, text: string): boolean {
-  const [wide, narrow] = [readDish({ name: section }).meaning, readDish({ name: text }).meaning];
-  const isParticular = ({ ownName, fillings }: typeof wide): boolean =>
-    ownName.length + fillings.length > 0;
-  const isOneKind = wide.kind !== null && wide.kind === narrow.kind;
-  return isOneKind && !isParticular(wide) && isParticular(narrow) && !startsInPlural.test(text);
 }
 
 /** The category that holds while a sheet is read downward, from its columns or from rows of its own. */

@@ -9,6 +9,8 @@ export interface Row {
   number: number;
   /** Tidied text. The last one is not empty. */
   cells: string[];
+  /** A comma outside quotation marks has moved its cells out of their columns. */
+  isShifted?: boolean;
 }
 
 /** Only the rows that hold something. */
