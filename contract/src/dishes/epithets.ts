@@ -19,10 +19,15 @@ function isInflectedAdjective({ term, words: [word, ...more] }: Said): boolean {
  */
 export function isEpithet(said: readonly Said[], at: number): boolean {
   const [one, next] = [said[at] as Said, said[at + 1]];
-  if (one.isHead || next?.term.role !== 'filling' || !isInflectedAdjective(one)) return false;
   const { id, role } = one.term;
+  if (one.isHead || next?.term.role !== 'filling') return false;
   if (role === 'cooking') return KEPT_WAYS.includes(id);
-  return role === 'name' && !MULTIPLES.includes(id) && !id.startsWith('без ');
+  return (
+    role === 'name' &&
+    isInflectedAdjective(one) &&
+    !MULTIPLES.includes(id) &&
+    !id.startsWith('без ')
+  );
 }
 
 /** A dish with a homeland is no other for naming it: «Долма по-армянски», «Борщ московский». */

@@ -69,7 +69,8 @@ function costOfPlace(id: string, kind: string | null): number {
   if (role !== 'kind' || lineageOf(kind ?? '').includes(id)) return 0;
   // «Соки и лимонады» is one line of a short menu.
   if (course === DRINK && kind && termOf(kind).course === DRINK) return costs.side;
-  return id !== SAUCE && (rank === 'part' || !kind || kind === SET) ? costs.side : ONLY_A_FLAVOUR;
+  const isOneOfSeveral = !kind || kind === SET || kind === 'тарелка';
+  return id !== SAUCE && (rank === 'part' || isOneOfSeveral) ? costs.side : ONLY_A_FLAVOUR;
 }
 
 function isMainCourse({ kind, course, fillings }: Meaning): boolean {

@@ -1,4 +1,4 @@
-import { compoundEndings, shorthand } from './lexicon/small-words';
+import { compoundEndings, compoundStarts, shorthand } from './lexicon/small-words';
 import { remembering } from './remembering';
 import { listed, readLexicon, type Term } from './terms';
 import { WordList } from './word-list';
@@ -27,6 +27,7 @@ export class Vocabulary {
   private readonly bySound = new Map<string, readonly Term[]>();
   private readonly phraseStarts = new Set<string>();
   private readonly endings = compoundEndings.flatMap(toWords);
+  private readonly starts = compoundStarts.flatMap(toWords);
   private readonly ids = new Map<string, string>();
   /** Every word and phrase without its spaces, and its stem, for completing and correcting. */
   readonly words = new WordList();
@@ -38,6 +39,9 @@ export class Vocabulary {
     for (const { term, words } of entries) {
       const terms = term.alsoSays ? [this.term(term.alsoSays), term] : [term];
       for (const written of words) this.add(written, terms);
+    }
+    for (const { term, words } of entries) {
+      if (term.role === 'filling') for (const written of words) this.addReversed(written, term);
     }
     // All are read before any is added, so that none is read through another.
     Object.entries(shorthand)
@@ -81,6 +85,14 @@ export class Vocabulary {
     }
   }
 
+  /** Canteens put the adjective last: «капуста цветная». */
+  private addReversed(written: string, term: Term): void {
+    const words = toWords(written).reverse();
+    if (words.length !== 2 || !/^\S+(ый|ий|ая|ое|ые) /.test(written)) return;
+    if (!this.byStem.has(stemsOf(words))) this.byStem.set(stemsOf(words), [term]);
+    this.phraseStarts.add(words[0]?.stem ?? '');
+  }
+
   private phraseAt(all: readonly Word[], at: number): Phrase {
     const word = all[at] as Word;
     const longest = this.phraseStarts.has(word.stem) ? LONGEST_PHRASE : 1;
@@ -110,14 +122,14 @@ export class Vocabulary {
   }
 
   private splitCompound({ spelling, stem }: Word): readonly Term[] {
-    const ending = this.endings.find(
-      (end) => spelling.length > end.spelling.length + 2 && spelling.endsWith(end.spelling),
-    );
-    if (!ending) return [this.term(stem)];
-    const first = spelling.slice(0, -ending.spelling.length);
-    return this.read([{ spelling: first, stem: stemOf(first) }, ending]).flatMap(
-      ({ terms }) => terms,
-    );
+    const leavesWord = (part: Word): boolean => spelling.length > part.spelling.length + 2;
+    const ending = this.endings.find((end) => leavesWord(end) && spelling.endsWith(end.spelling));
+    const start = this.starts.find((one) => leavesWord(one) && spelling.startsWith(one.spelling));
+    const at = ending ? -ending.spelling.length : start?.spelling.length;
+    if (at === undefined) return [this.term(stem)];
+    const parts = [spelling.slice(0, at), spelling.slice(at)];
+    const phrases = this.read(parts.map((part) => ({ spelling: part, stem: stemOf(part) })));
+    return phrases.flatMap(({ terms }) => terms);
   }
 }
 
