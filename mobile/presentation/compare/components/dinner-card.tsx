@@ -40,7 +40,9 @@ export interface DinnerCardProps {
 
 function Heading({ dinner, difference }: DinnerCardProps): ReactElement {
   const format = useFormat();
-  const { venue, quote } = dinner;
+  const { venue, quote, readiness } = dinner;
+  // A smaller pizza costs less, but that is no saving until the customer accepts it.
+  const saves = difference !== null && difference < 0 && readiness !== 'stand_ins';
   return (
     <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2`}>
       <Tap
@@ -59,7 +61,7 @@ function Heading({ dinner, difference }: DinnerCardProps): ReactElement {
           {format.roubles(quote.total)}
         </AppText>
         {difference ? (
-          <AppText variant="detail" weight="medium" tone={difference < 0 ? 'success' : 'muted'}>
+          <AppText variant="detail" weight="medium" tone={saves ? 'success' : 'muted'}>
             {`${difference > 0 ? '+' : ''}${format.roubles(difference)}`}
           </AppText>
         ) : null}
