@@ -113,6 +113,25 @@ test('a link survives sign-in and a reload', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Каталог' })).toHaveAttribute('aria-selected', 'true');
 });
 
+test('a link survives a reload while the user is still being read', async ({
+  signedInPage,
+  browserErrors,
+}) => {
+  browserErrors.allow(/429/);
+  const page = await signedInPage(await newCustomer(await newCity()), 'about:blank');
+  const json = { code: 'too_many_requests', message: 'Too many requests' };
+  await page.route('**/api/me', (route) => route.fulfill({ status: 429, json }));
+  await page.goto('/orders');
+  const retry = page.getByRole('button', { name: 'Повторить' });
+  await expect(retry).toBeVisible();
+
+  await page.reload();
+  await expect(retry).toBeVisible();
+  await page.unrouteAll();
+  await retry.click();
+  await expect(page.getByRole('tab', { name: 'Заказы' })).toHaveAttribute('aria-selected', 'true');
+});
+
 test("the demo's operator signs in with one tap, and has the staff tab", async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Оператор' }).click();

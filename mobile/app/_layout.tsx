@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { queryClient } from '@/core/query/query-client';
+import { UserGate } from '@/presentation/auth/components/user-gate';
 import { useSession } from '@/presentation/auth/hooks/useSession';
 import { stackOptions } from '@/presentation/navigation/components/flow-stack';
 import '@/presentation/navigation/covered-screens.css';
@@ -21,15 +22,17 @@ export default function RootLayout(): ReactElement | null {
   return (
     <QueryClientProvider client={queryClient}>
       <KitProvider banner={<OfflineBanner />}>
-        <Stack screenOptions={stackOptions}>
-          <Stack.Protected guard={signedIn}>
-            <Stack.Screen name="(signed-in)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!signedIn}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-          <Stack.Screen name="legal" />
-        </Stack>
+        <UserGate>
+          <Stack screenOptions={stackOptions}>
+            <Stack.Protected guard={signedIn}>
+              <Stack.Screen name="(signed-in)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!signedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+            <Stack.Screen name="legal" />
+          </Stack>
+        </UserGate>
       </KitProvider>
     </QueryClientProvider>
   );

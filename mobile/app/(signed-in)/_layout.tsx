@@ -4,25 +4,16 @@ import { meQuery } from '@/presentation/auth/hooks/useMe';
 import { useIsCityRetired } from '@/presentation/cities/hooks/useIsCityRetired';
 import { stackOptions } from '@/presentation/navigation/components/flow-stack';
 import { Watchers } from '@/presentation/navigation/components/watchers';
-import { QueryState } from '@/presentation/shared/components/query-state';
 import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
-import { Screen } from '@/presentation/theme/layout/screen';
 
 /** Back from a screen that a link opened leads to the tabs, not out of the app. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function SignedInLayout(): ReactElement {
+export default function SignedInLayout(): ReactElement | null {
   // The balance, the role and the city can all change elsewhere.
-  const query = useLiveQuery(meQuery);
-  const me = query.data;
+  const me = useLiveQuery(meQuery).data;
   const cityRetired = useIsCityRetired(me?.cityId ?? null);
-  if (!me) {
-    return (
-      <Screen>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
+  if (!me) return null;
 
   return (
     <>

@@ -8,7 +8,7 @@ export const meQuery = queryOptions({
   queryFn: ({ signal }) => fetchMe(signal),
 });
 
-/** The signed-in user. The signed-in layout shows no screen until it has one. */
+/** The signed-in user. `UserGate` shows no screen until it has one. */
 export function useMe(): User {
   return useSuspenseQuery(meQuery).data;
 }
