@@ -35,8 +35,8 @@ export type Budget = (owner: ChangeFeed) => LRUCache<string, Entry<unknown>>;
 
 const budgetOf = (maxSize: number): Budget => oncePer(() => new LRUCache({ maxSize }));
 
-/** Most caches share it, so that the memory goes to whatever is being read. */
-const commonBudget = budgetOf(60 * MEGABYTE);
+/** Most caches share it, so that the memory goes to whatever is read. It holds about 6,000 menus. */
+const commonBudget = budgetOf(320 * MEGABYTE);
 /** Anyone can ask for a city's lists in countless variants, which must not push the rest out. */
 export const cityListsBudget = budgetOf(12 * MEGABYTE);
 

@@ -13,7 +13,7 @@ export interface PricedVenue extends StoredVenue {
 }
 
 /** Roughly what a dish or an option weighs in memory, for the cache's budget. */
-const ENTRY_BYTES = 400;
+const ENTRY_BYTES = 280;
 
 function menuTerms(whichDishes: SQL, whichGroups: SQL): SQL<MenuTerms> {
   const { id, name, portion, price, pointsPrice, available, optionGroupIds } = dishes;
