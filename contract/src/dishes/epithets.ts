@@ -1,9 +1,12 @@
+import { habits } from './lexicon/habits';
 import { regions } from './lexicon/names';
-import { keptWays, multiples } from './lexicon/small-words';
+import { keptWays, meatWays, multiples } from './lexicon/small-words';
 import type { Said } from './read-terms';
 import { listed, type Term } from './terms';
+import { lineageOf } from './vocabulary';
 
 const KEPT_WAYS = listed(keptWays);
+const MEAT_WAYS = listed(meatWays);
 const MULTIPLES = listed(multiples);
 const REGIONS = listed(regions);
 
@@ -13,6 +16,9 @@ function isInflectedAdjective({ term, words: [word, ...more] }: Said): boolean {
   return more.length === 0 && ending.test(word?.spelling ?? '');
 }
 
+const isMeat = (said?: Said): boolean =>
+  said !== undefined && !said.isHead && lineageOf(said.term.id).includes('мясо');
+
 /**
  * Whether the word only praises or describes the filling after it, and so says nothing of the dish:
  * «Салат с греческими оливками» is no Greek salad, and «с тушёной капустой» is with cabbage.
@@ -20,9 +26,14 @@ function isInflectedAdjective({ term, words: [word, ...more] }: Said): boolean {
 export function isEpithet(said: readonly Said[], at: number): boolean {
   const [one, next] = [said[at] as Said, said[at + 1]];
   const { id, role } = one.term;
-  if (one.isHead || next?.term.role !== 'filling') return false;
-  if (role === 'cooking') return KEPT_WAYS.includes(id);
+  if (one.isHead) return false;
+  const isOfMeat = isMeat(next) || (id === 'гриль' && isMeat(said[at - 1]));
+  if (isOfMeat && MEAT_WAYS.includes(id)) return true;
+  const isOfFilling = next?.term.role === 'filling';
+  if (role === 'cooking')
+    return KEPT_WAYS.includes(id) && (isOfFilling || next?.term.rank === 'part');
   return (
+    isOfFilling &&
     role === 'name' &&
     isInflectedAdjective(one) &&
     !MULTIPLES.includes(id) &&
@@ -34,5 +45,9 @@ export function isEpithet(said: readonly Said[], at: number): boolean {
 export function homelandsIn(names: readonly Term[], kind: Term | undefined): Term[] {
   const isNational =
     kind?.course === 'горячее' && (kind.rank === 'plain' || names.some(({ isFirm }) => isFirm));
-  return isNational ? names.filter(({ id }) => REGIONS.includes(id)) : [];
+  if (!isNational && !habits[kind?.id ?? '']?.anyHomeland) return [];
+  // The stem of a place that the lexicon lacks: «андижанский», «по-ростовски».
+  return names.filter(({ id, isUnknown }) =>
+    isUnknown ? /[сц]к$/.test(id) : REGIONS.includes(id),
+  );
 }

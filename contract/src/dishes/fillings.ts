@@ -11,6 +11,10 @@ export const isGarnish = ({ id }: Term): boolean => GARNISHES.includes(id);
 export const isBonyCut = ({ role, animal }: Term): boolean =>
   role === 'filling' && animal !== undefined;
 
+/** A name that says what the food is made of: «Цезарь», but not «Осетинский» or «Латте». */
+const isRecipe = ({ suggests, usual }: Term): boolean =>
+  suggests !== undefined && usual.length > 0 && termOf(suggests).course !== 'напиток';
+
 /** «Крылья» are a chicken's, and «сыр сулугуни» or «рыба сибас» is one filling. */
 export function fillingsIn(terms: readonly Term[], kind: Term | undefined): Term[] {
   const kinds = lineageOf(kind?.id ?? '');
@@ -24,6 +28,18 @@ export function fillingsIn(terms: readonly Term[], kind: Term | undefined): Term
   const wider = fillings.flatMap(({ id }) => lineageOf(id).slice(1)).filter((id) => id !== 'овощи');
   const isMeatFeast = (id: string): boolean => id === 'мясо' && kind?.id === 'пицца';
   return fillings.filter(({ id }) => !wider.includes(id) || isMeatFeast(id));
+}
+
+/** Those that only go with the main thing: the cucumber of «Салат с тунцом и огурцом». */
+export function trimmingsAmong(
+  fillings: readonly Term[],
+  kind: Term | undefined,
+  names: readonly Term[],
+): Term[] {
+  const { trimmings, servedWith } = habits[kind?.id ?? ''] ?? {};
+  const hasMain = names.some(isRecipe) || fillings.some(({ isProtein }) => isProtein);
+  const minor = [...listed(servedWith), ...(hasMain ? listed(trimmings) : [])];
+  return fillings.filter(({ id }) => minor.includes(id));
 }
 
 /** The fillings that set it apart from others of its kind and name. */
@@ -41,7 +57,8 @@ export function tellingFillings(
   // «Курица с овощами» is chicken, but «грибы с овощами» are not just mushrooms.
   if (fillings.some(({ isProtein }) => isProtein)) plain.push('овощи');
   const main = unusual.filter((term) => !isGarnish(term) && !plain.includes(term.id));
-  const telling = main.length > 0 ? main : unusual;
+  const telling =
+    main.length > 0 ? main : unusual.filter((term) => !(isGarnish(term) && names.some(isRecipe)));
   const proteins = telling.filter(({ isProtein }) => isProtein);
   if (!proteins.every(isUsual)) return telling;
   // «Филадельфия с авокадо» still has its salmon, but «Хинкали с сыром» have no meat.

@@ -1,12 +1,12 @@
 import { coursesApart, SET } from './choose-kind';
 import { homelandsIn, isEpithet } from './epithets';
-import { fillingsIn, isGarnish, tellingFillings } from './fillings';
-import { habits } from './lexicon/habits';
+import { fillingsIn, isBonyCut, isGarnish, tellingFillings, trimmingsAmong } from './fillings';
+import { habits, usualWays } from './lexicon/habits';
 import type { Meaning } from './meaning';
 import { addedByCategory, withRole, type Category } from './read-category';
 import { SAUCE, type Said } from './read-terms';
 import { remembering } from './remembering';
-import type { Term } from './terms';
+import { listed, type Term } from './terms';
 import { termOf } from './vocabulary';
 
 const NONE: readonly string[] = [];
@@ -34,6 +34,8 @@ interface Parts {
   cooking: Term[];
   /** Those that tell it from others of its kind and name. */
   fillings: Term[];
+  /** Those that only go with the main one. */
+  trimmings: Term[];
   /** The rest, which it has anyway. */
   usualFillings: Term[];
   /** Where this kind is the same in any sauce. Otherwise they are among the fillings. */
@@ -65,6 +67,13 @@ const friesFilling = (said: readonly Said[]): boolean =>
     return term.id === 'жареный' && next?.term.isProtein && next.isHead === isHead;
   });
 
+/** Whether the dish is the same in any sauce: wings are, but «Курица карри» and a pizza are not. */
+function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean {
+  if (!kind) return terms.some((term) => isBonyCut(term) || term.id === 'фри');
+  const isSavoury = !coursesApart.includes(kind.course ?? '') && kind.course !== 'выпечка';
+  return habits[kind.id]?.anySauce ?? (isSavoury && kind.rank !== 'holder');
+}
+
 function sortOut(said: readonly Said[], kind: Term | undefined, category: Category): Parts {
   const isSauce = ({ isSauce, term }: Said): boolean =>
     isSauce && (term.role === 'filling' || term.isUnknown === true);
@@ -78,16 +87,27 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   );
 
   const names = terms.filter(({ role }) => role === 'name' || role === 'number');
-  const usual = [...names.flatMap((name) => name.usual), ...(kind?.usual ?? NONE)];
+  const inside = fillingsIn(terms, kind);
+  const usual = [
+    ...names.flatMap((name) => name.usual),
+    ...(kind?.usual ?? inside.flatMap(({ id }) => listed(usualWays[id]))),
+  ];
   const isUnusual = ({ id }: Term): boolean => !usual.includes(id);
   const homelands = homelandsIn(names, kind);
-  const inside = fillingsIn(terms, kind);
   const sauces = [...withRole(terms, 'sauce'), ...said.filter(isSauce).map(({ term }) => term)];
 
   // «Паста песто» is about its sauce. «Паста с креветками в соусе песто» is not.
   const isAboutSauce = kind?.id === 'паста' && inside.length + names.length === 0;
-  const isAnySauce = habits[kind?.id ?? '']?.anySauce && !isAboutSauce;
-  const fillings = tellingFillings(isAnySauce ? inside : [...inside, ...sauces], kind, names);
+  const isAnySauce = takesAnySauce(kind, terms) && !isAboutSauce;
+  const all = isAnySauce ? inside : [...inside, ...sauces];
+  const minor = trimmingsAmong(all, kind, names);
+  const fillings = tellingFillings(
+    all.filter((term) => !minor.includes(term)),
+    kind,
+    names,
+  );
+  const plain = listed(habits[kind?.id ?? '']?.plain);
+  const trimmings = minor.filter((term) => isUnusual(term) && !plain.includes(term.id));
   return {
     kind,
     terms,
@@ -95,7 +115,8 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
     homelands: homelands.filter(isUnusual),
     cooking: withRole(terms, 'cooking').filter(isUnusual),
     fillings,
-    usualFillings: inside.filter((term) => !fillings.includes(term)),
+    trimmings,
+    usualFillings: inside.filter((term) => !fillings.includes(term) && !trimmings.includes(term)),
     sauces: isAnySauce ? sauces.filter((term) => isUnusual(term) && !isGarnish(term)) : [],
   };
 }
@@ -104,6 +125,7 @@ function detailsOf(parts: Parts, category: Category): Meaning['details'] {
   const facets: Record<string, Term[]> = {
     sauce: parts.sauces,
     homeland: parts.homelands,
+    trimmings: parts.trimmings,
     protein: parts.usualFillings.filter(
       ({ isProtein, id }) => isProtein && id !== 'мясо' && id !== 'рыба',
     ),
@@ -155,6 +177,7 @@ export function readMeaning(
     ...said.map(({ term }) => term),
     ...parts.terms,
     ...parts.usualFillings,
+    ...parts.trimmings,
     ...filedAs,
   ];
   const apart = course && coursesApart.includes(course) ? course : '';

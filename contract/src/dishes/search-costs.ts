@@ -1,6 +1,7 @@
 import { DRINK, EXTRA, SET } from './choose-kind';
 import type { Meaning } from './meaning';
 import { SAUCE } from './read-terms';
+import { listed } from './terms';
 import { lineageOf, termOf } from './vocabulary';
 
 // A search ranks dishes by cost. Each thing about a dish that the query did not ask for costs its
@@ -25,6 +26,8 @@ const costs = {
   wider: 25,
   fowlAsMeat: 10,
   implied: 20,
+  /** «Овощной салат» is «Шакароб» before it is a salad of one vegetable. */
+  madeOfVegetables: 12,
   course: 10,
   borrowedName: 30,
   side: 40,
@@ -79,7 +82,7 @@ function isMainCourse({ kind, course, fillings }: Meaning): boolean {
 }
 
 export function searchCostsOf(meaning: Meaning): SearchCosts {
-  const { kind, course, ownName, fillings, cooking, asides, implied } = meaning;
+  const { kind, course, ownName, fillings, cooking, details, asides, implied } = meaning;
   const terms = new Map<string, number>();
   let weight = meaning.isHouseRecipe && ownName.length === 0 ? weights.houseRecipe : 0;
   const add = (id: string, cost: number, ownWeight = 0): void => {
@@ -97,16 +100,18 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
   // A dish of no kind is its fillings: «Креветки в кляре».
   const fillingWeight = weights.filling + (kind ? 0 : Math.ceil(weights.kind / fillings.length));
   for (const id of fillings) add(id, costOfPlace(id, kind), fillingWeight);
+  for (const id of listed(details.trimmings)) add(id, costOfPlace(id, kind), weights.filling);
   for (const id of cooking) add(id, 0, kind ? weights.cooking : weights.cookingOfNoKind);
   for (const id of asides) add(id, costOfPlace(id, kind));
   for (const id of implied) {
     const { role, isProtein } = termOf(id);
     const isSide = kind && !isProtein && (role === 'filling' || role === 'kind');
-    add(id, isSide ? ONLY_A_FLAVOUR : costs.implied);
+    if (id === 'овощи') add(id, costs.madeOfVegetables);
+    else add(id, isSide ? ONLY_A_FLAVOUR : costs.implied);
   }
   if (course) add(course, costs.course);
   if (isMainCourse(meaning)) terms.set(MAIN_COURSE, -costs.implied);
   const isPlain = ownName.length + fillings.length + cooking.length === 0;
-  if (kind && course === DRINK && isPlain && !meaning.details[kind]) add(anyFlavourOf(kind), 0);
+  if (kind && course === DRINK && isPlain && !details[kind]) add(anyFlavourOf(kind), 0);
   return { weight, terms };
 }

@@ -8,6 +8,9 @@ const LONGEST_PHRASE = 4;
 /** In a shorter stem, another vowel is more likely another word. */
 const SOUNDS_ALIKE_FROM = 6;
 
+/** From this length, a stem that is a letter away from only one known stem is a slip for it. */
+const SLIPS_FROM = 7;
+
 const spellingOf = (words: readonly Word[]): string => words.map((word) => word.spelling).join(' ');
 const stemsOf = (words: readonly Word[]): string => words.map((word) => word.stem).join(' ');
 /** Unstressed vowels are what people misspell: «маргорита», «чашашули». */
@@ -110,7 +113,8 @@ export class Vocabulary {
       this.bySpelling.get(spelling) ??
       this.byStem.get(stem) ??
       this.adjectiveOf(stem) ??
-      this.bySound.get(soundOf(stem))
+      this.bySound.get(soundOf(stem)) ??
+      this.slipFor(stem)
     );
   }
 
@@ -119,6 +123,14 @@ export class Vocabulary {
     if (!stem.endsWith('н')) return undefined;
     const terms = this.byStem.get(stemOf(stem.slice(0, -1).replace(/ч$/, 'к')));
     return terms?.[0]?.role === 'filling' ? terms : undefined;
+  }
+
+  /** Menus have typos too: «с картофлем». Places often differ by a letter, so they are left alone. */
+  private slipFor(stem: string): readonly Term[] | undefined {
+    if (stem.length < SLIPS_FROM || stem.endsWith('ск')) return undefined;
+    const near = this.words.within(1, stem).filter((word) => word.length >= SLIPS_FROM);
+    const [meant, another] = new Set(near.map((word) => this.byStem.get(word)).filter(Boolean));
+    return another ? undefined : meant;
   }
 
   private splitCompound({ spelling, stem }: Word): readonly Term[] {

@@ -3,21 +3,38 @@ export interface Habit {
   borrows?: string;
   /** Fillings that make no difference beside another: every pizza has cheese. */
   plain?: string;
+  /** Beside a main filling or a known name, these tell two apart only where both name theirs. */
+  trimmings?: string;
+  /** So do these, beside anything: «Сырники с ягодами». */
+  servedWith?: string;
   /** Words that mean something else here. */
   reads?: Record<string, string>;
   /** It has its usual meat whatever else is named: «Шаурма с сыром». */
   keepsMeat?: true;
-  /** A sauce on one side only makes no difference. */
+  /** A sauce on one side only makes no difference, as with every dish that is no holder of others. */
   anySauce?: true;
+  /** Where it is from makes no difference, as with a national dish: «Пельмени уральские». */
+  anyHomeland?: true;
   /** A bare number beside it counts pieces, or centimetres. */
   number?: 'pieces' | 'centimetres';
   /** What a word says as well, when the name says nothing else. */
   alone?: Record<string, string>;
 }
 
-const counted: Habit = { number: 'pieces', anySauce: true };
+const LIGHT_VEGETABLES = `
+  томат, огурец, перец, морковь, кукуруза, горох, шпинат, руккола, салат, сельдерей, редис, кабачок,
+  брокколи, спаржа, оливки, каперсы, базилик, лимон, лайм`;
+const SIDES = 'картофель, пюре, рис, гречка, булгур, кускус, паста';
+
+const counted: Habit = { number: 'pieces' };
+const dumplings: Habit = { number: 'pieces', anySauce: true, anyHomeland: true };
+const stew: Habit = { servedWith: `${SIDES}, огурец`, anyHomeland: true };
+const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
+const withToppings: Habit = { number: 'pieces', servedWith: 'сгущенка, мед, ягоды, карамель' };
+const withIceCream: Habit = { plain: 'мороженое, корица' };
 const iced = { холодный: 'айс', лед: 'айс' };
-const minced = { фарш: 'мясо' };
+const minced = { фарш: 'мясо', говядина: 'мясо' };
+const meatPastry: Habit = { reads: { фарш: 'мясо' }, anyHomeland: true };
 /** «Кунсей» is smoked salmon, unless another filling is named. */
 const smoked = { копченый: 'лосось' };
 const sushi: Habit = {
@@ -30,11 +47,12 @@ const sushi: Habit = {
 /** What holds for some kinds only. */
 export const habits: Record<string, Habit> = {
   // Dishes of no kind, such as «Креветки в кляре».
-  '': { reads: { темпура: 'фри' }, number: 'pieces' },
+  '': { reads: { темпура: 'фри' }, trimmings: 'лимон, лайм, руккола, базилик', number: 'pieces' },
   пицца: {
     borrows:
       'бургер, шаурма, шашлык, хот дог, тако, буррито, лазанья, торт, оджахури, чахохбили, тарелка, люля',
-    plain: 'сыр, томат, тарелка',
+    plain: 'сыр, томат, сливки, тарелка',
+    trimmings: LIGHT_VEGETABLES,
     reads: {
       домашний: 'фирменный',
       вегетарианский: 'овощи',
@@ -44,15 +62,23 @@ export const habits: Record<string, Habit> = {
     alone: { ананас: 'гавайская' },
     number: 'centimetres',
   },
-  пирог: { reads: minced, number: 'centimetres' },
-  пирожок: { reads: minced },
-  беляш: { reads: minced },
-  чебурек: { reads: minced },
-  самса: { reads: minced },
+  пирог: { reads: minced, anyHomeland: true, number: 'centimetres' },
+  пирожок: { reads: minced, trimmings: 'рис' },
+  кутаб: { reads: minced },
+  хычин: { reads: minced },
+  беляш: meatPastry,
+  чебурек: meatPastry,
+  самса: meatPastry,
+  круассан: sandwich,
+  брускетта: sandwich,
+  тост: sandwich,
+  штрудель: withIceCream,
+  вафля: withIceCream,
   торт: { reads: { кусок: 'порция' } },
   ролл: {
     borrows: 'тартар из, бургер, торт',
     plain: 'рис',
+    trimmings: 'огурец, такуан, перец, салат, унаги соус, ореховый соус',
     reads: {
       горячий: 'темпура',
       теплый: 'темпура',
@@ -72,19 +98,27 @@ export const habits: Record<string, Habit> = {
   шаурма: {
     borrows: 'бургер',
     keepsMeat: true,
-    plain: 'томат, огурец, капуста',
+    plain: 'томат, огурец, капуста, морковь, салат',
     reads: { вегетарианский: 'овощи' },
     anySauce: true,
   },
-  сэндвич: { plain: 'томат, огурец, салат' },
+  сэндвич: sandwich,
+  врап: { ...sandwich, anySauce: true },
+  кесадилья: { trimmings: LIGHT_VEGETABLES, anySauce: true },
+  поке: { trimmings: `авокадо, чука, ${LIGHT_VEGETABLES}`, anySauce: true },
   салат: {
     plain: 'салат',
+    trimmings: `сыр, яйцо, орех, ${LIGHT_VEGETABLES}`,
     reads: { вегетарианский: 'овощи', морской: 'морепродукты', теплый: 'подогретый' },
     alone: { свежий: 'овощи' },
     anySauce: true,
   },
-  суп: { plain: 'лапша, яйцо, сливки, картофель', alone: { лапша: 'курица' } },
+  суп: {
+    plain: 'лапша, яйцо, сливки, картофель',
+    alone: { лапша: 'курица', тыква: 'крем', брокколи: 'крем', сыр: 'крем' },
+  },
   лапша: {
+    trimmings: `яйцо, ${LIGHT_VEGETABLES}`,
     reads: {
       гречка: 'соба',
       рис: 'рисовая лапша',
@@ -92,33 +126,54 @@ export const habits: Record<string, Habit> = {
       пшеница: 'удон',
       вегетарианский: 'овощи',
     },
-    anySauce: true,
   },
-  рис: { reads: { вок: 'тяхан', жареный: 'тяхан' }, anySauce: true },
-  паста: { plain: 'сыр, сливки', anySauce: true },
-  ризотто: { plain: 'сыр, сливки' },
+  рис: { reads: { вок: 'тяхан', жареный: 'тяхан' }, trimmings: `яйцо, ${LIGHT_VEGETABLES}` },
+  паста: { plain: 'сыр, сливки', trimmings: LIGHT_VEGETABLES, anySauce: true },
+  ризотто: { plain: 'сыр, сливки', trimmings: LIGHT_VEGETABLES },
   картофель: {
     reads: { мангал: 'гриль', айдахо: 'деревенский', дольки: 'деревенский' },
-    anySauce: true,
   },
-  шашлык: { plain: 'стейк, томат', anySauce: true },
-  люля: { anySauce: true },
-  стейк: { anySauce: true },
-  котлета: { anySauce: true },
+  шашлык: { plain: 'стейк, томат', trimmings: LIGHT_VEGETABLES, anySauce: true, anyHomeland: true },
+  люля: { trimmings: LIGHT_VEGETABLES, anyHomeland: true },
+  стейк: { servedWith: SIDES, trimmings: LIGHT_VEGETABLES },
+  медальоны: { servedWith: SIDES, trimmings: LIGHT_VEGETABLES },
+  бефстроганов: stew,
+  гуляш: stew,
+  азу: stew,
+  жаркое: { trimmings: LIGHT_VEGETABLES, anyHomeland: true },
+  плов: { servedWith: 'нут, изюм, барбарис, яйцо' },
+  соленья: { anyHomeland: true },
   наггетсы: counted,
   стрипсы: counted,
   палочки: counted,
   кольца: counted,
-  хинкали: counted,
-  манты: counted,
-  пельмени: counted,
-  гедза: counted,
+  хинкали: dumplings,
+  манты: dumplings,
+  пельмени: dumplings,
+  вареники: dumplings,
+  гедза: dumplings,
   долма: counted,
-  сырники: counted,
+  сырники: withToppings,
+  оладьи: withToppings,
   драники: counted,
-  блин: { reads: minced, number: 'pieces' },
+  блин: { reads: minced, trimmings: 'сыр, рис', number: 'pieces' },
   чай: { reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced } },
   кофе: { borrows: 'торт, синнабон', reads: { черный: 'американо', ...iced } },
+  лимонад: { reads: { груша: 'дюшес' } },
+  вода: { anyHomeland: true },
+  соус: { reads: { красный: 'томат' } },
   матча: { reads: iced },
   какао: { reads: iced },
+};
+
+/** How these are cooked when they are a dish by themselves: «Язык» is «Язык отварной». */
+export const usualWays: Record<string, string> = {
+  крылья: 'фри, жареный',
+  ножки: 'фри, жареный',
+  ребра: 'запеченный, жареный',
+  рулька: 'запеченный',
+  печень: 'жареный',
+  язык: 'вареный',
+  сельдь: 'соленый',
+  раки: 'вареный',
 };
