@@ -84,7 +84,8 @@ export default defineConfig(
         'error',
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
       ],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's own graph pass is redone for each file, and would take four fifths of the run.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       // TypeScript checks these, and far faster.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -26,7 +26,9 @@ function findLayoutFaults(): string[] {
   const LONGEST_WORD = 16;
   const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   // A tab that was left lies under the open one.
-  const coveredScreens = [...layer.querySelectorAll('[aria-hidden=true]')].filter(({ clientHeight }) => clientHeight > innerHeight / 2);
+  const coveredScreens = [...layer.querySelectorAll('[aria-hidden=true]')].filter(
+    ({ clientHeight }) => clientHeight > innerHeight / 2,
+  );
   const isDrawn = (element: Element) =>
     !coveredScreens.some((screen) => screen.contains(element)) &&
     element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
