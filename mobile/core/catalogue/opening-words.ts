@@ -13,7 +13,7 @@ const ns = 'venueHours';
 /** "Open now until 23:00", "Opens tomorrow at 10:00", "Back at 19:30". */
 export function wordOpening(t: TFunction, venue: Schedule, now: number): string {
   const state = openingState(venue, now);
-  const format = createFormat(t);
+  const format = createFormat(t, now);
   if (state.open) {
     if (!venue.takesOrders) return t('opening.byPhone', { ns });
     const closing = closingInSight(state, now);
@@ -24,7 +24,7 @@ export function wordOpening(t: TFunction, venue: Schedule, now: number): string 
   const time = format.time(state.opensAt);
   return moscowDate(state.opensAt) === moscowDate(now)
     ? t(`opening.${cause}.today`, { ns, time })
-    : t(`opening.${cause}.onDay`, { ns, time, day: format.day(state.opensAt, now) });
+    : t(`opening.${cause}.onDay`, { ns, time, day: format.day(state.opensAt) });
 }
 
 /** "10:00–23:00", "24 hours". */

@@ -1,11 +1,11 @@
 import { createFormat } from './format';
 import { i18n } from './i18n';
 
-const ru = createFormat(i18n.getFixedT('ru'));
-const en = createFormat(i18n.getFixedT('en'));
+const now = Date.parse('2027-03-01T23:30:00+03:00');
+const ru = createFormat(i18n.getFixedT('ru'), now);
+const en = createFormat(i18n.getFixedT('en'), now);
 /** In these expectations an underscore stands for a no-break space. */
 const shown = (text: string) => text.replaceAll('\u00a0', '_');
-const now = Date.parse('2027-03-01T23:30:00+03:00');
 
 test.each([
   [0, '0_₽'],
@@ -49,11 +49,11 @@ test.each([
   ['2027-03-03T09:00:00+07:00', '3_марта 05:00', '3_March 05:00'],
   ['2026-12-31T09:00:00Z', '31_декабря_2026 12:00', '31_December_2026 12:00'],
 ])('%s is shown by the Moscow calendar', (at, russian, english) => {
-  expect([ru.dayAndTime(at, now), en.dayAndTime(at, now)].map(shown)).toEqual([russian, english]);
+  expect([ru.dayAndTime(at), en.dayAndTime(at)].map(shown)).toEqual([russian, english]);
 });
 
 test('an end at midnight names the last day, and any other end names its time', () => {
-  expect(shown(en.until('2027-03-09T00:00:00+03:00', now))).toBe('until 8_March');
-  expect(shown(ru.until('2028-01-01T00:00:00+03:00', now))).toBe('до 31_декабря');
-  expect(shown(ru.until('2027-03-09T15:00:00+03:00', now))).toBe('до 9_марта, 15:00');
+  expect(shown(en.until('2027-03-09T00:00:00+03:00'))).toBe('until 8_March');
+  expect(shown(ru.until('2028-01-01T00:00:00+03:00'))).toBe('до 31_декабря');
+  expect(shown(ru.until('2027-03-09T15:00:00+03:00'))).toBe('до 9_марта, 15:00');
 });

@@ -24,13 +24,13 @@ export interface Format {
   /** 18:30 */
   time: (at: Instant) => string;
   /** 8 марта, with the year when it is not this one */
-  date: (at: Instant, now?: number) => string;
+  date: (at: Instant) => string;
   /** вчера, сегодня, завтра, or else the date */
-  day: (at: Instant, now?: number) => string;
+  day: (at: Instant) => string;
   /** сегодня 18:30, 8 марта 18:30 */
-  dayAndTime: (at: Instant, now?: number) => string;
+  dayAndTime: (at: Instant) => string;
   /** "до 8 марта" for an end at the midnight that follows it; otherwise with the time */
-  until: (endsAt: Instant, now?: number) => string;
+  until: (endsAt: Instant) => string;
 }
 
 const NO_BREAK = '\u00a0';
@@ -43,21 +43,21 @@ export function groupDigits(value: number): string {
 
 const nearbyDays = ['yesterday', 'today', 'tomorrow'] as const;
 
-/** Takes `t` and reads no global language, so a memoised result cannot outlive a change of it. */
-export function createFormat(t: TFunction, today = serverNow()): Format {
+/** Takes `t` and the time, so that a memoised result cannot outlive its language or its day. */
+export function createFormat(t: TFunction, now = serverNow()): Format {
   const decimal = (figure: string): string => figure.replace('.', t('format.decimalMark'));
   const time: Format['time'] = (at) => moscowClock(at).format('HH:mm');
 
-  const date: Format['date'] = (at, now = today) => {
+  const date: Format['date'] = (at) => {
     const clock = moscowClock(at).locale(t('format.locale'));
     const pattern = clock.year() === moscowClock(now).year() ? 'D MMMM' : 'D MMMM YYYY';
     return clock.format(pattern).replaceAll(' ', NO_BREAK);
   };
 
-  const day: Format['day'] = (at, now = today) => {
+  const day: Format['day'] = (at) => {
     const dayNumber = (instant: Instant): number => Math.floor(+moscowClock(instant) / DAY);
     const word = nearbyDays[dayNumber(at) - dayNumber(now) + 1];
-    return word ? t(word) : date(at, now);
+    return word ? t(word) : date(at);
   };
 
   return {
@@ -74,13 +74,13 @@ export function createFormat(t: TFunction, today = serverNow()): Format {
     time,
     date,
     day,
-    dayAndTime: (at, now) => `${day(at, now)} ${time(at)}`,
-    until: (endsAt, now) =>
+    dayAndTime: (at) => `${day(at)} ${time(at)}`,
+    until: (endsAt) =>
       t('format.until', {
         when:
           time(endsAt) === '00:00'
-            ? date(new Date(endsAt).getTime() - DAY, now)
-            : `${date(endsAt, now)}, ${time(endsAt)}`,
+            ? date(new Date(endsAt).getTime() - DAY)
+            : `${date(endsAt)}, ${time(endsAt)}`,
       }),
   };
 }
