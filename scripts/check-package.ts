@@ -31,8 +31,9 @@ async function checkServes(server: ServerProcess, demo: boolean): Promise<void> 
   const origin = await server.origin();
   assert.deepEqual(JSON.parse(await read(`${origin}/api/health`)), { demo });
   assert.match(await read(`${origin}/api/cities`), /Таганрог/);
-  const script = /<script src="([^"]+)"/.exec(await read(`${origin}/a/deep/link`))?.[1];
-  const assets = (await read(origin + script)).match(/(?<=")\/assets\/[^"]+\.\w+(?=")/g) ?? [];
+  const scripts = (await read(`${origin}/a/deep/link`)).match(/(?<=<script src=")[^"]+/g) ?? [];
+  const code = await Promise.all(scripts.map((script) => read(origin + script)));
+  const assets = code.join().match(/(?<=")\/assets\/[^"]+\.\w+(?=")/g) ?? [];
   assert.ok(assets.length > 0, 'The web app names no fonts');
   for (const asset of assets) await read(origin + asset);
   if (demo) await checkReadsMenus(`${origin}/api`);
