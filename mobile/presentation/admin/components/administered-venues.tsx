@@ -1,4 +1,4 @@
-import { spellPhone, type Venue } from '@yuzhny-stol/contract';
+import { spellPhone, type City, type Venue } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,6 @@ import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { List } from '@/presentation/theme/components/list';
 import { ListRow } from '@/presentation/theme/components/list-row';
 import type { Paging } from '@/presentation/theme/components/more-to-come';
-import { Tag } from '@/presentation/theme/components/tag';
-import { tw } from '@/presentation/theme/lib/tailwind';
 import { useAllCities } from '../hooks/useAdministered';
 
 interface AdministeredVenuesProps {
@@ -28,6 +26,14 @@ export function AdministeredVenues({
   const { t } = useTranslation(['admin', 'menuEditor']);
   const cities = new Map(useAllCities().data?.map((city) => [city.id, city]));
   const rows = venues.map((venue) => ({ venue, city: cities.get(venue.cityId) }));
+
+  // Under the name: beside it, a tag would leave a small phone no room for one word.
+  function describe(venue: Venue, city: City | undefined): string {
+    const place = city?.name ?? spellPhone(venue.phone);
+    if (venue.active && city?.active !== false) return place;
+    return `${place} · ${t(venue.active ? 'venues.cityRetired' : 'venues.inactive')}`;
+  }
+
   return (
     <List
       data={rows}
@@ -53,17 +59,8 @@ export function AdministeredVenues({
       renderItem={({ item: { venue, city } }) => (
         <ListRow
           label={venue.name}
-          hint={city?.name ?? spellPhone(venue.phone)}
+          hint={describe(venue, city)}
           leading={<VenueLogo path={venue.logoUrl} size={48} />}
-          trailing={
-            venue.active && city?.active !== false ? undefined : (
-              <Tag
-                label={t(venue.active ? 'venues.cityRetired' : 'venues.inactive')}
-                tone="warning"
-                style={tw`self-center`}
-              />
-            )
-          }
           onPress={() => router.push(routes.adminVenue({ venueId: venue.id }))}
         />
       )}
