@@ -143,6 +143,18 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/{app,presentation}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(startTransition|useTransition|useDeferredValue)$/]',
+          message: 'FlashList throws after an interrupted render. Use afterPaint or useTrailing.',
+        },
+      ],
+    },
+  },
+  {
     // One import from elsewhere would bring these into the web's first download.
     files: ['mobile/{app,presentation}/**'],
     ignores: [...tests, '**/theme/motion/**', '**/theme/**/{app-frame,bare-input}.tsx'],

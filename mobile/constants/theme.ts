@@ -64,3 +64,6 @@ export const metrics = {
 } as const;
 
 export const floatingShadow = '0 6px 24px #0f172a29';
+
+/** The opacity of what stands in for content that is loading. */
+export const pulse = { from: 0.7, to: 0.3, ms: 800 } as const;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCityId } from '@/presentation/auth/hooks/useMe';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
@@ -9,6 +9,7 @@ import { CompareTray } from '@/presentation/compare/components/compare-tray';
 import { CitySearchField } from '@/presentation/dish-search/components/city-search-field';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
+import { useTrailing } from '@/presentation/theme/hooks/useTrailing';
 import { Screen } from '@/presentation/theme/layout/screen';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useCatalogue } from '@/presentation/venue-facts/hooks/useCatalogue';
@@ -18,7 +19,7 @@ export default function CatalogueRoute(): ReactElement {
   const catalogue = useCatalogue();
   const [typed, setTyped] = useState('');
   // The letters show at once, and the results follow.
-  const search = useDeferredValue(typed.trim());
+  const search = useTrailing(typed.trim());
   return (
     <Screen
       scroll={false}

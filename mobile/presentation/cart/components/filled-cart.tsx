@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { lineKey, type Blocker } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { quantityOf, type CartItem } from '@/core/cart/cart-items';
@@ -58,9 +58,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const { editors, sheets } = useCartSheets(venue.id);
   const list = useRef<FlashListRef<Row>>(null);
   const priced = usePricedCart(cart);
-  // When a quote comes, the list is redrawn in slices that a further tap can cut in between.
-  const listed = useDeferredValue(priced);
-  const { shown, current } = listed;
+  const { shown, current } = priced;
   const blockers = shown?.blockers ?? [];
   const menu = useVenuePage(venue.id).data?.categories;
   const dishes = new Map(menu?.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
@@ -131,7 +129,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
               ))}
               <CartLinks onPickSlot={editors.pickSlot} />
               {shown && !blockers.some(losesLine) && <CartOffers quote={shown} />}
-              <CartReceipt priced={listed} />
+              <CartReceipt priced={priced} />
             </>
           }
         />

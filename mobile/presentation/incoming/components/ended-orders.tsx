@@ -1,5 +1,5 @@
 import { fromMoscowClock, NO_RESPONSE_REASON, type IncomingOrder } from '@yuzhny-stol/contract';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fetchEndedOrders } from '@/core/incoming/services/incoming.service';
@@ -20,6 +20,7 @@ import { Notice } from '@/presentation/theme/components/notice';
 import { SearchField } from '@/presentation/theme/components/search-field';
 import { Skeleton } from '@/presentation/theme/components/skeleton';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
+import { useTrailing } from '@/presentation/theme/hooks/useTrailing';
 import { Screen } from '@/presentation/theme/layout/screen';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { useOpenRows } from '../hooks/useOpenRows';
@@ -67,7 +68,7 @@ export function EndedOrders(): ReactElement {
   const [openIds, toggle] = useOpenRows();
   const daySheet = useSheetFor();
 
-  const number = Number(useDeferredValue(typed));
+  const number = Number(useTrailing(typed));
   const search = number > 0 ? { number } : { day };
   const orders = usePagedQuery({
     queryKey: queryKeys.endedOrders(venueId, search),

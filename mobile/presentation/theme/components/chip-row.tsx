@@ -1,5 +1,6 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useTrailing } from '../hooks/useTrailing';
 import { tw } from '../lib/tailwind';
 import { Chip } from './chip';
 import type { IconName } from './icon';
@@ -36,7 +37,7 @@ export function ChipRow<Value extends string | number | null>({
   const chosen = useRef<View>(null);
 
   // The scrolling waits for the list that the choice redraws, which it would otherwise slow.
-  const settled = useDeferredValue(value);
+  const settled = useTrailing(value);
   useEffect(() => {
     const scrollTo = (x: number): void => scroller.current?.scrollTo({ x: Math.max(0, x - PEEK) });
     if (row.current && chosen.current) chosen.current.measureLayout(row.current, scrollTo);

@@ -1,5 +1,5 @@
 import type { VenuePage } from '@yuzhny-stol/contract';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartPill } from '@/presentation/cart/components/cart-pill';
 import { DishSheet } from '@/presentation/cart/components/dish-sheet';
@@ -7,6 +7,7 @@ import type { DishStart } from '@/presentation/cart/hooks/useDishChoice';
 import { VenueReviews } from '@/presentation/reviews/components/venue-reviews';
 import { useSheetFor } from '@/presentation/shared/hooks/useSheetFor';
 import { SegmentedTabs } from '@/presentation/theme/components/segmented-tabs';
+import { useTrailing } from '@/presentation/theme/hooks/useTrailing';
 import { Screen } from '@/presentation/theme/layout/screen';
 import { MenuSearch } from './menu-search';
 import { VenueBar } from './venue-bar';
@@ -33,7 +34,7 @@ export function VenueScreen({
   const { subject: start, opening, controls, show } = useSheetFor(opensOnDish);
   const [search, setSearch] = useState('');
   // Typing never waits for the results to be drawn.
-  const sought = useDeferredValue(search.trim());
+  const sought = useTrailing(search.trim());
 
   const header = (
     <>
