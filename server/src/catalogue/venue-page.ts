@@ -21,7 +21,7 @@ const loadVenue = venueReader(
         order by ${menuCategories.sort}, ${menuCategories.id}`,
     ),
     dishes: jsonList(dishFields, sql`from ${dishes} where ${dishesOnMenu} order by ${dishes.seq}`),
-    optionGroups: groupsOfVenue(),
+    optionGroups: groupsOfVenue,
   }),
 );
 

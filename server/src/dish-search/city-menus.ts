@@ -8,7 +8,7 @@ import { venues } from '../database/tables/venues';
 import { oncePer } from '../platform/once-per';
 import { weighVenue } from '../quotes/stored-venue';
 import { isListed } from '../venues/venue-rows';
-import { loadMenu } from './load-menu';
+import { loadMenu, loadMenus } from './load-menu';
 import type { IndexedDish, VenueMenu } from './venue-menu';
 
 /** In all cities together. Past it, the city that was searched longest ago is dropped. */
@@ -50,10 +50,10 @@ export class CityMenus {
     const rows = await listedVenues(db).execute({ cityId: this.cityId });
     const listed = new Set(rows.map(({ id }) => id));
     for (const id of this.menus.keys()) if (!listed.has(id)) this.replace(id);
-    for (const id of listed) {
-      const isCurrent = changes.versionOf(`venue:${id}`) <= (this.menus.get(id)?.version ?? -1);
-      if (!isCurrent) this.replace(id, await loadMenu(context, id));
-    }
+    const outdated = [...listed].filter(
+      (id) => changes.versionOf(`venue:${id}`) > (this.menus.get(id)?.version ?? -1),
+    );
+    for await (const menu of loadMenus(context, outdated)) this.replace(menu.venue.row.id, menu);
     this.version = version;
   }
 

@@ -51,14 +51,11 @@ export const groupFields = {
   ),
 };
 
-/** The option groups of the outer query's venue, or those of them that `which` selects. */
-export function groupsOfVenue(which: SQL = sql`true`): SQL<OptionGroup[]> {
-  return jsonList(
-    groupFields,
-    sql`from ${optionGroups}
-      where ${which} and ${optionGroups.venueId} = ${venues.id} order by ${optionGroups.seq}`,
-  );
-}
+/** For a query over `venues`. */
+export const groupsOfVenue: SQL<OptionGroup[]> = jsonList(
+  groupFields,
+  sql`from ${optionGroups} where ${optionGroups.venueId} = ${venues.id} order by ${optionGroups.seq}`,
+);
 
 /** The contract's `pointsCanBuy`, for a query over `dishes`. */
 export const forPoints: SQL<boolean> = sql`(${dishes.available} and ${dishes.pointsPrice} is not null

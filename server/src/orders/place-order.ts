@@ -1,16 +1,15 @@
 import type { Blocker, Order, OrderRequest } from '@yuzhny-stol/contract';
-import { requireNotBlocked } from '../auth/caller';
-import { notSignedIn } from '../auth/users';
 import type { Context } from '../database/context';
 import { brokenRule } from '../database/queries';
-import { found, Refusal } from '../platform/refusal';
+import type { Actor } from '../platform/actor';
+import { Refusal } from '../platform/refusal';
 import { BALANCE_RULE } from '../points/ledger';
-import { buildQuote, judgeCart } from '../quotes/quote-cart';
+import { readPricedVenue } from '../quotes/priced-venue';
+import { buildQuote, judgeCart, readBuyer } from '../quotes/quote-cart';
 import { draftOrder } from './draft-order';
-import { readOrder } from './history';
-import { hashRequest, madeOrder } from './request-hash';
-import { storeOrder } from './store-order';
-import { readSubmitFacts } from './submit-facts';
+import { replayOrRefuse } from './refused-submit';
+import { hashRequest } from './request-hash';
+import { storeOrder, type NewOrder } from './store-order';
 
 const blockerMessages: Record<Blocker['code'], string> = {
   venue_unavailable: 'The venue takes no orders',
@@ -25,68 +24,52 @@ const blockerMessages: Record<Blocker['code'], string> = {
   not_enough_points: 'The balance does not cover the points lines',
 };
 
-/** Another submit committed between our read and our write: it had this key, or took the points. */
-const lostRaces: (string | undefined)[] = ['orders_one_per_key', BALANCE_RULE];
-
-/** Null when the database would not admit one more order of this customer. */
-async function submit(
+/** The order at today's terms, if nothing blocks it and those are the terms that were seen. */
+async function agreeOrder(
   context: Context,
-  userId: string,
-  key: string,
+  actor: Actor,
   request: OrderRequest,
-): Promise<Order | null> {
-  const { db, clock, settings } = context;
-  const now = clock();
-  const facts = await readSubmitFacts(db, { userId, key, cart: request }, now);
-  const { earlier, account, buyer } = facts;
-  if (account.deleted) throw notSignedIn();
-  if (earlier) {
-    if (madeOrder(request, earlier)) return readOrder(db, userId, earlier.id);
-    throw new Refusal('idempotency_conflict', 'This Idempotency-Key was used for another order');
-  }
-  requireNotBlocked(account);
+): Promise<NewOrder> {
+  // From here on the cache is as new as the database, whichever process made the last change.
+  await context.changes.caughtUp();
+  const venue = await readPricedVenue(context, request.venueId);
+  const buyer = await readBuyer(context, actor, request);
+  const now = context.clock();
 
-  const venue = found(facts.venue, 'venue');
   const { receipt, blockers, quoteHash } = judgeCart(venue, buyer, request, now);
   const [blocker] = blockers;
   if (blocker)
     throw new Refusal(blocker.code, blockerMessages[blocker.code], { blockers, ...blocker });
   if (quoteHash !== request.quoteHash) {
-    throw new Refusal(
-      'quote_changed',
-      'The price has changed',
-      buildQuote(venue, buyer, request, now),
-    );
+    const quote = buildQuote(venue, buyer, request, now);
+    throw new Refusal('quote_changed', 'The price has changed', quote);
   }
-
-  const order = draftOrder(userId, venue.row, request, receipt, now);
-  const terms = {
-    idempotencyKey: key,
-    requestHash: hashRequest(request),
-    mostWaiting: settings.waitingOrderLimit,
-  };
-  try {
-    const number = await storeOrder(db, order, terms);
-    return number === null ? null : { number, ...order };
-  } catch (error) {
-    if (!lostRaces.includes(brokenRule(error))) throw error;
-    return submit(context, userId, key, request);
-  }
+  return draftOrder(actor.userId, venue.row, request, receipt, now);
 }
+
+/** Another submit committed while ours was on its way: it had this key, or took the points. */
+const lostRaces: (string | undefined)[] = ['orders_one_per_key', BALANCE_RULE];
 
 /** Places the order at the price that the customer saw, or writes nothing. Safe to repeat. */
 export async function placeOrder(
   context: Context,
-  userId: string,
+  actor: Actor,
   key: string,
   request: OrderRequest,
 ): Promise<Order> {
-  const attempt = (): Promise<Order | null> => submit(context, userId, key, request);
-  // The second reads what got in the way: this key's own order, a deletion or a block.
-  const order = (await attempt()) ?? (await attempt());
-  if (order) return order;
-  const limit = context.settings.waitingOrderLimit;
-  throw new Refusal('too_many_waiting_orders', `At most ${limit} orders may await an answer`, {
-    limit,
-  });
+  const { db, settings } = context;
+  const limit = settings.waitingOrderLimit;
+  try {
+    const order = await agreeOrder(context, actor, request);
+    const terms = { idempotencyKey: key, requestHash: hashRequest(request), mostWaiting: limit };
+    const number = await storeOrder(db, order, terms);
+    if (number !== null) return { number, ...order };
+    throw new Refusal('too_many_waiting_orders', `At most ${limit} orders may await an answer`, {
+      limit,
+    });
+  } catch (error) {
+    if (lostRaces.includes(brokenRule(error))) return placeOrder(context, actor, key, request);
+    if (!(error instanceof Refusal)) throw error;
+    return replayOrRefuse(db, { userId: actor.userId, key, request }, error);
+  }
 }

@@ -20,8 +20,7 @@ export function orderRoutes(serve: Serve, context: Context): void {
   const { db } = context;
   serve(
     endpoints.placeOrder,
-    ({ caller, headers, body }) =>
-      placeOrder(context, caller.userId, headers['idempotency-key'], body),
+    ({ caller, headers, body }) => placeOrder(context, caller, headers['idempotency-key'], body),
     uncached,
   );
   serve(

@@ -26,6 +26,8 @@ const storeStatement = oncePer((db: Database) => {
   const placed = db.$with('placed', { number: orders.number }).as(
     sql`${insertFromJson(orders, 'order')}
       where admit_order(given."userId", ${sql.placeholder('mostWaiting')}, given."createdAt")
+        and not exists(select from ${orders} known
+          where known.user_id = given."userId" and known.idempotency_key = given."idempotencyKey")
       returning *`,
   );
   return db
@@ -47,7 +49,7 @@ interface Submit {
   mostWaiting: number | null;
 }
 
-/** The order's number, or null if its customer is at that limit, or was just deleted or blocked. */
+/** The order's number. Null if the key is known, or the customer is at that limit, deleted or blocked. */
 export async function storeOrder(
   db: Database,
   { lines, ...order }: NewOrder,

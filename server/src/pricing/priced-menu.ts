@@ -12,7 +12,6 @@ export type DishTerms = Pick<
   'id' | 'name' | 'portion' | 'price' | 'pointsPrice' | 'available' | 'optionGroupIds'
 >;
 
-/** A venue's dishes and option groups, or as many of them as one cart needs. */
 export interface MenuTerms {
   dishes: readonly DishTerms[];
   optionGroups: readonly OptionGroup[];

@@ -57,14 +57,17 @@ export function buildQuote(venue: PricedVenue, buyer: Buyer, cart: Cart, now: nu
   };
 }
 
-export async function quoteCart(context: Context, actor: Actor, cart: Cart): Promise<Quote> {
-  const venue = await readPricedVenue(context, cart.venueId);
+export async function readBuyer({ db }: Context, actor: Actor, cart: Cart): Promise<Buyer> {
   const spendsPoints = cart.lines.some((line) => line.paidWithPoints);
-  const buyer = {
-    balance: spendsPoints ? await readBalance(context.db, actor.userId) : 0,
+  return {
+    balance: spendsPoints ? await readBalance(db, actor.userId) : 0,
     ownVenue: actor.operatedVenueIds.includes(cart.venueId),
   };
-  return buildQuote(venue, buyer, cart, context.clock());
+}
+
+export async function quoteCart(context: Context, actor: Actor, cart: Cart): Promise<Quote> {
+  const venue = await readPricedVenue(context, cart.venueId);
+  return buildQuote(venue, await readBuyer(context, actor, cart), cart, context.clock());
 }
 
 /** The quote's money for any cart with this subtotal, ordered for as soon as possible. */
