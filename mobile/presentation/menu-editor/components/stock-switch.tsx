@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QuickEdit, StockChange } from '@/core/menu-editor/quick-edit';
 import { Toggle } from '@/presentation/theme/components/toggle';
+import { useQuickChoice } from '@/presentation/theme/hooks/useQuickChoice';
 
 interface StockSwitchProps extends StockChange {
   venueId: string;
@@ -10,12 +11,15 @@ interface StockSwitchProps extends StockChange {
 
 export function StockSwitch({ onQuickEdit, ...item }: StockSwitchProps): ReactElement {
   const { t } = useTranslation('menuEditor');
+  const [checked, choose] = useQuickChoice(item.available, (available) =>
+    onQuickEdit({ ...item, available }),
+  );
   return (
     <Toggle
       hideLabel
       label={t('inStock', { name: item.name })}
-      checked={item.available}
-      onChange={(available) => onQuickEdit({ ...item, available })}
+      checked={checked}
+      onChange={choose}
     />
   );
 }
