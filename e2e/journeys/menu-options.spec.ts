@@ -33,7 +33,7 @@ test('a size is added once though a reply is lost, and the sizes are edited and 
   signedInPage,
   browserErrors,
 }) => {
-  browserErrors.allow(/ERR_FAILED/);
+  browserErrors.allow(/ERR_FAILED|409/);
   const { venue, stored } = await pizzeria();
   const page = await signedInPage(venue.operator, '/operator/menu');
   await button(page, /^Маргарита/).click();
@@ -42,6 +42,10 @@ test('a size is added once though a reply is lost, and the sizes are edited and 
   await added.getByRole('textbox', { name: 'Цена', exact: true }).fill('590');
   await button(page, 'Сохранить').click();
   await expect(added.getByRole('alert')).toHaveText('Заполните это поле');
+
+  await added.getByRole('textbox', { name: 'Порция' }).fill('25 см');
+  await button(page, 'Сохранить').click();
+  await expect(added.getByRole('alert')).toContainText('в этом размере уже есть');
 
   await added.getByRole('textbox', { name: 'Порция' }).fill('30 см');
   await saveAndLoseReply(page, '**/dish-card');

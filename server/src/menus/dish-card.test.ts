@@ -59,6 +59,35 @@ test('a card is stored as sent, though a colleague has edited one size and delet
   ]);
 });
 
+test('a card cannot repeat a size, of its own or of a namesake in its category', async () => {
+  const venue = await TestVenue.open(server);
+  const refusalOf = (fields: Partial<DishCardDraft>) =>
+    venue.operator.refusal(endpoints.saveDishCard, card(venue, fields));
+  expect(await refusalOf({ sizes: [size('30 см', 590), size('30СМ', 690)] })).toMatchObject({
+    code: 'already_exists',
+    details: { size: 1 },
+  });
+
+  const stored = await venue.dish(590, { name: 'маргарита', portion: '30 см' });
+  expect(await refusalOf({ sizes: [size('30 см', 690)] })).toMatchObject({ details: { size: 0 } });
+  expect((await venue.menu()).dishes).toEqual([stored]);
+
+  const sizes = [size('30 см', 690), { ...size('30 см', 790), weightG: 900 }];
+  await venue.operator.call(
+    endpoints.saveDishCard,
+    card(venue, { sizes, removedIds: [stored.id] }),
+  );
+  expect((await venue.menu()).dishes.map(({ price }) => price)).toEqual([690, 790]);
+});
+
+test('twins added one by one, as the first release allowed, stay and block no other card', async () => {
+  const venue = await TestVenue.open(server);
+  await venue.dish(300, { name: 'Борщ' });
+  await venue.dish(450, { name: 'Борщ' });
+  await venue.operator.call(endpoints.saveDishCard, card(venue, { sizes: [size('30 см', 590)] }));
+  expect((await venue.menu()).dishes.map(({ price }) => price)).toEqual([300, 450, 590]);
+});
+
 test("a card that names another venue's dish changes neither menu", async () => {
   const [venue, other] = [await TestVenue.open(server), await TestVenue.open(server)];
   const foreign = await other.dish(100);

@@ -1,11 +1,11 @@
-import { toIso, type Dish, type DishCardDraft } from '@yuzhny-stol/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { menuNameKey, toIso, type Dish, type DishCardDraft } from '@yuzhny-stol/contract';
+import { and, eq, inArray, notInArray } from 'drizzle-orm';
 import { requireOperatorOf } from '../auth/caller';
 import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { dishes } from '../database/tables/menus';
 import type { Actor } from '../platform/actor';
-import { invalidInput } from '../platform/refusal';
+import { invalidInput, Refusal } from '../platform/refusal';
 import { lockMenu } from './lock-menu';
 import { dishesOf, requireDishesWithinLimit, requireOwnParts } from './menu-checks';
 import { dishFields } from './menu-rows';
@@ -29,6 +29,35 @@ function archiveDishes(tx: Database, venueId: string, ids: string[], now: number
     .set({ archivedAt: toIso(now) })
     .where(and(dishesOf(venueId), inArray(dishes.id, ids)))
     .returning(dishFields);
+}
+
+const labelOf = ({ name, portion, weightG }: Pick<Dish, 'name' | 'portion' | 'weightG'>): string =>
+  [menuNameKey(name), menuNameKey(portion ?? '').replaceAll(' ', ''), weightG].join('\n');
+
+/**
+ * A customer has to tell sizes apart by more than the price. The calls for a single dish take such
+ * twins, as they always have, so those of other cards are let be.
+ */
+async function requireDistinctSizes(
+  tx: Database,
+  venueId: string,
+  categoryId: string,
+  saved: Dish[],
+): Promise<void> {
+  const { name, portion, weightG, id } = dishes;
+  const savedIds = saved.map((size) => size.id);
+  const others = await tx
+    .select({ name, portion, weightG })
+    .from(dishes)
+    .where(and(dishesOf(venueId), eq(dishes.categoryId, categoryId), notInArray(id, savedIds)));
+  const taken = new Set(others.map(labelOf));
+  for (const [index, label] of saved.map(labelOf).entries()) {
+    if (taken.has(label)) {
+      const message = 'The category already has this dish in this size';
+      throw new Refusal('already_exists', message, { size: index });
+    }
+    taken.add(label);
+  }
 }
 
 /**
@@ -59,6 +88,7 @@ export function saveDishCard(
       if (!dish) throw invalidInput({ field: `sizes.${index}.id`, rule: 'other_venue' });
       saved.push(dish);
     }
+    await requireDistinctSizes(tx, venueId, shared.categoryId, saved);
     await requireDishesWithinLimit(tx, venueId);
     return saved;
   });

@@ -2,6 +2,7 @@ import type { DishSizes, VenuePage } from '@yuzhny-stol/contract';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/core/api/api-error';
 import { formResolver } from '@/core/i18n/form-resolver';
 import {
   dishFormSchema,
@@ -41,13 +42,19 @@ export function DishEditor({ venue, sizes, categoryId }: DishEditorProps): React
   const write = useStaffWrite((draft: ParsedDish) =>
     saveDishCard(venue.id, withoutGoneGroups(draft, venue.optionGroups)),
   );
+  function showRefusal(error: Error): void {
+    if (hasErrorCode(error, 'already_exists')) {
+      const portion = `sizes.${Number(error.details.size)}.portion` as const;
+      form.setError(portion, { message: t('size.exists') }, { shouldFocus: true });
+    } else showFieldProblems(form, error);
+  }
   const save = form.handleSubmit((draft) =>
     write.mutate(draft, {
       onSuccess: () => {
         showToast(t('common:saved'), { tone: 'success', detail: draft.name });
         leave();
       },
-      onError: (error) => showFieldProblems(form, error),
+      onError: showRefusal,
     }),
   );
 
