@@ -58,6 +58,28 @@ test('the same file again changes nothing, also when it is sent twice at once', 
   expect(await rowVersions()).toEqual(before);
 });
 
+test('a dish of the menu whose price is left out is reported, and opens no category', async () => {
+  const sheet = (price: string) => [
+    'Название;Цена',
+    'Сеты',
+    'Пир;990',
+    `Дуэт;${price}`,
+    'Трио;890',
+  ];
+  await apply(sheet('590'));
+  const result = await apply(sheet(''));
+  expect(countsOf(result)).toEqual([0, 0, 2, 0]);
+  expect(result.problems).toMatchObject([{ row: 4, name: 'Дуэт', reason: 'no_price' }]);
+});
+
+test('a dish of the menu may become the category of its own kinds', async () => {
+  await apply(['Название;Цена', 'Горячее', 'Пельмени;390']);
+  const result = await preview(['Название;Цена', 'Супы', 'Уха;290', 'Пельмени', 'С бараниной;390']);
+  expect(result.dishes).toContainEqual(
+    expect.objectContaining({ category: 'Пельмени', name: 'С бараниной' }),
+  );
+});
+
 test('a dish keeps its id and all that the file has no column for, and a new size shares it', async () => {
   await apply(menu);
   const [small] = await dishes();

@@ -1,4 +1,9 @@
-import type { ImportOutcome, MenuImport, MenuImportQuery } from '@yuzhny-stol/contract';
+import {
+  menuNameKey,
+  type ImportOutcome,
+  type MenuImport,
+  type MenuImportQuery,
+} from '@yuzhny-stol/contract';
 import { requireOperatorOf } from '../auth/caller';
 import type { Database } from '../database/engine';
 import { lockMenu } from '../menus/lock-menu';
@@ -7,7 +12,7 @@ import { applyPlan } from './apply-plan';
 import { planImport, type PlannedDish } from './plan-import';
 import type { MenuFile } from './read-menu-file';
 import { readInOwnProcess } from './reader-process';
-import { readStoredMenu } from './stored-menu';
+import { readStoredMenu, type StoredMenu } from './stored-menu';
 
 function describePlan(plan: PlannedDish[], { problems, columns }: MenuFile): MenuImport {
   const countOf = (wanted: ImportOutcome): number =>
@@ -34,6 +39,13 @@ function describePlan(plan: PlannedDish[], { problems, columns }: MenuFile): Men
   };
 }
 
+/** A name that is a category's too says nothing about a row. */
+function dishNamesOf({ dishes, categories }: StoredMenu): Set<string> {
+  const names = new Set(dishes.map(({ name }) => menuNameKey(name)));
+  for (const { name } of categories) names.delete(menuNameKey(name));
+  return names;
+}
+
 /** Says what a file would do to the menu and, with `apply`, does all of it or nothing. */
 export async function importMenu(
   db: Database,
@@ -43,12 +55,9 @@ export async function importMenu(
   { apply, markAbsentSoldOut, ...options }: MenuImportQuery,
 ): Promise<MenuImport> {
   requireOperatorOf(actor, venueId);
-  const file = await readInOwnProcess(bytes, options);
-  if (!apply)
-    return describePlan(
-      planImport(file, await readStoredMenu(db, venueId), markAbsentSoldOut),
-      file,
-    );
+  const stored = await readStoredMenu(db, venueId);
+  const file = await readInOwnProcess(bytes, { ...options, knownDishes: dishNamesOf(stored) });
+  if (!apply) return describePlan(planImport(file, stored, markAbsentSoldOut), file);
 
   return db.transaction(async (tx) => {
     await lockMenu(tx, venueId);

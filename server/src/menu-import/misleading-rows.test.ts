@@ -92,6 +92,17 @@ describe('a dish is not taken for', () => {
     ]);
   });
 
+  test.each(['Солянка', 'Ролл с тунцом'])(
+    'a section, as %s at the top of a plain list',
+    async (name) => {
+      expect(await dishesOf(['Название;Цена', name, 'Плов;1', 'Морс;2'])).toEqual([
+        'Плов | 1',
+        'Морс | 2',
+        '2: no_price',
+      ]);
+    },
+  );
+
   test('a section, where sections follow an empty row', async () => {
     const lines = [
       'Название;Цена',
@@ -130,6 +141,18 @@ test.each([
   expect(await dishesOf(lines)).toEqual([
     `${section} | ${above} | 1`,
     `${row.split(';')[0]} | ${below} | 2`,
+  ]);
+});
+
+test.each([
+  ['Супы', 'Борщ'],
+  ['Осень', 'Рагу'],
+  ['Баранина', 'Каре'],
+  ['Пицца', 'Маргарита'],
+  ['Филадельфия', 'Филадельфия лайт'],
+])('%s above %s is a section, though the only one', async (section, dish) => {
+  expect(await dishesOf(['Название;Цена', section, `${dish};1`])).toEqual([
+    `${section} | ${dish} | 1`,
   ]);
 });
 

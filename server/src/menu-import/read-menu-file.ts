@@ -18,7 +18,10 @@ import { readYml } from './formats/read-yml';
 import { notAMenu, unknownFormat } from './not-a-menu';
 import { readSheets } from './tables/read-sheets';
 
-export type ReadingOptions = Pick<MenuImportQuery, 'encoding' | 'columns'>;
+export interface ReadingOptions extends Pick<MenuImportQuery, 'encoding' | 'columns'> {
+  /** The `menuNameKey` of each dish that the venue has, to know one whose price was left out. */
+  knownDishes?: ReadonlySet<string>;
+}
 
 export interface MenuFile {
   dishes: FileDish[];
@@ -29,11 +32,11 @@ export interface MenuFile {
 /** The format is told by the content, since a name says little: `.yml`, `.xml`, `.txt`, none. */
 async function readEntries(
   bytes: Buffer,
-  { encoding, columns = [] }: ReadingOptions,
+  { encoding, columns = [], knownDishes = new Set() }: ReadingOptions,
 ): Promise<Findings<Entry> & Pick<MenuFile, 'columns'>> {
   const choices = new Map(columns.map((choice) => choice.split(':') as [string, MenuColumnField]));
   const start = bytes.toString('latin1', 0, 4);
-  if (start === 'PK\x03\x04') return readSheets(await readXlsx(bytes), choices);
+  if (start === 'PK\x03\x04') return readSheets(await readXlsx(bytes), choices, knownDishes);
   if (start === '\xD0\xCF\x11\xE0') {
     throw notAMenu(
       'old_excel',
@@ -46,10 +49,10 @@ async function readEntries(
   const text = decodeText(bytes, encoding);
   if (/^\s*<[?!a-z]/i.test(text)) return { items: readYml(text), problems: [], columns: [] };
   if (/^\s*(?:\{\s*"|\[\s*\{|\{\\rtf)/.test(text)) throw unknownFormat();
-  return readSheets([readCsv(text)], choices);
+  return readSheets([readCsv(text)], choices, knownDishes);
 }
 
-/** What a file says, with no thought for today's menu. Refuses one that cannot be read without guessing. */
+/** What a file says, not yet compared with today's menu. Refuses one that cannot be read without guessing. */
 export async function readMenuFile(bytes: Buffer, options: ReadingOptions = {}): Promise<MenuFile> {
   const { items, problems, columns } = await readEntries(bytes, options);
   const threeDecimals = items.some(hasThreeDecimals);

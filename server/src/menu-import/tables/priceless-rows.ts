@@ -1,5 +1,12 @@
+import { menuNameKey } from '@yuzhny-stol/contract';
 import type { LoneCell, RowCells } from './row-cells';
-import { namesClassOf, namesMany, soundsLikeDish } from './section-words';
+import {
+  headsItsKind,
+  namesClassOf,
+  namesMany,
+  namesOneDish,
+  soundsLikeDish,
+} from './section-words';
 
 const DISHES_TO_JUDGE_BY = 5;
 
@@ -14,9 +21,13 @@ export class PricelessRows {
   private readonly describesUnderNames: boolean;
   private readonly setsSectionsApart: boolean;
   private readonly marksSections: boolean;
+  private readonly hasOneLoneRow: boolean;
   private readonly places: Map<RowCells, number>;
 
-  constructor(private readonly rows: RowCells[]) {
+  constructor(
+    private readonly rows: RowCells[],
+    private readonly knownDishes: ReadonlySet<string>,
+  ) {
     this.places = new Map(rows.map((row, place) => [row, place]));
     const dishes = rows.filter(hasPrice);
     const underDishes = rows.filter((row) => row.lone && hasPrice(this.beside(row, -1)));
@@ -29,6 +40,7 @@ export class PricelessRows {
     this.describesUnderNames = lists > 1 && lists * 3 > dishes.length;
     this.setsSectionsApart = !isSpaced && afterGaps > 1 && afterGaps * 2 > underDishes.length;
     this.marksSections = firstSection !== undefined && hasMark(firstSection);
+    this.hasOneLoneRow = firstSection === rows.findLast(({ lone }) => lone);
   }
 
   /** Whether a cell under a dish is its description. */
@@ -41,6 +53,17 @@ export class PricelessRows {
   isSectionWithNote(row: RowCells): boolean {
     if (this.hasCategoryCells || /^\d+ ?(?:гр?|мл)?\.?$/.test(row.line('weight'))) return false;
     return namesClassOf(row.line('name'), this.dishesUnder(row));
+  }
+
+  /** The venue has a dish of this name, and the name does not head its own kind as «Пельмени» may. */
+  isKnownDish(row: RowCells): boolean {
+    const name = row.line('name');
+    return this.knownDishes.has(menuNameKey(name)) && !headsItsKind(name, this.dishesUnder(row));
+  }
+
+  /** Whether a name with no section above it is the first dish of a table that has no sections. */
+  opensPlainList(row: RowCells): boolean {
+    return this.hasOneLoneRow && namesOneDish(row.line('name'), this.dishesUnder(row));
   }
 
   /** Whether a name without a price is one more dish of the section. */

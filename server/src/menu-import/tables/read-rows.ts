@@ -62,6 +62,7 @@ class SheetReader {
   constructor(
     private readonly sheet: string | null,
     sheetCategory: string,
+    private readonly knownDishes: ReadonlySet<string>,
     private readonly found: Findings<Entry>,
     private readonly repeatsHeader: boolean,
   ) {
@@ -78,7 +79,7 @@ class SheetReader {
       this.sections.followRows([{ text: title, column: -1 }]);
     }
     this.card = undefined;
-    const priceless = new PricelessRows(rows);
+    const priceless = new PricelessRows(rows, this.knownDishes);
     rows.forEach((row, index) => this.readRow(row, rows[index + 1], priceless));
   }
 
@@ -150,10 +151,10 @@ class SheetReader {
   ): boolean {
     if (isNote(text)) return false;
     if (field !== 'name') return true;
-    if (priceless.hasCategoryCells) return false;
+    if (priceless.hasCategoryCells || priceless.isKnownDish(row)) return false;
     if (inCapitals(text)) return true;
     const above = this.waiting.at(-1)?.text ?? this.sections.category;
-    if (above && priceless.isDish(row, above)) return false;
+    if (above ? priceless.isDish(row, above) : priceless.opensPlainList(row)) return false;
     return !this.hasDishes || this.sections.columns.has(column);
   }
 
@@ -208,10 +209,16 @@ class SheetReader {
 }
 
 /** Adds the entries of one sheet, and its rows that hold no dish, to `found`. */
-export function readRows(runs: Run[], sheetCategory: string, found: Findings<Entry>): void {
+export function readRows(
+  runs: Run[],
+  sheetCategory: string,
+  knownDishes: ReadonlySet<string>,
+  found: Findings<Entry>,
+): void {
   const reader = new SheetReader(
     runs[0]?.tables[0]?.sheet ?? null,
     sheetCategory,
+    knownDishes,
     found,
     runs.length > 1,
   );

@@ -93,6 +93,7 @@ function refuseUnclear(columns: MenuColumn[]): void {
 export function readSheets(
   sheets: Sheet[],
   choices: ReadonlyMap<string, MenuColumnField>,
+  knownDishes: ReadonlySet<string>,
 ): Findings<Entry> & { columns: MenuColumn[] } {
   const filled = sheets.filter(({ rows }) => rows.length > 0);
   const wanted = filled.filter(
@@ -124,7 +125,7 @@ export function readSheets(
     if (menuSheets.includes(sheet)) {
       const own = (bySheet.get(name ?? '') ?? []).sort((a, b) => firstRowOf(a) - firstRowOf(b));
       const namesCategory = menuSheets.length > 1 && name && !namelessSheet.test(name);
-      readRows(own, namesCategory ? name : '', found);
+      readRows(own, namesCategory ? name : '', knownDishes, found);
     } else {
       found.problems.push(
         rowProblem({ sheet: name, row: rows[0]?.number ?? 1, name: '' }, 'skipped_sheet'),

@@ -1,4 +1,4 @@
-import { readDish, splitPortion, type Meaning } from '@yuzhny-stol/contract';
+import { menuNameKey, readDish, splitPortion, type Meaning } from '@yuzhny-stol/contract';
 import { inCapitals } from './sections';
 
 // What the words of a row without a price say of it: a section, a dish or a note.
@@ -34,6 +34,20 @@ export function namesClassOf(text: string, dishes: string[]): boolean {
 function includesKind(section: string, dishes: string[]): boolean {
   const { kind } = meaningOf(section);
   return dishes.some((dish) => meaningOf(dish, section).kind === kind);
+}
+
+/** «Пельмени» above «С мясом», and «Филадельфия» above «Филадельфия лайт». */
+export function headsItsKind(text: string, dishes: string[]): boolean {
+  const start = `${menuNameKey(text)} `;
+  const extending = dishes.filter((dish) => menuNameKey(dish).startsWith(start));
+  return extending.length * 2 > dishes.length || namesClassOf(text, dishes);
+}
+
+/** «Борщ» and «Ролл с тунцом», but not «Супы», «Баранина» or «Осень». */
+export function namesOneDish(text: string, below: string[]): boolean {
+  const meaning = meaningOf(text);
+  const isNamed = meaning.kind !== null && isParticular(meaning);
+  return isNamed && !namesMany(text) && !headsItsKind(text, below);
 }
 
 /** «Чай фруктовый» after «Чай зелёный». */
