@@ -10,8 +10,7 @@ import { useFromNow } from '@/presentation/clock/hooks/useNow';
 import { QueryState } from '@/presentation/shared/components/query-state';
 import { useLiveQuery } from '@/presentation/shared/hooks/useLiveQuery';
 import { showError } from '@/presentation/shared/lib/errors';
-import { VenueSwitcher } from '@/presentation/staff/components/venue-switcher';
-import { WriteButton } from '@/presentation/staff/components/write-button';
+import { VenueListScreen } from '@/presentation/staff/components/venue-list-screen';
 import { useOperatedVenue } from '@/presentation/staff/hooks/useOperatedVenue';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { DayField } from '@/presentation/theme/components/day-field';
@@ -20,7 +19,6 @@ import { FieldNote } from '@/presentation/theme/components/field-note';
 import { List } from '@/presentation/theme/components/list';
 import { ListRow } from '@/presentation/theme/components/list-row';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
-import { Screen } from '@/presentation/theme/layout/screen';
 import { tw } from '@/presentation/theme/lib/tailwind';
 import { DailyChart } from './daily-chart';
 import { StatementSums } from './statement-sums';
@@ -76,20 +74,15 @@ export function StatementScreen(): ReactElement {
   );
 
   return (
-    <Screen
+    <VenueListScreen
       title={t('title')}
-      back
-      scroll={false}
-      toolbar={<VenueSwitcher />}
-      footer={
-        <WriteButton
-          label={t('download')}
-          icon="download-outline"
-          disabled={!!problem}
-          loading={download.isPending}
-          onPress={() => download.mutate()}
-        />
-      }
+      mainButton={{
+        label: t('download'),
+        icon: 'download-outline',
+        disabled: !!problem,
+        loading: download.isPending,
+        onPress: () => download.mutate(),
+      }}
     >
       <List
         data={query.data?.days ?? []}
@@ -105,6 +98,6 @@ export function StatementScreen(): ReactElement {
           />
         )}
       />
-    </Screen>
+    </VenueListScreen>
   );
 }
