@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
 import { RoundButton } from '@/presentation/theme/components/round-button';
-import { wordWithdrawal } from '../lib/withdrawal-text';
+import { wordWithdrawals } from '../lib/withdrawal-text';
 import { useMoves } from '../store/useMoves';
 import { useReadWithdrawals } from '../store/useReadWithdrawals';
 import { useSound } from '../store/useSound';
 import { WarningStrip } from './warning-strip';
 
 const MOVE_NAMED_FOR = 6 * SECOND;
-const WITHDRAWALS_AT_ONCE = 2;
 
 /** Says why orders have left the list, until the operator has read it. */
 function Withdrawals({ withdrawn }: { withdrawn: OrderProgress[] }): ReactElement | null {
@@ -20,13 +19,8 @@ function Withdrawals({ withdrawn }: { withdrawn: OrderProgress[] }): ReactElemen
   const unread = withdrawn.filter(({ id }) => !read.includes(id));
   if (unread.length === 0) return null;
 
-  const lines = unread.slice(0, WITHDRAWALS_AT_ONCE).map((order) => wordWithdrawal(order, t));
-  const others = unread.length - lines.length;
   return (
-    <WarningStrip
-      icon="alert-circle-outline"
-      message={[...lines, ...(others > 0 ? [t('withdrawn.more', { others })] : [])].join('\n')}
-    >
+    <WarningStrip icon="alert-circle-outline" message={wordWithdrawals(unread, t)}>
       <RoundButton
         icon="close"
         label={t('withdrawn.dismiss')}

@@ -12,7 +12,7 @@ import { ListRow } from '@/presentation/theme/components/list-row';
 import { Sheet } from '@/presentation/theme/components/sheet';
 import { showToast } from '@/presentation/theme/components/toast';
 import { useFormat } from '@/presentation/theme/hooks/useFormat';
-import { explainFailure } from '../store/useMoves';
+import { dismissFailure, explainFailure } from '../store/useMoves';
 
 const DELAYS = [10, 20, 30, 60];
 
@@ -29,6 +29,7 @@ export function LateSheet({
     onSuccess: async (moved, dueAt) => {
       await showMoved(moved);
       sheet.onClose();
+      dismissFailure(order);
       showToast(t('done', { number: order.number, time: format.time(dueAt) }), { tone: 'success' });
     },
     onError: (error) => explainFailure(error, order),

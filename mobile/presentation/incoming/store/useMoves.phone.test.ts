@@ -3,15 +3,18 @@ import { act, renderHook } from '@testing-library/react-native';
 import type { IncomingOrder } from '@yuzhny-stol/contract';
 import { Share } from 'react-native';
 import { beginSession } from '@/core/auth/session';
-import { showToast } from '@/presentation/theme/components/toast';
+import { dismissToasts, showToast } from '@/presentation/theme/components/toast';
 import { fakeServer, refusal } from '@/testing/fake-server';
 import { orderIn } from '@/testing/orders';
 import { signedInAs } from '@/testing/signed-in';
 import { useDeliverOnLeaving } from '../hooks/useDeliverOnLeaving';
 import { shareWithCourier } from '../lib/courier-note';
-import { deliverSoon, UNDO_FOR, undoDelivery, useMoves } from './useMoves';
+import { deliverSoon, sendMove, UNDO_FOR, undoDelivery, useMoves } from './useMoves';
 
-jest.mock('@/presentation/theme/components/toast', () => ({ showToast: jest.fn() }));
+jest.mock('@/presentation/theme/components/toast', () => ({
+  showToast: jest.fn(),
+  dismissToasts: jest.fn(),
+}));
 
 const order = orderIn('on_way');
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -84,4 +87,15 @@ test('the courier is given the address, the phone and the sum through the share 
     'Анна, +7 900 000-00-01',
     'Получить наличными: 1 250 ₽, сдача с 2 000 ₽',
   ]);
+});
+
+test('a move that works at the second try takes back the warning about the first', async () => {
+  fakeServer(() => refusal('internal'));
+  await sendMove(order, { status: 'delivered' });
+  const [warning] = jest.mocked(showToast).mock.lastCall!;
+
+  fakeServer(() => ({ data: orderIn('delivered') }));
+  jest.mocked(dismissToasts).mockClear();
+  await sendMove(order, { status: 'delivered' });
+  expect(dismissToasts).toHaveBeenCalledWith(warning);
 });

@@ -6,7 +6,7 @@ import { statusAfterLostRace } from '@/core/orders/lost-race';
 import { haptics } from '@/helpers/haptics';
 import { errorMessage } from '@/presentation/shared/lib/errors';
 import { createSessionStore } from '@/presentation/shared/store/create-session-store';
-import { showToast } from '@/presentation/theme/components/toast';
+import { dismissToasts, showToast } from '@/presentation/theme/components/toast';
 
 type Numbered = Pick<IncomingOrder, 'id' | 'number'>;
 
@@ -41,11 +41,17 @@ export function explainFailure(error: unknown, { number }: Numbered): void {
   void pollIncoming();
 }
 
+/** After a second try has worked, the doubt about the first would only mislead. */
+export function dismissFailure({ number }: Numbered): void {
+  dismissToasts(i18n.t('incoming:notMoved', { number }));
+}
+
 export async function sendMove(order: Numbered, request: MoveRequest): Promise<void> {
   setStage(order.id, 'sending');
   try {
     const moved = await moveOrder(order.id, request);
     haptics.success();
+    dismissFailure(order);
     await showMoved(moved);
     useMoves.setState({ last: { number: moved.number, status: moved.status } });
   } catch (error) {
