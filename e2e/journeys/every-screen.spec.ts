@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { endpoints } from '@yuzhny-stol/contract';
 import type { Actor } from '../support/api';
 import * as arrange from '../support/arrange';
+import { test as onOwnServer } from '../support/clocked-service';
 import { expect, test } from '../support/fixtures';
 import { enlargeText, smallPhone } from '../support/layout-audit';
 import { auditScreens, type Language } from '../support/screen-audit';
@@ -34,13 +35,13 @@ async function arrangeWorld() {
   await arrange.newPromotion(venue, { title: OFFER, type: 'percent', value: 10, minOrder: 1000 });
   await arrange.newPromotion(venue, { title: 'Курьер', type: 'free_delivery', minOrder: 2000 });
 
-  const customer = await arrange.newCustomer(city);
+  const customer = await arrange.newCustomer(city, 'Александра Константинова');
   const order = () => arrange.newOrder(customer, venue, [{ dishId: venue.dishes.roll.id }]);
   const [reviewed, delivered] = await Promise.all([order(), order(), order()]);
   await Promise.all([arrange.deliver(venue, reviewed), arrange.deliver(venue, delivered)]);
   const body = { orderId: reviewed.id, stars: 3, text: REVIEW };
   await customer.call(endpoints.postReview, { body });
-  return { venue, customer, delivered };
+  return { city, venue, customer, delivered };
 }
 
 async function tickBoth(page: Page) {
@@ -134,10 +135,14 @@ const tours: Record<
     ],
   },
   administrator: {
-    user: arrange.administrator,
+    async user({ city }) {
+      const admin = await arrange.administrator();
+      await admin.call(endpoints.editMe, { body: { cityId: city.id } });
+      return admin;
+    },
     stops: [
       { route: '/work', shows: /^(Города|Cities)$/ },
-      { route: '/admin/venues', shows: /Краснодар|Город \d/ },
+      { route: '/admin/venues', shows: VENUE },
       {
         route: '/admin/venue',
         address: ({ venue }) => `/admin/venue?venueId=${venue.id}`,
@@ -151,7 +156,7 @@ const tours: Record<
       },
       { route: '/admin/legal', shows: /^(Поддержка|Support)$/ },
       { route: '/admin/cities', shows: 'Таганрог' },
-      { route: '/admin/reviews', shows: /^(Скрыть|Hide)/ },
+      { route: '/admin/reviews', shows: REVIEW },
     ],
   },
 };
@@ -182,33 +187,41 @@ const readers: { language: Language; largeText: boolean }[] = [
   { language: 'en', largeText: false },
 ];
 
+const besideOthers = test.extend<{ world: World }>({
+  world: async ({}, use) => use(await arrangeWorld()),
+});
+// The administrator's lists hold everyone's data, so theirs is a server with this world alone on it.
+const alone = onOwnServer.extend<object, { world: World }>({
+  world: [async ({ service: _started }, use) => use(await arrangeWorld()), { scope: 'worker' }],
+});
+
 for (const { language, largeText } of readers) {
   for (const [role, { user, stops }] of Object.entries(tours)) {
-    test(`the ${role}'s screens are whole and accessible in ${language}${largeText ? ', in large text' : ''}`, async ({
-      signedInPage,
-      context,
-    }) => {
-      const world = await arrangeWorld();
-      const actor = await user(world);
-      const page = actor ? await signedInPage(actor, 'about:blank') : await context.newPage();
-      const listFaults = await auditScreens(page, language);
-      if (largeText) await enlargeText(page);
-      await page.addInitScript(
-        (saved) => localStorage.setItem('memory/device/preferences', saved),
-        JSON.stringify({ version: 1, state: { language } }),
-      );
+    const tour = role === 'administrator' ? alone : besideOthers;
+    tour(
+      `the ${role}'s screens are whole and accessible in ${language}${largeText ? ', in large text' : ''}`,
+      async ({ signedInPage, context, world }) => {
+        const actor = await user(world);
+        const page = actor ? await signedInPage(actor, 'about:blank') : await context.newPage();
+        const listFaults = await auditScreens(page, language);
+        if (largeText) await enlargeText(page);
+        await page.addInitScript(
+          (saved) => localStorage.setItem('memory/device/preferences', saved),
+          JSON.stringify({ version: 1, state: { language } }),
+        );
 
-      for (const [index, { route, address, shows, andThen }] of stops.entries()) {
-        await test.step(route, async () => {
-          const to = address?.(world) ?? route;
-          await (index === 0 ? page.goto(to) : moveTo(page, to));
-          await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
-          expect.soft(await listFaults(), `faults of ${to}`).toEqual([]);
-          await andThen?.(page);
-        });
-      }
-      await expect(page.locator('html')).toHaveAttribute('lang', language);
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
-    });
+        for (const [index, { route, address, shows, andThen }] of stops.entries()) {
+          await test.step(route, async () => {
+            const to = address?.(world) ?? route;
+            await (index === 0 ? page.goto(to) : moveTo(page, to));
+            await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
+            expect.soft(await listFaults(), `faults of ${to}`).toEqual([]);
+            await andThen?.(page);
+          });
+        }
+        await expect(page.locator('html')).toHaveAttribute('lang', language);
+        await page.unrouteAll({ behavior: 'ignoreErrors' });
+      },
+    );
   }
 }

@@ -10,7 +10,7 @@ export function UserIdentity({ user }: { user: AdministeredUser }): ReactElement
   const { t } = useTranslation('users');
   const { name, phone, role, blocked } = user;
   return (
-    <View style={tw`gap-2`}>
+    <View style={tw`shrink gap-2`}>
       <View>
         <AppText weight="medium">{name ?? t(phone ? 'notSignedIn' : 'deleted')}</AppText>
         {phone ? (
