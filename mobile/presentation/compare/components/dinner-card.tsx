@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import type { Course, Swap } from '@/core/compare/dinner';
 import { canGoToCart, dinnerColumn } from '@/core/compare/priced-column';
+import { useTextRoom } from '@/presentation/cart/hooks/useTextRoom';
 import { VenueLogo } from '@/presentation/shared/components/venue-logo';
 import { AppText } from '@/presentation/theme/components/app-text';
 import { Button } from '@/presentation/theme/components/button';
@@ -38,34 +39,38 @@ export interface DinnerCardProps {
   onOrder: () => void;
 }
 
-function Heading({ dinner, difference }: DinnerCardProps): ReactElement {
-  const format = useFormat();
-  const { venue, quote, readiness } = dinner;
-  // A smaller pizza costs less, but that is no saving until the customer accepts it.
-  const saves = difference !== null && difference < 0 && readiness !== 'stand_ins';
+function VenueLink({ venue }: Pick<Dinner, 'venue'>): ReactElement {
   return (
-    <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2`}>
-      <Tap
-        role="link"
-        onPress={() => router.push(routes.venue(venue.id))}
-        style={tw`shrink grow basis-48 flex-row items-center gap-2.5 rounded-xl`}
-      >
-        <VenueLogo path={venue.logoUrl} size={48} />
-        <View style={tw`flex-1`}>
-          <AppText weight="semibold">{venue.name}</AppText>
-          <Rating venue={venue} />
-        </View>
-      </Tap>
-      <View style={tw`ml-auto items-end`}>
-        <AppText variant="subheading" role="none" weight="semibold">
-          {format.roubles(quote.total)}
-        </AppText>
-        {difference ? (
-          <AppText variant="detail" weight="medium" tone={saves ? 'success' : 'muted'}>
-            {`${difference > 0 ? '+' : ''}${format.roubles(difference)}`}
-          </AppText>
-        ) : null}
+    <Tap
+      role="link"
+      onPress={() => router.push(routes.venue(venue.id))}
+      style={tw`shrink grow basis-48 flex-row items-center gap-2.5 rounded-xl`}
+    >
+      <VenueLogo path={venue.logoUrl} size={48} />
+      <View style={tw`flex-1`}>
+        <AppText weight="semibold">{venue.name}</AppText>
+        <Rating venue={venue} />
       </View>
+    </Tap>
+  );
+}
+
+/** Beside the venue's name where both fit, and else in one line under it. */
+function Total({ dinner, difference }: DinnerCardProps): ReactElement {
+  const wide = useTextRoom() === 'wide';
+  const format = useFormat();
+  // A smaller pizza costs less, but that is no saving until the customer accepts it.
+  const saves = difference !== null && difference < 0 && dinner.readiness !== 'stand_ins';
+  return (
+    <View style={wide ? tw`ml-auto items-end` : tw`w-full flex-row items-baseline gap-2`}>
+      <AppText variant="subheading" role="none" weight="semibold">
+        {format.roubles(dinner.quote.total)}
+      </AppText>
+      {difference ? (
+        <AppText variant="detail" weight="medium" tone={saves ? 'success' : 'muted'}>
+          {`${difference > 0 ? '+' : ''}${format.roubles(difference)}`}
+        </AppText>
+      ) : null}
     </View>
   );
 }
@@ -82,7 +87,10 @@ export function DinnerCard(props: DinnerCardProps): ReactElement {
 
   return (
     <Card role="group" aria-label={venue.name} variant={cheapest ? 'selected' : 'outlined'}>
-      <Heading {...props} />
+      <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-2`}>
+        <VenueLink venue={venue} />
+        <Total {...props} />
+      </View>
       <View style={tw`flex-row flex-wrap gap-1.5`}>
         {cheapest && <Tag tone="success" icon="trophy" label={t('elsewhere.cheapest')} />}
         {isCart && <Tag tone="accent" icon="basket-outline" label={t('elsewhere.yourCart')} />}
