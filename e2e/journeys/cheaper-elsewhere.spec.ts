@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { endpoints } from '@yuzhny-stol/contract';
 import { cell, compareTray, expectColumns } from '../support/compare';
 import { expect, test } from '../support/fixtures';
-import { checkOut, fillCart, receiptRow } from '../support/ordering';
+import { checkOut, fillCart, openCheckout, receiptRow } from '../support/ordering';
 import { pizzaStreet } from '../support/pizza-street';
 
 const card = (page: Page, { name }: { name: string }) =>
@@ -34,11 +34,19 @@ test('one tap finds the same dinner for less, and one more orders it at that tot
   const order = page.getByRole('button', { name: /^Заказать выгоднее .*Печь$/ });
   await expect(order).toContainText('1 654 ₽');
   await order.click();
-  await page.getByRole('button', { name: 'Вернуть', exact: true }).click();
+  const undo = page.getByRole('button', { name: 'Вернуть', exact: true });
+  await expect(undo).toBeInViewport();
+  await undo.click();
   await expect(receiptRow(page, 'Итого')).toContainText('1 950 ₽');
 
   await ask(page);
   await order.click();
+  await expect(undo).toBeVisible();
+  await openCheckout(page);
+  await page.goBack();
+  await expect(receiptRow(page, 'Итого')).toContainText('1 654 ₽');
+  await expect(undo).toBeHidden();
+
   const placed = await customer.call(endpoints.order, { params: { id: await checkOut(page) } });
   expect(placed).toMatchObject({ venueId: stove.id, total: 1654 });
 });

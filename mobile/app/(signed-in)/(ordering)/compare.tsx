@@ -13,6 +13,7 @@ import { DepartureNotice } from '@/presentation/compare/components/departure-not
 import { DinnerTable } from '@/presentation/compare/components/dinner-table';
 import { ModeTabs, type CompareMode } from '@/presentation/compare/components/mode-tabs';
 import { OrderBar } from '@/presentation/compare/components/order-bar';
+import { ReplacedDinnerRow } from '@/presentation/compare/components/replaced-dinner-row';
 import { TermsTable } from '@/presentation/compare/components/terms-table';
 import { useComparedVenues } from '@/presentation/compare/hooks/useComparedVenues';
 import { useRoomToPin } from '@/presentation/compare/hooks/useRoomToPin';
@@ -79,6 +80,7 @@ export default function CompareRoute(): ReactElement {
       scrollRef={scroller}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <ReplacedDinnerRow />
       <DepartureNotice unlisted={compared.unlisted} />
       <QueryState query={compared}>
         {() =>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useWayToCatalogue } from '@/presentation/shared/hooks/useWayToCatalogue';
 import { EmptyState } from '@/presentation/theme/components/empty-state';
 import { Screen } from '@/presentation/theme/layout/screen';
-import { useRemovedLine } from '../store/useRemovedLine';
+import { useCartUndo } from '../store/useCartUndo';
 import { RemovedLineRow } from './removed-line-row';
 
 export function EmptyCart({ title, notice }: { title: string; notice?: ReactNode }): ReactElement {
   const { t } = useTranslation('cart');
   const toCatalogue = useWayToCatalogue();
-  const { removed } = useRemovedLine();
+  const { removed } = useCartUndo();
   return (
     <Screen title={title} back>
       {notice}

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { lineKey, type Blocker } from '@yuzhny-stol/contract';
 import { router } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routes } from '@/constants/routes';
 import { quantityOf, type CartItem } from '@/core/cart/cart-items';
@@ -17,7 +17,7 @@ import { usePricedCart } from '../hooks/usePricedCart';
 import { useTrailingCart } from '../hooks/useTrailingCart';
 import { askToClearCart } from '../lib/cart-actions';
 import type { CartVenue } from '../store/useCart';
-import { useRemovedLine, type RemovedLine } from '../store/useRemovedLine';
+import { useCartUndo, type RemovedLine } from '../store/useCartUndo';
 import { BlockerNotice } from './blocker-notice';
 import { CartChanges } from './cart-changes';
 import { CartLinks } from './cart-links';
@@ -25,6 +25,7 @@ import { CartOffers } from './cart-offers';
 import { CartReceipt } from './cart-receipt';
 import { CartFactsContext, CartRow } from './cart-row';
 import { CartStatus } from './cart-status';
+import { MovedCartRow } from './moved-cart-row';
 import { OtherCityNotice } from './other-city-notice';
 import { RemovedLineRow } from './removed-line-row';
 import { TotalButton } from './total-button';
@@ -54,7 +55,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const { t } = useTranslation('cart');
   const online = useOnline();
   const cart = useTrailingCart();
-  const { removed } = useRemovedLine();
+  const { removed, moved } = useCartUndo();
   const { editors, sheets } = useCartSheets(venue.id);
   const list = useRef<FlashListRef<Row>>(null);
   const priced = usePricedCart(cart);
@@ -62,6 +63,11 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
   const blockers = shown?.blockers ?? [];
   const menu = useVenuePage(venue.id).data?.categories;
   const dishes = new Map(menu?.flatMap((section) => section.dishes).map((dish) => [dish.id, dish]));
+
+  // The link that moves a dinner lies below the lines, so Cart was left scrolled down.
+  useEffect(() => {
+    if (moved) list.current?.scrollToTop();
+  }, [moved]);
 
   return (
     <Screen
@@ -98,6 +104,7 @@ export function FilledCart({ venue, notice }: FilledCartProps): ReactElement {
           ListHeaderComponent={
             <>
               {notice}
+              <MovedCartRow />
               <OtherCityNotice />
               <CartChanges
                 priced={priced}

@@ -1,27 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { dishTitle } from '@/core/receipt/line-words';
-import { AppText } from '@/presentation/theme/components/app-text';
-import { Button } from '@/presentation/theme/components/button';
-import { tw } from '@/presentation/theme/lib/tailwind';
+import { UndoRow } from '@/presentation/shared/components/undo-row';
 import { putBack } from '../lib/cart-actions';
-import type { RemovedLine } from '../store/useRemovedLine';
+import type { RemovedLine } from '../store/useCartUndo';
 
-/** Stands where the line stood. A toast would cover the notices that the removal brings. */
+/** Stands where the line stood. */
 export function RemovedLineRow({ removed }: { removed: RemovedLine }): ReactElement {
   const { t } = useTranslation('cart');
-  const { name, portion } = removed.item;
-  return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={tw`flex-row flex-wrap items-center justify-between gap-2 rounded-3xl bg-surface py-2 pl-4 pr-2`}
-    >
-      <AppText variant="detail" tone="muted" style={tw`shrink`}>
-        {t('removed', { name: dishTitle(name, portion) })}
-      </AppText>
-      <Button label={t('undo')} variant="outline" size="small" onPress={() => putBack(removed)} />
-    </View>
-  );
+  const name = dishTitle(removed.item.name, removed.item.portion);
+  return <UndoRow message={t('removed', { name })} onUndo={() => putBack(removed)} />;
 }

@@ -15,11 +15,11 @@ import { haptics } from '@/helpers/haptics';
 import { confirm } from '@/presentation/theme/components/confirm-dialog';
 import { showToast } from '@/presentation/theme/components/toast';
 import { emptyCart, useCart, type CartState, type CartVenue } from '../store/useCart';
-import { forgetRemovedLine, useRemovedLine, type RemovedLine } from '../store/useRemovedLine';
+import { forgetCartUndo, useCartUndo, type RemovedLine } from '../store/useCartUndo';
 
 export function clearCart(): void {
   useCart.setState(emptyCart);
-  forgetRemovedLine();
+  forgetCartUndo();
 }
 
 export function setCartItems(items: CartItem[]): void {
@@ -41,7 +41,7 @@ async function replaceCart({ id, name }: CartVenue, next: CartState): Promise<bo
     if (!agreed) return false;
   }
   useCart.setState({ ...next, venue: { id, name } });
-  forgetRemovedLine();
+  forgetCartUndo();
   return true;
 }
 
@@ -56,6 +56,11 @@ export function replaceCartWithQuote(
 ): Promise<boolean> {
   const asQuoted = afterSeeing({ items: itemsOfReceipt(quote), declineGift, seen: null }, quote);
   return replaceCart(venue, { ...asQuoted, venue, scheduledAt });
+}
+
+export function restoreCart(cart: CartState): void {
+  useCart.setState(cart);
+  forgetCartUndo();
 }
 
 /** Cuts the cart down to these items, whose quote the customer has seen. */
@@ -109,12 +114,12 @@ export function removeFromCart(line: LineIdentity): void {
   const item = cartBefore.items[place];
   if (!item) return;
   setCartQuantity(item, 0);
-  useRemovedLine.setState({ removed: { item, place, cartBefore } });
+  useCartUndo.setState({ removed: { item, place, cartBefore } });
 }
 
 export function putBack({ item, place, cartBefore }: RemovedLine): void {
   const { items } = useCart.getState();
-  forgetRemovedLine();
+  useCartUndo.setState({ removed: null });
   if (items.length === 0) useCart.setState({ ...cartBefore, items: [item] });
   else if (quantityOf(items, item) === 0) {
     setCartItems([...items.slice(0, place), item, ...items.slice(place)]);

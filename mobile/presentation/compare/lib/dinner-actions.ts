@@ -6,7 +6,8 @@ import { i18n } from '@/core/i18n/i18n';
 import { haptics } from '@/helpers/haptics';
 import { confirm } from '@/presentation/theme/components/confirm-dialog';
 import { showToast } from '@/presentation/theme/components/toast';
-import { useComparison, type TickedVenue } from '../store/useComparison';
+import { useComparison, type ComparisonState, type TickedVenue } from '../store/useComparison';
+import { forgetReplacedComparison, useReplacedComparison } from '../store/useReplacedComparison';
 
 export function addToDinner(dish: NamedDish): void {
   const dinner = withDish(useComparison.getState().dinner, dish);
@@ -40,11 +41,14 @@ export function openInTable(venues: readonly TickedVenue[], dinner: Course[]): v
   const before = useComparison.getState();
   const ticked = venues.map(({ id, name, logoUrl }) => ({ id, name, logoUrl }));
   useComparison.setState({ ticked, dinner, departed: [] });
+  const losesDishes = before.dinner.some(
+    ({ dishId }) => !dinner.some((course) => course.dishId === dishId),
+  );
+  if (losesDishes) useReplacedComparison.setState({ before });
   router.push({ pathname: routes.compare, params: { mode: 'dinner' } });
+}
 
-  if (before.dinner.every(({ dishId }) => dinner.some((course) => course.dishId === dishId)))
-    return;
-  showToast(i18n.t('compare:dinner.replaced'), {
-    action: { label: i18n.t('compare:undo'), onPress: () => useComparison.setState(before) },
-  });
+export function restoreComparison(comparison: ComparisonState): void {
+  useComparison.setState(comparison);
+  forgetReplacedComparison();
 }

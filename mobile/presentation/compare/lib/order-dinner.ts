@@ -7,8 +7,8 @@ import { dishTitle } from '@/core/receipt/line-words';
 import { haptics } from '@/helpers/haptics';
 import { clearCart, replaceCartWithQuote } from '@/presentation/cart/lib/cart-actions';
 import { useCart } from '@/presentation/cart/store/useCart';
+import { useCartUndo } from '@/presentation/cart/store/useCartUndo';
 import { confirm } from '@/presentation/theme/components/confirm-dialog';
-import { showToast } from '@/presentation/theme/components/toast';
 
 /** Asks before a dish is left out, or another is put in its place. */
 async function agreesToChanges({ matches }: Dinner, courses: readonly Course[]): Promise<boolean> {
@@ -43,13 +43,10 @@ export async function orderFromTable(dinner: Dinner, courses: readonly Course[])
 /** Replacing the cart is what was asked for here, so there is no question, but a way back. */
 export async function moveCartTo(dinner: Dinner, courses: readonly Course[]): Promise<void> {
   if (!(await agreesToChanges(dinner, courses))) return;
-  const before = useCart.getState();
+  const cartBefore = useCart.getState();
   clearCart();
-  await fillCart(dinner, before.scheduledAt);
+  await fillCart(dinner, cartBefore.scheduledAt);
+  useCartUndo.setState({ moved: { cartBefore, venueName: dinner.venue.name } });
   haptics.success();
   router.dismissTo(routes.cart);
-  showToast(i18n.t('compare:elsewhere.moved', { venue: dinner.venue.name }), {
-    tone: 'success',
-    action: { label: i18n.t('compare:undo'), onPress: () => useCart.setState(before) },
-  });
 }
