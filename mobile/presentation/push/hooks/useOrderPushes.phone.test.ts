@@ -146,15 +146,16 @@ test('with the permission denied, the move is shown inside the app', async () =>
 });
 
 test.each([
-  ['/orders', 'Открыть'],
-  ['/order/order', undefined],
-])('on %s the button of the toast is %s', async (pathname, label) => {
+  ['/orders', ['Открыть']],
+  ['/order/order', []],
+])('on %s the toasts of a move have the buttons %j', async (pathname, labels) => {
   allowNotifications(false);
   jest.mocked(usePathname).mockReturnValue(pathname);
   await launch(progressOf('submitted'));
   await moveTo(progressOf('accepted'));
 
-  expect(jest.mocked(showToast).mock.lastCall![1]!.action?.label).toBe(label);
+  const toasts = jest.mocked(showToast).mock.calls;
+  expect(toasts.map(([, options]) => options?.action?.label)).toEqual(labels);
 });
 
 test('a tap opens the order, also when it is what launched the app', async () => {

@@ -13,7 +13,7 @@ export interface Announcement {
   title: string;
   body: string;
   tone: Tint;
-  /** The order's own screen is open, so there is nowhere to lead. */
+  /** The order's own screen is open. */
   onScreen: boolean;
 }
 
@@ -50,6 +50,8 @@ export function openOrder(id: string): void {
 }
 
 export function announceInApp({ orderId, title, body, tone, onScreen }: Announcement): void {
+  // That screen says the same in its banner, which is just where a toast would lie.
+  if (onScreen) return;
   const action = { label: i18n.t('orders:push.open'), onPress: () => openOrder(orderId) };
-  showToast(title, { tone, detail: body, action: onScreen ? undefined : action });
+  showToast(title, { tone, detail: body, action });
 }
