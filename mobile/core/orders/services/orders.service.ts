@@ -8,7 +8,7 @@ export function fetchOrders(
   return send(endpoints.orders, { query, signal });
 }
 
-export function fetchOrder(id: string, signal: AbortSignal): Promise<Order> {
+export function fetchOrder(id: string, signal?: AbortSignal): Promise<Order> {
   return send(endpoints.order, { params: { id }, signal });
 }
 

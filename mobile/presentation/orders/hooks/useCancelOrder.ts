@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { comesAfter, type Order } from '@yuzhny-stol/contract';
 import { useTranslation } from 'react-i18next';
+import { cancelAndConfirm } from '@/core/orders/cancel-order';
 import { renewAfterMove, shareOrder } from '@/core/orders/order-cache';
 import { statusAfterLostRace } from '@/core/orders/lost-race';
-import { cancelOrder } from '@/core/orders/services/orders.service';
 import { showError } from '@/presentation/shared/lib/errors';
 import { confirm } from '@/presentation/theme/components/confirm-dialog';
 import { showToast } from '@/presentation/theme/components/toast';
@@ -11,7 +11,7 @@ import { showToast } from '@/presentation/theme/components/toast';
 export function useCancelOrder(order: Order): { cancel: () => void; cancelling: boolean } {
   const { t } = useTranslation('orders', { keyPrefix: 'cancel' });
   const mutation = useMutation({
-    mutationFn: cancelOrder,
+    mutationFn: cancelAndConfirm,
     onSuccess: shareOrder,
     onError: (error) => {
       const status = statusAfterLostRace(error);
