@@ -105,7 +105,7 @@ test('sizes, options, a points dish and a promotion have one total, up to the po
   await deliver(venue, { id });
   await page.goto('/orders');
   await expect(page.getByRole('article')).toHaveText(
-    /Пепперони, 30 см \(Сырный борт, Халапеньо, Тонкое\)\s×\s2.*\+98\sбаллов1\s977\s₽/,
+    /Пепперони, 30\sсм \(Сырный борт, Халапеньо, Тонкое\)\s×\s2.*\+98\sбаллов1\s977\s₽/,
   );
   expect(await customer.call(endpoints.me)).toMatchObject({ pointsBalance: 1000 - 600 + 98 });
 });

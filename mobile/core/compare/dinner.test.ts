@@ -11,7 +11,7 @@ test('a dish that is added again becomes one more of it, as far as a cart holds'
   expect(withDish([course], prawns)?.[1]).toEqual({
     id: 2,
     dishId: 'prawns',
-    title: 'Цезарь с креветками, 250 г',
+    title: 'Цезарь с креветками, 250\u00a0г',
     qty: 1,
   });
 });
@@ -35,7 +35,7 @@ test('a row that no column serves any longer is about the picked dish', () => {
   expect(withColumnSwap(withOptions, 'a', prawns, [theirPrawns, null])).toEqual({
     id: 1,
     dishId: 'prawns',
-    title: 'Цезарь с креветками, 250 г',
+    title: 'Цезарь с креветками, 250\u00a0г',
     qty: 2,
     picks: { a: 'prawns', b: 'their-prawns' },
   });

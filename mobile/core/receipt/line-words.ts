@@ -1,8 +1,8 @@
 import type { ReceiptLine } from '@yuzhny-stol/contract';
 
-/** «Пепперони, 30 см» */
+/** «Пепперони, 30 см». A line never breaks between a number and its unit. */
 export function dishTitle(name: string, portion: string | null): string {
-  return portion ? `${name}, ${portion}` : name;
+  return portion ? `${name}, ${portion.replace(/(\d) /g, '$1\u00a0')}` : name;
 }
 
 export function lineTitle(line: Pick<ReceiptLine, 'nameSnapshot' | 'portion'>): string {
