@@ -29,11 +29,11 @@ async function saveAndLoseReply(page: Page, url: string): Promise<void> {
   await expect(page.getByRole('alert')).toBeVisible();
 }
 
+test.beforeEach(({ browserErrors }) => browserErrors.allow(/ERR_FAILED|409/));
+
 test('a size is added once though a reply is lost, and the sizes are edited and removed together', async ({
   signedInPage,
-  browserErrors,
 }) => {
-  browserErrors.allow(/ERR_FAILED|409/);
   const { venue, stored } = await pizzeria();
   const page = await signedInPage(venue.operator, '/operator/menu');
   await button(page, /^Маргарита/).click();
@@ -48,6 +48,7 @@ test('a size is added once though a reply is lost, and the sizes are edited and 
   await expect(added.getByRole('alert')).toContainText('в этом размере уже есть');
 
   await added.getByRole('textbox', { name: 'Порция' }).fill('30 см');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await saveAndLoseReply(page, '**/dish-card');
   await fillIn(page, { Название: 'Маргарита с базиликом' });
   await button(page, 'Сохранить').click();
@@ -69,9 +70,7 @@ test('a size is added once though a reply is lost, and the sizes are edited and 
 
 test('a group is made once for a whole category, and one switch sells an option out', async ({
   signedInPage,
-  browserErrors,
 }) => {
-  browserErrors.allow(/ERR_FAILED|409/);
   const { venue, stored } = await pizzeria();
   const page = await signedInPage(venue.operator, '/operator/menu');
   await button(page, 'Добавки').click();

@@ -46,6 +46,8 @@ export function DishEditor({ venue, sizes, categoryId }: DishEditorProps): React
     if (hasErrorCode(error, 'already_exists')) {
       const portion = `sizes.${Number(error.details.size)}.portion` as const;
       form.setError(portion, { message: t('size.exists') }, { shouldFocus: true });
+      // Or the save bar would go on reporting it after the field is mended.
+      write.reset();
     } else showFieldProblems(form, error);
   }
   const save = form.handleSubmit((draft) =>
