@@ -95,10 +95,11 @@ describe('a dish is not taken for', () => {
   test.each(['Солянка', 'Ролл с тунцом'])(
     'a section, as %s at the top of a plain list',
     async (name) => {
-      expect(await dishesOf(['Название;Цена', name, 'Плов;1', 'Морс;2'])).toEqual([
+      expect(await dishesOf(['Название;Цена', name, 'Плов;1', 'Уха;—', 'Морс;2'])).toEqual([
         'Плов | 1',
         'Морс | 2',
         '2: no_price',
+        '4: no_price',
       ]);
     },
   );

@@ -21,7 +21,7 @@ export class PricelessRows {
   private readonly describesUnderNames: boolean;
   private readonly setsSectionsApart: boolean;
   private readonly marksSections: boolean;
-  private readonly hasOneLoneRow: boolean;
+  private readonly hasOneBareName: boolean;
   private readonly places: Map<RowCells, number>;
 
   constructor(
@@ -40,7 +40,7 @@ export class PricelessRows {
     this.describesUnderNames = lists > 1 && lists * 3 > dishes.length;
     this.setsSectionsApart = !isSpaced && afterGaps > 1 && afterGaps * 2 > underDishes.length;
     this.marksSections = firstSection !== undefined && hasMark(firstSection);
-    this.hasOneLoneRow = firstSection === rows.findLast(({ lone }) => lone);
+    this.hasOneBareName = firstSection === rows.findLast((row) => row.lone && !hasMark(row));
   }
 
   /** Whether a cell under a dish is its description. */
@@ -63,7 +63,7 @@ export class PricelessRows {
 
   /** Whether a name with no section above it is the first dish of a table that has no sections. */
   opensPlainList(row: RowCells): boolean {
-    return this.hasOneLoneRow && namesOneDish(row.line('name'), this.dishesUnder(row));
+    return this.hasOneBareName && namesOneDish(row.line('name'), this.dishesUnder(row));
   }
 
   /** Whether a name without a price is one more dish of the section. */
