@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DOUBLE_TAP, swallowTap, useLastTap } from '../lib/double-tap';
+import { tw } from '../lib/tailwind';
 
 const { ms, reach } = DOUBLE_TAP;
 
@@ -21,14 +22,18 @@ export function DoubleTapShield(): ReactElement | null {
       aria-hidden
       onStartShouldSetResponder={() => true}
       onResponderGrant={swallowTap}
-      style={{
-        position: 'absolute',
-        left: point.x - reach,
-        top: point.y - reach,
-        width: 2 * reach,
-        height: 2 * reach,
-        pointerEvents: 'auto',
-      }}
+      // A browser would take the taps that land here for a wish to select the screen's text.
+      style={[
+        tw`select-none`,
+        {
+          position: 'absolute',
+          left: point.x - reach,
+          top: point.y - reach,
+          width: 2 * reach,
+          height: 2 * reach,
+          pointerEvents: 'auto',
+        },
+      ]}
     />
   );
 }
