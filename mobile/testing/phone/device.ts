@@ -1,3 +1,4 @@
+import type { NotificationHandler } from 'expo-notifications';
 import { TestAuthenticator } from '../../../server/testing/test-authenticator';
 import { keychain, keychainModule } from '../keychain';
 
@@ -18,14 +19,19 @@ export const device = {
   tapNotification: (_identifier: string): void => undefined,
 };
 
+let handler: NotificationHandler | undefined;
+
 const notifications = {
   AndroidImportance: { HIGH: 6 },
-  setNotificationHandler: () => undefined,
+  setNotificationHandler: (given: NotificationHandler) => (handler = given),
   setNotificationChannelAsync: async () => undefined,
   getPermissionsAsync: async () => ({ granted: device.allowsNotifications }),
   requestPermissionsAsync: async () => ({ granted: (device.allowsNotifications = true) }),
-  scheduleNotificationAsync: async ({ identifier, content }: never) =>
-    device.tray.set(identifier, content),
+  /** While the app is open, the system shows only what the app's handler asks it to. */
+  async scheduleNotificationAsync({ identifier, content }: never) {
+    const behaviour = await handler?.handleNotification({ request: { content } } as never);
+    if (behaviour?.shouldShowList) device.tray.set(identifier, content);
+  },
   dismissAllNotificationsAsync: async () => device.tray.clear(),
   getLastNotificationResponse: () => null,
   clearLastNotificationResponse: () => undefined,
@@ -44,6 +50,7 @@ const passkeys = {
 
 /** Gives a freshly loaded app its native modules. */
 export function plugInDevice() {
+  handler = undefined;
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
   jest.doMock('expo-secure-store/build/ExpoSecureStore', () => keychainModule);
   jest.doMock('expo-notifications', () => notifications);
