@@ -83,7 +83,7 @@ CREATE INDEX "option_groups_venue_id_index" ON "option_groups" USING btree ("ven
 CREATE INDEX "options_group_id_position_index" ON "options" USING btree ("group_id","position");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_to_newcomers" ON "sign_in_codes" USING btree ("created_at") WHERE "sign_in_codes"."to_newcomer";--> statement-breakpoint
 CREATE INDEX "orders_number_index" ON "orders" USING btree ("number");--> statement-breakpoint
-CREATE INDEX "orders_waiting_of_customer" ON "orders" USING btree ("user_id","respond_by") WHERE "orders"."status" = 'submitted';--> statement-breakpoint
+CREATE INDEX "orders_deadlines_of_customer" ON "orders" USING btree ("user_id","respond_by");--> statement-breakpoint
 CREATE INDEX "orders_ended_by_time" ON "orders" USING btree ("venue_id","updated_at") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_ended_by_number" ON "orders" USING btree ("venue_id","number") WHERE "orders"."status" in ('delivered', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE INDEX "points_earned" ON "points_entries" USING btree ("created_at") WHERE "points_entries"."reason" = 'earn';--> statement-breakpoint

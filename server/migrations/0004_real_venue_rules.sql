@@ -28,6 +28,7 @@ RETURNS boolean LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM FROM users WHERE id = customer AND deleted_at IS NULL AND NOT blocked FOR NO KEY UPDATE;
   IF NOT FOUND OR most_waiting IS NULL THEN RETURN FOUND; END IF;
-  RETURN most_waiting > (SELECT count(*) FROM orders
-    WHERE user_id = customer AND status = 'submitted' AND respond_by > placed_at);
+  -- With the status in WHERE, the planner may walk everyone's waiting orders, believing them few.
+  RETURN most_waiting > (SELECT count(*) FILTER (WHERE status = 'submitted') FROM orders
+    WHERE user_id = customer AND respond_by > placed_at);
 END $$;

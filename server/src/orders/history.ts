@@ -13,7 +13,7 @@ import { orders } from '../database/tables/orders';
 import { venues } from '../database/tables/venues';
 import { found } from '../platform/refusal';
 import { orderQuery } from './order-query';
-import { orderJson, orderVenueFields } from './order-rows';
+import { madeByKey, orderJson, orderVenueFields } from './order-rows';
 
 const { placeholder } = sql;
 const ofUser = eq(orders.userId, placeholder('userId'));
@@ -33,7 +33,7 @@ export async function readOrder(db: Database, userId: string, id: string): Promi
 const keyedOrder = orderQuery({
   name: 'order_by_key',
   item: orderJson,
-  where: sql`${ofUser} and ${orders.idempotencyKey} = ${placeholder('key')}`,
+  where: madeByKey,
 });
 
 export async function findOrderByKey(

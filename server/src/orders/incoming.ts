@@ -11,7 +11,7 @@ import type { Context } from '../database/context';
 import type { Database } from '../database/engine';
 import { offsetOf, pageAt } from '../database/offset-pages';
 import { onlyRow } from '../database/queries';
-import { hasEnded, isLive, orders } from '../database/tables/orders';
+import { hasEnded, isLive, orders, unindexedStatus } from '../database/tables/orders';
 import { users } from '../database/tables/users';
 import { venues } from '../database/tables/venues';
 import type { Actor } from '../platform/actor';
@@ -64,7 +64,7 @@ const versionQuery = oncePer((db: Database) =>
 const liveOrders = orderQuery({
   name: 'incoming',
   item: incomingOrderJson,
-  where: sql`${orders.id} = any(${placeholder('ids')}) and ${isLive(orders.status)}`,
+  where: sql`${orders.id} = any(${placeholder('ids')}) and ${isLive(unindexedStatus)}`,
 });
 
 const withdrawnOrders = orderQuery({

@@ -1,7 +1,7 @@
 import { DAY, isLiveStatus, toIso, type IncomingOrder } from '@yuzhny-stol/contract';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../database/context';
-import { isLive, orders } from '../database/tables/orders';
+import { isLive, orders, unindexedStatus } from '../database/tables/orders';
 import type { Actor } from '../platform/actor';
 import { found, Refusal } from '../platform/refusal';
 import { readIncomingOrder } from './incoming';
@@ -32,7 +32,7 @@ export async function moveDueTime(
   await db
     .update(orders)
     .set({ dueAt, dueMovedAt: toIso(now), updatedAt: toIso(now) })
-    .where(and(eq(orders.id, id), isLive(orders.status), ne(orders.dueAt, dueAt)));
+    .where(and(eq(orders.id, id), isLive(unindexedStatus), ne(orders.dueAt, dueAt)));
 
   const order = await readIncomingOrder(db, id);
   const { status } = order;

@@ -84,3 +84,7 @@ export const incomingOrderJson: SQL<IncomingOrder> = jsonObject({
     sql`from ${users} where ${users.id} = ${orders.userId} and ${users.deletedAt} is null`,
   ),
 });
+
+/** For a statement with `userId` and `key` placeholders. */
+export const madeByKey: SQL = sql`${orders.userId} = ${sql.placeholder('userId')}
+  and ${orders.idempotencyKey} = ${sql.placeholder('key')}`;

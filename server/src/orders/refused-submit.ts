@@ -10,6 +10,7 @@ import { users } from '../database/tables/users';
 import { oncePer } from '../platform/once-per';
 import { Refusal } from '../platform/refusal';
 import { readOrder } from './history';
+import { madeByKey } from './order-rows';
 import { madeOrder } from './request-hash';
 
 interface Submit {
@@ -25,8 +26,7 @@ const accountAndKey = oncePer((db: Database) =>
       deletedAt: users.deletedAt,
       earlier: jsonOne(
         { id: orders.id, requestHash: orders.requestHash, address: orders.address },
-        sql`from ${orders} where ${orders.userId} = ${sql.placeholder('userId')}
-          and ${orders.idempotencyKey} = ${sql.placeholder('key')}`,
+        sql`from ${orders} where ${madeByKey}`,
       ),
     })
     .from(users)

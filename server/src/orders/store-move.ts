@@ -2,7 +2,7 @@ import { isLiveStatus, type OrderStatus } from '@yuzhny-stol/contract';
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Database } from '../database/engine';
-import { orders } from '../database/tables/orders';
+import { orders, unindexedStatus } from '../database/tables/orders';
 import { users } from '../database/tables/users';
 import { oncePer } from '../platform/once-per';
 import { creditPointsOf } from '../points/ledger';
@@ -27,7 +27,7 @@ const moveStatement = oncePer((db: Database) => {
         ${sql.raw(erasures.join())}
       from (select ${users.deletedAt} is not null and ${placeholder('ends')} as forgotten
         from ${users} where ${users.id} = ${placeholder('userId')} for no key update) as customer
-      where ${orders.id} = ${placeholder('id')} and ${orders.status} = ${placeholder('from')}
+      where ${orders.id} = ${placeholder('id')} and ${unindexedStatus} = ${placeholder('from')}
       returning ${orders}.*`,
   );
   return db

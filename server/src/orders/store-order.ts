@@ -6,6 +6,7 @@ import type { Database } from '../database/engine';
 import { orderLines, orders } from '../database/tables/orders';
 import { oncePer } from '../platform/once-per';
 import { spendPointsOf } from '../points/ledger';
+import { madeByKey } from './order-rows';
 import { alongside, statusRecords } from './status-records';
 
 export type NewOrder = Omit<Order, 'number'>;
@@ -26,8 +27,7 @@ const storeStatement = oncePer((db: Database) => {
   const placed = db.$with('placed', { number: orders.number }).as(
     sql`${insertFromJson(orders, 'order')}
       where admit_order(given."userId", ${sql.placeholder('mostWaiting')}, given."createdAt")
-        and not exists(select from ${orders} known
-          where known.user_id = given."userId" and known.idempotency_key = given."idempotencyKey")
+        and not exists(select from ${orders} where ${madeByKey})
       returning *`,
   );
   return db
@@ -57,6 +57,8 @@ export async function storeOrder(
 ): Promise<number | null> {
   const [stored] = await storeStatement(db).execute({
     mostWaiting,
+    userId: order.userId,
+    key: idempotencyKey,
     order: JSON.stringify([{ idempotencyKey, requestHash, ...order }]),
     lines: JSON.stringify(lines.map((line, position) => ({ position, ...line }))),
   });

@@ -1,7 +1,7 @@
 import { RESPONSE_WINDOW, responseDeadline, toIso, type Venue } from '@yuzhny-stol/contract';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Database } from '../database/engine';
-import { orders } from '../database/tables/orders';
+import { orders, unindexedStatus } from '../database/tables/orders';
 
 /** Gives each order whose time to answer has not begun the deadline that the schedule now sets. */
 export async function resetWaitingDeadlines(
@@ -32,6 +32,6 @@ export async function resetWaitingDeadlines(
     await db
       .update(orders)
       .set({ respondBy, updatedAt: toIso(now) })
-      .where(and(inArray(orders.id, ids), eq(orders.status, 'submitted')));
+      .where(and(inArray(orders.id, ids), eq(unindexedStatus, 'submitted')));
   }
 }

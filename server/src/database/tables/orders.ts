@@ -88,9 +88,7 @@ export const orders = pgTable(
     index('orders_awaiting_answer')
       .on(order.respondBy)
       .where(sql`${order.status} = 'submitted'`),
-    index('orders_waiting_of_customer')
-      .on(order.userId, order.respondBy)
-      .where(sql`${order.status} = 'submitted'`),
+    index('orders_deadlines_of_customer').on(order.userId, order.respondBy),
     index('orders_ended_by_time').on(order.venueId, order.updatedAt).where(hasEnded(order.status)),
     index('orders_ended_by_number').on(order.venueId, order.number).where(hasEnded(order.status)),
     check(
@@ -106,6 +104,12 @@ export const orders = pgTable(
     ),
   ],
 );
+
+/**
+ * The status, for a condition on orders that are found by id. Given the column itself, the planner
+ * may walk a whole partial index instead, which looks empty until a rush has been analysed.
+ */
+export const unindexedStatus: SQL<string> = sql`${orders.status}::text`;
 
 export const orderLines = pgTable(
   'order_lines',
