@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../database/context';
 import { jsonList, jsonObject } from '../database/json';
 import { dishes, inStock, menuCategories } from '../database/tables/menus';
+import { venues } from '../database/tables/venues';
 import { dishFields, groupsOfVenue } from '../menus/menu-rows';
 import { dishesOnMenu, venueReader } from '../quotes/stored-venue';
 import { readRow, VenueMenu, type ReadRow } from './venue-menu';
@@ -20,7 +21,8 @@ const loadRows = venueReader(
     rows: jsonList(
       { ...searchedFields, categoryName: menuCategories.name },
       sql`from ${dishes} join ${menuCategories} on ${menuCategories.id} = ${dishes.categoryId}
-        where ${dishesOnMenu} and ${inStock} order by ${dishes.seq}`,
+        where ${dishesOnMenu} and ${menuCategories.venueId} = ${venues.id} and ${inStock}
+        order by ${dishes.seq}`,
     ),
     optionGroups: groupsOfVenue,
   }),
