@@ -6,7 +6,8 @@ import { device, plugInDevice } from './device';
 
 // The library is loaded anew inside a test, where it could not add its hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
-Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true });
+// A real server's reply may come between two steps, which React would report as a missing `act`.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
 const REAL_PATIENCE = 60_000;
 const realNow = () => process.uptime() * 1000;
