@@ -78,16 +78,18 @@ export function readChoice(
   groups: readonly OptionGroup[],
   optionIds: readonly string[] = [],
 ): Choice {
-  const left = new Set(optionIds);
+  const picked = new Set(optionIds);
   const options: DishOption[] = [];
   const unmet: OptionGroup[] = [];
   for (const group of groups) {
     const before = options.length;
-    for (const option of group.options) if (left.delete(option.id)) options.push(option);
-    const picked = options.length - before;
-    if (picked < group.min || picked > group.max) unmet.push(group);
+    for (const option of group.options) if (picked.has(option.id)) options.push(option);
+    const count = options.length - before;
+    if (count < group.min || count > group.max) unmet.push(group);
   }
-  return { options, strayIds: [...left], unmet };
+  if (options.length === picked.size) return { options, strayIds: [], unmet };
+  for (const { id } of options) picked.delete(id);
+  return { options, strayIds: [...picked], unmet };
 }
 
 type Priced = Pick<Dish, 'price'>;

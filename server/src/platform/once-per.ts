@@ -4,7 +4,9 @@ export function oncePer<Owner extends object, Value>(
 ): (owner: Owner) => Value {
   const values = new WeakMap<Owner, Value>();
   return (owner) => {
-    const value = values.get(owner) ?? create(owner);
+    const known = values.get(owner);
+    if (known !== undefined) return known;
+    const value = create(owner);
     values.set(owner, value);
     return value;
   };

@@ -6,8 +6,10 @@ import {
   type CartLine,
   type Choice,
   type DishOption,
+  type LineOption,
   type ReceiptLine,
 } from '@yuzhny-stol/contract';
+import { oncePer } from '../platform/once-per';
 import type { PricedDish, PricedMenu } from './priced-menu';
 
 export interface PricedLine {
@@ -15,6 +17,9 @@ export interface PricedLine {
   line: ReceiptLine | null;
   blockers: Blocker[];
 }
+
+/** Every receipt gets the same object, so that the hash reads an option once for its whole menu. */
+const asOnReceipt = oncePer(({ name, price }: DishOption): LineOption => ({ name, price }));
 
 function receiptLine(
   dish: PricedDish,
@@ -28,7 +33,7 @@ function receiptLine(
     nameSnapshot: dish.name,
     portion: dish.portion,
     priceSnapshot: price,
-    options: options.map((option) => ({ name: option.name, price: option.price })),
+    options: options.map(asOnReceipt),
     optionIds: options.map((option) => option.id),
     pointsPriceSnapshot: pointsPrice,
     qty,

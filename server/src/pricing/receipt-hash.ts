@@ -1,5 +1,6 @@
-import type { Receipt, ReceiptLine } from '@yuzhny-stol/contract';
+import type { LineOption, Receipt, ReceiptLine } from '@yuzhny-stol/contract';
 import { digest } from '../platform/digest';
+import { oncePer } from '../platform/once-per';
 
 // A hash outlives an upgrade, so these lists only ever grow at the end, by values that can be absent.
 
@@ -24,6 +25,15 @@ function moneyOf(receipt: Receipt): string {
   ]);
 }
 
+/** Five bytes, so that the sum over the most options that a line can have is still exact. */
+const fingerprintOf = oncePer(({ name, price }: LineOption): number =>
+  Buffer.from(digest(`${price} ${name}`), 'base64url').readUIntBE(0, 5),
+);
+
+/** A sum is the same in any order, and costs far less than sorting and quoting the names. */
+const sumOfFingerprints = (options: readonly LineOption[]): number =>
+  options.reduce((sum, option) => sum + fingerprintOf(option), 0);
+
 function termsOf(line: ReceiptLine): string {
   const values = [
     line.dishId,
@@ -36,9 +46,8 @@ function termsOf(line: ReceiptLine): string {
     line.amount,
     line.points,
   ];
-  if (line.portion !== null || line.options.length > 0) {
-    values.push(line.portion, ...line.options.map(({ name, price }) => `${price} ${name}`).sort());
-  }
+  if (line.portion !== null) values.push(line.portion);
+  if (line.options.length > 0) values.push(sumOfFingerprints(line.options));
   return JSON.stringify(values);
 }
 
