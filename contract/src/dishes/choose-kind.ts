@@ -1,4 +1,6 @@
-import { isBonyCut } from './fillings';
+import { DRINK, EXTRA } from './courses';
+import { isEpithet } from './epithets';
+import { guessKind } from './guess-kind';
 import { habits } from './lexicon/habits';
 import type { DishSize } from './measures';
 import { withRole, type Category } from './read-category';
@@ -7,12 +9,9 @@ import { listed, type Term } from './terms';
 import { lineageOf, termOf } from './vocabulary';
 
 export const SET = 'сет';
-export const DRINK = 'напиток';
-export const EXTRA = 'добавка';
-/** Whatever its name, a dish of one of these courses is no stand-in for a dish of another. */
-export const coursesApart = [DRINK, 'десерт', EXTRA];
 
 const ranks = ['part', 'plain', 'holder'];
+const FAST_FOOD = ['бургер', 'шаурма', 'сэндвич'];
 const FEWEST_PIECES_OF_A_ROLL = 4;
 
 const borrows = (holder: Term, other: Term): boolean =>
@@ -39,7 +38,8 @@ function kindInName(heads: readonly Term[]): Term | undefined {
 }
 
 function yieldsTo(holder: Term, named: Term, terms: readonly Term[]): boolean {
-  if (holder.rank !== 'holder' || isSortOf(named, holder)) return false;
+  const isNeighbour = habits[holder.id]?.filedWith === named.id;
+  if (holder.rank !== 'holder' || isSortOf(named, holder) || isNeighbour) return false;
   if (holder.id === SET) return named.course !== DRINK && named.id !== SAUCE;
   // «Картофель» among the pies is a pie. «Картофель фри» there is only misplaced, like bread.
   const isBare = !terms.some(({ role }) => role === 'cooking' || role === 'name');
@@ -47,51 +47,37 @@ function yieldsTo(holder: Term, named: Term, terms: readonly Term[]): boolean {
   return borrows(holder, named) || (isFilling && isBare);
 }
 
-/** Pizzas are named after places and sauces, like much else: «Баварские колбаски» are no pizza. */
-const isNamedAfterItsMeat = (head: readonly Said[]): boolean =>
-  head.some((one) => (one.term.isProtein || one.term.animal) && !isAdjective(one));
+const isFire = ({ id }: Term): boolean => id === 'шашлык' || lineageOf(id).includes('гриль');
 
-function suggestedKind(heads: readonly Term[], { course }: Category): Term | undefined {
-  const fits = (kind: Term): boolean =>
-    !course ||
-    kind.course === course ||
-    ![course, kind.course].some((one) => coursesApart.includes(one ?? ''));
-  return heads
-    .flatMap(({ role, suggests }) => (suggests && role !== 'cooking' ? termOf(suggests) : []))
-    .find(fits);
+/** By its own words or, where it names no cooking and no recipe, by its heading. */
+function isFromTheGrill(terms: readonly Term[], category: Category): boolean {
+  const isBare = !terms.some(({ role }) => role === 'cooking' || role === 'name');
+  const isGrillHeading =
+    !category.isMixed && category.course !== 'гарнир' && category.terms.some(isFire);
+  return terms.some(isFire) || (isBare && isGrillHeading);
 }
 
-/** For a dish that names no kind: «Сёмга на углях» is a shashlik, and «Ткемали» a sauce. */
-function kindByMaking(
-  terms: readonly Term[],
-  category: Category,
-  size: DishSize,
-): Term | undefined {
-  const own = withRole(terms, 'cooking');
-  const cooking = own.length > 0 || category.isMixed ? own : withRole(category.terms, 'cooking');
-  const suggested = cooking.find(({ suggests }) => suggests)?.suggests;
-  if (suggested) return termOf(suggested);
-
-  const fillings = withRole(terms, 'filling');
-  const isWholeMeat =
-    !fillings.some(isBonyCut) && fillings.some(({ id }) => lineageOf(id).includes('мясо'));
-  const has = (id: string): boolean => cooking.some((term) => term.id === id);
-  // Grilled fish, ribs and vegetables are one dish whatever the fire. A grilled chicken is not.
-  if (has('гриль') && fillings.length > 0 && !isWholeMeat) return termOf('шашлык');
-  // A bare cut under «Свинина», or a bare fish under «Рыба», is how a grill writes its menu.
-  const isBareCut = terms.every((term) => term.isProtein || term.animal || term.role === 'aside');
-  const isAnimal = ({ id, isProtein }: Term): boolean =>
-    isProtein === true && !lineageOf(id).includes('морепродукты');
-  if (isBareCut && category.terms.length > 0 && category.terms.every(isAnimal))
-    return termOf('шашлык');
-  const isStill = terms.some(({ id }) => id === 'негазированный');
-  if (category.course === DRINK && fillings.length === 0 && (has('газированный') || isStill))
-    return termOf('вода');
-  if (size.centimetres) return termOf('пицца');
-  if (fillings.length > 0) return undefined;
-  if (terms.some(({ role }) => role === 'name')) return undefined;
-  if (has('фри')) return termOf('картофель');
-  return terms.some(({ role }) => role === 'sauce') ? termOf(SAUCE) : undefined;
+/** What a kind's word means among these neighbours. */
+function inContext(named: Term, terms: readonly Term[], category: Category): Term {
+  const filed = category.kind;
+  if (filed && yieldsTo(filed, named, terms)) return filed;
+  switch (named.id) {
+    case 'стейк':
+      return terms.some(({ id }) => lineageOf(id).includes('рыба')) ? termOf('шашлык') : named;
+    case 'ролл':
+      return category.terms.some(({ id }) => FAST_FOOD.includes(id)) ? termOf('врап') : named;
+    case 'тарелка':
+      if (isFromTheGrill(terms, category)) return termOf('шашлык');
+      return terms.find(({ id }) => id === 'мороженое' || id === 'соленья') ?? named;
+    case 'картофель': {
+      if (isFromTheGrill(terms, category)) return termOf('шашлык');
+      // «Картошка» among the desserts is a cake, but «Картофель фри» there is only misplaced.
+      const isCake = category.course === 'десерт' && withRole(terms, 'cooking').length === 0;
+      return isCake ? termOf('торт') : named;
+    }
+    default:
+      return named;
+  }
 }
 
 /** Many venues file all their rolls under «Суши». */
@@ -99,28 +85,9 @@ function isRoll(terms: readonly Term[], { pieces = 0 }: DishSize): boolean {
   return pieces >= FEWEST_PIECES_OF_A_ROLL || terms.some(({ role }) => role === 'name');
 }
 
-/** A sushi bar's headings leave the word out: «Темпура», «Запечённые». «Креветки темпура» are no roll. */
-function isRollByHeading(said: readonly Said[], { terms }: Category): boolean {
-  const isForRolls = ({ id, suggests }: Term): boolean =>
-    suggests === 'ролл' || id === 'темпура' || id === 'запеченный';
-  const isOnlyCooked = terms.every((term) => term.role === 'cooking' || isForRolls(term));
-  const [first] = said;
-  const isSeafoodItself =
-    first?.isHead && first.term.isProtein && /(ки|ры|ди)$/.test(first.words[0]?.spelling ?? '');
-  return isOnlyCooked && terms.some(isForRolls) && !isSeafoodItself;
-}
-
-/** What a kind's word means among these neighbours. */
-function inContext(named: Term, terms: readonly Term[], category: Category): Term | undefined {
-  const filed = category.kind;
-  if (filed && yieldsTo(filed, named, terms)) return filed;
-  const isFish = terms.some(({ id }) => lineageOf(id).includes('рыба'));
-  if (named.id === 'стейк' && isFish) return termOf('шашлык');
-  const isFastFood = category.terms.some(({ id }) => ['бургер', 'шаурма', 'сэндвич'].includes(id));
-  if (named.id === 'ролл' && isFastFood) return termOf('врап');
-  // «Картошка» among the desserts.
-  return named.course === 'гарнир' && category.course === 'десерт' ? undefined : named;
-}
+/** The dishes of «Ассорти на мангале» are no platters. */
+const isGrillsHeading = ({ kind, terms }: Category): boolean =>
+  kind?.id === 'тарелка' && terms.some(isFire);
 
 /** The kind comes from the name or, failing that, from the category. */
 export function chooseKind(
@@ -128,7 +95,7 @@ export function chooseKind(
   category: Category,
   size: DishSize,
 ): Term | undefined {
-  const terms = said.map(({ term }) => term);
+  const terms = said.filter((_, at) => !isEpithet(said, at)).map(({ term }) => term);
   const head = said.filter(({ isHead }) => isHead);
   const heads = head.filter((one) => !onlyDescribes(one)).map(({ term }) => term);
   const named = kindInName(heads);
@@ -138,17 +105,7 @@ export function chooseKind(
   if (heads.some(({ id }) => id === EXTRA)) return undefined;
   // «Крабовый» or «С тунцом» needs its heading to make sense.
   const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);
-  if (filed) return filed.id === 'суши' && isRoll(terms, size) ? termOf('ролл') : filed;
-  if (isRollByHeading(said, category)) return termOf('ролл');
-  const described = head.find(onlyDescribes)?.term;
-  if (described && !head.every(isAdjective)) return described;
-  const telling = isNamedAfterItsMeat(head)
-    ? heads.filter(({ suggests }) => suggests !== 'пицца')
-    : heads;
-  return (
-    suggestedKind(telling, category) ??
-    suggestedKind(category.isMixed ? [] : category.terms, category) ??
-    kindByMaking(terms, category, size) ??
-    described
-  );
+  if (filed && !isGrillsHeading(category))
+    return filed.id === 'суши' && isRoll(terms, size) ? termOf('ролл') : filed;
+  return guessKind(said, terms, category, size);
 }

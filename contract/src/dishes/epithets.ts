@@ -1,7 +1,9 @@
+import { isClassic } from './classics';
+import { isAccompaniment, isGarnish } from './fillings';
 import { habits } from './lexicon/habits';
 import { regions } from './lexicon/names';
 import { keptWays, meatWays, multiples } from './lexicon/small-words';
-import type { Said } from './read-terms';
+import { isAdjective, type Said } from './read-terms';
 import { listed, type Term } from './terms';
 import { lineageOf } from './vocabulary';
 
@@ -19,6 +21,18 @@ function isInflectedAdjective({ term, words: [word, ...more] }: Said): boolean {
 const isMeat = (said?: Said): boolean =>
   said !== undefined && !said.isHead && lineageOf(said.term.id).includes('мясо');
 
+/** «Сельдь с жареным картофелем» is not fried, nor is «Стейк с картофелем фри». */
+function cooksSide(said: readonly Said[], at: number): boolean {
+  const isSide = (one?: Said): boolean =>
+    one !== undefined && !one.isHead && isAccompaniment(one.term);
+  const hasMain = said.some(
+    ({ term, isHead }) => isHead && (term.isProtein || term.animal || term.suggests === 'стейк'),
+  );
+  const [before, one, next] = [said[at - 1], said[at] as Said, said[at + 1]];
+  const describesNext = isInflectedAdjective(one) || isAdjective(one);
+  return hasMain && isSide(describesNext ? next : before);
+}
+
 /**
  * Whether the word only praises or describes the filling after it, and so says nothing of the dish:
  * «Салат с греческими оливками» is no Greek salad, and «с тушёной капустой» is with cabbage.
@@ -30,8 +44,10 @@ export function isEpithet(said: readonly Said[], at: number): boolean {
   const isOfMeat = isMeat(next) || (id === 'гриль' && isMeat(said[at - 1]));
   if (isOfMeat && MEAT_WAYS.includes(id)) return true;
   const isOfFilling = next?.term.role === 'filling';
-  if (role === 'cooking')
-    return KEPT_WAYS.includes(id) && (isOfFilling || next?.term.rank === 'part');
+  if (role === 'cooking') {
+    const isKept = KEPT_WAYS.includes(id) && (isOfFilling || next?.term.rank === 'part');
+    return isKept || cooksSide(said, at);
+  }
   return (
     isOfFilling &&
     role === 'name' &&
@@ -41,13 +57,25 @@ export function isEpithet(said: readonly Said[], at: number): boolean {
   );
 }
 
-/** A dish with a homeland is no other for naming it: «Долма по-армянски», «Борщ московский». */
-export function homelandsIn(names: readonly Term[], kind: Term | undefined): Term[] {
-  const isNational =
-    kind?.course === 'горячее' && (kind.rank === 'plain' || names.some(({ isFirm }) => isFirm));
-  if (!isNational && !habits[kind?.id ?? '']?.anyHomeland) return [];
-  // The stem of a place that the lexicon lacks: «андижанский», «по-ростовски».
-  return names.filter(({ id, isUnknown }) =>
-    isUnknown ? /[сц]к$/.test(id) : REGIONS.includes(id),
-  );
+/** The stem of a place that the lexicon lacks: «андижанский», «по-ростовски». */
+const isHomeland = ({ id, isUnknown }: Term): boolean =>
+  isUnknown ? /[сц]к$/.test(id) : REGIONS.includes(id);
+
+/**
+ * The names that tell two dishes apart only where both have theirs: «Долма по-армянски», «Кайнатма
+ * шурпа». A strange word after «с» or «из» may be the filling, so it is never among them.
+ */
+export function nicknamesIn(
+  said: readonly Said[],
+  names: readonly Term[],
+  kind: Term | undefined,
+): Term[] {
+  const classic = isClassic(kind, names);
+  if (!classic && !habits[kind?.id ?? '']?.anyNickname) return [];
+  // With no filling named, the strange word may be the filling.
+  const isFilled = said.some(({ term }) => term.role === 'filling' && !isGarnish(term));
+  const strange = said
+    .filter(({ term, isHead }) => term.isUnknown && isHead && (classic || isFilled))
+    .map(({ term }) => term);
+  return names.filter((name) => isHomeland(name) || strange.includes(name));
 }

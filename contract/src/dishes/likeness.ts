@@ -1,7 +1,8 @@
-import { coursesApart } from './choose-kind';
+import { coursesApart } from './courses';
 import { isBonyCut } from './fillings';
 import type { DishReading, Meaning } from './meaning';
 import { fitSize } from './sizes';
+import { listed } from './terms';
 import { termOf } from './vocabulary';
 
 export const likenesses = ['same', 'other_size', 'similar'] as const;
@@ -46,9 +47,17 @@ function isRelated(a: Meaning, b: Meaning): boolean {
   );
 }
 
+/** One menu names more of a dish's trimmings than another. */
+const isOneWithin = (a: readonly string[], b: readonly string[]): boolean =>
+  shared(a, b) === Math.min(a.length, b.length);
+
 /** «Лапша» agrees with «Удон» and with «Соба», which do not agree with each other. */
 export function detailsAgree(a: Meaning['details'], b: Meaning['details']): boolean {
-  return a === b || Object.keys(a).every((facet) => (b[facet] ?? a[facet]) === a[facet]);
+  const agree = ([facet, ofA]: [string, string]): boolean => {
+    const ofB = b[facet] ?? ofA;
+    return ofA === ofB || (facet === 'trimmings' && isOneWithin(listed(ofA), listed(ofB)));
+  };
+  return a === b || Object.entries(a).every(agree);
 }
 
 function isSameFood(asked: DishReading, offered: DishReading): boolean {
@@ -57,7 +66,8 @@ function isSameFood(asked: DishReading, offered: DishReading): boolean {
   if (!a.isHouseRecipe && !b.isHouseRecipe) return true;
   // Two venues' «Сет №1» are two sets, unless they agree to the gram, as a chain's do.
   const { grams } = asked.size;
-  return a.isHouseRecipe === b.isHouseRecipe && grams !== undefined && grams === offered.size.grams;
+  const isNamedAlike = a.isHouseRecipe === b.isHouseRecipe && differing(a.asides, b.asides) === 0;
+  return isNamedAlike && grams !== undefined && grams === offered.size.grams;
 }
 
 /** How far a stand-in is from what was asked. A shared name counts most, then a shared filling. */

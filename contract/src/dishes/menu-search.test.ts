@@ -72,6 +72,25 @@ test.each(['солянка', 'пицца с тунцом', 'шаурма', 'ъъ
   expect(labels(query)).toEqual([]);
 });
 
+test.each([
+  ['шашлык', ['Мангал: Креветки', 'Мангал: Свинина'], 'Мангал: Свинина'],
+  ['свиная шея', ['Мангал: Курица', 'Мангал: Свинина'], 'Мангал: Свинина'],
+  ['паста с мидиями', ['Паста: С курицей', 'Паста: С морепродуктами'], 'Паста: С морепродуктами'],
+  ['зелёный чай', ['Чай: Авторский', 'Чай: Классический'], 'Чай: Классический'],
+  [
+    'перловка',
+    ['Супы: Борщ', 'Супы: Щи (капуста, перловка, лук)'],
+    'Супы: Щи (капуста, перловка, лук)',
+  ],
+])('%j picks among %j', (query, labels, expected) => {
+  const index = new DishIndex<ReturnType<typeof readDish> & { label: string }>();
+  for (const label of labels) {
+    const [category, name = ''] = label.split(': ');
+    index.add({ label, ...readDish({ name, category }) });
+  }
+  expect(index.search(query).hits[0]?.dishes[0]?.label).toBe(expected);
+});
+
 test('what merely mentions the word comes after all that is it', () => {
   expect(labels('суп').slice(-1)).toEqual(['Пицца: Супер мясная']);
 });

@@ -1,9 +1,10 @@
+import { isBonyCut } from './fillings';
 import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
-import { onlyDescribes, readTerms } from './read-terms';
+import { onlyDescribes, readTerms, type Said } from './read-terms';
 import { remembering } from './remembering';
 import type { Role, Term } from './terms';
-import { lineageOf } from './vocabulary';
+import { lineageOf, termOf } from './vocabulary';
 
 /** What a category says of every dish in it. */
 export interface Category {
@@ -21,17 +22,24 @@ export interface Category {
 export const withRole = (terms: readonly Term[], role: Role): Term[] =>
   terms.filter((term) => term.role === role);
 
-/** «Вок и салаты» are two classes of food, while «Рис вок» and «Шашлык и гриль» are one. */
+/** «Вок и салаты» and «Соки и фреши» are two classes of food, while «Рис вок» and «Шашлык и гриль» are one. */
 function listsAnotherKind(name: string, heads: readonly Term[]): boolean {
   const kinds = withRole(heads, 'kind').flatMap(({ id }) => lineageOf(id));
-  const isAnother = ({ role, suggests }: Term): boolean =>
-    role === 'cooking' && suggests !== undefined && !kinds.includes(suggests);
+  const isAnother = ({ id, role, suggests }: Term): boolean => {
+    const makes = id === 'гриль' ? 'шашлык' : suggests;
+    if (id === 'фреш') return true;
+    return role === 'cooking' && makes !== undefined && !kinds.includes(makes);
+  };
   return kinds.length > 0 && /\sи\s|[,&+/\\]/i.test(name) && heads.some(isAnother);
 }
 
+/** «Барбекю» is a sauce in a name, and a fire over a list of dishes. */
+const asHeading = (one: Said): Said =>
+  one.term.id === 'барбекю' ? { ...one, term: termOf('мангал') } : one;
+
 export const readCategory = remembering((name: string): Category => {
   const { size, rest } = takeMeasures(name);
-  const said = readTerms(rest);
+  const said = readTerms(rest.replaceAll(',', ' и ')).map(asHeading);
   const terms = [...new Set(said.map(({ term }) => term))];
   const heads = [...new Set(said.filter(({ isHead }) => isHead).map(({ term }) => term))];
   const kinds = withRole(heads, 'kind');
@@ -55,7 +63,9 @@ export const readCategory = remembering((name: string): Category => {
 function cookingOf(category: Category, terms: readonly Term[], kind: Term | undefined): Term[] {
   if (terms.some(({ role, id }) => role === 'cooking' && id !== 'острый')) return [];
   const isFiledByKind =
-    category.kind || !terms.some(({ role, isFirm }) => role === 'kind' || isFirm);
+    category.kind ||
+    kind?.id === 'ролл' ||
+    !terms.some(({ role, isFirm }) => role === 'kind' || isFirm);
   const reads = habits[kind?.id ?? '']?.reads;
   const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
   return category.terms.filter((term) =>
@@ -78,8 +88,14 @@ export function addedByCategory(
   const animals = category.terms.filter(({ isProtein }) => isProtein);
   const isOneAnimal = animals.length === 1 && animals[0]?.parent;
   if (isOneAnimal && !terms.some(({ isProtein }) => isProtein)) added.push(...animals);
+  // «Острые» under «Крылья», «Куриные» under «Колбаски».
+  const isWhatItIs = (term: Term): boolean => isBonyCut(term) || term.id === 'колбаса';
+  if (!kind && !terms.some(isWhatItIs)) added.push(...category.terms.filter(isWhatItIs));
   // A category that the lexicon lacks may be the dish's very name: «С курицей» in «Момо».
-  const isUnplaced = !kind && !category.course;
-  const names = withRole(category.terms, 'name');
-  return [...added, ...names.filter(({ suggests }) => suggests || isUnplaced)];
+  const isUnplaced =
+    !kind && !category.course && !terms.some((term) => term.role === 'cooking' || isBonyCut(term));
+  const names = withRole(category.terms, 'name').filter(({ isUnknown, suggests }) =>
+    suggests ? !kind || suggests === kind.id : isUnplaced && isUnknown,
+  );
+  return [...added, ...names];
 }

@@ -1,12 +1,15 @@
-import { chooseKind, DRINK, SET } from './choose-kind';
+import { SET } from './choose-kind';
+import { DRINK } from './courses';
 import { habits } from './lexicon/habits';
 import type { DishFacts, DishReading } from './meaning';
 import { takeMeasures, type DishSize } from './measures';
 import { readCategory } from './read-category';
 import { readMeaning } from './read-meaning';
+import { readName } from './read-name';
 import { readTerms, type Said } from './read-terms';
 import { remembering } from './remembering';
 import type { Term } from './terms';
+import { termOf } from './vocabulary';
 
 const within = (number: number, low: number, high: number): boolean =>
   number >= low && number <= high;
@@ -47,11 +50,10 @@ function read(name: string, categoryName: string, portion: string): DishReading 
   const inName = takeMeasures(name);
   const inPortion = takeMeasures(portion);
   const size = { ...category.size, ...inName.size, ...inPortion.size };
-  const ofName = readTerms(inName.rest);
+  const { kind, said: ofName } = readName(inName.rest, category, size);
   // A portion may be more than a size: «большая, с курицей».
   const ofPortion = readTerms(inPortion.rest);
   const isNumber = ({ term }: Said): boolean => term.role === 'number';
-  const kind = chooseKind(ofName, category, size);
 
   let said = [...ofName, ...ofPortion.filter((one) => !isNumber(one))];
   for (const number of [ofPortion.find(isNumber), bareNumber(ofName)]) {
@@ -60,7 +62,10 @@ function read(name: string, categoryName: string, portion: string): DishReading 
     Object.assign(size, { ...measure, ...size });
     said = said.filter((other) => other !== number);
   }
-  const grade = said.findLast(({ term }) => term.role === 'grade')?.term.grade;
+  const reads = habits[kind?.id ?? '']?.reads;
+  const grade = said
+    .map(({ term }) => (term.role === 'name' ? termOf(reads?.[term.id] ?? term.id) : term).grade)
+    .findLast((one) => one !== undefined);
   if (grade !== undefined) size.grade = grade;
   // A pizza's slices are not portions to be evened out.
   if (kind?.id === 'пицца') delete size.pieces;

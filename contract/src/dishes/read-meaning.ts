@@ -1,7 +1,15 @@
-import { coursesApart, SET } from './choose-kind';
-import { homelandsIn, isEpithet } from './epithets';
-import { fillingsIn, isBonyCut, isGarnish, tellingFillings, trimmingsAmong } from './fillings';
-import { habits, usualWays } from './lexicon/habits';
+import { SET } from './choose-kind';
+import { coursesApart } from './courses';
+import { isEpithet, nicknamesIn } from './epithets';
+import {
+  fillingsIn,
+  isBonyCut,
+  isGarnish,
+  tellingFillings,
+  trimmingsAmong,
+  usualOf,
+} from './fillings';
+import { habits } from './lexicon/habits';
 import type { Meaning } from './meaning';
 import { addedByCategory, withRole, type Category } from './read-category';
 import { SAUCE, type Said } from './read-terms';
@@ -30,7 +38,7 @@ interface Parts {
   kind: Term | undefined;
   terms: Term[];
   names: Term[];
-  homelands: Term[];
+  nicknames: Term[];
   cooking: Term[];
   /** Those that tell it from others of its kind and name. */
   fillings: Term[];
@@ -69,10 +77,15 @@ const friesFilling = (said: readonly Said[]): boolean =>
 
 /** Whether the dish is the same in any sauce: wings are, but «Курица карри» and a pizza are not. */
 function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean {
-  if (!kind) return terms.some((term) => isBonyCut(term) || term.id === 'фри');
+  if (!kind)
+    return terms.some((term) => isBonyCut(term) || term.id === 'фри' || term.id === 'сулугуни');
   const isSavoury = !coursesApart.includes(kind.course ?? '') && kind.course !== 'выпечка';
   return habits[kind.id]?.anySauce ?? (isSavoury && kind.rank !== 'holder');
 }
+
+/** «Жареные в кляре» are «в кляре». */
+const narrowest = (ways: readonly Term[]): Term[] =>
+  ways.filter(({ id }) => !ways.some(({ parent }) => parent === id));
 
 function sortOut(said: readonly Said[], kind: Term | undefined, category: Category): Parts {
   const isSauce = ({ isSauce, term }: Said): boolean =>
@@ -83,37 +96,38 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   const terms = asMeant(
     [...own, ...addedByCategory(category, own, kind)],
     kind,
-    friesFilling(said),
+    friesFilling(said) && withRole(category.terms, 'cooking').length === 0,
   );
 
   const names = terms.filter(({ role }) => role === 'name' || role === 'number');
   const inside = fillingsIn(terms, kind);
-  const usual = [
-    ...names.flatMap((name) => name.usual),
-    ...(kind?.usual ?? inside.flatMap(({ id }) => listed(usualWays[id]))),
-  ];
+  const usual = [...names.flatMap((name) => name.usual), ...usualOf(kind, inside)];
   const isUnusual = ({ id }: Term): boolean => !usual.includes(id);
-  const homelands = homelandsIn(names, kind);
+  const nicknames = nicknamesIn(said, names, kind);
   const sauces = [...withRole(terms, 'sauce'), ...said.filter(isSauce).map(({ term }) => term)];
 
   // «Паста песто» is about its sauce. «Паста с креветками в соусе песто» is not.
-  const isAboutSauce = kind?.id === 'паста' && inside.length + names.length === 0;
+  const isAboutSauce =
+    (kind?.id === 'паста' || kind?.id === 'салат') && inside.length + names.length === 0;
   const isAnySauce = takesAnySauce(kind, terms) && !isAboutSauce;
   const all = isAnySauce ? inside : [...inside, ...sauces];
-  const minor = trimmingsAmong(all, kind, names);
+  const main = said.filter(({ isMain }) => isMain).map(({ term }) => term);
+  const minor = trimmingsAmong(all, kind, names, main);
   const fillings = tellingFillings(
     all.filter((term) => !minor.includes(term)),
     kind,
     names,
   );
   const plain = listed(habits[kind?.id ?? '']?.plain);
-  const trimmings = minor.filter((term) => isUnusual(term) && !plain.includes(term.id));
+  const trimmings = minor.filter(
+    (term) => isUnusual(term) && !isGarnish(term) && !plain.includes(term.id),
+  );
   return {
     kind,
     terms,
-    names: names.filter((name) => isUnusual(name) && !homelands.includes(name)),
-    homelands: homelands.filter(isUnusual),
-    cooking: withRole(terms, 'cooking').filter(isUnusual),
+    names: names.filter((name) => isUnusual(name) && !nicknames.includes(name)),
+    nicknames: nicknames.filter(isUnusual),
+    cooking: narrowest(withRole(terms, 'cooking')).filter(isUnusual),
     fillings,
     trimmings,
     usualFillings: inside.filter((term) => !fillings.includes(term) && !trimmings.includes(term)),
@@ -124,7 +138,7 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
 function detailsOf(parts: Parts, category: Category): Meaning['details'] {
   const facets: Record<string, Term[]> = {
     sauce: parts.sauces,
-    homeland: parts.homelands,
+    nickname: parts.nicknames,
     trimmings: parts.trimmings,
     protein: parts.usualFillings.filter(
       ({ isProtein, id }) => isProtein && id !== 'мясо' && id !== 'рыба',
@@ -142,9 +156,12 @@ function detailsOf(parts: Parts, category: Category): Meaning['details'] {
 
 function isHouseRecipe({ kind, terms, names, fillings, usualFillings, cooking }: Parts): boolean {
   if (kind?.id === SET && names.some(({ suggests }) => !suggests)) return true;
-  if (names.length + fillings.length + usualFillings.length + cooking.length > 0) return false;
-  if (!kind || kind.id === SET || kind.id === 'тарелка') return true;
-  return kind.rank === 'holder' && terms.some(({ role }) => role === 'house');
+  if (names.length + fillings.length + usualFillings.length > 0) return false;
+  if (habits[kind?.id ?? '']?.needsRecipe) return true;
+  if (cooking.length > 0) return false;
+  const takesAnyFilling =
+    kind?.rank === 'holder' || ['чай', 'кофе', 'стейк'].includes(kind?.id ?? '');
+  return !kind || (takesAnyFilling && terms.some(({ role }) => role === 'house'));
 }
 
 function impliedBy({ kind, names, fillings, usualFillings }: Parts, category: Category): Term[] {

@@ -16,6 +16,7 @@ const costs = {
   typo: 10,
   byMaking: 20,
   grilledFish: 60,
+  wider: 60,
   anyFlavour: 30,
 };
 /** Longer queries are pasted text, and would only cost time. */
@@ -83,7 +84,7 @@ function guesses(
 
 /** What else answers a word, given the kind of dish that the query names. */
 function standIns(
-  { id, role, suggests }: Term,
+  { id, role, suggests, parent }: Term,
   all: readonly Term[],
   kind = '',
 ): [id: string, cost: number][] {
@@ -95,6 +96,8 @@ function standIns(
   // A fish steak is read as grilled fish.
   const isFish = all.some((term) => lineageOf(term.id).includes('рыба'));
   if (id === 'стейк' && isFish) found.push(['шашлык', costs.grilledFish]);
+  // Prawns are among the seafood.
+  if (kind && parent === 'морепродукты') found.push([parent, costs.wider]);
   // Plain «Чай» is black or green, but has no thyme in it.
   const isFlavour = role === 'detail' || (role === 'filling' && kind !== 'чай' && kind !== 'кофе');
   if (kind && isFlavour) found.push([anyFlavourOf(kind), costs.anyFlavour]);
@@ -105,6 +108,8 @@ function standIns(
 function goesWithoutSaying(term: Term, all: readonly Term[], kind = ''): boolean {
   if (habits[kind]?.reads?.[term.id]) return false;
   if (['aside', 'house', 'grade', 'number'].includes(term.role)) return true;
+  // «Свиная шея» is what «Шашлык из свинины» is usually made of.
+  if (term.facet === 'cut') return all.some(({ isProtein }) => isProtein);
   if (kind === SET) return term.id === 'ролл' || term.id === 'суши';
   const dishes = all.flatMap((one) =>
     one.isFirm && one.suggests ? [one, termOf(one.suggests)] : one,

@@ -8,6 +8,8 @@ export interface Said {
   words: readonly Word[];
   /** Before any preposition, where the dish itself is named. */
   isHead: boolean;
+  /** In the head or after «из», where a name says what the dish is made of. */
+  isMain: boolean;
   /** «В сливочном соусе» is about the sauce, and is no filling. */
   isSauce: boolean;
 }
@@ -31,31 +33,44 @@ function markSauce(clause: Said[], opensName: boolean): void {
   for (const said of clause.slice(follows + 1)) {
     said.isSauce = true;
     said.isHead = false;
+    said.isMain = false;
   }
 }
 
+const isDish = ({ term }: Said): boolean =>
+  term.role === 'kind' || Boolean(term.isProtein ?? term.animal ?? term.suggests);
+
 /** The terms of a text, without the words that only join them. */
 export function readTerms(text: string): Said[] {
-  const clauses: Said[][] = [[]];
+  const clauses: Said[][] = [];
   let isHead = true;
+  let isMain = true;
   let before = '';
-  for (const { terms, words } of vocabulary().read(toWords(text))) {
-    const only = words.length === 1 ? words[0]?.spelling : undefined;
-    if (only === 'по' || only === 'без') {
-      before = only;
-      continue;
-    }
-    for (const term of terms) {
-      if (term.role === 'preposition' || term.role === 'conjunction') {
-        isHead &&= term.role === 'conjunction';
-        clauses.push([]);
+  for (const part of text.split(/,(?!\d)/)) {
+    // Restaurants put a comma where others put «с»: «Утка, пюре, шпинат».
+    if (clauses.some((clause) => clause.some(isDish))) isHead = isMain = false;
+    clauses.push([]);
+    for (const { terms, words } of vocabulary().read(toWords(part))) {
+      const only = words.length === 1 ? words[0]?.spelling : undefined;
+      if (only === 'по' || only === 'без') {
+        before = only;
         continue;
       }
-      // «Без свинины» must not be found as pork, and «рыба по-гречески» is no salad.
-      const meant = before === 'без' ? vocabulary().term(`без ${term.id}`) : term;
-      clauses.at(-1)?.push({ term: meant, words, isHead: isHead && before === '', isSauce: false });
+      for (const term of terms) {
+        if (term.role === 'preposition' || term.role === 'conjunction') {
+          isHead &&= term.role === 'conjunction';
+          if (term.role === 'preposition') isMain = term.id === 'из';
+          clauses.push([]);
+          continue;
+        }
+        // «Без свинины» must not be found as pork, and «рыба по-гречески» is no salad.
+        const meant = before === 'без' ? vocabulary().term(`без ${term.id}`) : term;
+        clauses
+          .at(-1)
+          ?.push({ term: meant, words, isHead: isHead && before === '', isMain, isSauce: false });
+      }
+      before = '';
     }
-    before = '';
   }
   clauses.forEach((clause) => markSauce(clause, clause[0]?.isHead ?? false));
   return clauses.flat();

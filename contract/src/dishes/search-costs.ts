@@ -1,4 +1,5 @@
-import { DRINK, EXTRA, SET } from './choose-kind';
+import { SET } from './choose-kind';
+import { DRINK, EXTRA } from './courses';
 import type { Meaning } from './meaning';
 import { SAUCE } from './read-terms';
 import { listed } from './terms';
@@ -10,6 +11,8 @@ import { lineageOf, termOf } from './vocabulary';
 const weights = {
   kind: 10,
   set: 30,
+  /** «Шашлык» is of meat before it is of fish or vegetables. */
+  meatlessGrill: 5,
   extra: 40,
   name: 7,
   /** «Лимонад» is a house lemonade before it is a cola. */
@@ -76,6 +79,8 @@ function costOfPlace(id: string, kind: string | null): number {
   return id !== SAUCE && (rank === 'part' || isOneOfSeveral) ? costs.side : ONLY_A_FLAVOUR;
 }
 
+const isMeat = (id: string): boolean => lineageOf(id).includes('мясо');
+
 function isMainCourse({ kind, course, fillings }: Meaning): boolean {
   const isAboutFilling = kind ? kind === 'шашлык' || kind === 'стейк' : course !== EXTRA;
   return isAboutFilling && fillings.some((id) => termOf(id).isProtein);
@@ -96,6 +101,7 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
 
   if (kind) add(kind, asides.includes(kind) ? 0 : costs.guessedKind, kindWeight(meaning));
   else if (course === EXTRA) weight += weights.extra;
+  if (kind === 'шашлык' && !fillings.some(isMeat)) weight += weights.meatlessGrill;
   for (const id of ownName) add(id, costOfPlace(id, kind), nameWeight(id));
   // A dish of no kind is its fillings: «Креветки в кляре».
   const fillingWeight = weights.filling + (kind ? 0 : Math.ceil(weights.kind / fillings.length));
@@ -112,6 +118,7 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
   if (course) add(course, costs.course);
   if (isMainCourse(meaning)) terms.set(MAIN_COURSE, -costs.implied);
   const isPlain = ownName.length + fillings.length + cooking.length === 0;
-  if (kind && course === DRINK && isPlain && !details[kind]) add(anyFlavourOf(kind), 0);
+  if (kind && course === DRINK && isPlain && !meaning.isHouseRecipe && !details[kind])
+    add(anyFlavourOf(kind), 0);
   return { weight, terms };
 }

@@ -5,6 +5,7 @@ import { WordList } from './word-list';
 import { stemOf, toWords, type Word } from './words';
 
 const LONGEST_PHRASE = 4;
+const SHORTEST_HALF = 3;
 /** In a shorter stem, another vowel is more likely another word. */
 const SOUNDS_ALIKE_FROM = 6;
 
@@ -14,7 +15,7 @@ const SLIPS_FROM = 7;
 const spellingOf = (words: readonly Word[]): string => words.map((word) => word.spelling).join(' ');
 const stemsOf = (words: readonly Word[]): string => words.map((word) => word.stem).join(' ');
 /** Unstressed vowels are what people misspell: «маргорита», «чашашули». */
-const soundOf = (stem: string): string => stem.replace(/о/g, 'а').replace(/[ея]/g, 'и');
+const soundOf = (stem: string): string => stem.replace(/о/g, 'а').replace(/[еяы]/g, 'и');
 
 /** A word or a phrase of a text, and the terms that it stands for. */
 export interface Phrase {
@@ -104,7 +105,17 @@ export class Vocabulary {
       const terms = this.bySpelling.get(spellingOf(words)) ?? this.byStem.get(stemsOf(words));
       if (terms) return { terms, words };
     }
-    return { terms: this.lookUp(word) ?? this.splitCompound(word), words: [word] };
+    const terms = this.lookUp(word);
+    if (terms) return { terms, words: [word] };
+    return this.joinedAt(all, at) ?? { terms: this.splitCompound(word), words: [word] };
+  }
+
+  /** One word written as two: «нар-шараб». */
+  private joinedAt(all: readonly Word[], at: number): Phrase | undefined {
+    const words = all.slice(at, at + 2);
+    if (words.some(({ spelling }) => spelling.length < SHORTEST_HALF)) return undefined;
+    const terms = this.byStem.get(stemOf(words.map(({ spelling }) => spelling).join('')));
+    return terms && { terms, words };
   }
 
   private lookUp({ spelling, stem }: Word): readonly Term[] | undefined {
@@ -113,6 +124,7 @@ export class Vocabulary {
       this.bySpelling.get(spelling) ??
       this.byStem.get(stem) ??
       this.adjectiveOf(stem) ??
+      this.diminutiveOf(stem) ??
       this.bySound.get(soundOf(stem)) ??
       this.slipFor(stem)
     );
@@ -121,8 +133,18 @@ export class Vocabulary {
   /** «Грибной» is «грибы», and «клубничный» is «клубника». */
   private adjectiveOf(stem: string): readonly Term[] | undefined {
     if (!stem.endsWith('н')) return undefined;
-    const terms = this.byStem.get(stemOf(stem.slice(0, -1).replace(/ч$/, 'к')));
+    const noun = stemOf(stem.slice(0, -1).replace(/ч$/, 'к'));
+    const terms = this.byStem.get(noun) ?? this.slipFor(noun);
     return terms?.[0]?.role === 'filling' ? terms : undefined;
+  }
+
+  /** «Греночки» are «гренки», and «с чесночком» is «с чесноком». */
+  private diminutiveOf(stem: string): readonly Term[] | undefined {
+    const root = /^(.{4,}?)(?:[оеию]чк|чик|ик)$/.exec(stem)?.[1];
+    if (!root) return undefined;
+    return [`${root}к`, root, stem.replace(/чк$/, 'к')]
+      .map((plain) => this.byStem.get(plain))
+      .find((terms) => terms?.[0]?.role === 'filling' || terms?.[0]?.role === 'kind');
   }
 
   /** Menus have typos too: «с картофлем». Places often differ by a letter, so they are left alone. */

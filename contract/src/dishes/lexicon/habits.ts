@@ -13,8 +13,16 @@ export interface Habit {
   keepsMeat?: true;
   /** A sauce on one side only makes no difference, as with every dish that is no holder of others. */
   anySauce?: true;
-  /** Where it is from makes no difference, as with a national dish: «Пельмени уральские». */
-  anyHomeland?: true;
+  /** Its filling says all, so a homeland or a fancy name adds nothing: «Пельмени уральские». */
+  anyNickname?: true;
+  /** It has one recipe: always, or where it goes by a known name, as «Борщ» does among soups. */
+  classic?: 'always' | 'by name';
+  /** Whatever follows its meat or fish is only on the plate: «Сибас с травами». */
+  isPlated?: true;
+  /** Without a filling or a name it could be anything, so no two such are the same. */
+  needsRecipe?: true;
+  /** Another kind that is often filed under it, and is never its filling. */
+  filedWith?: string;
   /** A bare number beside it counts pieces, or centimetres. */
   number?: 'pieces' | 'centimetres';
   /** What a word says as well, when the name says nothing else. */
@@ -27,14 +35,18 @@ const LIGHT_VEGETABLES = `
 const SIDES = 'картофель, пюре, рис, гречка, булгур, кускус, паста';
 
 const counted: Habit = { number: 'pieces' };
-const dumplings: Habit = { number: 'pieces', anySauce: true, anyHomeland: true };
-const stew: Habit = { servedWith: `${SIDES}, огурец`, anyHomeland: true };
+const dumplings: Habit = { number: 'pieces', anySauce: true, anyNickname: true };
+const stew: Habit = { servedWith: `${SIDES}, огурец`, classic: 'always' };
+const plated: Habit = { isPlated: true };
 const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
-const withToppings: Habit = { number: 'pieces', servedWith: 'сгущенка, мед, ягоды, карамель' };
+const withToppings: Habit = {
+  number: 'pieces',
+  servedWith: 'сгущенка, мед, ягоды, фрукты, карамель',
+};
 const withIceCream: Habit = { plain: 'мороженое, корица' };
 const iced = { холодный: 'айс', лед: 'айс' };
 const minced = { фарш: 'мясо', говядина: 'мясо' };
-const meatPastry: Habit = { reads: { фарш: 'мясо' }, anyHomeland: true };
+const meatPastry: Habit = { reads: { фарш: 'мясо' }, anyNickname: true };
 /** «Кунсей» is smoked salmon, unless another filling is named. */
 const smoked = { копченый: 'лосось' };
 const sushi: Habit = {
@@ -50,7 +62,7 @@ export const habits: Record<string, Habit> = {
   '': { reads: { темпура: 'фри' }, trimmings: 'лимон, лайм, руккола, базилик', number: 'pieces' },
   пицца: {
     borrows:
-      'бургер, шаурма, шашлык, хот дог, тако, буррито, лазанья, торт, оджахури, чахохбили, тарелка, люля',
+      'бургер, шаурма, шашлык, хот дог, тако, буррито, лазанья, торт, оджахури, чахохбили, тарелка, люля, кофе',
     plain: 'сыр, томат, сливки, тарелка',
     trimmings: LIGHT_VEGETABLES,
     reads: {
@@ -60,10 +72,11 @@ export const habits: Record<string, Habit> = {
       целый: 'порция',
     },
     alone: { ананас: 'гавайская' },
+    needsRecipe: true,
     number: 'centimetres',
   },
-  пирог: { reads: minced, anyHomeland: true, number: 'centimetres' },
-  пирожок: { reads: minced, trimmings: 'рис' },
+  пирог: { reads: minced, anyNickname: true, number: 'centimetres' },
+  пирожок: { reads: minced, anyNickname: true, trimmings: 'рис' },
   кутаб: { reads: minced },
   хычин: { reads: minced },
   беляш: meatPastry,
@@ -74,9 +87,9 @@ export const habits: Record<string, Habit> = {
   тост: sandwich,
   штрудель: withIceCream,
   вафля: withIceCream,
-  торт: { reads: { кусок: 'порция' } },
+  торт: { classic: 'by name', reads: { кусок: 'порция' } },
   ролл: {
-    borrows: 'тартар из, бургер, торт',
+    borrows: 'тартар из, бургер, торт, кофе',
     plain: 'рис',
     trimmings: 'огурец, такуан, перец, салат, унаги соус, ореховый соус',
     reads: {
@@ -89,11 +102,12 @@ export const habits: Record<string, Habit> = {
       вегетарианский: 'овощи',
     },
     alone: smoked,
+    needsRecipe: true,
     number: 'pieces',
   },
   суши: sushi,
   гункан: sushi,
-  сет: { number: 'pieces' },
+  сет: { needsRecipe: true, number: 'pieces' },
   бургер: { keepsMeat: true, plain: 'томат, огурец, котлета, салат', alone: { сыр: 'чизбургер' } },
   шаурма: {
     borrows: 'бургер',
@@ -107,6 +121,7 @@ export const habits: Record<string, Habit> = {
   кесадилья: { trimmings: LIGHT_VEGETABLES, anySauce: true },
   поке: { trimmings: `авокадо, чука, ${LIGHT_VEGETABLES}`, anySauce: true },
   салат: {
+    classic: 'by name',
     plain: 'салат',
     trimmings: `сыр, яйцо, орех, ${LIGHT_VEGETABLES}`,
     reads: { вегетарианский: 'овощи', морской: 'морепродукты', теплый: 'подогретый' },
@@ -114,8 +129,16 @@ export const habits: Record<string, Habit> = {
     anySauce: true,
   },
   суп: {
+    classic: 'by name',
     plain: 'лапша, яйцо, сливки, картофель',
-    alone: { лапша: 'курица', тыква: 'крем', брокколи: 'крем', сыр: 'крем' },
+    alone: {
+      лапша: 'курица',
+      тыква: 'крем',
+      брокколи: 'крем',
+      сыр: 'крем',
+      чечевица: 'крем',
+      рыба: 'уха',
+    },
   },
   лапша: {
     trimmings: `яйцо, ${LIGHT_VEGETABLES}`,
@@ -128,21 +151,40 @@ export const habits: Record<string, Habit> = {
     },
   },
   рис: { reads: { вок: 'тяхан', жареный: 'тяхан' }, trimmings: `яйцо, ${LIGHT_VEGETABLES}` },
-  паста: { plain: 'сыр, сливки', trimmings: LIGHT_VEGETABLES, anySauce: true },
+  паста: {
+    classic: 'by name',
+    filedWith: 'лапша',
+    plain: 'сыр, сливки',
+    trimmings: LIGHT_VEGETABLES,
+    anySauce: true,
+  },
   ризотто: { plain: 'сыр, сливки', trimmings: LIGHT_VEGETABLES },
   картофель: {
-    reads: { мангал: 'гриль', айдахо: 'деревенский', дольки: 'деревенский' },
+    reads: { домашний: 'жареный', айдахо: 'деревенский', дольки: 'деревенский' },
   },
-  шашлык: { plain: 'стейк, томат', trimmings: LIGHT_VEGETABLES, anySauce: true, anyHomeland: true },
-  люля: { trimmings: LIGHT_VEGETABLES, anyHomeland: true },
-  стейк: { servedWith: SIDES, trimmings: LIGHT_VEGETABLES },
-  медальоны: { servedWith: SIDES, trimmings: LIGHT_VEGETABLES },
+  шашлык: { plain: 'стейк, томат', anySauce: true, anyNickname: true, isPlated: true },
+  люля: { trimmings: LIGHT_VEGETABLES, anyNickname: true },
+  стейк: { servedWith: SIDES, classic: 'by name', anyNickname: true, isPlated: true },
+  медальоны: { servedWith: SIDES, isPlated: true },
   бефстроганов: stew,
   гуляш: stew,
   азу: stew,
-  жаркое: { trimmings: LIGHT_VEGETABLES, anyHomeland: true },
+  жаркое: { trimmings: LIGHT_VEGETABLES, anyNickname: true },
   плов: { servedWith: 'нут, изюм, барбарис, яйцо' },
-  соленья: { anyHomeland: true },
+  соленья: { classic: 'always' },
+  тарелка: { needsRecipe: true, classic: 'always', trimmings: LIGHT_VEGETABLES },
+  табака: { servedWith: SIDES },
+  рулетики: { plain: 'сыр' },
+  котлета: { anyNickname: true, isPlated: true },
+  шницель: plated,
+  отбивная: plated,
+  тефтели: plated,
+  лепешка: { anyNickname: true },
+  морс: { classic: 'always' },
+  компот: { classic: 'always' },
+  квас: { classic: 'always' },
+  'тартар из': { anySauce: true, isPlated: true },
+  сок: { classic: 'always' },
   наггетсы: counted,
   стрипсы: counted,
   палочки: counted,
@@ -156,17 +198,20 @@ export const habits: Record<string, Habit> = {
   сырники: withToppings,
   оладьи: withToppings,
   драники: counted,
-  блин: { reads: minced, trimmings: 'сыр, рис', number: 'pieces' },
-  чай: { reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced } },
-  кофе: { borrows: 'торт, синнабон', reads: { черный: 'американо', ...iced } },
+  блин: { reads: minced, anyNickname: true, trimmings: 'сыр, рис', number: 'pieces' },
+  чай: {
+    reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced },
+    alone: { бергамот: 'эрл грей' },
+  },
+  кофе: { borrows: 'торт, синнабон', reads: { черный: 'американо', двойной: 'xl', ...iced } },
   лимонад: { reads: { груша: 'дюшес' } },
-  вода: { anyHomeland: true },
-  соус: { reads: { красный: 'томат' } },
+  вода: { classic: 'always' },
+  соус: { reads: { красный: 'томат', гранат: 'наршараб', орех: 'ореховый соус' } },
   матча: { reads: iced },
   какао: { reads: iced },
 };
 
-/** How these are cooked when they are a dish by themselves: «Язык» is «Язык отварной». */
+/** How these come when they are a dish by themselves: «Язык» is «Язык отварной». */
 export const usualWays: Record<string, string> = {
   крылья: 'фри, жареный',
   ножки: 'фри, жареный',
@@ -174,6 +219,11 @@ export const usualWays: Record<string, string> = {
   рулька: 'запеченный',
   печень: 'жареный',
   язык: 'вареный',
-  сельдь: 'соленый',
+  щеки: 'тушеный',
+  арахис: 'соленый, жареный',
+  фисташка: 'соленый, жареный',
+  сельдь: 'соленый, маринованный, русский, картофель',
+  брокколи: 'вареный, паровой',
+  'цветная капуста': 'вареный, паровой',
   раки: 'вареный',
 };
