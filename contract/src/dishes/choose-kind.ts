@@ -6,18 +6,19 @@ import type { DishSize } from './measures';
 import { withRole, type Category } from './read-category';
 import { isAdjective, onlyDescribes, SAUCE, type Said } from './read-terms';
 import { listed, type Term } from './terms';
-import { lineageOf, termOf } from './vocabulary';
+import { isOf, termOf } from './vocabulary';
 
 export const SET = 'сет';
 
 const ranks = ['part', 'plain', 'holder'];
 const FAST_FOOD = ['бургер', 'шаурма', 'сэндвич'];
+const NEVER_GRILLED = ['свежий', 'нарезной', 'сыр', 'фрукты', 'зелень', 'соленья'];
 const FEWEST_PIECES_OF_A_ROLL = 4;
 
 const borrows = (holder: Term, other: Term): boolean =>
   holder.id === SET || listed(habits[holder.id]?.borrows).includes(other.id);
 
-const isSortOf = (term: Term, wider: Term): boolean => lineageOf(term.id).includes(wider.id);
+const isSortOf = (term: Term, wider: Term): boolean => isOf(wider.id, term.id);
 
 /** Of two kinds in one name, the one that the dish is: «Чизбургер-пицца», «Шашлык люля-кебаб». */
 function outer(first: Term, second: Term): Term {
@@ -37,24 +38,28 @@ function kindInName(heads: readonly Term[]): Term | undefined {
   return kinds.length > 0 ? kinds.reduce(outer) : undefined;
 }
 
+/** It names no cooking and no recipe. */
+const isBare = (terms: readonly Term[]): boolean =>
+  !terms.some(({ role }) => role === 'cooking' || role === 'name');
+
 function yieldsTo(holder: Term, named: Term, terms: readonly Term[]): boolean {
   const isNeighbour = habits[holder.id]?.filedWith === named.id;
   if (holder.rank !== 'holder' || isSortOf(named, holder) || isNeighbour) return false;
   if (holder.id === SET) return named.course !== DRINK && named.id !== SAUCE;
   // «Картофель» among the pies is a pie. «Картофель фри» there is only misplaced, like bread.
-  const isBare = !terms.some(({ role }) => role === 'cooking' || role === 'name');
   const isFilling = named.rank === 'part' && named.course !== 'выпечка' && named.id !== 'люля';
-  return borrows(holder, named) || (isFilling && isBare);
+  return borrows(holder, named) || (isFilling && isBare(terms));
 }
 
-const isFire = ({ id }: Term): boolean => id === 'шашлык' || lineageOf(id).includes('гриль');
+const isFire = ({ id }: Term): boolean => id === 'шашлык' || isOf('гриль', id);
 
-/** By its own words or, where it names no cooking and no recipe, by its heading. */
+/** By its own words or, failing those, by its heading. */
 function isFromTheGrill(terms: readonly Term[], category: Category): boolean {
-  const isBare = !terms.some(({ role }) => role === 'cooking' || role === 'name');
-  const isGrillHeading =
-    !category.isMixed && category.course !== 'гарнир' && category.terms.some(isFire);
-  return terms.some(isFire) || (isBare && isGrillHeading);
+  if (terms.some(({ id }) => NEVER_GRILLED.includes(id))) return terms.some(isFire);
+  const { kind, isMixed } = category;
+  const heading = [...withRole(category.terms, 'cooking'), ...(kind ? [kind] : [])];
+  const isGrillHeading = !isMixed && heading.some(isFire);
+  return terms.some(isFire) || (isBare(terms) && isGrillHeading);
 }
 
 /** What a kind's word means among these neighbours. */
@@ -63,7 +68,7 @@ function inContext(named: Term, terms: readonly Term[], category: Category): Ter
   if (filed && yieldsTo(filed, named, terms)) return filed;
   switch (named.id) {
     case 'стейк':
-      return terms.some(({ id }) => lineageOf(id).includes('рыба')) ? termOf('шашлык') : named;
+      return terms.some(({ id }) => isOf('рыба', id)) ? termOf('шашлык') : named;
     case 'ролл':
       return category.terms.some(({ id }) => FAST_FOOD.includes(id)) ? termOf('врап') : named;
     case 'тарелка':
@@ -86,7 +91,7 @@ function isRoll(terms: readonly Term[], { pieces = 0 }: DishSize): boolean {
 }
 
 /** The dishes of «Ассорти на мангале» are no platters. */
-const isGrillsHeading = ({ kind, terms }: Category): boolean =>
+const listsGrills = ({ kind, terms }: Category): boolean =>
   kind?.id === 'тарелка' && terms.some(isFire);
 
 /** The kind comes from the name or, failing that, from the category. */
@@ -105,7 +110,7 @@ export function chooseKind(
   if (heads.some(({ id }) => id === EXTRA)) return undefined;
   // «Крабовый» or «С тунцом» needs its heading to make sense.
   const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);
-  if (filed && !isGrillsHeading(category))
+  if (filed && !listsGrills(category))
     return filed.id === 'суши' && isRoll(terms, size) ? termOf('ролл') : filed;
   return guessKind(said, terms, category, size);
 }

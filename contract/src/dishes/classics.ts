@@ -13,5 +13,5 @@ export function isClassic(kind: Term | undefined, names: readonly Term[]): boole
   const classic = habits[kind.id]?.classic;
   if (classic === 'by name')
     return names.some(({ id, suggests }) => suggests === kind.id && !OPEN_NAMES.includes(id));
-  return classic === 'always' || (kind.rank === 'plain' && kind.course === 'горячее');
+  return classic ? classic === 'always' : kind.rank === 'plain' && kind.course === 'горячее';
 }

@@ -1,11 +1,12 @@
 import { isClassic } from './classics';
-import { isAccompaniment, isGarnish } from './fillings';
+import { isGarnish } from './fillings';
 import { habits } from './lexicon/habits';
 import { regions } from './lexicon/names';
 import { keptWays, meatWays, multiples } from './lexicon/small-words';
 import { isAdjective, type Said } from './read-terms';
 import { listed, type Term } from './terms';
-import { lineageOf } from './vocabulary';
+import { isAccompaniment } from './trimmings';
+import { isOf } from './vocabulary';
 
 const KEPT_WAYS = listed(keptWays);
 const MEAT_WAYS = listed(meatWays);
@@ -19,12 +20,12 @@ function isInflectedAdjective({ term, words: [word, ...more] }: Said): boolean {
 }
 
 const isMeat = (said?: Said): boolean =>
-  said !== undefined && !said.isHead && lineageOf(said.term.id).includes('мясо');
+  said !== undefined && !said.isHead && isOf('мясо', said.term.id);
 
 /** «Сельдь с жареным картофелем» is not fried, nor is «Стейк с картофелем фри». */
 function cooksSide(said: readonly Said[], at: number): boolean {
   const isSide = (one?: Said): boolean =>
-    one !== undefined && !one.isHead && isAccompaniment(one.term);
+    one !== undefined && !one.isHead && one.term.id !== 'овощи' && isAccompaniment(one.term);
   const hasMain = said.some(
     ({ term, isHead }) => isHead && (term.isProtein || term.animal || term.suggests === 'стейк'),
   );
@@ -72,10 +73,11 @@ export function nicknamesIn(
 ): Term[] {
   const classic = isClassic(kind, names);
   if (!classic && !habits[kind?.id ?? '']?.anyNickname) return [];
-  // With no filling named, the strange word may be the filling.
+  // Elsewhere a strange word may be the filling, or a cut: «Брюшки лосося».
   const isFilled = said.some(({ term }) => term.role === 'filling' && !isGarnish(term));
   const strange = said
-    .filter(({ term, isHead }) => term.isUnknown && isHead && (classic || isFilled))
+    .filter(({ term, isHead }) => term.isUnknown && isHead)
+    .filter(({ isQuoted }) => classic || (isQuoted && isFilled))
     .map(({ term }) => term);
   return names.filter((name) => isHomeland(name) || strange.includes(name));
 }

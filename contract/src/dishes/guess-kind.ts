@@ -4,23 +4,22 @@ import type { DishSize } from './measures';
 import { withRole, type Category } from './read-category';
 import { isAdjective, onlyDescribes, SAUCE, type Said } from './read-terms';
 import type { Term } from './terms';
-import { lineageOf, termOf } from './vocabulary';
+import { isOf, lineageOf, termOf } from './vocabulary';
 
-const PLATTERS = ['овощи', 'фрукты', 'зелень', 'лимон', 'сыр', 'сало'];
-const ROLL_HEADINGS = ['темпура', 'запеченный', 'острый', 'японский'];
+const PLATTERS = ['овощи', 'фрукты', 'зелень', 'лимон'];
+const ROLL_HEADINGS = ['темпура', 'запеченный', 'острый'];
 
 const saysLittle = ({ role }: Term): boolean => ['aside', 'house', 'grade'].includes(role);
 
 /** «Фрукты» or «Овощи и зелень» are cut up on a plate, unless they are a side or an extra. */
-function isPlatter(said: readonly Said[], { course, terms }: Category): boolean {
+function isPlatter(said: readonly Said[], { course }: Category): boolean {
   const telling = said.filter(({ term }) => !saysLittle(term));
   const isFresh = said.some(({ term }) => term.id === 'свежий');
-  const isServedCold = course
-    ? course === 'закуска' || course === 'десерт' || isFresh
-    : terms.every(saysLittle);
+  const isServedCold =
+    course === 'закуска' || course === 'десерт' || (course === 'гарнир' && isFresh);
   return (
     isServedCold &&
-    telling.some(({ isHead }) => isHead) &&
+    telling.some((one) => one.isHead && !isAdjective(one)) &&
     telling.every(({ term }) => PLATTERS.includes(term.id))
   );
 }
@@ -29,9 +28,7 @@ function isPlatter(said: readonly Said[], { course, terms }: Category): boolean 
 function isRollByHeading(said: readonly Said[], { terms }: Category): boolean {
   const isForRolls = ({ id, suggests }: Term): boolean =>
     suggests === 'ролл' || ROLL_HEADINGS.includes(id);
-  const isOnlyCooked = terms.every(
-    (term) => term.role === 'cooking' || term.role === 'aside' || isForRolls(term),
-  );
+  const isOnlyCooked = terms.every((term) => term.role === 'cooking' || isForRolls(term));
   const [first] = said;
   const isSeafoodItself =
     first?.isHead && first.term.isProtein && /(ки|ры|ди)$/.test(first.words[0]?.spelling ?? '');
@@ -74,7 +71,7 @@ function kindByName(head: readonly Said[], category: Category): Term | undefined
 
   // Under «Пицца и выпечка», «Цезарь» is no salad. Under «Пицца и закуски» it may be.
   const headings = category.terms.map(({ id }) => id);
-  const isListed = headings.includes(usual.id) || headings.includes(usual.course ?? '');
+  const isListed = headings.some((id) => id === usual.course || isOf(id, usual.id));
   return headings.includes('пицца') && !isListed ? termOf('пицца') : usual;
 }
 
@@ -91,8 +88,7 @@ function kindByMaking(
   if (suggested) return termOf(suggested);
 
   const fillings = withRole(terms, 'filling');
-  const isWholeMeat =
-    !fillings.some(isBonyCut) && fillings.some(({ id }) => lineageOf(id).includes('мясо'));
+  const isWholeMeat = !fillings.some(isBonyCut) && fillings.some(({ id }) => isOf('мясо', id));
   const has = (id: string): boolean => cooking.some((term) => term.id === id);
   // Grilled fish, ribs and vegetables are one dish whatever the fire. A grilled chicken is not.
   if (has('гриль') && fillings.length > 0 && !isWholeMeat) return termOf('шашлык');

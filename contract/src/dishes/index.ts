@@ -1,5 +1,12 @@
 export { DishIndex, type Found, type Hit } from './dish-index';
-export { detailsAgree, likenesses, matchDish, type DishMatch, type Likeness } from './likeness';
+export {
+  detailsAgree,
+  joinDetails,
+  likenesses,
+  matchDish,
+  type DishMatch,
+  type Likeness,
+} from './likeness';
 export type { DishFacts, DishReading, Meaning } from './meaning';
 export { splitPortion, type DishSize } from './measures';
 export { createMenuSearch } from './menu-search';

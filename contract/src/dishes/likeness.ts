@@ -60,6 +60,12 @@ export function detailsAgree(a: Meaning['details'], b: Meaning['details']): bool
   return a === b || Object.entries(a).every(agree);
 }
 
+/** All that either of two agreeing dishes says, which a third must agree with. */
+export function joinDetails(a: Meaning['details'], b: Meaning['details']): Meaning['details'] {
+  const saysMore = (a.trimmings?.length ?? 0) > (b.trimmings?.length ?? 0);
+  return saysMore ? { ...b, ...a } : { ...a, ...b };
+}
+
 function isSameFood(asked: DishReading, offered: DishReading): boolean {
   const [a, b] = [asked.meaning, offered.meaning];
   if (a.identity !== b.identity || !detailsAgree(a.details, b.details)) return false;

@@ -34,12 +34,12 @@ function listsAnotherKind(name: string, heads: readonly Term[]): boolean {
 }
 
 /** «Барбекю» is a sauce in a name, and a fire over a list of dishes. */
-const asHeading = (one: Said): Said =>
-  one.term.id === 'барбекю' ? { ...one, term: termOf('мангал') } : one;
+const asHeading = (one: Said): Said[] =>
+  one.term.id === 'барбекю' ? [one, { ...one, term: termOf('мангал') }] : [one];
 
 export const readCategory = remembering((name: string): Category => {
   const { size, rest } = takeMeasures(name);
-  const said = readTerms(rest.replaceAll(',', ' и ')).map(asHeading);
+  const said = readTerms(rest.replaceAll(',', ' и ')).flatMap(asHeading);
   const terms = [...new Set(said.map(({ term }) => term))];
   const heads = [...new Set(said.filter(({ isHead }) => isHead).map(({ term }) => term))];
   const kinds = withRole(heads, 'kind');

@@ -11,6 +11,9 @@ import { remembering } from './remembering';
 import type { Term } from './terms';
 import { termOf } from './vocabulary';
 
+/** An omelette's size. It stays in the name on a menu, so it is none of the measures. */
+const eggCount = /(?:\sиз\s)?(\d)-?х?\s?(?:яиц|яйца)/i;
+
 const within = (number: number, low: number, high: number): boolean =>
   number >= low && number <= high;
 
@@ -47,7 +50,7 @@ function bareNumber(said: readonly Said[]): Said | undefined {
 
 function read(name: string, categoryName: string, portion: string): DishReading {
   const category = readCategory(categoryName);
-  const inName = takeMeasures(name);
+  const inName = takeMeasures(name.replace(eggCount, ' $1 шт '));
   const inPortion = takeMeasures(portion);
   const size = { ...category.size, ...inName.size, ...inPortion.size };
   const { kind, said: ofName } = readName(inName.rest, category, size);

@@ -1,20 +1,14 @@
 import { SET } from './choose-kind';
 import { coursesApart } from './courses';
 import { isEpithet, nicknamesIn } from './epithets';
-import {
-  fillingsIn,
-  isBonyCut,
-  isGarnish,
-  tellingFillings,
-  trimmingsAmong,
-  usualOf,
-} from './fillings';
+import { fillingsIn, isBonyCut, isGarnish, tellingFillings, usualOf } from './fillings';
 import { habits } from './lexicon/habits';
 import type { Meaning } from './meaning';
 import { addedByCategory, withRole, type Category } from './read-category';
 import { SAUCE, type Said } from './read-terms';
 import { remembering } from './remembering';
 import { listed, type Term } from './terms';
+import { trimmingsAmong } from './trimmings';
 import { termOf } from './vocabulary';
 
 const NONE: readonly string[] = [];
@@ -101,7 +95,10 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
 
   const names = terms.filter(({ role }) => role === 'name' || role === 'number');
   const inside = fillingsIn(terms, kind);
-  const usual = [...names.flatMap((name) => name.usual), ...usualOf(kind, inside)];
+  const usual = [
+    ...[...names, ...inside.filter(({ isProtein }) => isProtein)].flatMap((term) => term.usual),
+    ...usualOf(kind, inside),
+  ];
   const isUnusual = ({ id }: Term): boolean => !usual.includes(id);
   const nicknames = nicknamesIn(said, names, kind);
   const sauces = [...withRole(terms, 'sauce'), ...said.filter(isSauce).map(({ term }) => term)];
@@ -111,8 +108,7 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
     (kind?.id === 'паста' || kind?.id === 'салат') && inside.length + names.length === 0;
   const isAnySauce = takesAnySauce(kind, terms) && !isAboutSauce;
   const all = isAnySauce ? inside : [...inside, ...sauces];
-  const main = said.filter(({ isMain }) => isMain).map(({ term }) => term);
-  const minor = trimmingsAmong(all, kind, names, main);
+  const minor = trimmingsAmong(all, kind, names, said);
   const fillings = tellingFillings(
     all.filter((term) => !minor.includes(term)),
     kind,

@@ -1,17 +1,12 @@
 import { chooseKind } from './choose-kind';
+import { isClassic } from './classics';
 import { DRINK } from './courses';
 import type { DishSize } from './measures';
 import type { Category } from './read-category';
 import { readTerms, type Said } from './read-terms';
 import type { Term } from './terms';
-import { termOf } from './vocabulary';
 
-/** Numbers that are neither a size nor a name: the fat in cream, the eggs in an omelette. */
-const idleCounts = /\d{1,3}\s?%|(?:\sиз\s)?(?:\d-?х?|двух|тр[её]х)\s?(?:яиц|яйца)/gi;
-/** Three items or more in brackets: «Харчо (говядина, рис, орехи)». */
-const listInBrackets = /\((?:[^(),/]+(?:,|\/(?=\s?\p{L}{3}))){2,}[^()]*\)/u;
-/** Not the slash of «б/а». */
-const slashBetweenWords = /(?<=\p{L}{3}\s?)\/(?=\s?\p{L}{3})/u;
+const FEWEST_ITEMS_OF_A_LIST = 3;
 
 /** Search still finds it, but it makes no difference to the dish. */
 const setAside = (one: Said): Said => ({
@@ -22,25 +17,36 @@ const setAside = (one: Said): Said => ({
 
 /** «Эспрессо / Двойной эспрессо» is one line for two drinks, and its price is the first one's. */
 function firstDrink(said: readonly Said[], title: string): readonly Said[] {
-  const [first = '', another] = title.split(slashBetweenWords);
-  if (another === undefined) return said;
-  const count = readTerms(first).length;
+  const [first = '', another] = title.split(' / ');
+  const offered = another === undefined ? [] : readTerms(first);
+  if (!offered.some(({ term }) => term.isFirm)) return said;
   const isAnother = ({ term }: Said, at: number): boolean =>
-    at >= count && (term.role === 'name' || term.role === 'grade');
+    at >= offered.length && (term.role === 'name' || term.role === 'grade');
   return said.map((one, at) => (isAnother(one, at) ? setAside(one) : one));
 }
 
-/** A list of what goes in is a description, unless the title leaves the filling or the meat open. */
-function readList(list: string, title: readonly Said[], kind: Term | undefined): Said[] {
-  const listed = readTerms(list).map((one) => ({ ...one, isHead: false }));
-  const terms = title.map(({ term }) => term);
-  const isNamed = terms.some(({ role }) => role === 'name' || role === 'filling');
-  if (!isNamed && (!kind || kind.rank === 'holder')) return listed;
+/** «(говядина, рис, орехи)» or «(ваниль / манго / дыня)». */
+const findList = (name: string): string | undefined =>
+  name
+    .match(/\([^()]*\)/g)
+    ?.find(
+      (brackets) =>
+        brackets.split(/[,/]/).filter((item) => /\p{L}{3}/u.test(item)).length >=
+        FEWEST_ITEMS_OF_A_LIST,
+    );
 
-  const takesMeat = terms.some(({ usual }) => usual.some((id) => termOf(id).isProtein));
-  const isMeatOpen = takesMeat && !terms.some(({ isProtein }) => isProtein);
-  const meat = isMeatOpen ? listed.find(({ term }) => term.isProtein) : undefined;
-  return listed.map((one) => (one === meat ? one : setAside(one)));
+/** A classic's list is only its recipe, and an ice cream's a choice. Its meat, mushrooms and size still count. */
+function readList(list: string, title: readonly Said[], kind: Term | undefined): Said[] {
+  const items = readTerms(list).map((one) => ({ ...one, isHead: false }));
+  const terms = title.map(({ term }) => term);
+  if (!isClassic(kind, terms) && kind?.id !== 'мороженое') return items;
+  const stillCounts = ({ term }: Said, at: number): boolean =>
+    term.isProtein === true ||
+    term.id === 'грибы' ||
+    term.role === 'grade' ||
+    term.role === 'number' ||
+    (term.role === 'cooking' && at === 0);
+  return items.map((one, at) => (stillCounts(one, at) ? one : setAside(one)));
 }
 
 interface Name {
@@ -50,9 +56,8 @@ interface Name {
 
 /** A name without its measures. Menus put more into it than the dish: its recipe, or a choice. */
 export function readName(name: string, category: Category, size: DishSize): Name {
-  const text = name.replace(idleCounts, ' ');
-  const [list] = listInBrackets.exec(text) ?? [];
-  const title = list ? text.replace(list, ' ') : text;
+  const list = findList(name);
+  const title = list ? name.replace(list, ' ') : name;
   const said = readTerms(title);
   const kind = chooseKind(said, category, size);
   const offered = (kind?.course ?? category.course) === DRINK ? firstDrink(said, title) : said;

@@ -82,6 +82,14 @@ function guesses(
   return [mayGoOn ? completions(word, ownWords) : [], costs.completedKnownWord];
 }
 
+/** The phrases that the last two words may be the start of: «зелёный бор». */
+function phraseCompletions(said: readonly Said[]): string[] {
+  if (said.length < 2 || !said.at(-1)?.term.isUnknown) return [];
+  const { words, idOfWord } = vocabulary();
+  const typed = said.slice(-2).flatMap((one) => one.words.map(({ spelling }) => spelling));
+  return words.startingWith(typed.join('')).map(idOfWord);
+}
+
 /** What else answers a word, given the kind of dish that the query names. */
 function standIns(
   { id, role, suggests, parent }: Term,
@@ -96,6 +104,8 @@ function standIns(
   // A fish steak is read as grilled fish.
   const isFish = all.some((term) => lineageOf(term.id).includes('рыба'));
   if (id === 'стейк' && isFish) found.push(['шашлык', costs.grilledFish]);
+  // «Шашлык из свинины» is usually of the neck.
+  if (id === 'шея' && all.length > 1) found.push(['шашлык', costs.wider]);
   // Prawns are among the seafood.
   if (kind && parent === 'морепродукты') found.push([parent, costs.wider]);
   // Plain «Чай» is black or green, but has no thyme in it.
@@ -108,8 +118,6 @@ function standIns(
 function goesWithoutSaying(term: Term, all: readonly Term[], kind = ''): boolean {
   if (habits[kind]?.reads?.[term.id]) return false;
   if (['aside', 'house', 'grade', 'number'].includes(term.role)) return true;
-  // «Свиная шея» is what «Шашлык из свинины» is usually made of.
-  if (term.facet === 'cut') return all.some(({ isProtein }) => isProtein);
   if (kind === SET) return term.id === 'ролл' || term.id === 'суши';
   const dishes = all.flatMap((one) =>
     one.isFirm && one.suggests ? [one, termOf(one.suggests)] : one,
@@ -126,6 +134,7 @@ export function readQuery(text: string, ownWords: OwnWords): Query {
   const kinds = withRole(all, 'kind').map(({ id }) => id);
   const kind = kinds.includes(SET) ? SET : kinds[0];
 
+  const phrases = phraseCompletions(said).map((id) => [id, costs.completed] as const);
   const wanted = said.map((one, at): Wanted => {
     const { term } = one;
     const isLast = at === said.length - 1;
@@ -135,6 +144,7 @@ export function readQuery(text: string, ownWords: OwnWords): Query {
     return {
       terms: new Map([
         ...guessed.map((id) => [id, cost] as const),
+        ...(at >= said.length - 2 ? phrases : []),
         ...standIns(term, all, kind),
         [term.id, 0],
       ]),

@@ -1,5 +1,5 @@
 import type { Term } from './terms';
-import { vocabulary } from './vocabulary';
+import { vocabulary, type Phrase } from './vocabulary';
 import { toWords, type Word } from './words';
 
 /** A term in its place in a name. */
@@ -10,6 +10,7 @@ export interface Said {
   isHead: boolean;
   /** In the head or after «из», where a name says what the dish is made of. */
   isMain: boolean;
+  isQuoted: boolean;
   /** «В сливочном соусе» is about the sauce, and is no filling. */
   isSauce: boolean;
 }
@@ -40,17 +41,25 @@ function markSauce(clause: Said[], opensName: boolean): void {
 const isDish = ({ term }: Said): boolean =>
   term.role === 'kind' || Boolean(term.isProtein ?? term.animal ?? term.suggests);
 
+const isLoneKind = ([first, ...more]: readonly Phrase[]): boolean =>
+  more.length === 0 && first?.terms[0]?.rank === 'holder' && first.terms[0].id !== SAUCE;
+
+const quotedWords = (text: string): string[] =>
+  (text.match(/[«"“„`][^»"”“`]+[»"”“`]/g) ?? []).flatMap(toWords).map(({ spelling }) => spelling);
+
 /** The terms of a text, without the words that only join them. */
 export function readTerms(text: string): Said[] {
   const clauses: Said[][] = [];
   let isHead = true;
   let isMain = true;
   let before = '';
+  const quoted = quotedWords(text);
   for (const part of text.split(/,(?!\d)/)) {
-    // Restaurants put a comma where others put «с»: «Утка, пюре, шпинат».
-    if (clauses.some((clause) => clause.some(isDish))) isHead = isMain = false;
+    const phrases = vocabulary().read(toWords(part));
+    // Restaurants put a comma where others put «с»: «Утка, пюре, шпинат». «Цезарь, ролл» is a roll.
+    if (clauses.flat().some(isDish) && !isLoneKind(phrases)) isHead = isMain = false;
     clauses.push([]);
-    for (const { terms, words } of vocabulary().read(toWords(part))) {
+    for (const { terms, words } of phrases) {
       const only = words.length === 1 ? words[0]?.spelling : undefined;
       if (only === 'по' || only === 'без') {
         before = only;
@@ -65,9 +74,14 @@ export function readTerms(text: string): Said[] {
         }
         // «Без свинины» must not be found as pork, and «рыба по-гречески» is no salad.
         const meant = before === 'без' ? vocabulary().term(`без ${term.id}`) : term;
-        clauses
-          .at(-1)
-          ?.push({ term: meant, words, isHead: isHead && before === '', isMain, isSauce: false });
+        clauses.at(-1)?.push({
+          term: meant,
+          words,
+          isHead: isHead && before === '',
+          isMain,
+          isQuoted: quoted.includes(only ?? ''),
+          isSauce: false,
+        });
       }
       before = '';
     }

@@ -3,7 +3,7 @@ import { DRINK, EXTRA } from './courses';
 import type { Meaning } from './meaning';
 import { SAUCE } from './read-terms';
 import { listed } from './terms';
-import { lineageOf, termOf } from './vocabulary';
+import { isOf, lineageOf, termOf } from './vocabulary';
 
 // A search ranks dishes by cost. Each thing about a dish that the query did not ask for costs its
 // weight, so «цезарь» finds the plain one first. A term that is found only indirectly costs more.
@@ -79,8 +79,6 @@ function costOfPlace(id: string, kind: string | null): number {
   return id !== SAUCE && (rank === 'part' || isOneOfSeveral) ? costs.side : ONLY_A_FLAVOUR;
 }
 
-const isMeat = (id: string): boolean => lineageOf(id).includes('мясо');
-
 function isMainCourse({ kind, course, fillings }: Meaning): boolean {
   const isAboutFilling = kind ? kind === 'шашлык' || kind === 'стейк' : course !== EXTRA;
   return isAboutFilling && fillings.some((id) => termOf(id).isProtein);
@@ -101,7 +99,8 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
 
   if (kind) add(kind, asides.includes(kind) ? 0 : costs.guessedKind, kindWeight(meaning));
   else if (course === EXTRA) weight += weights.extra;
-  if (kind === 'шашлык' && !fillings.some(isMeat)) weight += weights.meatlessGrill;
+  if (kind === 'шашлык' && !fillings.some((id) => isOf('мясо', id)))
+    weight += weights.meatlessGrill;
   for (const id of ownName) add(id, costOfPlace(id, kind), nameWeight(id));
   // A dish of no kind is its fillings: «Креветки в кляре».
   const fillingWeight = weights.filling + (kind ? 0 : Math.ceil(weights.kind / fillings.length));

@@ -179,3 +179,6 @@ export const lineageOf = remembering((id: string): readonly string[] => {
   const { parent } = termOf(id);
   return parent ? [id, ...lineageOf(parent)] : [id];
 });
+
+/** Whether the term is the wider one, or a sort of it. */
+export const isOf = (wider: string, id: string): boolean => lineageOf(id).includes(wider);

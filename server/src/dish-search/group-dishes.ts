@@ -1,5 +1,6 @@
 import {
   detailsAgree,
+  joinDetails,
   type DishSize,
   type Found,
   type Hit,
@@ -40,7 +41,7 @@ export function gatherSameDishes(hits: readonly Hit<IndexedDish>[], most: number
     const alike = byIdentity.get(identity);
     const same = alike?.find((one) => detailsAgree(one.details, details));
     if (same) {
-      same.details = { ...same.details, ...details };
+      same.details = joinDetails(same.details, details);
       same.hits.push(hit);
     } else if (gathered.length < most) {
       const first = { key: `${identity}/${alike?.length ?? 0}`, details, hits: [hit] };

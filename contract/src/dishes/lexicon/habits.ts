@@ -13,10 +13,10 @@ export interface Habit {
   keepsMeat?: true;
   /** A sauce on one side only makes no difference, as with every dish that is no holder of others. */
   anySauce?: true;
-  /** Its filling says all, so a homeland or a fancy name adds nothing: «Пельмени уральские». */
+  /** Its filling says all, so a homeland or a name in quotes adds nothing: «Пельмени уральские». */
   anyNickname?: true;
-  /** It has one recipe: always, or where it goes by a known name, as «Борщ» does among soups. */
-  classic?: 'always' | 'by name';
+  /** It has one recipe: always, like a national dish, or where it has a name, like «Борщ». */
+  classic?: 'always' | 'by name' | 'never';
   /** Whatever follows its meat or fish is only on the plate: «Сибас с травами». */
   isPlated?: true;
   /** Without a filling or a name it could be anything, so no two such are the same. */
@@ -37,7 +37,6 @@ const SIDES = 'картофель, пюре, рис, гречка, булгур,
 const counted: Habit = { number: 'pieces' };
 const dumplings: Habit = { number: 'pieces', anySauce: true, anyNickname: true };
 const stew: Habit = { servedWith: `${SIDES}, огурец`, classic: 'always' };
-const plated: Habit = { isPlated: true };
 const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
 const withToppings: Habit = {
   number: 'pieces',
@@ -87,7 +86,7 @@ export const habits: Record<string, Habit> = {
   тост: sandwich,
   штрудель: withIceCream,
   вафля: withIceCream,
-  торт: { classic: 'by name', reads: { кусок: 'порция' } },
+  торт: { classic: 'by name', reads: { кусок: 'порция', целый: 'xl' } },
   ролл: {
     borrows: 'тартар из, бургер, торт, кофе',
     plain: 'рис',
@@ -170,21 +169,19 @@ export const habits: Record<string, Habit> = {
   гуляш: stew,
   азу: stew,
   жаркое: { trimmings: LIGHT_VEGETABLES, anyNickname: true },
-  плов: { servedWith: 'нут, изюм, барбарис, яйцо' },
+  плов: { classic: 'never', anyNickname: true, servedWith: 'нут, изюм, барбарис, яйцо' },
   соленья: { classic: 'always' },
   тарелка: { needsRecipe: true, classic: 'always', trimmings: LIGHT_VEGETABLES },
   табака: { servedWith: SIDES },
   рулетики: { plain: 'сыр' },
-  котлета: { anyNickname: true, isPlated: true },
-  шницель: plated,
-  отбивная: plated,
-  тефтели: plated,
+  котлета: { anyNickname: true },
+  ханум: { classic: 'never', anyNickname: true },
   лепешка: { anyNickname: true },
-  морс: { classic: 'always' },
-  компот: { classic: 'always' },
-  квас: { classic: 'always' },
+  морс: { anyNickname: true },
+  компот: { anyNickname: true },
+  квас: { anyNickname: true },
   'тартар из': { anySauce: true, isPlated: true },
-  сок: { classic: 'always' },
+  сок: { anyNickname: true },
   наггетсы: counted,
   стрипсы: counted,
   палочки: counted,
