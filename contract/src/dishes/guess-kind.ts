@@ -7,7 +7,7 @@ import type { Term } from './terms';
 import { isOf, lineageOf, termOf } from './vocabulary';
 
 const PLATTERS = ['овощи', 'фрукты', 'зелень', 'лимон'];
-const ROLL_HEADINGS = ['темпура', 'запеченный', 'острый'];
+const ROLL_HEADINGS = ['темпура', 'запеченный', 'жареный', 'острый'];
 
 const saysLittle = ({ role }: Term): boolean => ['aside', 'house', 'grade'].includes(role);
 
@@ -37,8 +37,9 @@ function isRollByHeading(said: readonly Said[], { terms }: Category): boolean {
 
 /** «Фри с пармезаном», or «По-деревенски» among the sides. */
 function isPotatoes(heads: readonly Term[], terms: readonly Term[], { course }: Category): boolean {
-  if (heads.length > 0) return heads.every(({ id }) => id === 'фри');
-  return course === 'гарнир' && terms.some(({ id }) => id === 'деревенский');
+  const isWedges =
+    terms.length > 0 && terms.every(({ id }) => id === 'деревенский' || id === 'дольки');
+  return (course === 'гарнир' && isWedges) || (heads.length === 1 && heads[0]?.id === 'фри');
 }
 
 function suggestedKind(heads: readonly Term[], { course }: Category): Term | undefined {

@@ -7,6 +7,7 @@ import { readTerms, type Said } from './read-terms';
 import type { Term } from './terms';
 
 const FEWEST_ITEMS_OF_A_LIST = 3;
+const foreignLetter = /(?![а-яё])\p{L}/iu;
 
 /** Search still finds it, but it makes no difference to the dish. */
 const setAside = (one: Said): Said => ({
@@ -15,14 +16,19 @@ const setAside = (one: Said): Said => ({
   isSauce: false,
 });
 
-/** «Эспрессо / Двойной эспрессо» is one line for two drinks, and its price is the first one's. */
-function firstDrink(said: readonly Said[], title: string): readonly Said[] {
-  const [first = '', another] = title.split(' / ');
-  const offered = another === undefined ? [] : readTerms(first);
-  if (!offered.some(({ term }) => term.isFirm)) return said;
-  const isAnother = ({ term }: Said, at: number): boolean =>
-    at >= offered.length && (term.role === 'name' || term.role === 'grade');
-  return said.map((one, at) => (isAnother(one, at) ? setAside(one) : one));
+/**
+ * What follows a slash may be a translation, or a second drink on the line, whose price is the
+ * first one's: «Уха / Fish soup», «Эспрессо / Двойной эспрессо».
+ */
+function beforeSlash(said: readonly Said[], title: string, isDrink: boolean): readonly Said[] {
+  const [first = '', second] = title.split(' / ');
+  if (second === undefined) return said;
+  const offered = readTerms(first);
+  const isTranslated = foreignLetter.test(second) && !foreignLetter.test(first);
+  const isChoice = isDrink && offered.some(({ term }) => term.isFirm);
+  const isIdle = ({ role, isUnknown }: Term): boolean =>
+    (isTranslated && isUnknown === true) || (isChoice && (role === 'name' || role === 'grade'));
+  return said.map((one, at) => (at >= offered.length && isIdle(one.term) ? setAside(one) : one));
 }
 
 /** «(говядина, рис, орехи)» or «(ваниль / манго / дыня)». */
@@ -60,6 +66,6 @@ export function readName(name: string, category: Category, size: DishSize): Name
   const title = list ? name.replace(list, ' ') : name;
   const said = readTerms(title);
   const kind = chooseKind(said, category, size);
-  const offered = (kind?.course ?? category.course) === DRINK ? firstDrink(said, title) : said;
+  const offered = beforeSlash(said, title, (kind?.course ?? category.course) === DRINK);
   return { kind, said: list ? [...offered, ...readList(list, said, kind)] : offered };
 }

@@ -42,7 +42,6 @@ const withToppings: Habit = {
   number: 'pieces',
   servedWith: 'сгущенка, мед, ягоды, фрукты, карамель',
 };
-const withIceCream: Habit = { plain: 'мороженое, корица' };
 const iced = { холодный: 'айс', лед: 'айс' };
 const minced = { фарш: 'мясо', говядина: 'мясо' };
 const meatPastry: Habit = { reads: { фарш: 'мясо' }, anyNickname: true };
@@ -69,6 +68,7 @@ export const habits: Record<string, Habit> = {
       вегетарианский: 'овощи',
       морской: 'морепродукты',
       целый: 'порция',
+      кусок: 'мини',
     },
     alone: { ананас: 'гавайская' },
     needsRecipe: true,
@@ -84,8 +84,8 @@ export const habits: Record<string, Habit> = {
   круассан: sandwich,
   брускетта: sandwich,
   тост: sandwich,
-  штрудель: withIceCream,
-  вафля: withIceCream,
+  хлеб: { reads: { черный: 'ржаной' } },
+  вафля: { plain: 'мороженое, корица' },
   торт: { classic: 'by name', reads: { кусок: 'порция', целый: 'xl' } },
   ролл: {
     borrows: 'тартар из, бургер, торт, кофе',
@@ -163,7 +163,13 @@ export const habits: Record<string, Habit> = {
   },
   шашлык: { plain: 'стейк, томат', anySauce: true, anyNickname: true, isPlated: true },
   люля: { trimmings: LIGHT_VEGETABLES, anyNickname: true },
-  стейк: { servedWith: SIDES, classic: 'by name', anyNickname: true, isPlated: true },
+  стейк: {
+    reads: { 'нью йорк': 'стриплойн' },
+    servedWith: SIDES,
+    classic: 'by name',
+    anyNickname: true,
+    isPlated: true,
+  },
   медальоны: { servedWith: SIDES, isPlated: true },
   бефстроганов: stew,
   гуляш: stew,
