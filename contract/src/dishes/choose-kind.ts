@@ -94,6 +94,10 @@ function isRoll(terms: readonly Term[], { pieces = 0 }: DishSize): boolean {
 const listsGrills = ({ kind, terms }: Category): boolean =>
   kind?.id === 'тарелка' && terms.some(isFire);
 
+/** The chips of «Добавки в шаурму» are no portion of chips. */
+const listsAddOns = ({ kind, course, isMixed, terms }: Category): boolean =>
+  course === EXTRA && !kind && !isMixed && withRole(terms, 'kind').length > 0;
+
 /** The kind comes from the name or, failing that, from the category. */
 export function chooseKind(
   said: readonly Said[],
@@ -104,6 +108,7 @@ export function chooseKind(
   const head = said.filter(({ isHead }) => isHead);
   const heads = head.filter((one) => !onlyDescribes(one)).map(({ term }) => term);
   const named = kindInName(heads);
+  if (named && named.id !== SAUCE && listsAddOns(category)) return undefined;
   if (named) return inContext(named, terms, category);
 
   // «Доп. сыр» among the pizzas.

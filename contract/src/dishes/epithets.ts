@@ -27,7 +27,7 @@ function cooksSide(said: readonly Said[], at: number): boolean {
   const isSide = (one?: Said): boolean =>
     one !== undefined && !one.isHead && one.term.id !== 'овощи' && isAccompaniment(one.term);
   const hasMain = said.some(
-    ({ term, isHead }) => isHead && (term.isProtein || term.animal || term.suggests === 'стейк'),
+    ({ term, isMain }) => isMain && (term.isProtein || term.animal || term.suggests === 'стейк'),
   );
   const [before, one, next] = [said[at - 1], said[at] as Said, said[at + 1]];
   const describesNext = isInflectedAdjective(one) || isAdjective(one);

@@ -81,8 +81,9 @@ export function addedByCategory(
 ): Term[] {
   const filed = category.kind?.id;
   const isMisplaced = filed && filed !== kind?.id && filed !== kind?.parent;
-  if (category.isMixed || isMisplaced) return [];
-  const added = cookingOf(category, terms, kind);
+  const frozen = category.terms.filter(({ id }) => id === 'замороженный');
+  if (category.isMixed || isMisplaced) return frozen;
+  const added = [...frozen, ...cookingOf(category, terms, kind)];
   if (terms.some(({ role }) => role === 'name')) return added;
 
   const animals = category.terms.filter(({ isProtein }) => isProtein);
