@@ -55,11 +55,11 @@ const isFire = ({ id }: Term): boolean => id === 'шашлык' || isOf('гри�
 
 /** By its own words or, failing those, by its heading. */
 function isFromTheGrill(terms: readonly Term[], category: Category): boolean {
-  if (terms.some(({ id }) => NEVER_GRILLED.includes(id))) return terms.some(isFire);
+  if (terms.some(isFire)) return true;
+  if (!isBare(terms) || terms.some(({ id }) => NEVER_GRILLED.includes(id))) return false;
   const { kind, isMixed } = category;
   const heading = [...withRole(category.terms, 'cooking'), ...(kind ? [kind] : [])];
-  const isGrillHeading = !isMixed && heading.some(isFire);
-  return terms.some(isFire) || (isBare(terms) && isGrillHeading);
+  return !isMixed && heading.some(isFire);
 }
 
 /** What a kind's word means among these neighbours. */

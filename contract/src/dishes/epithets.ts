@@ -1,5 +1,4 @@
 import { isClassic } from './classics';
-import { isGarnish } from './fillings';
 import { habits } from './lexicon/habits';
 import { regions } from './lexicon/names';
 import { keptWays, meatWays, multiples } from './lexicon/small-words';
@@ -58,26 +57,11 @@ export function isEpithet(said: readonly Said[], at: number): boolean {
   );
 }
 
-/** The stem of a place that the lexicon lacks: «андижанский», «по-ростовски». */
-const isHomeland = ({ id, isUnknown }: Term): boolean =>
-  isUnknown ? /[сц]к$/.test(id) : REGIONS.includes(id);
-
-/**
- * The names that tell two dishes apart only where both have theirs: «Долма по-армянски», «Кайнатма
- * шурпа». A strange word after «с» or «из» may be the filling, so it is never among them.
- */
-export function nicknamesIn(
-  said: readonly Said[],
-  names: readonly Term[],
-  kind: Term | undefined,
-): Term[] {
-  const classic = isClassic(kind, names);
-  if (!classic && !habits[kind?.id ?? '']?.anyNickname) return [];
-  // Elsewhere a strange word may be the filling, or a cut: «Брюшки лосося».
-  const isFilled = said.some(({ term }) => term.role === 'filling' && !isGarnish(term));
-  const strange = said
-    .filter(({ term, isHead }) => term.isUnknown && isHead)
-    .filter(({ isQuoted }) => classic || (isQuoted && isFilled))
-    .map(({ term }) => term);
-  return names.filter((name) => isHomeland(name) || strange.includes(name));
+/** A dish with a homeland is no other for naming it: «Долма по-армянски», «Борщ московский». */
+export function homelandsIn(names: readonly Term[], kind: Term | undefined): Term[] {
+  if (!isClassic(kind, names) && !habits[kind?.id ?? '']?.anyHomeland) return [];
+  // The stem of a place that the lexicon lacks: «андижанский», «по-ростовски».
+  return names.filter(({ id, isUnknown }) =>
+    isUnknown ? /[сц]к$/.test(id) : REGIONS.includes(id),
+  );
 }

@@ -36,10 +36,14 @@ function isRollByHeading(said: readonly Said[], { terms }: Category): boolean {
 }
 
 /** «Фри с пармезаном», or «По-деревенски» among the sides. */
-function isPotatoes(heads: readonly Term[], terms: readonly Term[], { course }: Category): boolean {
+function isPotatoes(
+  [first, second]: readonly Said[],
+  terms: readonly Term[],
+  { course }: Category,
+): boolean {
   const isWedges =
     terms.length > 0 && terms.every(({ id }) => id === 'деревенский' || id === 'дольки');
-  return (course === 'гарнир' && isWedges) || (heads.length === 1 && heads[0]?.id === 'фри');
+  return (course === 'гарнир' && isWedges) || (first?.term.id === 'фри' && !second);
 }
 
 function suggestedKind(heads: readonly Term[], { course }: Category): Term | undefined {
@@ -59,10 +63,9 @@ const isNamedAfterItsMeat = (head: readonly Said[]): boolean =>
 /** The usual kind of a dish of this name, where the category allows it. */
 function kindByName(head: readonly Said[], category: Category): Term | undefined {
   const terms = head.map(({ term }) => term);
-  const isSnack = [
-    category.isMixed ? undefined : category.course,
-    ...terms.map(({ id }) => id),
-  ].includes('закуска');
+  const isSnack =
+    (category.course === 'закуска' && !category.isMixed) ||
+    terms.some(({ id }) => id === 'закуска');
   const isNoPizza = isSnack || isNamedAfterItsMeat(head);
   const usual = suggestedKind(
     terms.filter(({ suggests }) => !isNoPizza || suggests !== 'пицца'),
@@ -122,14 +125,7 @@ export function guessKind(
   const head = said.filter(({ isHead }) => isHead);
   if (isPlatter(said, category)) return termOf('тарелка');
   if (isRollByHeading(said, category)) return termOf('ролл');
-  if (
-    isPotatoes(
-      head.map(({ term }) => term),
-      terms,
-      category,
-    )
-  )
-    return termOf('картофель');
+  if (isPotatoes(head, terms, category)) return termOf('картофель');
   const described = head.find(onlyDescribes)?.term;
   if (described && !head.every(isAdjective)) return described;
   return kindByName(head, category) ?? kindByMaking(terms, category, size) ?? described;

@@ -62,7 +62,7 @@ test('whatever is referred to is the first word of an entry', () => {
   expect(ids.filter((id) => id && termOf(id).isUnknown)).toEqual([]);
 });
 
-test('any jumble of words is read and searched, and a strange filling always makes a difference', () => {
+test('any jumble of words is read and searched, and a strange word always makes a difference', () => {
   const words = [
     ...entries.flatMap((entry) => entry.words),
     ...'с без по и 30 0,5 № 1/2 ( constructor __proto__ 99999999 🍕'
@@ -75,7 +75,7 @@ test('any jumble of words is read and searched, and a strange filling always mak
   for (let turn = 0; turn < 300; turn += 1) {
     const [name, category] = [`${anyWord()} ${anyWord()} ${anyWord()}`, anyWord()];
     const dish = readDish({ name, category });
-    const strange = readDish({ name: `${name}, из ктулху`, category });
+    const strange = readDish({ name: `Ктулху ${name}`, category });
     expect(matchDish(dish, strange)?.likeness ?? 'similar', name).toBe('similar');
     expect(Object.values(dish.size).every(Number.isSafeInteger), name).toBe(true);
     index.add(dish);

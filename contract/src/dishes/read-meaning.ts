@@ -1,6 +1,6 @@
 import { SET } from './choose-kind';
 import { coursesApart } from './courses';
-import { isEpithet, nicknamesIn } from './epithets';
+import { homelandsIn, isEpithet } from './epithets';
 import { fillingsIn, isBonyCut, isGarnish, tellingFillings, usualOf } from './fillings';
 import { habits } from './lexicon/habits';
 import type { Meaning } from './meaning';
@@ -32,7 +32,7 @@ interface Parts {
   kind: Term | undefined;
   terms: Term[];
   names: Term[];
-  nicknames: Term[];
+  homelands: Term[];
   cooking: Term[];
   /** Those that tell it from others of its kind and name. */
   fillings: Term[];
@@ -71,8 +71,7 @@ const friesFilling = (said: readonly Said[]): boolean =>
 
 /** Whether the dish is the same in any sauce: wings are, but «Курица карри» and a pizza are not. */
 function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean {
-  if (!kind)
-    return terms.some((term) => isBonyCut(term) || term.id === 'фри' || term.id === 'сулугуни');
+  if (!kind) return terms.some((term) => isBonyCut(term) || term.id === 'фри');
   const isSavoury = !coursesApart.includes(kind.course ?? '') && kind.course !== 'выпечка';
   return habits[kind.id]?.anySauce ?? (isSavoury && kind.rank !== 'holder');
 }
@@ -100,7 +99,7 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
     ...usualOf(kind, inside),
   ];
   const isUnusual = ({ id }: Term): boolean => !usual.includes(id);
-  const nicknames = nicknamesIn(said, names, kind);
+  const homelands = homelandsIn(names, kind);
   const sauces = [...withRole(terms, 'sauce'), ...said.filter(isSauce).map(({ term }) => term)];
 
   // «Паста песто» is about its sauce. «Паста с креветками в соусе песто» is not.
@@ -121,8 +120,8 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   return {
     kind,
     terms,
-    names: names.filter((name) => isUnusual(name) && !nicknames.includes(name)),
-    nicknames: nicknames.filter(isUnusual),
+    names: names.filter((name) => isUnusual(name) && !homelands.includes(name)),
+    homelands: homelands.filter(isUnusual),
     cooking: narrowest(withRole(terms, 'cooking')).filter(isUnusual),
     fillings,
     trimmings,
@@ -134,7 +133,7 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
 function detailsOf(parts: Parts, category: Category): Meaning['details'] {
   const facets: Record<string, Term[]> = {
     sauce: parts.sauces,
-    nickname: parts.nicknames,
+    homeland: parts.homelands,
     trimmings: parts.trimmings,
     protein: parts.usualFillings.filter(
       ({ isProtein, id }) => isProtein && id !== 'мясо' && id !== 'рыба',

@@ -5,7 +5,7 @@ import { withRole } from './read-category';
 import { isAdjective, readTerms, type Said } from './read-terms';
 import { anyFlavourOf, MAIN_COURSE } from './search-costs';
 import type { Term } from './terms';
-import { lineageOf, termOf, vocabulary } from './vocabulary';
+import { isOf, termOf, vocabulary } from './vocabulary';
 import type { WordList } from './word-list';
 import type { Word } from './words';
 
@@ -102,7 +102,7 @@ function standIns(
   // «Вок» finds noodles too.
   if (role === 'cooking' && suggests) found.push([suggests, costs.byMaking]);
   // A fish steak is read as grilled fish.
-  const isFish = all.some((term) => lineageOf(term.id).includes('рыба'));
+  const isFish = all.some((term) => isOf('рыба', term.id));
   if (id === 'стейк' && isFish) found.push(['шашлык', costs.grilledFish]);
   // «Шашлык из свинины» is usually of the neck.
   if (id === 'шея' && all.length > 1) found.push(['шашлык', costs.wider]);

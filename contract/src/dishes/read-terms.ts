@@ -10,7 +10,6 @@ export interface Said {
   isHead: boolean;
   /** In the head or after «из», where a name says what the dish is made of. */
   isMain: boolean;
-  isQuoted: boolean;
   /** «В сливочном соусе» is about the sauce, and is no filling. */
   isSauce: boolean;
 }
@@ -44,16 +43,12 @@ const isDish = ({ term }: Said): boolean =>
 const isLoneKind = ([first, ...more]: readonly Phrase[]): boolean =>
   more.length === 0 && first?.terms[0]?.rank === 'holder' && first.terms[0].id !== SAUCE;
 
-const quotedWords = (text: string): string[] =>
-  (text.match(/[«"“„`][^»"”“`]+[»"”“`]/g) ?? []).flatMap(toWords).map(({ spelling }) => spelling);
-
 /** The terms of a text, without the words that only join them. */
 export function readTerms(text: string): Said[] {
   const clauses: Said[][] = [];
   let isHead = true;
   let isMain = true;
   let before = '';
-  const quoted = quotedWords(text);
   for (const part of text.split(/,(?!\d)/)) {
     const phrases = vocabulary().read(toWords(part));
     // Restaurants put a comma where others put «с»: «Утка, пюре, шпинат». «Цезарь, ролл» is a roll.
@@ -79,7 +74,6 @@ export function readTerms(text: string): Said[] {
           words,
           isHead: isHead && before === '',
           isMain,
-          isQuoted: quoted.includes(only ?? ''),
           isSauce: false,
         });
       }

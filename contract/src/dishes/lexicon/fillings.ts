@@ -67,7 +67,7 @@ export const garnishes = `зелень, укроп, петрушка, кинза
 /** After «с», these and their sorts are only served beside a dish that is already named in full. */
 export const accompaniments = `
   овощи, фрукты, ягоды, орех, зелень, трюфель, хлеб, тост, пирожок, картофель, рис, булгур, гречка, паста, кускус, киноа, батат, гратен, ржаной, пшеница, йогурт, мусс, яйцо, сало,
-  мороженое, карамель, мед, джем, шоколад, мята`;
+  мед, джем, мята`;
 
 export const sauces = `
   терияки, терияке, teriyaki; барбекю, bbq, ббк, barbecue; песто, pesto; кисло сладкий; сладкий чили, свит чили, тай чили; =чили, перец чили, =chili; =карри, =curry

@@ -13,8 +13,8 @@ export interface Habit {
   keepsMeat?: true;
   /** A sauce on one side only makes no difference, as with every dish that is no holder of others. */
   anySauce?: true;
-  /** Its filling says all, so a homeland or a name in quotes adds nothing: «Пельмени уральские». */
-  anyNickname?: true;
+  /** Where it is from makes no difference, as with a classic: «Пельмени уральские». */
+  anyHomeland?: true;
   /** It has one recipe: always, like a national dish, or where it has a name, like «Борщ». */
   classic?: 'always' | 'by name' | 'never';
   /** Whatever follows its meat or fish is only on the plate: «Сибас с травами». */
@@ -35,7 +35,7 @@ const LIGHT_VEGETABLES = `
 const SIDES = 'картофель, пюре, рис, гречка, булгур, кускус, паста';
 
 const counted: Habit = { number: 'pieces' };
-const dumplings: Habit = { number: 'pieces', anySauce: true, anyNickname: true };
+const dumplings: Habit = { number: 'pieces', anySauce: true, anyHomeland: true };
 const stew: Habit = { servedWith: `${SIDES}, огурец`, classic: 'always' };
 const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
 const withToppings: Habit = {
@@ -44,7 +44,7 @@ const withToppings: Habit = {
 };
 const iced = { холодный: 'айс', лед: 'айс' };
 const minced = { фарш: 'мясо', говядина: 'мясо' };
-const meatPastry: Habit = { reads: { фарш: 'мясо' }, anyNickname: true };
+const meatPastry: Habit = { reads: { фарш: 'мясо' }, anyHomeland: true };
 /** «Кунсей» is smoked salmon, unless another filling is named. */
 const smoked = { копченый: 'лосось' };
 const sushi: Habit = {
@@ -74,8 +74,8 @@ export const habits: Record<string, Habit> = {
     needsRecipe: true,
     number: 'centimetres',
   },
-  пирог: { reads: minced, anyNickname: true, number: 'centimetres' },
-  пирожок: { reads: minced, anyNickname: true, trimmings: 'рис' },
+  пирог: { reads: minced, anyHomeland: true, number: 'centimetres' },
+  пирожок: { reads: minced, anyHomeland: true, trimmings: 'рис' },
   кутаб: { reads: minced },
   хычин: { reads: minced },
   беляш: meatPastry,
@@ -86,7 +86,7 @@ export const habits: Record<string, Habit> = {
   тост: sandwich,
   хлеб: { reads: { черный: 'ржаной' } },
   вафля: { plain: 'мороженое, корица' },
-  торт: { classic: 'by name', reads: { кусок: 'порция', целый: 'xl' } },
+  торт: { reads: { кусок: 'порция', целый: 'xl' } },
   ролл: {
     borrows: 'тартар из, бургер, торт, кофе',
     plain: 'рис',
@@ -161,33 +161,33 @@ export const habits: Record<string, Habit> = {
   картофель: {
     reads: { домашний: 'жареный', айдахо: 'деревенский', дольки: 'деревенский' },
   },
-  шашлык: { plain: 'стейк, томат', anySauce: true, anyNickname: true, isPlated: true },
-  люля: { trimmings: LIGHT_VEGETABLES, anyNickname: true },
+  шашлык: { plain: 'стейк, томат', anySauce: true, anyHomeland: true, isPlated: true },
+  люля: { trimmings: LIGHT_VEGETABLES, anyHomeland: true },
   стейк: {
     reads: { 'нью йорк': 'стриплойн' },
     servedWith: SIDES,
     classic: 'by name',
-    anyNickname: true,
+    anyHomeland: true,
     isPlated: true,
   },
   медальоны: { servedWith: SIDES, isPlated: true },
   бефстроганов: stew,
   гуляш: stew,
   азу: stew,
-  жаркое: { trimmings: LIGHT_VEGETABLES, anyNickname: true },
-  плов: { classic: 'never', anyNickname: true, servedWith: 'нут, изюм, барбарис, яйцо' },
+  жаркое: { trimmings: LIGHT_VEGETABLES, anyHomeland: true },
+  плов: { classic: 'never', anyHomeland: true, servedWith: 'нут, изюм, барбарис, яйцо' },
   соленья: { classic: 'always' },
   тарелка: { needsRecipe: true, classic: 'always', trimmings: LIGHT_VEGETABLES },
   табака: { servedWith: SIDES },
   рулетики: { plain: 'сыр' },
-  котлета: { anyNickname: true },
-  ханум: { classic: 'never', anyNickname: true },
-  лепешка: { anyNickname: true },
-  морс: { anyNickname: true },
-  компот: { anyNickname: true },
-  квас: { anyNickname: true },
+  котлета: { anyHomeland: true },
+  ханум: { classic: 'never', anyHomeland: true },
+  лепешка: { anyHomeland: true },
+  морс: { anyHomeland: true },
+  компот: { anyHomeland: true },
+  квас: { anyHomeland: true },
   'тартар из': { anySauce: true, isPlated: true },
-  сок: { anyNickname: true },
+  сок: { anyHomeland: true },
   наггетсы: counted,
   стрипсы: counted,
   палочки: counted,
@@ -201,7 +201,7 @@ export const habits: Record<string, Habit> = {
   сырники: withToppings,
   оладьи: withToppings,
   драники: counted,
-  блин: { reads: minced, anyNickname: true, trimmings: 'сыр, рис', number: 'pieces' },
+  блин: { reads: minced, anyHomeland: true, trimmings: 'сыр, рис', number: 'pieces' },
   чай: {
     reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced },
     alone: { бергамот: 'эрл грей' },

@@ -83,8 +83,8 @@ export const varieties = {
   торт: `чизкейк, чиз кейк, cheesecake, чискейк: нью йорк, ваниль, сливки`,
 };
 
-/** These leave the filling open, so what follows them counts: «Чизкейк с вишней». */
-export const openNames = 'чизкейк, цезарь, рамен, бульон';
+/** These leave the filling open, so what follows them counts: «Цезарь с авокадо». */
+export const openNames = 'цезарь, рамен, бульон';
 
 /** Names that belong to no kind. Listed so that their spellings meet, and typos are put right. */
 export const freeNames = `
@@ -98,7 +98,7 @@ export const freeNames = `
   микс, mix; нежность; сладкий; кислый; вагю; римский; слоеный; крем, кремовый; горшочек; целый, целиком
   в зернах, зерновой; замороженный, заморозка, шоковая заморозка, полуфабрикат; борт, бортик; плитка, плиточный; кусок, кусочек, слайс`;
 
-/** Where a dish takes nicknames, these and any unknown place tell two apart only where both name theirs. */
+/** Beside a national dish, these and any unknown place tell two apart only where both name theirs. */
 export const regions = `
   грузинский, армянский, азербайджанский, кавказский, узбекский, уйгурский, ташкентский, самаркандский, ферганский,
   татарский, осетинский, турецкий, русский, украинский, кубанский, сибирский, московский, деревенский, царский,
