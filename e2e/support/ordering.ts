@@ -24,6 +24,8 @@ export async function fillCart(page: Page, { id, name }: Venue, lines: Wanted[])
   );
   await page.goto('/cart');
   await expect(receipt(page)).toHaveAttribute('aria-busy', 'false');
+  // A browser downloads the code for swipes later, and then draws the lines anew.
+  await expect(page.getByTestId('swipe-bin').first()).toBeAttached();
 }
 
 export function receipt(page: Page): Locator {

@@ -16,7 +16,10 @@ const THRESHOLD = 96;
 
 function Bin(): ReactElement {
   return (
-    <View style={tw`flex-1 items-end justify-center rounded-3xl bg-tint-danger pr-8`}>
+    <View
+      testID="swipe-bin"
+      style={tw`flex-1 items-end justify-center rounded-3xl bg-tint-danger pr-8`}
+    >
       <Icon name="trash-outline" size={24} tone="danger" />
     </View>
   );
