@@ -42,8 +42,9 @@ test.skipIf(postgresUrl)('the life of one machine', { timeout: 240_000 }, async 
   expect(String(gunzipSync(readFileSync(file)))).toContain(user.id);
   expect(first.output).toContain(join(DATA_DIR, 'codes.txt'));
   expect(first.output).not.toMatch(new RegExp(`${code}|1234567|${accessToken}`));
+  // The running database may drop a temporary file between the listing and the look at it.
   const shared = readdirSync(scratch, { recursive: true }).filter(
-    (path) => statSync(join(scratch, path)).mode & 0o077,
+    (path) => (statSync(join(scratch, path), { throwIfNoEntry: false })?.mode ?? 0) & 0o077,
   );
   expect(shared).toEqual([]);
 
