@@ -26,6 +26,7 @@ test('category chips jump exactly on a menu of 500 dishes, and follow the scroll
   const page = await signedInPage(await newCustomer(city), `/venue/${venue.id}`);
   const chips = page.getByRole('group', { name: 'Категории меню' });
   const chosen = chips.getByRole('button', { pressed: true });
+  const drawnRows = () => page.getByTestId('dish-card').count();
 
   for (const section of [19, 2, 12, 20, 1, 16]) {
     const name = `Раздел ${section}`;
@@ -63,9 +64,22 @@ test('category chips jump exactly on a menu of 500 dishes, and follow the scroll
     .getByRole('button', { name: /^Добавить/ })
     .click();
   await page.getByRole('button', { name: /^Корзина/ }).click();
+  await expect(page.getByRole('heading', { name: 'Корзина' })).toBeVisible();
+  await expect.poll(drawnRows).toBeLessThan(40);
   await page.getByRole('button', { name: 'Назад' }).click();
   await expect.poll(async () => (await dish.boundingBox())?.y).toBe(place!.y);
-  expect(await page.getByTestId('dish-card').count()).toBeLessThan(40);
+  await expect.poll(drawnRows).toBeLessThan(40);
+
+  // A fling draws many rows ahead of itself, and they go when it ends.
+  await dish.evaluate(async (row) => {
+    let list = row;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
+    for (let frame = 0; frame < 8; frame += 1) {
+      list.scrollTop -= 6000;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await expect.poll(drawnRows).toBeLessThan(40);
 
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 100_000);

@@ -50,6 +50,8 @@ export function List<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       // As on a phone. The web's default is twice that, and every sort redraws all of those rows.
       drawDistance={250}
+      // Unbounded, it keeps every row that one fling drew ahead, and redraws them with each change.
+      maxItemsInRecyclePool={12}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
       onEndReached={() => {
