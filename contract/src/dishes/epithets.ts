@@ -25,9 +25,9 @@ const isMeat = (said?: Said): boolean =>
 function cooksSide(said: readonly Said[], at: number): boolean {
   const isSide = (one?: Said): boolean =>
     one !== undefined && !one.isHead && one.term.id !== 'овощи' && isAccompaniment(one.term);
-  const hasMain = said.some(
-    ({ term, isMain }) => isMain && (term.isProtein || term.animal || term.suggests === 'стейк'),
-  );
+  const hasMain = said
+    .slice(0, at)
+    .some(({ term }) => term.isProtein || term.animal || term.suggests === 'стейк');
   const [before, one, next] = [said[at - 1], said[at] as Said, said[at + 1]];
   const describesNext = isInflectedAdjective(one) || isAdjective(one);
   return hasMain && isSide(describesNext ? next : before);

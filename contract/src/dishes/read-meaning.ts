@@ -69,9 +69,10 @@ const friesFilling = (said: readonly Said[]): boolean =>
     return term.id === 'жареный' && next?.term.isProtein && next.isHead === isHead;
   });
 
-/** Whether the dish is the same in any sauce: wings are, but «Курица карри» and a pizza are not. */
+/** Whether the dish is the same in any sauce: a pork knuckle is, but wings and a pizza are not. */
 function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean {
-  if (!kind) return terms.some((term) => isBonyCut(term) || term.id === 'фри');
+  const has = (id: string): boolean => terms.some((term) => term.id === id);
+  if (!kind) return !has('крылья') && (has('фри') || terms.some(isBonyCut));
   const isSavoury = !coursesApart.includes(kind.course ?? '') && kind.course !== 'выпечка';
   return habits[kind.id]?.anySauce ?? (isSavoury && kind.rank !== 'holder');
 }
@@ -80,9 +81,11 @@ function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean 
 const narrowest = (ways: readonly Term[]): Term[] =>
   ways.filter(({ id }) => !ways.some(({ parent }) => parent === id));
 
+/** «В красном соусе» only says which sauce, while «в соусе болоньезе» names the dish. */
+const isSauce = ({ isSauce, term }: Said): boolean =>
+  isSauce && (term.role === 'filling' || (term.role === 'name' && !term.suggests));
+
 function sortOut(said: readonly Said[], kind: Term | undefined, category: Category): Parts {
-  const isSauce = ({ isSauce, term }: Said): boolean =>
-    isSauce && (term.role === 'filling' || term.isUnknown === true);
   const own = said
     .filter((one, at) => !isSauce(one) && !isEpithet(said, at))
     .map(({ term }) => term);
@@ -150,7 +153,7 @@ function detailsOf(parts: Parts, category: Category): Meaning['details'] {
 }
 
 function isHouseRecipe({ kind, terms, names, fillings, usualFillings, cooking }: Parts): boolean {
-  if (kind?.id === SET && names.some(({ suggests }) => !suggests)) return true;
+  if (kind?.id === SET) return names.length === 0 || names.some(({ suggests }) => !suggests);
   if (names.length + fillings.length + usualFillings.length > 0) return false;
   if (habits[kind?.id ?? '']?.needsRecipe) return true;
   if (cooking.length > 0) return false;

@@ -51,7 +51,7 @@ export function trimmingsAmong(
     if (main.includes(term) || !said.some((one) => one.term === term)) return false;
     if (isGarnish(term)) return isWhole || isOnlySprinkled(kind);
     // «Том ям с овощами» has no prawns, and «Судак с пюре» is a whole meal.
-    if (term.id === 'овощи' && !namesProtein) return false;
+    if (term.id === 'овощи' && !namesProtein && kind?.id !== 'стейк') return false;
     if (!kind && term.role === 'kind') return false;
     return isWhole && isAccompaniment(term);
   };
