@@ -11,7 +11,7 @@ import { isOf, termOf } from './vocabulary';
 export const SET = 'сет';
 
 const ranks = ['part', 'plain', 'holder'];
-const FAST_FOOD = ['бургер', 'шаурма', 'сэндвич'];
+const FAST_FOOD = ['бургер', 'шаурма', 'сэндвич', 'фаст фуд'];
 const NEVER_GRILLED = ['свежий', 'нарезной', 'сыр', 'фрукты', 'зелень', 'соленья'];
 const FEWEST_PIECES_OF_A_ROLL = 4;
 
@@ -98,6 +98,12 @@ const listsGrills = ({ kind, terms }: Category): boolean =>
 const listsAddOns = ({ kind, course, isMixed, terms }: Category): boolean =>
   course === EXTRA && !kind && !isMixed && withRole(terms, 'kind').length > 0;
 
+/** Wings are filed among the burgers, and syrups among the coffees, but neither is their filling. */
+const isStray = (heads: readonly Term[], filed: Term): boolean =>
+  filed.course === DRINK
+    ? heads[0]?.id === 'сироп'
+    : heads.some(({ id }) => id === 'крылья') && FAST_FOOD.includes(filed.id);
+
 /** The kind comes from the name or, failing that, from the category. */
 export function chooseKind(
   said: readonly Said[],
@@ -115,7 +121,7 @@ export function chooseKind(
   if (heads.some(({ id }) => id === EXTRA)) return undefined;
   // «Крабовый» or «С тунцом» needs its heading to make sense.
   const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);
-  if (filed && !listsGrills(category))
+  if (filed && !listsGrills(category) && !isStray(heads, filed))
     return filed.id === 'суши' && isRoll(terms, size) ? termOf('ролл') : filed;
   return guessKind(said, terms, category, size);
 }

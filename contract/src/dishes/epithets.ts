@@ -1,4 +1,5 @@
 import { isClassic } from './classics';
+import { isGarnish } from './fillings';
 import { habits } from './lexicon/habits';
 import { regions } from './lexicon/names';
 import { keptWays, meatWays, multiples } from './lexicon/small-words';
@@ -21,16 +22,27 @@ function isInflectedAdjective({ term, words: [word, ...more] }: Said): boolean {
 const isMeat = (said?: Said): boolean =>
   said !== undefined && !said.isHead && isOf('мясо', said.term.id);
 
+const takesSides = ({ id, isProtein, animal, suggests }: Term): boolean =>
+  Boolean(isProtein ?? animal ?? habits[id]?.servedWith) || suggests === 'стейк';
+
 /** «Сельдь с жареным картофелем» is not fried, nor is «Стейк с картофелем фри». */
 function cooksSide(said: readonly Said[], at: number): boolean {
   const isSide = (one?: Said): boolean =>
     one !== undefined && !one.isHead && one.term.id !== 'овощи' && isAccompaniment(one.term);
-  const hasMain = said
-    .slice(0, at)
-    .some(({ term }) => term.isProtein || term.animal || term.suggests === 'стейк');
+  const hasMain = said.slice(0, at).some(({ term }) => takesSides(term));
   const [before, one, next] = [said[at - 1], said[at] as Said, said[at + 1]];
   const describesNext = isInflectedAdjective(one) || isAdjective(one);
   return hasMain && isSide(describesNext ? next : before);
+}
+
+/** It says how a filling is usually had: «с тушёной капустой», «с жареным луком», «с сёмгой с/с». */
+function preparesFilling(said: readonly Said[], at: number): boolean {
+  const [one, next] = [said[at] as Said, said[at + 1]?.term];
+  const { id } = one.term;
+  if (KEPT_WAYS.includes(id) && (next?.role === 'filling' || next?.rank === 'part')) return true;
+  if (next && isGarnish(next) && isInflectedAdjective(one)) return true;
+  const followsProtein = said.slice(0, at).some(({ isHead, term }) => !isHead && term.isProtein);
+  return followsProtein && (id === 'соленый' || id === 'су вид');
 }
 
 /**
@@ -43,13 +55,9 @@ export function isEpithet(said: readonly Said[], at: number): boolean {
   if (one.isHead) return false;
   const isOfMeat = isMeat(next) || (id === 'гриль' && isMeat(said[at - 1]));
   if (isOfMeat && MEAT_WAYS.includes(id)) return true;
-  const isOfFilling = next?.term.role === 'filling';
-  if (role === 'cooking') {
-    const isKept = KEPT_WAYS.includes(id) && (isOfFilling || next?.term.rank === 'part');
-    return isKept || cooksSide(said, at);
-  }
+  if (role === 'cooking') return preparesFilling(said, at) || cooksSide(said, at);
   return (
-    isOfFilling &&
+    next?.term.role === 'filling' &&
     role === 'name' &&
     isInflectedAdjective(one) &&
     !MULTIPLES.includes(id) &&

@@ -50,7 +50,10 @@ export function tellingFillings(
   if (fillings.some(({ isProtein }) => isProtein)) plain.push('овощи');
   // Vegetables are assorted anyway.
   if (fillings.some(({ id }) => id === 'овощи')) plain.push('тарелка');
-  const main = unusual.filter((term) => !isGarnish(term) && !plain.includes(term.id));
+  // Garlic only seasons a dish, but it makes a sauce.
+  const isSeasoning = (term: Term): boolean =>
+    isGarnish(term) && !(kind?.id === SAUCE && term.id === 'чеснок');
+  const main = unusual.filter((term) => !isSeasoning(term) && !plain.includes(term.id));
   const telling =
     main.length > 0 ? main : unusual.filter((term) => !(isGarnish(term) && names.some(isRecipe)));
   const proteins = telling.filter(({ isProtein }) => isProtein);

@@ -39,11 +39,12 @@ function isRollByHeading(said: readonly Said[], { terms }: Category): boolean {
 function isPotatoes(
   [first, second]: readonly Said[],
   terms: readonly Term[],
-  { course }: Category,
+  category: Category,
 ): boolean {
+  const isSide = category.course === 'гарнир' || category.terms.some(({ id }) => id === 'гарнир');
   const isWedges =
     terms.length > 0 && terms.every(({ id }) => id === 'деревенский' || id === 'дольки');
-  return (course === 'гарнир' && isWedges) || (first?.term.id === 'фри' && !second);
+  return (isSide && isWedges) || (first?.term.id === 'фри' && !second);
 }
 
 function suggestedKind(heads: readonly Term[], { course }: Category): Term | undefined {
@@ -106,7 +107,8 @@ function kindByMaking(
   if (category.course === DRINK && fillings.length === 0 && (has('газированный') || isStill))
     return termOf('вода');
   if (size.centimetres) return termOf('пицца');
-  if (fillings.length > 0) return undefined;
+  // «Барбекю» under «Рёбра» is no sauce.
+  if (fillings.length > 0 || category.terms.some(isBonyCut)) return undefined;
   if (terms.some(({ role }) => role === 'name')) return undefined;
   if (has('фри')) return termOf('картофель');
   return terms.some(({ role }) => role === 'sauce') ? termOf(SAUCE) : undefined;

@@ -1,3 +1,4 @@
+import { coursesApart } from './courses';
 import { isBonyCut } from './fillings';
 import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
@@ -88,7 +89,8 @@ export function addedByCategory(
 
   const animals = category.terms.filter(({ isProtein }) => isProtein);
   const isOneAnimal = animals.length === 1 && animals[0]?.parent;
-  if (isOneAnimal && !terms.some(({ isProtein }) => isProtein)) added.push(...animals);
+  const takesMeat = !['гарнир', ...coursesApart].includes(kind?.course ?? '');
+  if (isOneAnimal && takesMeat && !terms.some(({ isProtein }) => isProtein)) added.push(...animals);
   // «Острые» under «Крылья», «Куриные» under «Колбаски».
   const isWhatItIs = (term: Term): boolean => isBonyCut(term) || term.id === 'колбаса';
   if (!kind && !terms.some(isWhatItIs)) added.push(...category.terms.filter(isWhatItIs));

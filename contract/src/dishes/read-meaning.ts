@@ -52,6 +52,7 @@ function asMeant(terms: Term[], kind: Term | undefined, isFillingFried: boolean)
       (other) =>
         other.id === id ||
         also.usual.includes(other.id) ||
+        isGarnish(other) ||
         (other.role !== 'filling' && other.role !== 'name'),
     );
   return terms.flatMap((term) => {

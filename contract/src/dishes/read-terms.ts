@@ -61,6 +61,8 @@ export function readTerms(text: string): Said[] {
         continue;
       }
       for (const term of terms) {
+        // «С соусом из грибов» is still about the sauce.
+        if (term.id === 'из' && !isHead && clauses.at(-1)?.at(-1)?.term.id === SAUCE) continue;
         if (term.role === 'preposition' || term.role === 'conjunction') {
           isHead &&= term.role === 'conjunction';
           if (term.role === 'preposition') isMain = term.id === 'из';

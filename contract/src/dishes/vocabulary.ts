@@ -15,7 +15,9 @@ const SLIPS_FROM = 7;
 const spellingOf = (words: readonly Word[]): string => words.map((word) => word.spelling).join(' ');
 const stemsOf = (words: readonly Word[]): string => words.map((word) => word.stem).join(' ');
 /** Unstressed vowels are what people misspell: «маргорита», «чашашули». */
-const soundOf = (stem: string): string => stem.replace(/о/g, 'а').replace(/[еяы]/g, 'и');
+const soundOf = remembering((stem): string =>
+  stem.replace(/о/g, 'а').replace(/[еяы]/g, 'и').replace(/щ/g, 'ш'),
+);
 
 /** A word or a phrase of a text, and the terms that it stands for. */
 export interface Phrase {
@@ -79,10 +81,12 @@ export class Vocabulary {
       if (!this.ids.has(word)) this.words.add(word);
       this.ids.set(word, terms.at(-1)?.id ?? word);
     }
-    if (words.length > 1) this.phraseStarts.add(words[0]?.stem ?? '');
+    if (words.length > 1) this.phraseStarts.add(soundOf(words[0]?.stem ?? ''));
     if (written.startsWith('=')) return;
     this.byStem.set(stemsOf(words), terms);
-    if (joined.stem.length >= SOUNDS_ALIKE_FROM) this.bySound.set(soundOf(joined.stem), terms);
+    for (const stem of [joined.stem, stemsOf(words)]) {
+      if (stem.length >= SOUNDS_ALIKE_FROM) this.bySound.set(soundOf(stem), terms);
+    }
     // «Томям» and «хотдог», but not «сс».
     if (words.length > 1 && spelling.length > 3 && !this.byStem.has(joined.stem)) {
       this.byStem.set(joined.stem, terms);
@@ -94,15 +98,19 @@ export class Vocabulary {
     const words = toWords(written).reverse();
     if (words.length !== 2 || !/^\S+(ый|ий|ая|ое|ые) /.test(written)) return;
     if (!this.byStem.has(stemsOf(words))) this.byStem.set(stemsOf(words), [term]);
-    this.phraseStarts.add(words[0]?.stem ?? '');
+    this.phraseStarts.add(soundOf(words[0]?.stem ?? ''));
   }
 
   private phraseAt(all: readonly Word[], at: number): Phrase {
     const word = all[at] as Word;
-    const longest = this.phraseStarts.has(word.stem) ? LONGEST_PHRASE : 1;
+    const longest = this.phraseStarts.has(soundOf(word.stem)) ? LONGEST_PHRASE : 1;
     for (let length = Math.min(longest, all.length - at); length > 1; length -= 1) {
       const words = all.slice(at, at + length);
-      const terms = this.bySpelling.get(spellingOf(words)) ?? this.byStem.get(stemsOf(words));
+      const stems = stemsOf(words);
+      const terms =
+        this.bySpelling.get(spellingOf(words)) ??
+        this.byStem.get(stems) ??
+        this.bySound.get(soundOf(stems));
       if (terms) return { terms, words };
     }
     const terms = this.lookUp(word);
