@@ -11,7 +11,7 @@ import { isOf, termOf } from './vocabulary';
 export const SET = 'сет';
 
 const ranks = ['part', 'plain', 'holder'];
-const FAST_FOOD = ['бургер', 'шаурма', 'сэндвич', 'фаст фуд'];
+const FAST_FOOD = ['бургер', 'шаурма', 'сэндвич'];
 const NEVER_GRILLED = ['свежий', 'нарезной', 'сыр', 'фрукты', 'зелень', 'соленья'];
 const FEWEST_PIECES_OF_A_ROLL = 4;
 
@@ -62,6 +62,13 @@ function isFromTheGrill(terms: readonly Term[], category: Category): boolean {
   return !isMixed && heading.some(isFire);
 }
 
+/** A roll among the burgers. Street food may be Asian, so there it must not sound like sushi. */
+function isWrap(terms: readonly Term[], { terms: heading }: Category): boolean {
+  if (heading.some(({ id }) => FAST_FOOD.includes(id))) return true;
+  const isSushi = ({ id, suggests }: Term): boolean => suggests === 'ролл' || isOf('рыба', id);
+  return heading.length === 1 && heading[0]?.id === 'фаст фуд' && !terms.some(isSushi);
+}
+
 /** What a kind's word means among these neighbours. */
 function inContext(named: Term, terms: readonly Term[], category: Category): Term {
   const filed = category.kind;
@@ -70,7 +77,7 @@ function inContext(named: Term, terms: readonly Term[], category: Category): Ter
     case 'стейк':
       return terms.some(({ id }) => isOf('рыба', id)) ? termOf('шашлык') : named;
     case 'ролл':
-      return category.terms.some(({ id }) => FAST_FOOD.includes(id)) ? termOf('врап') : named;
+      return isWrap(terms, category) ? termOf('врап') : named;
     case 'тарелка':
       if (isFromTheGrill(terms, category)) return termOf('шашлык');
       return terms.find(({ id }) => id === 'мороженое' || id === 'соленья') ?? named;
@@ -98,11 +105,11 @@ const listsGrills = ({ kind, terms }: Category): boolean =>
 const listsAddOns = ({ kind, course, isMixed, terms }: Category): boolean =>
   course === EXTRA && !kind && !isMixed && withRole(terms, 'kind').length > 0;
 
-/** Wings are filed among the burgers, and syrups among the coffees, but neither is their filling. */
-const isStray = (heads: readonly Term[], filed: Term): boolean =>
-  filed.course === DRINK
-    ? heads[0]?.id === 'сироп'
-    : heads.some(({ id }) => id === 'крылья') && FAST_FOOD.includes(filed.id);
+/** Syrups are filed among the coffees, and wings among the burgers, but neither is their filling. */
+function isStray(heads: readonly Term[], filed: Term): boolean {
+  if (filed.course === DRINK) return heads[0]?.id === 'сироп';
+  return FAST_FOOD.includes(filed.id) && heads.some(({ id }) => id === 'крылья');
+}
 
 /** The kind comes from the name or, failing that, from the category. */
 export function chooseKind(

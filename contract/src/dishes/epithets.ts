@@ -40,7 +40,7 @@ function preparesFilling(said: readonly Said[], at: number): boolean {
   const [one, next] = [said[at] as Said, said[at + 1]?.term];
   const { id } = one.term;
   if (KEPT_WAYS.includes(id) && (next?.role === 'filling' || next?.rank === 'part')) return true;
-  if (next && isGarnish(next) && isInflectedAdjective(one)) return true;
+  if (id === 'жареный' && next && isGarnish(next) && isInflectedAdjective(one)) return true;
   const followsProtein = said.slice(0, at).some(({ isHead, term }) => !isHead && term.isProtein);
   return followsProtein && (id === 'соленый' || id === 'су вид');
 }

@@ -1,11 +1,10 @@
-import { coursesApart } from './courses';
 import { isBonyCut } from './fillings';
 import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
 import { onlyDescribes, readTerms, type Said } from './read-terms';
 import { remembering } from './remembering';
 import type { Role, Term } from './terms';
-import { lineageOf, termOf } from './vocabulary';
+import { isOf, lineageOf, termOf } from './vocabulary';
 
 /** What a category says of every dish in it. */
 export interface Category {
@@ -89,7 +88,7 @@ export function addedByCategory(
 
   const animals = category.terms.filter(({ isProtein }) => isProtein);
   const isOneAnimal = animals.length === 1 && animals[0]?.parent;
-  const takesMeat = !['гарнир', ...coursesApart].includes(kind?.course ?? '');
+  const takesMeat = !isOf('картофель', kind?.id ?? '');
   if (isOneAnimal && takesMeat && !terms.some(({ isProtein }) => isProtein)) added.push(...animals);
   // «Острые» under «Крылья», «Куриные» under «Колбаски».
   const isWhatItIs = (term: Term): boolean => isBonyCut(term) || term.id === 'колбаса';

@@ -12,9 +12,11 @@ import type { Term } from './terms';
 import { termOf } from './vocabulary';
 
 /** An omelette's size. It stays in the name on a menu, so it is none of the measures. */
-const eggCount = /(?:\sиз\s)?(\d)-?х?\s?(?:яиц|яйца)/i;
-const inFigures = (name: string): string =>
-  name.replace(/двух(?= яиц)/i, '2').replace(/тр[её]х(?= яиц)/i, '3');
+const eggsAsPieces = (name: string): string =>
+  name
+    .replace(/двух(?= яиц)/i, '2')
+    .replace(/тр[её]х(?= яиц)/i, '3')
+    .replace(/(?:\sиз\s)?(\d)-?х?\s?(?:яиц|яйца)/i, ' $1 шт ');
 
 const within = (number: number, low: number, high: number): boolean =>
   number >= low && number <= high;
@@ -52,7 +54,7 @@ function bareNumber(said: readonly Said[]): Said | undefined {
 
 function read(name: string, categoryName: string, portion: string): DishReading {
   const category = readCategory(categoryName);
-  const inName = takeMeasures(inFigures(name).replace(eggCount, ' $1 шт '));
+  const inName = takeMeasures(eggsAsPieces(name));
   const inPortion = takeMeasures(portion);
   const size = { ...category.size, ...inName.size, ...inPortion.size };
   const { kind, said: ofName } = readName(inName.rest, category, size);

@@ -3,6 +3,7 @@ import { coursesApart } from './courses';
 import { homelandsIn, isEpithet } from './epithets';
 import { fillingsIn, isBonyCut, isGarnish, tellingFillings, usualOf } from './fillings';
 import { habits } from './lexicon/habits';
+import { neverOfSauce } from './lexicon/small-words';
 import type { Meaning } from './meaning';
 import { addedByCategory, withRole, type Category } from './read-category';
 import { SAUCE, type Said } from './read-terms';
@@ -12,6 +13,7 @@ import { trimmingsAmong } from './trimmings';
 import { termOf } from './vocabulary';
 
 const NONE: readonly string[] = [];
+const NEVER_OF_SAUCE = listed(neverOfSauce);
 
 // A city has few different lists and details, so equal ones are one object.
 const sharedList = remembering((ids): readonly string[] =>
@@ -52,7 +54,7 @@ function asMeant(terms: Term[], kind: Term | undefined, isFillingFried: boolean)
       (other) =>
         other.id === id ||
         also.usual.includes(other.id) ||
-        isGarnish(other) ||
+        (isGarnish(other) && kind?.id === 'картофель') ||
         (other.role !== 'filling' && other.role !== 'name'),
     );
   return terms.flatMap((term) => {
@@ -83,12 +85,12 @@ const narrowest = (ways: readonly Term[]): Term[] =>
   ways.filter(({ id }) => !ways.some(({ parent }) => parent === id));
 
 /** «В красном соусе» only says which sauce, while «в соусе болоньезе» names the dish. */
-const isSauce = ({ isSauce, term }: Said): boolean =>
-  isSauce && (term.role === 'filling' || (term.role === 'name' && !term.suggests));
+const namesSauce = ({ isSauce, term: { id, role, suggests } }: Said): boolean =>
+  isSauce && (role === 'filling' || (role === 'name' && !suggests && !NEVER_OF_SAUCE.includes(id)));
 
 function sortOut(said: readonly Said[], kind: Term | undefined, category: Category): Parts {
   const own = said
-    .filter((one, at) => !isSauce(one) && !isEpithet(said, at))
+    .filter((one, at) => !namesSauce(one) && !isEpithet(said, at))
     .map(({ term }) => term);
   const terms = asMeant(
     [...own, ...addedByCategory(category, own, kind)],
@@ -104,7 +106,7 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   ];
   const isUnusual = ({ id }: Term): boolean => !usual.includes(id);
   const homelands = homelandsIn(names, kind);
-  const sauces = [...withRole(terms, 'sauce'), ...said.filter(isSauce).map(({ term }) => term)];
+  const sauces = [...withRole(terms, 'sauce'), ...said.filter(namesSauce).map(({ term }) => term)];
 
   // «Паста песто» is about its sauce. «Паста с креветками в соусе песто» is not.
   const isAboutSauce =

@@ -31,10 +31,10 @@ function beforeSlash(said: readonly Said[], title: string, isDrink: boolean): re
   return said.map((one, at) => (at >= offered.length && isIdle(one.term) ? setAside(one) : one));
 }
 
-/** «(говядина, рис, орехи)», «(ваниль / манго / дыня)», or the same after a colon. */
+/** «(говядина, рис, орехи)» or «(ваниль / манго / дыня)». */
 const findList = (name: string): string | undefined =>
   name
-    .match(/\([^()]*\)|:[^():]*$/g)
+    .match(/\([^()]*\)/g)
     ?.find(
       (brackets) =>
         brackets.split(/[,/]/).filter((item) => /\p{L}{3}/u.test(item)).length >=

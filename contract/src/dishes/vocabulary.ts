@@ -106,16 +106,22 @@ export class Vocabulary {
     const longest = this.phraseStarts.has(soundOf(word.stem)) ? LONGEST_PHRASE : 1;
     for (let length = Math.min(longest, all.length - at); length > 1; length -= 1) {
       const words = all.slice(at, at + length);
-      const stems = stemsOf(words);
       const terms =
         this.bySpelling.get(spellingOf(words)) ??
-        this.byStem.get(stems) ??
-        this.bySound.get(soundOf(stems));
+        this.byStem.get(stemsOf(words)) ??
+        this.misspeltPhrase(words);
       if (terms) return { terms, words };
     }
     const terms = this.lookUp(word);
     if (terms) return { terms, words: [word] };
     return this.joinedAt(all, at) ?? { terms: this.splitCompound(word), words: [word] };
+  }
+
+  /** Known words are taken as written, or «мясо-сыр» would be «мисо сиру». */
+  private misspeltPhrase(words: readonly Word[]): readonly Term[] | undefined {
+    const isKnown = ({ spelling, stem }: Word): boolean =>
+      this.bySpelling.has(spelling) || this.byStem.has(stem);
+    return words.every(isKnown) ? undefined : this.bySound.get(soundOf(stemsOf(words)));
   }
 
   /** One word written as two: «нар-шараб». */

@@ -21,7 +21,7 @@ export function namesMany(text: string): boolean {
   // «Пепперони» only looks like a plural.
   const isPlural = ending !== undefined && (ending.length > 1 || ownName.length === 0);
   const isBroad = /^\S+(?: и |,| на (?:мангале|гриле|углях)$)/.test(text);
-  return isPlural || isBroad || asides.includes('меню');
+  return isPlural || isBroad || asides.some((id) => id === 'меню' || id === 'фаст фуд');
 }
 
 /** «Завтраки» above anything, and «Пицца» above pizzas. */
