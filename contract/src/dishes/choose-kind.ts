@@ -3,7 +3,7 @@ import { isEpithet } from './epithets';
 import { guessKind } from './guess-kind';
 import { habits } from './lexicon/habits';
 import type { DishSize } from './measures';
-import { withRole, type Category } from './read-category';
+import { readCategory, withRole, type Category } from './read-category';
 import { isAdjective, onlyDescribes, SAUCE, type Said } from './read-terms';
 import { listed, type Term } from './terms';
 import { isOf, termOf } from './vocabulary';
@@ -117,6 +117,10 @@ export function chooseKind(
   category: Category,
   size: DishSize,
 ): Term | undefined {
+  // «Бизнес-ланч» may list single dishes, and then only says when they are served.
+  if (category.terms.some(({ id }) => id === 'ланч'))
+    return chooseKind(said, readCategory(''), size) ?? category.kind;
+
   const terms = said.filter((_, at) => !isEpithet(said, at)).map(({ term }) => term);
   const head = said.filter(({ isHead }) => isHead);
   const heads = head.filter((one) => !onlyDescribes(one)).map(({ term }) => term);

@@ -37,9 +37,23 @@ function listsAnotherKind(name: string, heads: readonly Term[]): boolean {
 const asHeading = (one: Said): Said[] =>
   one.term.id === 'барбекю' ? [one, { ...one, term: termOf('мангал') }] : [one];
 
+const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
+
+/** Only some of «Салаты и тёплые салаты» are warm. */
+function forEveryDish(said: Said[], name: string): Said[] {
+  const kinds = withRole(
+    said.map(({ term }) => term),
+    'kind',
+  );
+  const namesKindTwice = name.includes(' и ') && new Set(kinds).size < kinds.length;
+  return namesKindTwice
+    ? said.filter(({ term }) => term.role !== 'cooking' && !isHeat(term))
+    : said;
+}
+
 export const readCategory = remembering((name: string): Category => {
   const { size, rest } = takeMeasures(name);
-  const said = readTerms(rest.replaceAll(',', ' и ')).flatMap(asHeading);
+  const said = forEveryDish(readTerms(rest.replaceAll(',', ' и ')).flatMap(asHeading), rest);
   const terms = [...new Set(said.map(({ term }) => term))];
   const heads = [...new Set(said.filter(({ isHead }) => isHead).map(({ term }) => term))];
   const kinds = withRole(heads, 'kind');
@@ -67,7 +81,6 @@ function cookingOf(category: Category, terms: readonly Term[], kind: Term | unde
     kind?.id === 'ролл' ||
     !terms.some(({ role, isFirm }) => role === 'kind' || isFirm);
   const reads = habits[kind?.id ?? '']?.reads;
-  const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
   return category.terms.filter((term) =>
     term.role === 'cooking' ? isFiledByKind : isHeat(term) && reads?.[term.id],
   );

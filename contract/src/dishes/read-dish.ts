@@ -16,7 +16,7 @@ const eggsAsPieces = (name: string): string =>
   name
     .replace(/двух(?= яиц)/i, '2')
     .replace(/тр[её]х(?= яиц)/i, '3')
-    .replace(/(?:\sиз\s)?(\d)-?х?\s?(?:яиц|яйца)/i, ' $1 шт ');
+    .replace(/(?:\sиз\s)?(\d)-?х?\s?(?:яиц|яйца(?![а-я]))/i, ' $1 шт ');
 
 const within = (number: number, low: number, high: number): boolean =>
   number >= low && number <= high;
