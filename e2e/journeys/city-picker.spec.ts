@@ -90,3 +90,26 @@ test('a city is renamed, then retired, and its user is taken to the picker and t
   await page.getByRole('button', { name: 'Выбрать: Таганрог' }).click();
   await expect(page.getByRole('heading', { name: 'Таганрог' })).toBeVisible();
 });
+
+test('the picker closes though it learns of the saved city before the rest of the app', async ({
+  signedInPage,
+}) => {
+  const city = await newCity();
+  const page = await signedInPage(await newCustomer(city));
+  await (await administrator()).call(endpoints.editCity, { params: city, body: { active: false } });
+  await page.clock.install();
+  await page.reload();
+  await page.getByRole('radio', { name: 'Таганрог' }).click();
+
+  // With timers stopped no screen is told of the reply, and only typing redraws this one.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5 * SECOND);
+  const choose = page.getByRole('button', { name: 'Выбрать: Таганрог' });
+  await choose.click();
+  await expect(async () => {
+    await page.getByLabel('Найти город').press('Space');
+    await expect(page.getByRole('button', { name: 'Назад' })).toBeVisible({ timeout: 200 });
+  }).toPass();
+  await page.getByLabel('Найти город').press('Space');
+  await page.clock.resume();
+  await expect(page.getByRole('heading', { name: 'Таганрог' })).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import type { City } from '@yuzhny-stol/contract';
 import { getLocales } from 'expo-localization';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { preselectCity } from '@/core/cities/city-choice';
 import { useEditMe } from '@/presentation/auth/hooks/useEditMe';
@@ -22,13 +23,14 @@ export function useCityChoice(cities: readonly City[] = []): CityChoice {
   const editMe = useEditMe();
   const city = preselectCity(cities, [pickedId, cityId, lastCityId], getLocales()[0].regionCode);
 
-  // The catalogue can be opened only after a render in which its guard has seen the city.
+  // The guard of the tabs may learn of the city after this screen, and drops a move until then.
+  const canLeave = useNavigationState(({ routeNames }) => routeNames.includes('(tabs)'));
   const saved = editMe.isSuccess && editMe.data.cityId === cityId;
   useEffect(() => {
-    if (!saved) return;
+    if (!saved || !canLeave) return;
     usePreferences.setState({ lastCityId: cityId });
     goBack();
-  }, [saved, cityId]);
+  }, [saved, canLeave, cityId]);
 
   return {
     city,
