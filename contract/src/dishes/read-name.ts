@@ -8,6 +8,8 @@ import type { Term } from './terms';
 
 const FEWEST_ITEMS_OF_A_LIST = 3;
 const foreignLetter = /(?![а-яё])\p{L}/iu;
+/** «Наггетсы + соус» are nuggets, and no sauce. */
+const plusBeforeSauce = /\+(?=[^+]*соус)/i;
 
 /** Search still finds it, but it makes no difference to the dish. */
 const setAside = (one: Said): Said => ({
@@ -64,7 +66,7 @@ interface Name {
 export function readName(name: string, category: Category, size: DishSize): Name {
   const list = findList(name);
   const title = list ? name.replace(list, ' ') : name;
-  const said = readTerms(title);
+  const said = readTerms(title.replace(plusBeforeSauce, ' с '));
   const kind = chooseKind(said, category, size);
   const offered = beforeSlash(said, title, (kind?.course ?? category.course) === DRINK);
   return { kind, said: list ? [...offered, ...readList(list, said, kind)] : offered };

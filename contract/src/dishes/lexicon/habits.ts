@@ -106,7 +106,7 @@ export const habits: Record<string, Habit> = {
   },
   суши: sushi,
   гункан: sushi,
-  сет: { needsRecipe: true, number: 'pieces' },
+  сет: counted,
   бургер: { keepsMeat: true, plain: 'томат, огурец, котлета, салат', alone: { сыр: 'чизбургер' } },
   шаурма: {
     borrows: 'бургер',
