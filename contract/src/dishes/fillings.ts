@@ -50,9 +50,10 @@ export function tellingFillings(
   if (fillings.some(({ isProtein }) => isProtein)) plain.push('овощи');
   // Vegetables are assorted anyway.
   if (fillings.some(({ id }) => id === 'овощи')) plain.push('тарелка');
-  // Garlic only seasons a dish, but it makes a sauce.
-  const isSeasoning = (term: Term): boolean =>
-    isGarnish(term) && !(kind?.id === SAUCE && term.id === 'чеснок');
+  // Garlic and herbs only season a dish, but the one makes a sauce, and the other may lead a platter.
+  const makesIt = ({ id }: Term): boolean =>
+    kind?.id === SAUCE ? id === 'чеснок' : kind?.id === 'тарелка' && id === fillings[0]?.id;
+  const isSeasoning = (term: Term): boolean => isGarnish(term) && !makesIt(term);
   const main = unusual.filter((term) => !isSeasoning(term) && !plain.includes(term.id));
   const telling =
     main.length > 0 ? main : unusual.filter((term) => !(isGarnish(term) && names.some(isRecipe)));

@@ -44,7 +44,7 @@ function isPotatoes(
   const isSide = category.course === 'гарнир' || category.terms.some(({ id }) => id === 'гарнир');
   const isWedges =
     terms.length > 0 && terms.every(({ id }) => id === 'деревенский' || id === 'дольки');
-  return (isSide && isWedges) || (first?.term.id === 'фри' && !second);
+  return (isSide && isWedges) || (['фри', 'дольки'].includes(first?.term.id ?? '') && !second);
 }
 
 function suggestedKind(heads: readonly Term[], { course }: Category): Term | undefined {
@@ -80,8 +80,12 @@ function kindByName(head: readonly Said[], category: Category): Term | undefined
   return headings.includes('пицца') && !isListed ? termOf('пицца') : usual;
 }
 
+const isRice = ({ term, words }: Said): boolean =>
+  term.id === 'рис' && !words[0]?.spelling.startsWith('рисов');
+
 /** «Сёмга на углях» is a shashlik, and «Ткемали» a sauce. */
 function kindByMaking(
+  said: readonly Said[],
   terms: readonly Term[],
   category: Category,
   size: DishSize,
@@ -90,7 +94,8 @@ function kindByMaking(
   const filed = category.isMixed ? [] : withRole(category.terms, 'cooking');
   const cooking = own.every(({ id }) => id === 'гриль') ? [...own, ...filed] : own;
   const suggested = cooking.find(({ suggests }) => suggests)?.suggests;
-  if (suggested) return termOf(suggested);
+  // «Вок с курицей и рисом» has no noodles, but «Рисовая с курицей» has.
+  if (suggested) return termOf(suggested === 'лапша' && said.some(isRice) ? 'рис' : suggested);
 
   const fillings = withRole(terms, 'filling');
   const isWholeMeat = !fillings.some(isBonyCut) && fillings.some(({ id }) => isOf('мясо', id));
@@ -101,7 +106,9 @@ function kindByMaking(
   const isBareCut = terms.every((term) => term.isProtein || term.animal || term.role === 'aside');
   const isAnimal = ({ id, isProtein }: Term): boolean =>
     isProtein === true && !lineageOf(id).some((one) => one === 'морепродукты' || one === 'колбаса');
-  if (isBareCut && category.terms.length > 0 && category.terms.every(isAnimal))
+  // Chicken of no cut is as likely fried.
+  const isOnlyChicken = [...terms, ...category.terms].every(({ id }) => id === 'курица');
+  if (isBareCut && !isOnlyChicken && category.terms.length > 0 && category.terms.every(isAnimal))
     return termOf('шашлык');
   const isStill = terms.some(({ id }) => id === 'негазированный');
   if (category.course === DRINK && fillings.length === 0 && (has('газированный') || isStill))
@@ -130,5 +137,5 @@ export function guessKind(
   if (isPotatoes(head, terms, category)) return termOf('картофель');
   const described = head.find(onlyDescribes)?.term;
   if (described && !head.every(isAdjective)) return described;
-  return kindByName(head, category) ?? kindByMaking(terms, category, size) ?? described;
+  return kindByName(head, category) ?? kindByMaking(said, terms, category, size) ?? described;
 }

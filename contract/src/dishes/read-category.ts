@@ -33,11 +33,13 @@ function listsAnotherKind(name: string, heads: readonly Term[]): boolean {
   return kinds.length > 0 && /\sи\s|[,&+/\\]/i.test(name) && heads.some(isAnother);
 }
 
-/** «Барбекю» is a sauce in a name, and a fire over a list of dishes. */
-const asHeading = (one: Said): Said[] =>
-  one.term.id === 'барбекю' ? [one, { ...one, term: termOf('мангал') }] : [one];
+/** Over a list of dishes, «Барбекю» is a fire too, and «Неаполитанская» only a dough. */
+function asHeading(one: Said): Said[] {
+  if (one.term.id === 'неаполитанская') return [];
+  return one.term.id === 'барбекю' ? [one, { ...one, term: termOf('мангал') }] : [one];
+}
 
-const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
+export const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
 
 /** Only some of «Салаты и тёплые салаты» are warm. */
 function forEveryDish(said: Said[], name: string): Said[] {
@@ -81,8 +83,12 @@ function cookingOf(category: Category, terms: readonly Term[], kind: Term | unde
     kind?.id === 'ролл' ||
     !terms.some(({ role, isFirm }) => role === 'kind' || isFirm);
   const reads = habits[kind?.id ?? '']?.reads;
+  // Under «Вок», rice is fried with its filling, while plain rice is a side.
+  const isFilledRice = kind?.id === 'рис' && terms.some(({ role }) => role === 'filling');
   return category.terms.filter((term) =>
-    term.role === 'cooking' ? isFiledByKind : isHeat(term) && reads?.[term.id],
+    term.role === 'cooking'
+      ? isFiledByKind || (isFilledRice && term.id === 'вок')
+      : isHeat(term) && reads?.[term.id],
   );
 }
 

@@ -45,11 +45,10 @@ function bareNumber(said: readonly Said[]): Said | undefined {
   const telling = said.filter(({ term }) => term.role !== 'aside' && term.role !== 'grade');
   const numbers = telling.filter(({ term }) => term.role === 'number');
   const [number] = numbers;
-  if (!number || numbers.length > 1 || telling.length === 1) return undefined;
+  if (!number || numbers.length > 1) return undefined;
   const countsKind = number === telling[0] && telling[1]?.term.role === 'kind';
-  return number === telling.at(-1) || countsKind || number.term.id.includes('.')
-    ? number
-    : undefined;
+  const endsName = number === telling.at(-1) && telling.length > 1;
+  return endsName || countsKind || number.term.id.includes('.') ? number : undefined;
 }
 
 function read(name: string, categoryName: string, portion: string): DishReading {
@@ -74,8 +73,12 @@ function read(name: string, categoryName: string, portion: string): DishReading 
     .map(({ term }) => (term.role === 'name' ? termOf(reads?.[term.id] ?? term.id) : term).grade)
     .findLast((one) => one !== undefined);
   if (grade !== undefined) size.grade = grade;
-  // A pizza's slices are not portions to be evened out.
-  if (kind?.id === 'пицца') delete size.pieces;
+  if (kind?.id === 'пицца') {
+    if (size.pieces === 1 && /1\s?кус/i.test(`${name} ${portion}`))
+      size.grade = termOf('мини').grade;
+    // Its slices are not portions to be evened out.
+    delete size.pieces;
+  }
   return { meaning: readMeaning(said, kind, category), size };
 }
 

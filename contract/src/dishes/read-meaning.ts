@@ -5,7 +5,7 @@ import { fillingsIn, isBonyCut, isGarnish, tellingFillings, usualOf } from './fi
 import { habits } from './lexicon/habits';
 import { neverOfSauce } from './lexicon/small-words';
 import type { Meaning } from './meaning';
-import { addedByCategory, withRole, type Category } from './read-category';
+import { addedByCategory, isHeat, withRole, type Category } from './read-category';
 import { SAUCE, type Said } from './read-terms';
 import { remembering } from './remembering';
 import { listed, type Term } from './terms';
@@ -46,7 +46,7 @@ interface Parts {
   sauces: Term[];
 }
 
-/** The words as this kind of dish means them: a «горячий» roll is in tempura. */
+/** The words as this kind of dish means them: a «горячий» roll is in tempura, unless baked. */
 function asMeant(terms: Term[], kind: Term | undefined, isFillingFried: boolean): Term[] {
   const { reads, alone } = habits[kind?.id ?? ''] ?? {};
   const isAllThatIsSaid = (id: string, also: Term): boolean =>
@@ -57,8 +57,11 @@ function asMeant(terms: Term[], kind: Term | undefined, isFillingFried: boolean)
         (isGarnish(other) && kind?.id === 'картофель') ||
         (other.role !== 'filling' && other.role !== 'name'),
     );
+  const isBaked = terms.some(({ id }) => id === 'запеченный');
+  const isLiteral = (term: Term): boolean =>
+    (isFillingFried && term.id === 'жареный') || (isBaked && isHeat(term));
   return terms.flatMap((term) => {
-    const instead = isFillingFried && term.id === 'жареный' ? undefined : reads?.[term.id];
+    const instead = isLiteral(term) ? undefined : reads?.[term.id];
     const also = alone?.[term.id];
     const meant = instead ? termOf(instead) : term;
     return also && isAllThatIsSaid(term.id, termOf(also)) ? [meant, termOf(also)] : [meant];
@@ -75,7 +78,8 @@ const friesFilling = (said: readonly Said[]): boolean =>
 /** Whether the dish is the same in any sauce: a pork knuckle is, but wings and a pizza are not. */
 function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean {
   const has = (id: string): boolean => terms.some((term) => term.id === id);
-  if (!kind) return !has('крылья') && (has('фри') || terms.some(isBonyCut));
+  const isFried = has('фри') || (has('жареный') && has('сыр'));
+  if (!kind) return !has('крылья') && (isFried || terms.some(isBonyCut));
   const isSavoury = !coursesApart.includes(kind.course ?? '') && kind.course !== 'выпечка';
   return habits[kind.id]?.anySauce ?? (isSavoury && kind.rank !== 'holder');
 }
@@ -108,9 +112,11 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   const homelands = homelandsIn(names, kind);
   const sauces = [...withRole(terms, 'sauce'), ...said.filter(namesSauce).map(({ term }) => term)];
 
-  // «Паста песто» is about its sauce. «Паста с креветками в соусе песто» is not.
+  // «Паста песто» and «Шаурма карри» are about their sauce. «Паста с креветками в соусе песто» is not.
   const isAboutSauce =
-    (kind?.id === 'паста' || kind?.id === 'салат') && inside.length + names.length === 0;
+    kind?.id === 'шаурма'
+      ? said.some(({ term, isHead }) => isHead && term.role === 'sauce')
+      : (kind?.id === 'паста' || kind?.id === 'салат') && inside.length + names.length === 0;
   const isAnySauce = takesAnySauce(kind, terms) && !isAboutSauce;
   const all = isAnySauce ? inside : [...inside, ...sauces];
   const minor = trimmingsAmong(all, kind, names, said);

@@ -127,6 +127,14 @@ function goesWithoutSaying(term: Term, all: readonly Term[], kind = ''): boolean
   );
 }
 
+/** What a query of one word usually leaves out: «фри» is potatoes, and «рыба» a main course. */
+function leftUnsaid([one, another]: readonly Said[]): string | undefined {
+  if (!one || another) return undefined;
+  if (one.term.id === 'фри') return 'картофель';
+  if (one.term.id === 'чука') return 'салат';
+  return one.term.isProtein && !isAdjective(one) ? MAIN_COURSE : undefined;
+}
+
 export function readQuery(text: string, ownWords: OwnWords): Query {
   const { size, rest } = takeMeasures(text);
   const said = readTerms(rest).slice(0, MOST_WORDS);
@@ -155,9 +163,8 @@ export function readQuery(text: string, ownWords: OwnWords): Query {
   if (wanted.every(({ isOptional }) => isOptional)) {
     wanted.forEach((one, at) => (one.isOptional = all[at]?.role === 'number'));
   }
-  if (said.length === 1 && said.every((one) => one.term.isProtein && !isAdjective(one))) {
-    wanted.push({ terms: new Map([[MAIN_COURSE, 0]]), isOptional: true });
-  }
+  const unsaid = leftUnsaid(said);
+  if (unsaid) wanted.push({ terms: new Map([[unsaid, 0]]), isOptional: true });
   const [graded] = withRole(all, 'grade');
   if (graded) size.grade = graded.grade;
   return { wanted, size, numbers: withRole(all, 'number').map(({ id }) => Number(id)) };

@@ -35,8 +35,10 @@ const LIGHT_VEGETABLES = `
 const SIDES = 'картофель, пюре, рис, гречка, булгур, кускус, паста';
 
 const counted: Habit = { number: 'pieces' };
+const chickenPieces: Habit = { number: 'pieces', keepsMeat: true };
 const dumplings: Habit = { number: 'pieces', anySauce: true, anyHomeland: true };
 const stew: Habit = { servedWith: `${SIDES}, огурец`, classic: 'always' };
+const rawPlate: Habit = { anySauce: true, isPlated: true, trimmings: 'сыр, страчателла' };
 const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
 const withToppings: Habit = {
   number: 'pieces',
@@ -186,12 +188,13 @@ export const habits: Record<string, Habit> = {
   ханум: { classic: 'never', anyHomeland: true },
   лепешка: { anyHomeland: true },
   морс: { anyHomeland: true },
-  компот: { anyHomeland: true },
+  компот: { anyHomeland: true, servedWith: 'сухофрукты, ягоды' },
   квас: { anyHomeland: true },
-  'тартар из': { anySauce: true, isPlated: true },
+  'тартар из': rawPlate,
+  карпаччо: rawPlate,
   сок: { anyHomeland: true },
-  наггетсы: counted,
-  стрипсы: counted,
+  наггетсы: chickenPieces,
+  стрипсы: chickenPieces,
   палочки: counted,
   кольца: counted,
   хинкали: dumplings,
@@ -204,8 +207,9 @@ export const habits: Record<string, Habit> = {
   оладьи: withToppings,
   драники: { ...counted, anyHomeland: true },
   яичница: { servedWith: 'тост, хлеб' },
+  бенедикт: { servedWith: 'тост, хлеб, булочка, вафля' },
   шакшука: { servedWith: 'тост, хлеб, лепешка' },
-  блин: { reads: minced, anyHomeland: true, trimmings: 'сыр, рис', number: 'pieces' },
+  блин: { reads: minced, trimmings: 'сыр, рис', number: 'pieces' },
   чай: {
     reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced },
     alone: { бергамот: 'эрл грей' },
