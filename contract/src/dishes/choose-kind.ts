@@ -70,7 +70,7 @@ function isWrap(terms: readonly Term[], { terms: heading }: Category): boolean {
 }
 
 /** A spicy or a baked filling needs the rim of a gunkan, whatever the menu calls it. */
-const asSushi = (terms: readonly Term[]): Term =>
+export const asSushi = (terms: readonly Term[]): Term =>
   termOf(terms.some(({ id }) => id === 'острый' || id === 'запеченный') ? 'гункан' : 'суши');
 
 /** What a kind's word means among these neighbours. */
@@ -111,9 +111,9 @@ const listsGrills = ({ kind, terms }: Category): boolean =>
 const listsAddOns = ({ kind, course, isMixed, terms }: Category): boolean =>
   course === EXTRA && !kind && !isMixed && withRole(terms, 'kind').length > 0;
 
-/** Syrups are filed among the coffees, and wings among the burgers, but neither is their filling. */
+/** Syrups and «Мёд к чаю» are filed among the drinks, and wings among the burgers, but fill neither. */
 function isStray(heads: readonly Term[], filed: Term): boolean {
-  if (filed.course === DRINK) return heads[0]?.id === 'сироп';
+  if (filed.course === DRINK) return heads[0]?.id === 'сироп' || heads.at(-1)?.id === 'к чаю';
   return FAST_FOOD.includes(filed.id) && heads.some(({ id }) => id === 'крылья');
 }
 
@@ -134,8 +134,8 @@ export function chooseKind(
   if (named && named.id !== SAUCE && listsAddOns(category)) return undefined;
   if (named) return inContext(named, terms, category);
 
-  // «Доп. сыр» among the pizzas, or «Мёд к чаю» among the teas.
-  if (heads.some(({ id }) => id === EXTRA || id === 'к чаю')) return undefined;
+  // «Доп. сыр» among the pizzas.
+  if (heads.some(({ id }) => id === EXTRA)) return undefined;
   // «Крабовый» or «С тунцом» needs its heading to make sense.
   const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);
   if (!filed || listsGrills(category) || isStray(heads, filed))

@@ -50,10 +50,11 @@ export function tellingFillings(
   if (fillings.some(({ isProtein }) => isProtein)) plain.push('овощи');
   // Vegetables are assorted anyway.
   if (fillings.some(({ id }) => id === 'овощи')) plain.push('тарелка');
-  // Garlic and herbs only season a dish, but the one makes a sauce, and the other may lead a platter.
-  const makesIt = ({ id }: Term): boolean =>
-    kind?.id === SAUCE ? id === 'чеснок' : kind?.id === 'тарелка' && id === fillings[0]?.id;
-  const isSeasoning = (term: Term): boolean => isGarnish(term) && !makesIt(term);
+  // Garlic only seasons a dish, but it makes a sauce. Herbs that are named first make a platter.
+  const isOfHerbs =
+    kind?.id === 'тарелка' && fillings[0]?.id === 'зелень' && fillings[1]?.id !== 'овощи';
+  const isSeasoning = (term: Term): boolean =>
+    isGarnish(term) && !isOfHerbs && !(kind?.id === SAUCE && term.id === 'чеснок');
   const main = unusual.filter((term) => !isSeasoning(term) && !plain.includes(term.id));
   const telling =
     main.length > 0 ? main : unusual.filter((term) => !(isGarnish(term) && names.some(isRecipe)));

@@ -44,7 +44,9 @@ function isPotatoes(
   const isSide = category.course === 'гарнир' || category.terms.some(({ id }) => id === 'гарнир');
   const isWedges =
     terms.length > 0 && terms.every(({ id }) => id === 'деревенский' || id === 'дольки');
-  return (isSide && isWedges) || (['фри', 'дольки'].includes(first?.term.id ?? '') && !second);
+  const alone = second ? undefined : first?.term.id;
+  const isSnack = category.course === 'закуска' || category.course === 'горячее';
+  return (isSide && isWedges) || alone === 'фри' || (isSnack && alone === 'дольки');
 }
 
 function suggestedKind(heads: readonly Term[], { course }: Category): Term | undefined {
@@ -80,8 +82,12 @@ function kindByName(head: readonly Said[], category: Category): Term | undefined
   return headings.includes('пицца') && !isListed ? termOf('пицца') : usual;
 }
 
-const isRice = ({ term, words }: Said): boolean =>
-  term.id === 'рис' && !words[0]?.spelling.startsWith('рисов');
+/** «Вок с курицей и рисом» has no noodles, but «Рисовая с курицей» has. */
+function isRiceWok(said: readonly Said[], category: Category): boolean {
+  const nouns = said.filter(({ words }) => !words[0]?.spelling.startsWith('рисов'));
+  const terms = [...nouns.map(({ term }) => term), ...(category.isMixed ? [] : category.terms)];
+  return terms.some(({ id }) => id === 'рис') && !terms.some(({ id }) => id === 'лапша');
+}
 
 /** «Сёмга на углях» is a shashlik, and «Ткемали» a sauce. */
 function kindByMaking(
@@ -94,8 +100,8 @@ function kindByMaking(
   const filed = category.isMixed ? [] : withRole(category.terms, 'cooking');
   const cooking = own.every(({ id }) => id === 'гриль') ? [...own, ...filed] : own;
   const suggested = cooking.find(({ suggests }) => suggests)?.suggests;
-  // «Вок с курицей и рисом» has no noodles, but «Рисовая с курицей» has.
-  if (suggested) return termOf(suggested === 'лапша' && said.some(isRice) ? 'рис' : suggested);
+  if (suggested === 'лапша' && isRiceWok(said, category)) return termOf('рис');
+  if (suggested) return termOf(suggested);
 
   const fillings = withRole(terms, 'filling');
   const isWholeMeat = !fillings.some(isBonyCut) && fillings.some(({ id }) => isOf('мясо', id));

@@ -5,7 +5,7 @@ export interface DishSize {
   pieces?: number;
   /** Across a pizza or a pie. */
   centimetres?: number;
-  /** A size in words, from -2 (mini, a half) through 0 (standard) to 2 (XL, family). */
+  /** A size in words, from -3 (a slice) and -2 (mini, a half) through 0 (standard) to 2 (XL, family). */
   grade?: number;
 }
 
@@ -17,7 +17,7 @@ const units: [spellings: string, measure: Measure, factor: number][] = [
   ['грамм?[а-я]*|г[рp]?|gr?', 'grams', 1],
   ['миллилитр[а-я]*|мл|ml', 'millilitres', 1],
   ['литр[а-я]*|л|lt?', 'millilitres', 1000],
-  ['штук[аи]?|штуч[а-я]+|шт|кусок|кусоч[а-я]+|куск[а-я]+|кус|шарик(?:а|ов)?|pcs?', 'pieces', 1],
+  ['штук[аи]?|штуч[а-я]+|шт|кусоч[а-я]+|куск[а-я]+|кус|шарик(?:а|ов)?|pcs?', 'pieces', 1],
   ['сантиметр[а-я]*|[сc][мm]|sm', 'centimetres', 1],
 ];
 

@@ -1,3 +1,4 @@
+import { DRINK, EXTRA } from './courses';
 import { isBonyCut } from './fillings';
 import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
@@ -33,13 +34,11 @@ function listsAnotherKind(name: string, heads: readonly Term[]): boolean {
   return kinds.length > 0 && /\sи\s|[,&+/\\]/i.test(name) && heads.some(isAnother);
 }
 
-/** Over a list of dishes, «Барбекю» is a fire too, and «Неаполитанская» only a dough. */
-function asHeading(one: Said): Said[] {
-  if (one.term.id === 'неаполитанская') return [];
-  return one.term.id === 'барбекю' ? [one, { ...one, term: termOf('мангал') }] : [one];
-}
+/** «Барбекю» is a sauce in a name, and a fire over a list of dishes. */
+const asHeading = (one: Said): Said[] =>
+  one.term.id === 'барбекю' ? [one, { ...one, term: termOf('мангал') }] : [one];
 
-export const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
+const isHeat = ({ id }: Term): boolean => ['горячий', 'теплый', 'холодный'].includes(id);
 
 /** Only some of «Салаты и тёплые салаты» are warm. */
 function forEveryDish(said: Said[], name: string): Said[] {
@@ -83,12 +82,8 @@ function cookingOf(category: Category, terms: readonly Term[], kind: Term | unde
     kind?.id === 'ролл' ||
     !terms.some(({ role, isFirm }) => role === 'kind' || isFirm);
   const reads = habits[kind?.id ?? '']?.reads;
-  // Under «Вок», rice is fried with its filling, while plain rice is a side.
-  const isFilledRice = kind?.id === 'рис' && terms.some(({ role }) => role === 'filling');
   return category.terms.filter((term) =>
-    term.role === 'cooking'
-      ? isFiledByKind || (isFilledRice && term.id === 'вок')
-      : isHeat(term) && reads?.[term.id],
+    term.role === 'cooking' ? isFiledByKind : isHeat(term) && reads?.[term.id],
   );
 }
 
@@ -98,6 +93,8 @@ export function addedByCategory(
   terms: readonly Term[],
   kind: Term | undefined,
 ): Term[] {
+  if (!kind && category.course === DRINK && terms.some(({ id }) => id === 'к чаю'))
+    return [termOf(EXTRA)];
   const filed = category.kind?.id;
   const isMisplaced = filed && filed !== kind?.id && filed !== kind?.parent;
   const frozen = category.terms.filter(({ id }) => id === 'замороженный');
@@ -118,5 +115,6 @@ export function addedByCategory(
   const names = withRole(category.terms, 'name').filter(({ isUnknown, suggests }) =>
     suggests ? !kind || suggests === kind.id : isUnplaced && isUnknown,
   );
-  return [...added, ...names];
+  // Over a list of pizzas, that one is only their dough.
+  return [...added, ...names.filter(({ id }) => id !== 'неаполитанская')];
 }

@@ -51,6 +51,13 @@ function bareNumber(said: readonly Said[]): Said | undefined {
   return endsName || countsKind || number.term.id.includes('.') ? number : undefined;
 }
 
+/** Its slices are not portions to be evened out, and a single one is not as wide as the whole. */
+function pizzaSize({ pieces, ...size }: DishSize, written: string): DishSize {
+  const { grade } = termOf('четверть');
+  const isSlice = size.grade === grade || (pieces === 1 && /1[\s-]?кус/i.test(written));
+  return isSlice ? { grams: size.grams, grade } : size;
+}
+
 function read(name: string, categoryName: string, portion: string): DishReading {
   const category = readCategory(categoryName);
   const inName = takeMeasures(eggsAsPieces(name));
@@ -73,13 +80,11 @@ function read(name: string, categoryName: string, portion: string): DishReading 
     .map(({ term }) => (term.role === 'name' ? termOf(reads?.[term.id] ?? term.id) : term).grade)
     .findLast((one) => one !== undefined);
   if (grade !== undefined) size.grade = grade;
-  if (kind?.id === 'пицца') {
-    if (size.pieces === 1 && /1\s?кус/i.test(`${name} ${portion}`))
-      size.grade = termOf('мини').grade;
-    // Its slices are not portions to be evened out.
-    delete size.pieces;
-  }
-  return { meaning: readMeaning(said, kind, category), size };
+  const isPizza = kind?.id === 'пицца';
+  return {
+    meaning: readMeaning(said, kind, category),
+    size: isPizza ? pizzaSize(size, `${name} ${portion}`) : size,
+  };
 }
 
 const readOnce = remembering((texts) => read(...(JSON.parse(texts) as Parameters<typeof read>)));

@@ -5,7 +5,7 @@ import { fillingsIn, isBonyCut, isGarnish, tellingFillings, usualOf } from './fi
 import { habits } from './lexicon/habits';
 import { neverOfSauce } from './lexicon/small-words';
 import type { Meaning } from './meaning';
-import { addedByCategory, isHeat, withRole, type Category } from './read-category';
+import { addedByCategory, withRole, type Category } from './read-category';
 import { SAUCE, type Said } from './read-terms';
 import { remembering } from './remembering';
 import { listed, type Term } from './terms';
@@ -46,8 +46,8 @@ interface Parts {
   sauces: Term[];
 }
 
-/** The words as this kind of dish means them: a «горячий» roll is in tempura, unless baked. */
-function asMeant(terms: Term[], kind: Term | undefined, isFillingFried: boolean): Term[] {
+/** The words as this kind of dish means them: a «горячий» roll is in tempura. */
+function asMeant(terms: Term[], kind: Term | undefined, literal: readonly string[]): Term[] {
   const { reads, alone } = habits[kind?.id ?? ''] ?? {};
   const isAllThatIsSaid = (id: string, also: Term): boolean =>
     terms.every(
@@ -57,11 +57,8 @@ function asMeant(terms: Term[], kind: Term | undefined, isFillingFried: boolean)
         (isGarnish(other) && kind?.id === 'картофель') ||
         (other.role !== 'filling' && other.role !== 'name'),
     );
-  const isBaked = terms.some(({ id }) => id === 'запеченный');
-  const isLiteral = (term: Term): boolean =>
-    (isFillingFried && term.id === 'жареный') || (isBaked && isHeat(term));
   return terms.flatMap((term) => {
-    const instead = isLiteral(term) ? undefined : reads?.[term.id];
+    const instead = literal.includes(term.id) ? undefined : reads?.[term.id];
     const also = alone?.[term.id];
     const meant = instead ? termOf(instead) : term;
     return also && isAllThatIsSaid(term.id, termOf(also)) ? [meant, termOf(also)] : [meant];
@@ -75,11 +72,23 @@ const friesFilling = (said: readonly Said[]): boolean =>
     return term.id === 'жареный' && next?.term.isProtein && next.isHead === isHead;
   });
 
+/** Words that keep their plain sense here, whatever they usually mean for this kind. */
+function literalWords(said: readonly Said[], category: Category): string[] {
+  const filed = withRole(category.terms, 'cooking');
+  return [
+    ...(friesFilling(said) && filed.length === 0 ? ['жареный'] : []),
+    // A hot roll among the baked ones is not in tempura, and boiled rice beside a wok is not fried.
+    ...(filed.some(({ id }) => id === 'запеченный') ? ['горячий'] : []),
+    ...(said.some(({ term }) => term.id === 'гохан') ? ['вок'] : []),
+  ];
+}
+
 /** Whether the dish is the same in any sauce: a pork knuckle is, but wings and a pizza are not. */
 function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean {
   const has = (id: string): boolean => terms.some((term) => term.id === id);
-  const isFried = has('фри') || (has('жареный') && has('сыр'));
-  if (!kind) return !has('крылья') && (isFried || terms.some(isBonyCut));
+  const isFriedCheese = has('жареный') && has('сыр') && !terms.some(({ isProtein }) => isProtein);
+  if (!kind) return !has('крылья') && (has('фри') || isFriedCheese || terms.some(isBonyCut));
+  if (listed(habits[kind.id]?.tellingSauces).some(has)) return false;
   const isSavoury = !coursesApart.includes(kind.course ?? '') && kind.course !== 'выпечка';
   return habits[kind.id]?.anySauce ?? (isSavoury && kind.rank !== 'holder');
 }
@@ -99,7 +108,7 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   const terms = asMeant(
     [...own, ...addedByCategory(category, own, kind)],
     kind,
-    friesFilling(said) && withRole(category.terms, 'cooking').length === 0,
+    literalWords(said, category),
   );
 
   const names = terms.filter(({ role }) => role === 'name' || role === 'number');
@@ -112,11 +121,9 @@ function sortOut(said: readonly Said[], kind: Term | undefined, category: Catego
   const homelands = homelandsIn(names, kind);
   const sauces = [...withRole(terms, 'sauce'), ...said.filter(namesSauce).map(({ term }) => term)];
 
-  // «Паста песто» and «Шаурма карри» are about their sauce. «Паста с креветками в соусе песто» is not.
+  // «Паста песто» is about its sauce. «Паста с креветками в соусе песто» is not.
   const isAboutSauce =
-    kind?.id === 'шаурма'
-      ? said.some(({ term, isHead }) => isHead && term.role === 'sauce')
-      : (kind?.id === 'паста' || kind?.id === 'салат') && inside.length + names.length === 0;
+    (kind?.id === 'паста' || kind?.id === 'салат') && inside.length + names.length === 0;
   const isAnySauce = takesAnySauce(kind, terms) && !isAboutSauce;
   const all = isAnySauce ? inside : [...inside, ...sauces];
   const minor = trimmingsAmong(all, kind, names, said);

@@ -44,6 +44,11 @@ describe('a price is for what the file says', () => {
   });
 });
 
+test('a name with «с» is a section above dishes that are named by their fillings', async () => {
+  const lines = ['Название;Цена', 'Вок', 'Удон с уткой;1', 'Вок с рисом', 'С уткой;2'];
+  expect(await dishesOf(lines)).toEqual(['Вок | Удон с уткой | 1', 'Вок с рисом | С уткой | 2']);
+});
+
 describe('a dish is not taken for', () => {
   test('a header', async () => {
     const lines = [
@@ -82,6 +87,8 @@ describe('a dish is not taken for', () => {
     ['Горячее', 'Плов', 'Выдумка;—', 'Манты'],
     ['ГОРЯЧЕЕ', 'Плов', 'Выдумка', 'Манты'],
     ['Хинкали', 'Хинкали с мясом', 'Хинкали с сыром', 'Хинкали жареные'],
+    ['Суши', 'Лосось', 'Суши острый краб', 'Угорь'],
+    ['Салаты', 'Оливье', 'Цезарь с уткой', 'С тунцом'],
     ['Напитки', 'Морс', 'Компот', 'Квас'],
     ['Напитки', 'Морс', 'Выдумка 0,5 л', 'Квас'],
   ])('a section, in %s between %s and the priceless %s', async (section, above, row, below) => {

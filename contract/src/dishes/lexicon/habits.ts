@@ -13,6 +13,8 @@ export interface Habit {
   keepsMeat?: true;
   /** A sauce on one side only makes no difference, as with every dish that is no holder of others. */
   anySauce?: true;
+  /** Except these, which make another dish of it: «Шаурма терияки». */
+  tellingSauces?: string;
   /** Where it is from makes no difference, as with a classic: «Пельмени уральские». */
   anyHomeland?: true;
   /** It has one recipe: always, like a national dish, or where it has a name, like «Борщ». */
@@ -35,7 +37,6 @@ const LIGHT_VEGETABLES = `
 const SIDES = 'картофель, пюре, рис, гречка, булгур, кускус, паста';
 
 const counted: Habit = { number: 'pieces' };
-const chickenPieces: Habit = { number: 'pieces', keepsMeat: true };
 const dumplings: Habit = { number: 'pieces', anySauce: true, anyHomeland: true };
 const stew: Habit = { servedWith: `${SIDES}, огурец`, classic: 'always' };
 const rawPlate: Habit = { anySauce: true, isPlated: true, trimmings: 'сыр, страчателла' };
@@ -70,7 +71,7 @@ export const habits: Record<string, Habit> = {
       вегетарианский: 'овощи',
       морской: 'морепродукты',
       целый: 'порция',
-      кусок: 'мини',
+      кусок: 'четверть',
     },
     alone: { ананас: 'гавайская' },
     needsRecipe: true,
@@ -116,6 +117,7 @@ export const habits: Record<string, Habit> = {
     plain: 'томат, огурец, капуста, морковь, салат',
     reads: { вегетарианский: 'овощи' },
     anySauce: true,
+    tellingSauces: 'терияки, барбекю, карри',
   },
   сэндвич: sandwich,
   врап: { ...sandwich, anySauce: true },
@@ -193,8 +195,8 @@ export const habits: Record<string, Habit> = {
   'тартар из': rawPlate,
   карпаччо: rawPlate,
   сок: { anyHomeland: true },
-  наггетсы: chickenPieces,
-  стрипсы: chickenPieces,
+  наггетсы: counted,
+  стрипсы: counted,
   палочки: counted,
   кольца: counted,
   хинкали: dumplings,
