@@ -69,7 +69,8 @@ function kindByName(head: readonly Said[], category: Category): Term | undefined
   const isSnack =
     (category.course === 'закуска' && !category.isMixed) ||
     terms.some(({ id }) => id === 'закуска');
-  const isNoPizza = isSnack || isNamedAfterItsMeat(head);
+  const isBreakfast = category.course === 'завтрак' || terms.some(({ id }) => id === 'завтрак');
+  const isNoPizza = isSnack || isBreakfast || isNamedAfterItsMeat(head);
   const usual = suggestedKind(
     terms.filter(({ suggests }) => !isNoPizza || suggests !== 'пицца'),
     category,

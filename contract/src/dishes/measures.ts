@@ -16,7 +16,7 @@ const units: [spellings: string, measure: Measure, factor: number][] = [
   ['килограмм[а-я]*|[кk]г|kg', 'grams', 1000],
   ['грамм?[а-я]*|г[рp]?|gr?', 'grams', 1],
   ['миллилитр[а-я]*|мл|ml', 'millilitres', 1],
-  ['литр[а-я]*|л|lt?', 'millilitres', 1000],
+  ['литр[а-я]*|лт?|lt?', 'millilitres', 1000],
   ['штук[аи]?|штуч[а-я]+|шт|кусоч[а-я]+|куск[а-я]+|кус|шарик(?:а|ов)?|pcs?', 'pieces', 1],
   ['сантиметр[а-я]*|[сc][мm]|sm', 'centimetres', 1],
 ];

@@ -11,6 +11,11 @@ const foreignLetter = /(?![а-яё])\p{L}/iu;
 /** «Наггетсы + соус» are nuggets, and no sauce. */
 const plusBeforeSauce = /\+(?=[^+]*соус)/i;
 
+/** «12. Борщ» has only its place on the list. */
+const listNumber = /^\s*\d{1,3}[.)]\s*(?=\p{L})/u;
+/** «Раф классический/лавандовый» is the classic one, at least. */
+const slashAfterClassic = /(?<=классическ[а-я]+|классика|classic|original)\s*\//i;
+
 /** Search still finds it, but it makes no difference to the dish. */
 const setAside = (one: Said): Said => ({
   ...one,
@@ -23,13 +28,16 @@ const setAside = (one: Said): Said => ({
  * first one's: «Уха / Fish soup», «Эспрессо / Двойной эспрессо».
  */
 function beforeSlash(said: readonly Said[], title: string, isDrink: boolean): readonly Said[] {
-  const [first = '', second] = title.split(' / ');
+  const isClassicFirst = isDrink && slashAfterClassic.test(title);
+  const [first = '', second] = title.split(isClassicFirst ? slashAfterClassic : ' / ');
   if (second === undefined) return said;
   const offered = readTerms(first);
   const isTranslated = foreignLetter.test(second) && !foreignLetter.test(first);
   const isChoice = isDrink && offered.some(({ term }) => term.isFirm);
   const isIdle = ({ role, isUnknown }: Term): boolean =>
-    (isTranslated && isUnknown === true) || (isChoice && (role === 'name' || role === 'grade'));
+    isClassicFirst ||
+    (isTranslated && isUnknown === true) ||
+    (isChoice && ['name', 'grade', 'cooking'].includes(role));
   return said.map((one, at) => (at >= offered.length && isIdle(one.term) ? setAside(one) : one));
 }
 
@@ -65,7 +73,7 @@ interface Name {
 /** A name without its measures. Menus put more into it than the dish: its recipe, or a choice. */
 export function readName(name: string, category: Category, size: DishSize): Name {
   const list = findList(name);
-  const title = list ? name.replace(list, ' ') : name;
+  const title = (list ? name.replace(list, ' ') : name).replace(listNumber, '');
   const said = readTerms(title.replace(plusBeforeSauce, ' с '));
   const kind = chooseKind(said, category, size);
   const offered = beforeSlash(said, title, (kind?.course ?? category.course) === DRINK);

@@ -43,7 +43,7 @@ const rawPlate: Habit = { anySauce: true, isPlated: true, trimmings: 'сыр, с
 const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
 const withToppings: Habit = {
   number: 'pieces',
-  servedWith: 'сгущенка, мед, ягоды, фрукты, карамель',
+  servedWith: 'сгущенка, мед, ягоды, фрукты, карамель, соленая карамель, маскарпоне',
 };
 const iced = { холодный: 'айс', лед: 'айс' };
 const minced = { фарш: 'мясо', говядина: 'мясо' };
@@ -77,7 +77,7 @@ export const habits: Record<string, Habit> = {
     needsRecipe: true,
     number: 'centimetres',
   },
-  пирог: { reads: minced, anyHomeland: true, number: 'centimetres' },
+  пирог: { reads: { ...minced, целый: 'порция' }, anyHomeland: true, number: 'centimetres' },
   пирожок: { reads: minced, anyHomeland: true, trimmings: 'рис' },
   кутаб: { reads: minced },
   хычин: { reads: minced },
@@ -85,7 +85,7 @@ export const habits: Record<string, Habit> = {
   чебурек: meatPastry,
   самса: meatPastry,
   круассан: sandwich,
-  брускетта: sandwich,
+  брускетта: { ...sandwich, trimmings: `${sandwich.trimmings}, авокадо, яйцо, страчателла` },
   тост: sandwich,
   хлеб: { reads: { черный: 'ржаной' } },
   вафля: { plain: 'мороженое, корица' },
@@ -110,7 +110,12 @@ export const habits: Record<string, Habit> = {
   суши: sushi,
   гункан: sushi,
   сет: counted,
-  бургер: { keepsMeat: true, plain: 'томат, огурец, котлета, салат', alone: { сыр: 'чизбургер' } },
+  бургер: {
+    keepsMeat: true,
+    reads: { рваный: 'пулд' },
+    plain: 'томат, огурец, котлета, салат',
+    alone: { сыр: 'чизбургер' },
+  },
   шаурма: {
     borrows: 'бургер',
     keepsMeat: true,
@@ -210,7 +215,7 @@ export const habits: Record<string, Habit> = {
   драники: { ...counted, anyHomeland: true },
   яичница: { servedWith: 'тост, хлеб' },
   бенедикт: { servedWith: 'тост, хлеб, булочка, вафля' },
-  шакшука: { servedWith: 'тост, хлеб, лепешка' },
+  шакшука: { servedWith: 'тост, хлеб, лепешка, чиабатта, пита, страчателла' },
   блин: { reads: minced, trimmings: 'сыр, рис', number: 'pieces' },
   чай: {
     reads: { черный: 'черный чай', зеленый: 'зеленый чай', ...iced },
@@ -233,7 +238,7 @@ export const usualWays: Record<string, string> = {
   рулька: 'запеченный',
   печень: 'жареный',
   язык: 'вареный',
-  щеки: 'тушеный',
+  щеки: 'тушеный, пюре',
   арахис: 'соленый, жареный',
   фисташка: 'соленый, жареный',
   сельдь: 'соленый, маринованный, русский, картофель',
