@@ -69,10 +69,6 @@ function isWrap(terms: readonly Term[], { terms: heading }: Category): boolean {
   return heading.length === 1 && heading[0]?.id === 'фаст фуд' && !terms.some(isSushi);
 }
 
-/** A spicy or a baked filling needs the rim of a gunkan, whatever the menu calls it. */
-export const asSushi = (terms: readonly Term[]): Term =>
-  termOf(terms.some(({ id }) => id === 'острый' || id === 'запеченный') ? 'гункан' : 'суши');
-
 /** What a kind's word means among these neighbours. */
 function inContext(named: Term, terms: readonly Term[], category: Category): Term {
   const filed = category.kind;
@@ -82,8 +78,6 @@ function inContext(named: Term, terms: readonly Term[], category: Category): Ter
       return terms.some(({ id }) => isOf('рыба', id)) ? termOf('шашлык') : named;
     case 'ролл':
       return isWrap(terms, category) ? termOf('врап') : named;
-    case 'суши':
-      return asSushi(category.isMixed ? terms : [...terms, ...category.terms]);
     case 'тарелка':
       if (isFromTheGrill(terms, category)) return termOf('шашлык');
       return terms.find(({ id }) => id === 'мороженое' || id === 'соленья') ?? named;
@@ -138,8 +132,7 @@ export function chooseKind(
   if (heads.some(({ id }) => id === EXTRA)) return undefined;
   // «Крабовый» or «С тунцом» needs its heading to make sense.
   const filed = category.kind ?? (head.every(isAdjective) ? category.likelyKind : undefined);
-  if (!filed || listsGrills(category) || isStray(heads, filed))
-    return guessKind(said, terms, category, size);
-  if (filed.id !== 'суши') return filed;
-  return isRoll(terms, size) ? termOf('ролл') : asSushi([...terms, ...category.terms]);
+  if (filed && !listsGrills(category) && !isStray(heads, filed))
+    return filed.id === 'суши' && isRoll(terms, size) ? termOf('ролл') : filed;
+  return guessKind(said, terms, category, size);
 }

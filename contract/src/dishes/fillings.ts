@@ -51,10 +51,11 @@ export function tellingFillings(
   // Vegetables are assorted anyway.
   if (fillings.some(({ id }) => id === 'овощи')) plain.push('тарелка');
   // Garlic only seasons a dish, but it makes a sauce. Herbs that are named first make a platter.
-  const isOfHerbs =
-    kind?.id === 'тарелка' && fillings[0]?.id === 'зелень' && fillings[1]?.id !== 'овощи';
-  const isSeasoning = (term: Term): boolean =>
-    isGarnish(term) && !isOfHerbs && !(kind?.id === SAUCE && term.id === 'чеснок');
+  const ids = fillings.map(({ id }) => id);
+  const isOfHerbs = kind?.id === 'тарелка' && ids[0] === 'зелень' && !ids.includes('овощи');
+  const makesIt = ({ id }: Term): boolean =>
+    id === 'чеснок' ? kind?.id === SAUCE : id === 'зелень' && isOfHerbs;
+  const isSeasoning = (term: Term): boolean => isGarnish(term) && !makesIt(term);
   const main = unusual.filter((term) => !isSeasoning(term) && !plain.includes(term.id));
   const telling =
     main.length > 0 ? main : unusual.filter((term) => !(isGarnish(term) && names.some(isRecipe)));

@@ -80,6 +80,8 @@ function cookingOf(category: Category, terms: readonly Term[], kind: Term | unde
   const isFiledByKind =
     category.kind ||
     kind?.id === 'ролл' ||
+    // «Говядина с рисом» under «Вок».
+    (kind?.id === 'рис' && terms[0]?.isProtein) ||
     !terms.some(({ role, isFirm }) => role === 'kind' || isFirm);
   const reads = habits[kind?.id ?? '']?.reads;
   return category.terms.filter((term) =>
@@ -93,6 +95,7 @@ export function addedByCategory(
   terms: readonly Term[],
   kind: Term | undefined,
 ): Term[] {
+  // «Малина к чаю» among the drinks is an extra, and no drink.
   if (!kind && category.course === DRINK && terms.some(({ id }) => id === 'к чаю'))
     return [termOf(EXTRA)];
   const filed = category.kind?.id;
@@ -115,6 +118,6 @@ export function addedByCategory(
   const names = withRole(category.terms, 'name').filter(({ isUnknown, suggests }) =>
     suggests ? !kind || suggests === kind.id : isUnplaced && isUnknown,
   );
-  // Over a list of pizzas, that one is only their dough.
+  // The heading «Неаполитанская пицца» names a dough, and no recipe.
   return [...added, ...names.filter(({ id }) => id !== 'неаполитанская')];
 }

@@ -2,7 +2,7 @@ import { SET } from './choose-kind';
 import { DRINK } from './courses';
 import { habits } from './lexicon/habits';
 import type { DishFacts, DishReading } from './meaning';
-import { takeMeasures, type DishSize } from './measures';
+import { SLICE_GRADE, takeMeasures, type DishSize } from './measures';
 import { readCategory } from './read-category';
 import { readMeaning } from './read-meaning';
 import { readName } from './read-name';
@@ -10,6 +10,8 @@ import { readTerms, type Said } from './read-terms';
 import { remembering } from './remembering';
 import type { Term } from './terms';
 import { termOf } from './vocabulary';
+
+const oneSlice = /(?:кусок|кусочек|слайс)(?![а-я])/i;
 
 /** An omelette's size. It stays in the name on a menu, so it is none of the measures. */
 const eggsAsPieces = (name: string): string =>
@@ -51,13 +53,6 @@ function bareNumber(said: readonly Said[]): Said | undefined {
   return endsName || countsKind || number.term.id.includes('.') ? number : undefined;
 }
 
-/** Its slices are not portions to be evened out, and a single one is not as wide as the whole. */
-function pizzaSize({ pieces, ...size }: DishSize, written: string): DishSize {
-  const { grade } = termOf('четверть');
-  const isSlice = size.grade === grade || (pieces === 1 && /1[\s-]?кус/i.test(written));
-  return isSlice ? { grams: size.grams, grade } : size;
-}
-
 function read(name: string, categoryName: string, portion: string): DishReading {
   const category = readCategory(categoryName);
   const inName = takeMeasures(eggsAsPieces(name));
@@ -80,11 +75,12 @@ function read(name: string, categoryName: string, portion: string): DishReading 
     .map(({ term }) => (term.role === 'name' ? termOf(reads?.[term.id] ?? term.id) : term).grade)
     .findLast((one) => one !== undefined);
   if (grade !== undefined) size.grade = grade;
-  const isPizza = kind?.id === 'пицца';
-  return {
-    meaning: readMeaning(said, kind, category),
-    size: isPizza ? pizzaSize(size, `${name} ${portion}`) : size,
-  };
+  if (kind?.id === 'пицца') {
+    // Its slices are not portions to be evened out.
+    delete size.pieces;
+    if (oneSlice.test(name) || oneSlice.test(portion)) size.grade = SLICE_GRADE;
+  }
+  return { meaning: readMeaning(said, kind, category), size };
 }
 
 const readOnce = remembering((texts) => read(...(JSON.parse(texts) as Parameters<typeof read>)));

@@ -74,19 +74,20 @@ const friesFilling = (said: readonly Said[]): boolean =>
 
 /** Words that keep their plain sense here, whatever they usually mean for this kind. */
 function literalWords(said: readonly Said[], category: Category): string[] {
-  const filed = withRole(category.terms, 'cooking');
-  return [
-    ...(friesFilling(said) && filed.length === 0 ? ['жареный'] : []),
-    // A hot roll among the baked ones is not in tempura, and boiled rice beside a wok is not fried.
-    ...(filed.some(({ id }) => id === 'запеченный') ? ['горячий'] : []),
-    ...(said.some(({ term }) => term.id === 'гохан') ? ['вок'] : []),
-  ];
+  const ways = category.terms.filter(({ role, id }) => role === 'cooking' || id === 'горячий');
+  const literal = [];
+  if (friesFilling(said) && withRole(ways, 'cooking').length === 0) literal.push('жареный');
+  // Where all the rolls are baked, a hot one is not in tempura.
+  if (ways.length === 1 && ways[0]?.id === 'запеченный') literal.push('горячий');
+  // «Гохан» is boiled rice, and stays so beside a wok.
+  if (said.some(({ term }) => term.id === 'гохан')) literal.push('вок');
+  return literal;
 }
 
 /** Whether the dish is the same in any sauce: a pork knuckle is, but wings and a pizza are not. */
 function takesAnySauce(kind: Term | undefined, terms: readonly Term[]): boolean {
   const has = (id: string): boolean => terms.some((term) => term.id === id);
-  const isFriedCheese = has('жареный') && has('сыр') && !terms.some(({ isProtein }) => isProtein);
+  const isFriedCheese = has('жареный') && idsOf(withRole(terms, 'filling')).join() === 'сыр';
   if (!kind) return !has('крылья') && (has('фри') || isFriedCheese || terms.some(isBonyCut));
   if (listed(habits[kind.id]?.tellingSauces).some(has)) return false;
   const isSavoury = !coursesApart.includes(kind.course ?? '') && kind.course !== 'выпечка';

@@ -10,11 +10,8 @@ const FEWEST_ITEMS_OF_A_LIST = 3;
 const foreignLetter = /(?![а-яё])\p{L}/iu;
 /** «Наггетсы + соус» are nuggets, and no sauce. */
 const plusBeforeSauce = /\+(?=[^+]*соус)/i;
-
 /** «12. Борщ» has only its place on the list. */
 const listNumber = /^\s*\d{1,3}[.)]\s*(?=\p{L})/u;
-/** «Раф классический/лавандовый» is the classic one, at least. */
-const slashAfterClassic = /(?<=классическ[а-я]+|классика|classic|original)\s*\//i;
 
 /** Search still finds it, but it makes no difference to the dish. */
 const setAside = (one: Said): Said => ({
@@ -28,14 +25,12 @@ const setAside = (one: Said): Said => ({
  * first one's: «Уха / Fish soup», «Эспрессо / Двойной эспрессо».
  */
 function beforeSlash(said: readonly Said[], title: string, isDrink: boolean): readonly Said[] {
-  const isClassicFirst = isDrink && slashAfterClassic.test(title);
-  const [first = '', second] = title.split(isClassicFirst ? slashAfterClassic : ' / ');
+  const [first = '', second] = title.split(' / ');
   if (second === undefined) return said;
   const offered = readTerms(first);
   const isTranslated = foreignLetter.test(second) && !foreignLetter.test(first);
   const isChoice = isDrink && offered.some(({ term }) => term.isFirm);
   const isIdle = ({ role, isUnknown }: Term): boolean =>
-    isClassicFirst ||
     (isTranslated && isUnknown === true) ||
     (isChoice && ['name', 'grade', 'cooking'].includes(role));
   return said.map((one, at) => (at >= offered.length && isIdle(one.term) ? setAside(one) : one));

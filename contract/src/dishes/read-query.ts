@@ -1,4 +1,4 @@
-import { asSushi, SET } from './choose-kind';
+import { SET } from './choose-kind';
 import { habits } from './lexicon/habits';
 import { takeMeasures, type DishSize } from './measures';
 import { withRole } from './read-category';
@@ -101,7 +101,6 @@ function standIns(
   if (meant) found.push([meant, 0]);
   // «Вок» finds noodles too.
   if (role === 'cooking' && suggests) found.push([suggests, costs.byMaking]);
-  if (id === 'суши') found.push([asSushi(all).id, 0]);
   // A fish steak is read as grilled fish.
   const isFish = all.some((term) => isOf('рыба', term.id));
   if (id === 'стейк' && isFish) found.push(['шашлык', costs.grilledFish]);

@@ -43,7 +43,7 @@ const rawPlate: Habit = { anySauce: true, isPlated: true, trimmings: 'сыр, с
 const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
 const withToppings: Habit = {
   number: 'pieces',
-  servedWith: 'сгущенка, мед, ягоды, фрукты, карамель, соленая карамель, маскарпоне',
+  servedWith: 'сгущенка, мед, ягоды, фрукты, карамель, соленая карамель',
 };
 const iced = { холодный: 'айс', лед: 'айс' };
 const minced = { фарш: 'мясо', говядина: 'мясо' };
@@ -71,13 +71,13 @@ export const habits: Record<string, Habit> = {
       вегетарианский: 'овощи',
       морской: 'морепродукты',
       целый: 'порция',
-      кусок: 'четверть',
+      кусок: 'мини',
     },
     alone: { ананас: 'гавайская' },
     needsRecipe: true,
     number: 'centimetres',
   },
-  пирог: { reads: { ...minced, целый: 'порция' }, anyHomeland: true, number: 'centimetres' },
+  пирог: { reads: minced, anyHomeland: true, number: 'centimetres' },
   пирожок: { reads: minced, anyHomeland: true, trimmings: 'рис' },
   кутаб: { reads: minced },
   хычин: { reads: minced },
@@ -195,6 +195,7 @@ export const habits: Record<string, Habit> = {
   ханум: { classic: 'never', anyHomeland: true },
   лепешка: { anyHomeland: true },
   морс: { anyHomeland: true },
+  // Dried fruit and berries are two compotes, and a plain «Компот» may be either.
   компот: { anyHomeland: true, servedWith: 'сухофрукты, ягоды' },
   квас: { anyHomeland: true },
   'тартар из': rawPlate,

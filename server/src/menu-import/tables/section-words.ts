@@ -11,8 +11,9 @@ export const isNote = (text: string): boolean => text.length > LONGEST_SECTION |
 
 const meaningOf = (name: string, category?: string): Meaning =>
   readDish({ name, category }).meaning;
+/** Fried rice has a name of its own, but comes with as many fillings as noodles do. */
 const isParticular = ({ ownName, fillings }: Meaning): boolean =>
-  ownName.length + fillings.length > 0;
+  fillings.length > 0 || ownName.some((id) => id !== 'тяхан');
 
 /** «Холодные супы», «Роллы с лососем», «Детское меню», «Рыба на мангале», «Кофе и чай». */
 export function namesMany(text: string): boolean {
@@ -36,12 +37,10 @@ function includesKind(section: string, dishes: string[]): boolean {
   return dishes.some((dish) => meaningOf(dish, section).kind === kind);
 }
 
-const beginsWith = (name: string, start: string): boolean =>
-  menuNameKey(name).startsWith(`${menuNameKey(start)} `);
-
 /** «Пельмени» above «С мясом», and «Филадельфия» above «Филадельфия лайт». */
 export function headsItsKind(text: string, dishes: string[]): boolean {
-  const extending = dishes.filter((dish) => beginsWith(dish, text));
+  const start = `${menuNameKey(text)} `;
+  const extending = dishes.filter((dish) => menuNameKey(dish).startsWith(start));
   return extending.length * 2 > dishes.length || namesClassOf(text, dishes);
 }
 
@@ -58,8 +57,6 @@ function isSibling(text: string, section: string): boolean {
   return other.length > 1 && own.length === other.length && own[0] === other[0];
 }
 
-const isBareFilling = (name = ''): boolean => /^со? /i.test(name);
-
 export interface Neighbours {
   section: string;
   /** The dish just above, if there is one. */
@@ -73,9 +70,6 @@ export function soundsLikeDish(text: string, { section, above, below }: Neighbou
   const [own, wide] = [meaningOf(text), meaningOf(section)];
   const before = above ? meaningOf(above, section) : wide;
   if (isSibling(text, section)) return false;
-  // «Вок с рисом» between «Удон с уткой» and «С курицей».
-  const isOtherKind = own.kind !== null && own.kind !== wide.kind && text.includes(' с ');
-  if (isOtherKind && isBareFilling(below[0]) && !isBareFilling(above)) return false;
   if (!isParticular(own)) {
     // «Компот» between «Морс» and «Квас».
     const [next] = below;
@@ -83,9 +77,8 @@ export function soundsLikeDish(text: string, { section, above, below }: Neighbou
     return !includesKind(text, below) && meaningOf(next, section).course === before.course;
   }
 
-  // «Солянка» in «Супы», and «Суши острый краб», though a gunkan, in «Суши».
-  const isOfKind = own.kind === wide.kind || beginsWith(text, section);
-  const isOfSection = own.kind !== null && isOfKind && !isParticular(wide);
+  // «Солянка» in «Супы», and «Хинкали с сыром» in «Хинкали».
+  const isOfSection = own.kind !== null && own.kind === wide.kind && !isParticular(wide);
   if (isOfSection && !/[ыи]е(?: |$)/.test(text)) return true;
   if (namesMany(text)) return false;
   if (/ с |["«]/.test(text) || splitPortion(text).portion !== null) return true;
