@@ -85,7 +85,7 @@ describe('the rules', () => {
     ['Маргарита, кусочек', undefined, 'Маргарита', undefined, 'other_size'],
     ['Маргарита, 1 кусочек', undefined, 'Маргарита', undefined, 'other_size'],
     ['Маргарита 40 см, кусок', undefined, 'Маргарита 40 см', undefined, 'other_size'],
-    ['Маргарита 30 см, кусок', undefined, 'Маргарита 45 см, кусок', undefined, 'other_size'],
+    ['Маргарита 30 см, кусок', 90, 'Маргарита 45 см, кусок', 180, 'other_size'],
     ['Маргарита, кусок', undefined, 'Маргарита детская', undefined, 'other_size'],
     [
       'Пицца со слайсами утки 25 см',

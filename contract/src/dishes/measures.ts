@@ -9,8 +9,6 @@ export interface DishSize {
   grade?: number;
 }
 
-export const SLICE_GRADE = -3;
-
 type Measure = Exclude<keyof DishSize, 'grade'>;
 
 /** Latin look-alikes are listed too, since menus mix the alphabets: «30 cм». */

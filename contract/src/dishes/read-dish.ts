@@ -2,7 +2,7 @@ import { SET } from './choose-kind';
 import { DRINK } from './courses';
 import { habits } from './lexicon/habits';
 import type { DishFacts, DishReading } from './meaning';
-import { SLICE_GRADE, takeMeasures, type DishSize } from './measures';
+import { takeMeasures, type DishSize } from './measures';
 import { readCategory } from './read-category';
 import { readMeaning } from './read-meaning';
 import { readName } from './read-name';
@@ -12,6 +12,7 @@ import type { Term } from './terms';
 import { termOf } from './vocabulary';
 
 const oneSlice = /(?:кусок|кусочек|слайс)(?![а-я])/i;
+const SLICE_GRADE = -3;
 
 /** An omelette's size. It stays in the name on a menu, so it is none of the measures. */
 const eggsAsPieces = (name: string): string =>
@@ -75,12 +76,12 @@ function read(name: string, categoryName: string, portion: string): DishReading 
     .map(({ term }) => (term.role === 'name' ? termOf(reads?.[term.id] ?? term.id) : term).grade)
     .findLast((one) => one !== undefined);
   if (grade !== undefined) size.grade = grade;
-  if (kind?.id === 'пицца') {
-    // Its slices are not portions to be evened out.
-    delete size.pieces;
-    if (oneSlice.test(name) || oneSlice.test(portion)) size.grade = SLICE_GRADE;
-  }
-  return { meaning: readMeaning(said, kind, category), size };
+  const meaning = readMeaning(said, kind, category);
+  if (kind?.id !== 'пицца') return { meaning, size };
+  // A pizza's slices are not portions to be evened out, and one is not as wide as the whole.
+  delete size.pieces;
+  const isSlice = oneSlice.test(name) || oneSlice.test(portion);
+  return { meaning, size: isSlice ? { grams: size.grams, grade: SLICE_GRADE } : size };
 }
 
 const readOnce = remembering((texts) => read(...(JSON.parse(texts) as Parameters<typeof read>)));

@@ -1,5 +1,5 @@
 import { limits } from '../input/limits';
-import { SLICE_GRADE, type DishSize } from './measures';
+import type { DishSize } from './measures';
 
 /** Sizes within a fifth of each other are one size. */
 const ONE_SIZE = 1.2;
@@ -19,9 +19,7 @@ export interface SizeFit {
 }
 
 function measuredGap(asked: DishSize, offered: DishSize, times: number): number | undefined {
-  // A slice is labelled with the width of its whole pizza.
-  const isCutAlike = (asked.grade === SLICE_GRADE) === (offered.grade === SLICE_GRADE);
-  if (asked.centimetres && offered.centimetres && isCutAlike) {
+  if (asked.centimetres && offered.centimetres) {
     return ratio(asked.centimetres, offered.centimetres) ** 2;
   }
   if (asked.millilitres && offered.millilitres) {

@@ -59,6 +59,14 @@ describe('equal dishes stand together across venues', () => {
     ]);
   });
 
+  test('but a slice stands apart from the pizza that it is cut from', async () => {
+    const [venue] = (await openCity({})) as [TestVenue];
+    await venue.dish(700, { name: 'Маргарита', portion: '40 см' });
+    await venue.dish(120, { name: 'Маргарита 40 см', portion: '1 кусочек' });
+    const { groups } = await search(venue, 'маргарита 40');
+    expect(groups.map(({ size }) => size)).toEqual([{ centimetres: 40 }, { grade: -3 }]);
+  });
+
   test('but not another filling, and not two sets of one name', async () => {
     const [a, b] = (await openCity({}, {})) as [TestVenue, TestVenue];
     await a.dish(300, { name: 'Цезарь с креветками' });

@@ -11,7 +11,7 @@ export interface MeasureText {
   size: (size: DishSize) => string | undefined;
 }
 
-const grades = ['mini', 'small', 'standard', 'large', 'family'] as const;
+const grades = ['slice', 'mini', 'small', 'standard', 'large', 'family'] as const;
 
 export function useMeasureText(): MeasureText {
   const { t } = useTranslation('dishSearch');
@@ -25,7 +25,7 @@ export function useMeasureText(): MeasureText {
       if (pieces) return t('size.pieces', { amount: pieces });
       if (millilitres) return t('size.millilitres', { amount: format.number(millilitres) });
       if (grams) return format.weight(grams);
-      const word = grade === undefined ? undefined : grades[grade + 2];
+      const word = grade === undefined ? undefined : grades[grade + 3];
       return word && t(`size.${word}`);
     },
   };
