@@ -52,7 +52,9 @@ function preparesFilling(said: readonly Said[], at: number): boolean {
 export function isEpithet(said: readonly Said[], at: number): boolean {
   const [one, next] = [said[at] as Said, said[at + 1]];
   const { id, role } = one.term;
-  if (one.isHead) return false;
+  // «Рёбра, тушённые с картофелем» are stewed themselves.
+  const standsAlone = said.every((other) => other === one || other.side !== one.side);
+  if (one.isHead || standsAlone) return false;
   const isOfMeat = isMeat(next) || (id === 'гриль' && isMeat(said[at - 1]));
   if (isOfMeat && MEAT_WAYS.includes(id)) return true;
   if (role === 'cooking') return preparesFilling(said, at) || cooksSide(said, at);

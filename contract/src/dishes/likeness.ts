@@ -54,7 +54,7 @@ const isOneWithin = (a: readonly string[], b: readonly string[]): boolean =>
 /** «Лапша» agrees with «Удон» and with «Соба», which do not agree with each other. */
 export function detailsAgree(a: Meaning['details'], b: Meaning['details']): boolean {
   const agree = ([facet, ofA]: [string, string]): boolean => {
-    const ofB = b[facet] ?? ofA;
+    const ofB = facet === 'plate' ? ofA : (b[facet] ?? ofA);
     return ofA === ofB || (facet === 'trimmings' && isOneWithin(listed(ofA), listed(ofB)));
   };
   return a === b || Object.entries(a).every(agree);

@@ -18,7 +18,7 @@ export interface Meaning {
   ownName: readonly string[];
   fillings: readonly string[];
   cooking: readonly string[];
-  /** A sauce, trimmings, a cut: they tell dishes apart only where both name theirs. */
+  /** A sauce, trimmings, a cut: they tell dishes apart only where both name theirs. `plate` never does. */
   details: Readonly<Record<string, string>>;
   /** The name's other terms. They make no difference to the dish, but search finds them. */
   asides: readonly string[];

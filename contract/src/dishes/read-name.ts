@@ -2,6 +2,7 @@ import { chooseKind } from './choose-kind';
 import { isClassic } from './classics';
 import { DRINK } from './courses';
 import type { DishSize } from './measures';
+import { markPlate } from './plating';
 import type { Category } from './read-category';
 import { readTerms, type Said } from './read-terms';
 import type { Term } from './terms';
@@ -71,6 +72,7 @@ export function readName(name: string, category: Category, size: DishSize): Name
   const title = (list ? name.replace(list, ' ') : name).replace(listNumber, '');
   const said = readTerms(title.replace(plusBeforeSauce, ' с '));
   const kind = chooseKind(said, category, size);
-  const offered = beforeSlash(said, title, (kind?.course ?? category.course) === DRINK);
+  const dish = markPlate(said, kind);
+  const offered = beforeSlash(dish, title, (kind?.course ?? category.course) === DRINK);
   return { kind, said: list ? [...offered, ...readList(list, said, kind)] : offered };
 }

@@ -12,6 +12,8 @@ export interface Said {
   isMain: boolean;
   /** «В сливочном соусе» is about the sauce, and is no filling. */
   isSauce: boolean;
+  /** 0 for the dish itself. Each «с», comma or further «и» after that starts the next side. */
+  side: number;
 }
 
 export const SAUCE = 'соус';
@@ -43,16 +45,23 @@ const isDish = ({ term }: Said): boolean =>
 const isLoneKind = ([first, ...more]: readonly Phrase[]): boolean =>
   more.length === 0 && first?.terms[0]?.rank === 'holder' && first.terms[0].id !== SAUCE;
 
+const startsSide = ({ id }: Term, sides: number): boolean =>
+  id === 'с' || id === 'со' || (id === 'и' && sides > 0);
+
 /** The terms of a text, without the words that only join them. */
 export function readTerms(text: string): Said[] {
   const clauses: Said[][] = [];
   let isHead = true;
   let isMain = true;
+  let side = 0;
   let before = '';
   for (const part of text.split(/,(?!\d)/)) {
     const phrases = vocabulary().read(toWords(part));
     // Restaurants put a comma where others put «с»: «Утка, пюре, шпинат». «Цезарь, ролл» is a roll.
-    if (clauses.flat().some(isDish) && !isLoneKind(phrases)) isHead = isMain = false;
+    if (clauses.flat().some(isDish) && !isLoneKind(phrases)) {
+      isHead = isMain = false;
+      side += 1;
+    }
     clauses.push([]);
     for (const { terms, words } of phrases) {
       const only = words.length === 1 ? words[0]?.spelling : undefined;
@@ -66,6 +75,7 @@ export function readTerms(text: string): Said[] {
         if (term.role === 'preposition' || term.role === 'conjunction') {
           isHead &&= term.role === 'conjunction';
           if (term.role === 'preposition') isMain = term.id === 'из';
+          if (startsSide(term, side)) side += 1;
           clauses.push([]);
           continue;
         }
@@ -77,6 +87,7 @@ export function readTerms(text: string): Said[] {
           isHead: isHead && before === '',
           isMain,
           isSauce: false,
+          side,
         });
       }
       before = '';

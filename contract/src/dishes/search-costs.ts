@@ -20,6 +20,8 @@ const weights = {
   unknownName: 16,
   houseRecipe: 16,
   filling: 7,
+  /** Only enough to put the plain dish first. */
+  plate: 1,
   cooking: 9,
   /** «Креветки» are cooked somehow, while a roll need not be. */
   cookingOfNoKind: 4,
@@ -105,6 +107,7 @@ export function searchCostsOf(meaning: Meaning): SearchCosts {
   // A dish of no kind is its fillings: «Креветки в кляре».
   const fillingWeight = weights.filling + (kind ? 0 : Math.ceil(weights.kind / fillings.length));
   for (const id of fillings) add(id, costOfPlace(id, kind), fillingWeight);
+  if (details.plate) weight += weights.plate;
   for (const id of listed(details.trimmings)) add(id, costOfPlace(id, kind), weights.filling);
   for (const id of cooking) add(id, 0, kind ? weights.cooking : weights.cookingOfNoKind);
   for (const id of asides) add(id, costOfPlace(id, kind));

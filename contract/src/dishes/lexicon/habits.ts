@@ -21,6 +21,10 @@ export interface Habit {
   classic?: 'always' | 'by name' | 'never';
   /** Whatever follows its meat or fish is only on the plate: «Сибас с травами». */
   isPlated?: true;
+  /** It is not cooked, so cheese and mushrooms too are only on the plate. */
+  isRaw?: true;
+  /** A cream or a jam is put on it, and not into it, as with a classic. */
+  isDressed?: true;
   /** Without a filling or a name it could be anything, so no two such are the same. */
   needsRecipe?: true;
   /** Another kind that is often filed under it, and is never its filling. */
@@ -39,9 +43,10 @@ const SIDES = 'картофель, пюре, рис, гречка, булгур,
 const counted: Habit = { number: 'pieces' };
 const dumplings: Habit = { number: 'pieces', anySauce: true, anyHomeland: true };
 const stew: Habit = { servedWith: `${SIDES}, огурец`, classic: 'always' };
-const rawPlate: Habit = { anySauce: true, isPlated: true, trimmings: 'сыр, страчателла' };
+const rawPlate: Habit = { anySauce: true, isPlated: true, isRaw: true };
 const sandwich: Habit = { plain: 'томат, огурец, салат', trimmings: `сыр, ${LIGHT_VEGETABLES}` };
 const withToppings: Habit = {
+  isDressed: true,
   number: 'pieces',
   servedWith: 'сгущенка, мед, ягоды, фрукты, карамель, соленая карамель',
 };

@@ -12,15 +12,16 @@ export const isNote = (text: string): boolean => text.length > LONGEST_SECTION |
 const meaningOf = (name: string, category?: string): Meaning =>
   readDish({ name, category }).meaning;
 /** Fried rice has a name of its own, but comes with as many fillings as noodles do. */
-const isParticular = ({ ownName, fillings }: Meaning): boolean =>
-  fillings.length > 0 || ownName.some((id) => id !== 'тяхан');
+const isParticular = ({ ownName, fillings, details }: Meaning): boolean =>
+  fillings.length > 0 || 'plate' in details || ownName.some((id) => id !== 'тяхан');
 
 /** «Холодные супы», «Роллы с лососем», «Детское меню», «Рыба на мангале», «Кофе и чай». */
 export function namesMany(text: string): boolean {
-  const { asides, ownName } = meaningOf(text);
+  const { asides, ownName, details } = meaningOf(text);
   const ending = /^(?:\S+ )?\p{L}{3,}?([ыи]е?)(?: |$)/u.exec(text)?.[1];
-  // «Пепперони» only looks like a plural.
-  const isPlural = ending !== undefined && (ending.length > 1 || ownName.length === 0);
+  // «Пепперони» only looks like a plural, and «Оладьи с кремом» are one dish.
+  const isOneDish = ownName.length > 0 || 'plate' in details;
+  const isPlural = ending !== undefined && (ending.length > 1 || !isOneDish);
   const isBroad = /^\S+(?: и |,| на (?:мангале|гриле|углях)$)/.test(text);
   return isPlural || isBroad || asides.some((id) => id === 'меню' || id === 'фаст фуд');
 }
