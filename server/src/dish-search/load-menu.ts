@@ -9,8 +9,8 @@ import { dishFields, groupsOfVenue } from '../menus/menu-rows';
 import { dishesOnMenu, venueReader } from '../quotes/stored-venue';
 import { readRow, VenueMenu, type ReadRow } from './venue-menu';
 
-/** Reading this many names takes a few milliseconds. Other requests run in between. */
-const NAMES_AT_ONCE = 100;
+/** Reading this many names takes a few milliseconds, even in code not yet optimised. Other requests run in between. */
+const NAMES_AT_ONCE = 20;
 const MENUS_AT_ONCE = 2;
 
 const { description, available, venueId, ...searchedFields } = dishFields;
