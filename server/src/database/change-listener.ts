@@ -89,8 +89,13 @@ export class ChangeListener {
   /** One round trip serves all who were waiting when it began. */
   private async beat(connection: Connection): Promise<void> {
     const served = this.waiting.length;
-    const late = setTimeout(() => this.setHearing(false), LATE_MS);
-    await connection.query('select').finally(() => clearTimeout(late));
+    let verdict: NodeJS.Immediate | undefined;
+    // Timers run before sockets are read, so a busy process first looks whether the answer is there.
+    const late = setTimeout(() => (verdict = setImmediate(() => this.setHearing(false))), LATE_MS);
+    await connection.query('select').finally(() => {
+      clearTimeout(late);
+      clearImmediate(verdict);
+    });
     this.release(served);
     this.setHearing(true);
   }

@@ -19,8 +19,8 @@ test.runIf(postgresUrl)("another program's database is refused by the setting's 
 describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
   const [steady, flaky] = [new TestServer(), new TestServer()];
   const eventually = (read) => expect.poll(read, { timeout: 20_000 });
-  const isCaching = () =>
-    flaky.context.changes.versionOf('*') === flaky.context.changes.versionOf('*');
+  const isCaching = ({ context: { changes } } = flaky) =>
+    changes.versionOf('*') === changes.versionOf('*');
   let relay, params;
   const nameAtFlaky = async () => {
     const body = (await flaky.stranger.send(endpoints.venue, { params })).json();
@@ -49,6 +49,18 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
       await Promise.all([1, 2, 3].map(() => flaky.context.changes.caughtUp()));
       expect(await nameAtFlaky()).toBe(name);
     }
+  });
+
+  test('a process that was busy for a second keeps its caches', async () => {
+    const { changes } = steady.context;
+    await eventually(() => isCaching(steady)).toBe(true);
+    await changes.caughtUp();
+    const version = changes.versionOf('*');
+    const beat = changes.caughtUp();
+    await new Promise(process.nextTick);
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 1000);
+    await beat;
+    expect(changes.versionOf('*')).toBe(version);
   });
 
   test('the wait between codes holds across them', async () => {
