@@ -21,6 +21,8 @@ const distances: Record<Likeness, number> = { same: 0, other_size: 1000, similar
 const LARGEST_GAP = 9;
 
 function shared(a: readonly string[], b: readonly string[]): number {
+  // Most lists are empty, and a dinner compares tens of thousands.
+  if (b.length === 0) return 0;
   let count = 0;
   for (const id of a) if (b.includes(id)) count += 1;
   return count;

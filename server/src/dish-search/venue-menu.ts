@@ -63,7 +63,11 @@ export function readRow(row: StoredRow): ReadRow {
   return Object.assign(row, readDish({ name, category, portion, weightG }));
 }
 
-function nearest(dishes: IndexedDish[], asked: DishReading, qty: number): MenuMatch | undefined {
+function nearest(
+  dishes: readonly IndexedDish[],
+  asked: DishReading,
+  qty: number,
+): MenuMatch | undefined {
   let best: MenuMatch | undefined;
   for (const dish of dishes) {
     const match = matchDish(asked, dish, qty);
@@ -79,8 +83,7 @@ function nearest(dishes: IndexedDish[], asked: DishReading, qty: number): MenuMa
 /** The dishes that a venue has in stock, by what they are. */
 export class VenueMenu {
   readonly dishes: readonly IndexedDish[];
-  /** The dishes' kinds in one array, which is far quicker to go through than the dishes. */
-  private readonly kinds: readonly (string | null)[];
+  private readonly byKind = new Map<string | null, IndexedDish[]>();
   private readonly categories: Category[] = [];
   /** A line of JSON for each dish. */
   private readonly packed: Buffer;
@@ -107,19 +110,23 @@ export class VenueMenu {
       bytes += Buffer.byteLength(line);
       return dish;
     });
-    this.kinds = rows.map(({ meaning }) => meaning.kind);
+    for (const dish of this.dishes) {
+      const ofKind = this.byKind.get(dish.meaning.kind) ?? [];
+      ofKind.push(dish);
+      this.byKind.set(dish.meaning.kind, ofKind);
+    }
     this.packed = Buffer.alloc(bytes, lines.join(''));
   }
 
   /** What best stands in for `qty` of the asked dish: the nearest, and of those the cheapest. */
   bestMatch(asked: DishReading, qty: number): MenuMatch | undefined {
     const { kind, identity } = asked.meaning;
-    const related = this.dishes.filter(
-      (_, at) => !kind || !this.kinds[at] || this.kinds[at] === kind,
-    );
-    const alike = related.filter(({ meaning }) => meaning.identity === identity);
+    const ofKind = this.byKind.get(kind) ?? [];
+    const alike = ofKind.filter(({ meaning }) => meaning.identity === identity);
     const best = nearest(alike, asked, qty);
-    return best && best.likeness !== 'similar' ? best : nearest(related, asked, qty);
+    if (best && best.likeness !== 'similar') return best;
+    // A dish of no kind may stand in for any other, and any for it.
+    return nearest(kind ? ofKind.concat(this.byKind.get(null) ?? []) : this.dishes, asked, qty);
   }
 
   private pack(row: DishRow): PackedDish {
